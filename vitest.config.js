@@ -1,0 +1,21 @@
+import { resolve } from 'node:path'
+import { defineConfig } from 'vitest/config'
+
+export default defineConfig({
+  resolve: {
+    alias: [
+      {
+        find: /^@(api|constants|database|features|sync|utils)\//,
+        replacement: `${resolve(import.meta.dirname, 'mobile/src')}/$1/`
+      }
+    ]
+  },
+  test: {
+    hookTimeout: 120_000,
+    projects: [
+      { extends: true, test: { include: ['{domain,server,tests/sim}/**/*.test.ts'], name: 'unit' } },
+      { extends: true, test: { include: ['tests/operation/**/*.test.ts'], name: 'operation' } }
+    ],
+    testTimeout: 120_000
+  }
+})
