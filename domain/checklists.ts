@@ -1,0 +1,10 @@
+export const CHECKLISTS = {
+  line: ['conductor', 'clearance', 'right_of_way'],
+  pole: ['structure', 'crossarm', 'insulators', 'hardware', 'grounding', 'vegetation'],
+  substation: ['fence', 'equipment', 'signage', 'vegetation']
+} as const
+
+export const HAZARD_TYPES = ['vegetation', 'encroachment', 'washout', 'damaged_structure', 'other'] as const
+
+export type ChecklistItem = (typeof CHECKLISTS)[keyof typeof CHECKLISTS][number]
+export type HazardType = (typeof HAZARD_TYPES)[number]

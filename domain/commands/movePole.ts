@@ -1,0 +1,18 @@
+import * as z from 'zod'
+
+import { polesOfLine } from '../assets'
+import { positionsAfter } from '../poleRules'
+import { defineCommand, findLive, withEdits } from '../rules'
+import { idSchema } from '../schemas'
+
+export const movePole = defineCommand({
+  right: 'editAssets',
+  run(context, { afterPoleId, poleId }) {
+    const pole = findLive(context, 'poles', poleId)
+    const others = polesOfLine(context.records, pole.lineId).filter(other => other.id !== poleId)
+    const [position] = positionsAfter(context, others, afterPoleId, 1)
+    context.put('poles', withEdits(context, pole, { position }))
+  },
+  /** A null `afterPoleId` puts the pole first. */
+  schema: z.object({ afterPoleId: idSchema.nullable(), poleId: idSchema })
+})

@@ -1,0 +1,13 @@
+import { findOwnMove, moveSchema, putMove, putStaleMove } from '../repairs/moves'
+import { defineCommand } from '../rules'
+
+export const startRepair = defineCommand({
+  isEvidence: true,
+  right: 'workOnRepairs',
+  run(context, move) {
+    const { isCurrent, repair } = findOwnMove(context, move)
+    if (!isCurrent || repair.status !== 'assigned') return putStaleMove(context, repair, { type: 'started' })
+    putMove(context, { ...repair, holdReason: null, status: 'in_progress' }, { type: 'started' })
+  },
+  schema: moveSchema
+})

@@ -1,0 +1,27 @@
+const MB = 1024 * 1024
+
+/** Limits that the app and the server both enforce. The app splits its own work to stay under them. */
+export const LIMITS = {
+  commandsPerSync: 1000,
+  documentBytes: 25 * MB,
+  dueDays: 3650,
+  hazardsPerInspection: 20,
+  inspectorsPerLine: 500,
+  linesPerHazard: 50,
+  nameLength: 200,
+  noteLength: 5000,
+  photoBytes: 15 * MB,
+  photoPixels: 50_000_000,
+  photosPerAttempt: 50,
+  photosPerFinding: 10,
+  poleNumberLength: 40,
+  polesPerCommand: 1000,
+  repairsPerCommand: 1000,
+  syncBytes: 4 * MB
+} as const
+
+export const PURGE_AFTER_DAYS = 30
+
+export function megabytes(bytes: number): string {
+  return `${Math.round((bytes / MB) * 10) / 10} MB`
+}

@@ -1,0 +1,38 @@
+import { repairIdOf } from '../ids'
+import type { AssetRef, Repair } from '../records'
+import type { Context } from '../rules'
+import { DAY } from '../time'
+
+export const DEFAULT_DUE_DAYS = { criticalDays: 1, majorDays: 30 }
+
+type Source = Pick<Repair, 'bulkGroupId' | 'item' | 'note' | 'photoIds' | 'severity' | 'sourceId' | 'sourceType'>
+
+export function openRepair(context: Context, asset: AssetRef, source: Source): void {
+  const { actor, at } = context
+  const days = (context.records.get('companies', context.companyId) ?? DEFAULT_DUE_DAYS)[`${source.severity}Days`]
+  context.put('repairs', {
+    ...asset,
+    ...source,
+    assignedAt: null,
+    assignedBy: null,
+    assigneeId: null,
+    createdAt: at,
+    doneAt: null,
+    doneNote: null,
+    donePhotoIds: [],
+    dueAt: at + days * DAY,
+    hasLateEvidence: false,
+    holdReason: null,
+    id: repairIdOf(source.sourceId),
+    number: null,
+    openedAt: at,
+    reporterId: actor.id,
+    sentBackReason: null,
+    status: 'open',
+    turnAt: at,
+    turnId: null,
+    updatedAt: at,
+    verifiedAt: null,
+    verifiedBy: null
+  })
+}
