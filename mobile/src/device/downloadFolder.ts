@@ -1,0 +1,54 @@
+import { Directory, File, Paths } from 'expo-file-system'
+
+import type { DownloadFolder } from './downloadFolder.types'
+
+// Not in the cache folder: the system may empty that one on the day that there is no signal.
+function rootOf(workspaceName: string): Directory {
+  return new Directory(Paths.document, 'downloads', workspaceName)
+}
+
+function removeIfThere(entry: Directory | File): void {
+  if (entry.exists) entry.delete()
+}
+
+export function openDownloadFolder(workspaceName: string, shelf: string): DownloadFolder {
+  const folder = new Directory(rootOf(workspaceName), shelf)
+
+  return {
+    async list() {
+      const files = folder.exists ? folder.list().filter(entry => entry instanceof File) : []
+
+      return files.map(file => ({ bytes: file.size, name: file.name, savedAt: file.lastModified ?? 0 }))
+    },
+    async remove(name) {
+      removeIfThere(new File(folder, name))
+    },
+    async save(name, { headers, onProgress, url }) {
+      folder.create({ idempotent: true, intermediates: true })
+      // A failed download leaves part of a file on Android, so the file gets its name only when it is whole.
+      const partial = new File(folder, `${name}.part`)
+      try {
+        await File.downloadFileAsync(url, partial, {
+          headers,
+          idempotent: true,
+          onProgress: ({ bytesWritten, totalBytes }) => totalBytes > 0 && onProgress(bytesWritten / totalBytes)
+        })
+      } catch (error) {
+        removeIfThere(partial)
+        throw error
+      }
+      await partial.move(new File(folder, name), { overwrite: true })
+
+      return partial.size
+    },
+    async uriOf(name) {
+      const file = new File(folder, name)
+
+      return file.exists ? file.uri : null
+    }
+  }
+}
+
+export async function removeDownloads(workspaceName: string): Promise<void> {
+  removeIfThere(rootOf(workspaceName))
+}

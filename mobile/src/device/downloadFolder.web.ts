@@ -1,0 +1,73 @@
+import { openDB, type DBSchema, type IDBPDatabase } from 'idb'
+
+import type { DownloadFolder, Transfer } from './downloadFolder.types'
+
+type Schema = DBSchema & { files: { key: string; value: { blob: Blob; name: string; savedAt: number } } }
+
+const objectUrls = new Map<string, string>()
+let opening: Promise<IDBPDatabase<Schema>> | undefined
+
+function database(): Promise<IDBPDatabase<Schema>> {
+  opening ??= openDB<Schema>('downloads', 1, { upgrade: created => created.createObjectStore('files') })
+
+  return opening
+}
+
+function startingWith(prefix: string): IDBKeyRange {
+  return IDBKeyRange.bound(prefix, `${prefix}\uffff`)
+}
+
+async function removeFile(key: string): Promise<void> {
+  await (await database()).delete('files', key)
+  URL.revokeObjectURL(objectUrls.get(key) ?? '')
+  objectUrls.delete(key)
+}
+
+async function fetchBlob({ headers, onProgress, url }: Transfer): Promise<Blob> {
+  // The browser's own cache would keep a copy that a wipe cannot reach.
+  const response = await fetch(url, { cache: 'no-store', headers })
+  if (!response.ok || !response.body) throw new Error(`The server answered ${response.status}.`)
+  const total = Number(response.headers.get('content-length'))
+  let received = 0
+  const counter = new TransformStream<Uint8Array, Uint8Array>({
+    transform(chunk, stream) {
+      received += chunk.length
+      if (total > 0) onProgress(Math.min(1, received / total))
+      stream.enqueue(chunk)
+    }
+  })
+
+  return new Response(response.body.pipeThrough(counter), { headers: response.headers }).blob()
+}
+
+export function openDownloadFolder(workspaceName: string, shelf: string): DownloadFolder {
+  const prefix = `${workspaceName}/${shelf}/`
+
+  return {
+    async list() {
+      const files = await (await database()).getAll('files', startingWith(prefix))
+
+      return files.map(({ blob, name, savedAt }) => ({ bytes: blob.size, name, savedAt }))
+    },
+    remove: name => removeFile(prefix + name),
+    async save(name, transfer) {
+      const blob = await fetchBlob(transfer)
+      await (await database()).put('files', { blob, name, savedAt: Date.now() }, prefix + name)
+
+      return blob.size
+    },
+    async uriOf(name) {
+      const key = prefix + name
+      const file = await (await database()).get('files', key)
+      if (!file) return null
+      if (!objectUrls.has(key)) objectUrls.set(key, URL.createObjectURL(file.blob))
+
+      return objectUrls.get(key)!
+    }
+  }
+}
+
+export async function removeDownloads(workspaceName: string): Promise<void> {
+  const keys = await (await database()).getAllKeys('files', startingWith(`${workspaceName}/`))
+  await Promise.all(keys.map(removeFile))
+}
