@@ -1,0 +1,49 @@
+import { colors, sizes, space } from '@constants/theme'
+import { useOverlays } from '@stores/overlays'
+import { Modal, ScrollView, StyleSheet, View } from 'react-native'
+
+import { Block } from '../Block'
+import { Button } from '../Button'
+import { ButtonRow } from '../ButtonRow'
+import { Text } from '../Text'
+
+export function ConfirmDialog() {
+  const question = useOverlays(state => state.question)
+  if (!question) return null
+  const { answer, cancelLabel = 'Cancel', confirmLabel, isDestructive, message, title } = question
+
+  return (
+    <Modal
+      aria-label={title}
+      navigationBarTranslucent
+      onRequestClose={() => answer(false)}
+      statusBarTranslucent
+      transparent
+    >
+      <View style={styles.scrim}>
+        <ScrollView style={styles.dialog}>
+          <Block>
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            {!!message && <Text>{message}</Text>}
+            <ButtonRow>
+              <Button isWide label={cancelLabel} onPress={() => answer(false)} variant="secondary" />
+              <Button
+                isWide
+                label={confirmLabel}
+                onPress={() => answer(true)}
+                variant={isDestructive ? 'destructive' : 'primary'}
+              />
+            </ButtonRow>
+          </Block>
+        </ScrollView>
+      </View>
+    </Modal>
+  )
+}
+
+const styles = StyleSheet.create({
+  dialog: { backgroundColor: colors.white, flexGrow: 0, maxHeight: '85%', maxWidth: sizes.dialog, width: '100%' },
+  scrim: { alignItems: 'center', backgroundColor: colors.scrim, flex: 1, justifyContent: 'center', padding: space.lg }
+})

@@ -1,0 +1,53 @@
+import { colors, sizes, space } from '@constants/theme'
+import { SECOND } from '@pli/domain/time'
+import { useOverlays } from '@stores/overlays'
+import { useEffect } from 'react'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { Icon } from '../Icon'
+import { Text } from '../Text'
+
+const SHOWN_MS = { danger: 8 * SECOND, info: 3 * SECOND }
+/** Above a tab bar and a footer. */
+const LIFT = 144
+
+/** It takes no touches, so it never stands between a thumb and the next action. */
+export function ToastView() {
+  const toast = useOverlays(state => state.toast)
+  const { bottom } = useSafeAreaInsets()
+
+  useEffect(() => {
+    if (!toast) return undefined
+    AccessibilityInfo.announceForAccessibility(toast.message)
+    const timer = setTimeout(() => useOverlays.setState({ toast: null }), SHOWN_MS[toast.kind])
+
+    return () => clearTimeout(timer)
+  }, [toast])
+
+  if (!toast) return null
+
+  return (
+    <View style={[styles.layer, { bottom: bottom + LIFT }]}>
+      <View role="alert" style={[styles.toast, toast.kind === 'danger' && styles.danger]}>
+        <Icon color={colors.white} name={toast.kind === 'danger' ? 'alert' : 'check'} />
+        <Text style={styles.message}>{toast.message}</Text>
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  danger: { backgroundColor: colors.dangerText },
+  layer: { alignItems: 'center', left: space.lg, pointerEvents: 'none', position: 'absolute', right: space.lg },
+  message: { color: colors.white, flexShrink: 1, maxWidth: sizes.dialog },
+  toast: {
+    alignItems: 'center',
+    backgroundColor: colors.ink,
+    flexDirection: 'row',
+    gap: space.sm,
+    maxWidth: '100%',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md
+  }
+})

@@ -1,0 +1,44 @@
+import { colors } from '@constants/theme'
+import { confirmDiscard } from '@stores/overlays'
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { Overlays } from '../Overlays'
+import { Panel, type PanelProps } from './Panel'
+
+type SheetProps = PanelProps & { isOpen?: boolean }
+
+/** A panel over the whole app. The modal gives it Android's back button, Escape and a focus trap. */
+export function Sheet({ isOpen = true, onClose, ...panel }: SheetProps) {
+  const { bottom, top } = useSafeAreaInsets()
+  if (!isOpen) return null
+
+  function close(): void {
+    if (panel.isDirty) void confirmDiscard().then(isConfirmed => isConfirmed && onClose())
+    else onClose()
+  }
+
+  return (
+    <Modal aria-label={panel.title} navigationBarTranslucent onRequestClose={close} statusBarTranslucent transparent>
+      <GestureHandlerRootView style={styles.fill}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottom}
+          style={[styles.scrim, { paddingTop: top }]}
+        >
+          <View style={styles.fill}>
+            <View onResponderRelease={close} onStartShouldSetResponder={() => true} style={styles.fill} />
+            <Panel {...panel} bottomInset={bottom} onClose={close} />
+          </View>
+        </KeyboardAvoidingView>
+        <Overlays />
+      </GestureHandlerRootView>
+    </Modal>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  scrim: { backgroundColor: colors.scrim, flex: 1 }
+})

@@ -1,0 +1,72 @@
+import { sizes, space, typography } from '@constants/theme'
+import { useTone } from '@hooks/useTone'
+import { useState, type ReactNode, type Ref } from 'react'
+import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type TextStyle } from 'react-native'
+
+import { Field, type FieldProps } from './Field'
+
+type TextFieldProps = Omit<FieldProps, 'children'> &
+  Omit<TextInputProps, 'style'> & {
+    inputStyle?: StyleProp<TextStyle>
+    leading?: ReactNode
+    ref?: Ref<TextInput>
+    trailing?: ReactNode
+  }
+
+export function TextField({
+  error,
+  hint,
+  inputStyle,
+  isLabelHidden,
+  label,
+  leading,
+  onBlur,
+  onFocus,
+  style,
+  trailing,
+  ...input
+}: TextFieldProps) {
+  const tone = useTone()
+  const [isFocused, setIsFocused] = useState(false)
+  const restingRule = error ? tone.danger : tone.muted
+
+  return (
+    <Field error={error} hint={hint} isLabelHidden={isLabelHidden} label={label} style={style}>
+      <View style={[styles.box, { backgroundColor: tone.field, borderColor: restingRule }]}>
+        {leading}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={tone.muted}
+          {...input}
+          onBlur={event => {
+            setIsFocused(false)
+            onBlur?.(event)
+          }}
+          onFocus={event => {
+            setIsFocused(true)
+            onFocus?.(event)
+          }}
+          style={[styles.input, { color: tone.text }, input.multiline && styles.multiline, inputStyle]}
+        />
+        {trailing}
+        {isFocused && <View style={[styles.focusRule, { backgroundColor: error ? tone.danger : tone.accent }]} />}
+      </View>
+    </Field>
+  )
+}
+
+const styles = StyleSheet.create({
+  box: { alignItems: 'center', borderBottomWidth: sizes.hairline, flexDirection: 'row' },
+  focusRule: { bottom: -sizes.hairline, height: 3, left: 0, position: 'absolute', right: 0 },
+  input: {
+    flex: 1,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    minHeight: sizes.target,
+    minWidth: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    padding: space.md
+  },
+  multiline: { minHeight: 2 * sizes.target, textAlignVertical: 'top' }
+})

@@ -1,0 +1,30 @@
+import { useTone } from '@hooks/useTone'
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
+
+type TouchableProps = Omit<PressableProps, 'style'> & {
+  /** For a surface with a fill of its own, which fades when pressed. Others take the pressed fill. */
+  isFilled?: boolean
+  style?: StyleProp<ViewStyle>
+}
+
+/** The base of everything that can be pressed: a role, and pressed, disabled and keyboard-focus states. */
+export function Touchable({ disabled, isFilled = false, role = 'button', style, ...rest }: TouchableProps) {
+  const tone = useTone()
+  const pressedStyle = isFilled ? styles.faded : { backgroundColor: tone.pressed }
+
+  return (
+    <Pressable
+      {...rest}
+      disabled={disabled}
+      role={role}
+      style={({ pressed }) => [styles.focusRing, style, pressed && pressedStyle, disabled && styles.disabled]}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  disabled: { opacity: 0.45 },
+  faded: { opacity: 0.75 },
+  // The browser's ring is drawn inside, where a list's edge cannot clip it.
+  focusRing: { outlineOffset: -2 }
+})

@@ -1,0 +1,6 @@
+export function warnBeforeUnload(): () => void {
+  const warn = (event: BeforeUnloadEvent) => event.preventDefault()
+  window.addEventListener('beforeunload', warn)
+
+  return () => window.removeEventListener('beforeunload', warn)
+}
