@@ -1,0 +1,14 @@
+import type { Kind } from '@pli/domain/records'
+import { FIELDS, type FieldType } from '@pli/domain/tables'
+
+export type Column = readonly [name: string, type: FieldType]
+
+/** What devices receive. */
+export function syncedColumns(kind: Kind): Column[] {
+  return Object.entries(FIELDS[kind])
+}
+
+/** What rules read and write. */
+export function storedColumns(kind: Kind): Column[] {
+  return [...syncedColumns(kind), ['stamps', 'json']]
+}

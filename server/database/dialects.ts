@@ -1,0 +1,47 @@
+import type { FieldType } from '@pli/domain/tables'
+import { PostgresAdapter, sql, type Kysely, type RawBuilder } from 'kysely'
+
+import { POSTGRES_TYPES, SQLITE_TYPES, type ColumnTypes } from './columnTypes'
+
+/** All that the queries need to say differently on the two databases. */
+type Dialect = {
+  /** Ends a `create table` whose rows are read by ranges of their key. */
+  clustered: RawBuilder<unknown>
+  /** Takes one parameter, however many values there are. */
+  isAmong(column: string, values: readonly string[]): RawBuilder<boolean>
+  /** Aggregates the rows into the text of a JSON array of arrays, or null if there are none. */
+  jsonRows(columns: readonly (readonly [name: string, type: FieldType])[]): string
+  /** Makes other processes that migrate wait for this transaction. */
+  migrationLock: RawBuilder<unknown>
+  placeholder(index: number): string
+  types: ColumnTypes
+}
+
+const POSTGRES: Dialect = {
+  clustered: sql``,
+  isAmong: (column, values) => sql`${sql.id(column)} = any(${values})`,
+  jsonRows: columns => `json_agg(json_build_array(${columns.map(([name]) => `"${name}"`).join()}))::text`,
+  migrationLock: sql`select pg_advisory_xact_lock(hashtext('power-line-inspection migrations'))`,
+  placeholder: index => `$${index + 1}`,
+  types: POSTGRES_TYPES
+}
+
+function sqliteJsonValue([name, type]: readonly [string, FieldType]): string {
+  if (type === 'boolean') return `json(iif("${name}", 'true', 'false'))`
+
+  return type === 'json' ? `json("${name}")` : `"${name}"`
+}
+
+const SQLITE: Dialect = {
+  clustered: sql`without rowid`,
+  isAmong: (column, values) => sql`${sql.id(column)} in (select value from json_each(${JSON.stringify(values)}))`,
+  jsonRows: columns => `nullif(json_group_array(json_array(${columns.map(sqliteJsonValue).join()})), '[]')`,
+  // Every write transaction holds the file's lock from its start.
+  migrationLock: sql`select 1`,
+  placeholder: () => '?',
+  types: SQLITE_TYPES
+}
+
+export function dialectOf<Tables>(database: Kysely<Tables>): Dialect {
+  return database.getExecutor().adapter instanceof PostgresAdapter ? POSTGRES : SQLITE
+}

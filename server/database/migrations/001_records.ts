@@ -1,0 +1,132 @@
+import { sql, type Kysely } from 'kysely'
+
+import type { ColumnTypes } from '../columnTypes'
+import { dialectOf } from '../dialects'
+import { newId } from '../newId'
+
+/** Column names by type, and the columns that rules look records up by. */
+type RecordTable = Partial<Record<keyof ColumnTypes | 'lookups', string[]>>
+
+const ASSET_IDS = ['assetId', 'lineId']
+const ASSET_PLACE = ['assetLat', 'assetLon']
+const ASSET_TEXTS = ['assetName', 'assetType', 'lineName']
+
+const RECORD_TABLES: Record<string, RecordTable> = {
+  companies: { integer: ['createdAt', 'criticalDays', 'majorDays'], text: ['name'] },
+  documents: {
+    boolean: ['isUploaded'],
+    id: ['lineId', 'uploadedBy'],
+    integer: ['deletedAt', 'sizeBytes', 'uploadedAt'],
+    lookups: ['lineId'],
+    text: ['mimeType', 'title']
+  },
+  events: {
+    boolean: ['isStale'],
+    id: ['actorId', 'assigneeId', 'repairId'],
+    integer: ['at', 'dueAt'],
+    json: ['photoIds'],
+    lookups: ['repairId'],
+    text: ['holdReason', 'note', 'type']
+  },
+  findings: { id: ['inspectionId'], json: ['photoIds'], text: ['item', 'note', 'rating'] },
+  hazards: {
+    id: [...ASSET_IDS, 'bulkGroupId', 'createdBy', 'inspectionId'],
+    integer: ['createdAt'],
+    json: ['photoIds'],
+    real: ASSET_PLACE,
+    text: [...ASSET_TEXTS, 'description', 'severity', 'status', 'type']
+  },
+  inspections: {
+    id: [...ASSET_IDS, 'inspectorId'],
+    integer: ['completedAt', 'positionAt', 'startedAt'],
+    real: [...ASSET_PLACE, 'accuracyM', 'lat', 'lon'],
+    text: [...ASSET_TEXTS, 'worst']
+  },
+  lines: {
+    id: ['createdBy', 'endSubstationId', 'startSubstationId'],
+    integer: ['deletedAt', 'updatedAt'],
+    json: ['inspectorIds'],
+    real: ['voltageKv'],
+    text: ['name']
+  },
+  members: {
+    integer: ['lastSyncAt', 'removedAt'],
+    json: ['pastRoles'],
+    text: ['countryCode', 'crew', 'email', 'name', 'phoneE164', 'role']
+  },
+  photos: { boolean: ['isUploaded'], id: ['uploadedBy'], integer: ['takenAt'], real: ['lat', 'lon'] },
+  poles: {
+    id: ['lineId', 'position'],
+    integer: ['deletedAt'],
+    lookups: ['lineId'],
+    real: ['lat', 'lon'],
+    text: ['address', 'number']
+  },
+  repairs: {
+    boolean: ['hasLateEvidence'],
+    id: [...ASSET_IDS, 'assignedBy', 'assigneeId', 'bulkGroupId', 'reporterId', 'sourceId', 'turnId', 'verifiedBy'],
+    integer: ['assignedAt', 'createdAt', 'doneAt', 'dueAt', 'number', 'openedAt', 'turnAt', 'updatedAt', 'verifiedAt'],
+    json: ['donePhotoIds', 'photoIds'],
+    lookups: ['assetId'],
+    real: ASSET_PLACE,
+    text: [
+      ...ASSET_TEXTS,
+      'doneNote',
+      'holdReason',
+      'item',
+      'note',
+      'sentBackReason',
+      'severity',
+      'sourceType',
+      'status'
+    ]
+  },
+  substations: { integer: ['deletedAt'], real: ['lat', 'lon'], text: ['address', 'name'] }
+}
+
+export async function createRecords(database: Kysely<unknown>, types: ColumnTypes): Promise<void> {
+  const { schema } = database
+  const companyTable = (name: string) =>
+    schema
+      .createTable(name)
+      .addColumn('companyId', types.id, column => column.notNull())
+      .addColumn('id', types.id, column => column.notNull())
+      .addPrimaryKeyConstraint(`${name}_key`, ['companyId', 'id'])
+      .modifyEnd(dialectOf(database).clustered)
+
+  for (const [name, { lookups = [], ...columns }] of Object.entries(RECORD_TABLES)) {
+    let table = companyTable(name).addColumn('version', types.integer, column => column.notNull())
+    for (const [type, names] of Object.entries(columns)) {
+      for (const column of names) table = table.addColumn(column, types[type as keyof ColumnTypes])
+    }
+    await table.addColumn('stamps', types.json).execute()
+    for (const column of ['version', ...lookups]) {
+      await schema.createIndex(`${name}_${column}`).on(name).columns(['companyId', column]).execute()
+    }
+    if (columns.integer?.includes('deletedAt')) {
+      await schema
+        .createIndex(`${name}_deleted`)
+        .on(name)
+        .column('deletedAt')
+        .where('deletedAt', 'is not', null)
+        .execute()
+    }
+  }
+
+  await companyTable('appliedCommands')
+    .addColumn('counter', types.integer, column => column.notNull())
+    .addColumn('userId', types.id, column => column.notNull())
+    .execute()
+  await schema
+    .createTable('counters')
+    .addColumn('companyId', types.id, column => column.primaryKey().notNull())
+    .addColumn('counter', types.integer, column => column.notNull())
+    .addColumn('purgeHorizon', types.integer, column => column.notNull())
+    .addColumn('repairNumber', types.integer, column => column.notNull())
+    .execute()
+  await schema
+    .createTable('epoch')
+    .addColumn('id', types.id, column => column.primaryKey().notNull())
+    .execute()
+  await sql`insert into epoch (id) values (${newId()})`.execute(database)
+}

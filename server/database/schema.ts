@@ -1,0 +1,26 @@
+import type { Kind, RecordOf } from '@pli/domain/records'
+import type { Kysely } from 'kysely'
+
+/** Lists and flags read differently on the two databases, so they are left to `readRecords` and `upsertRows`. */
+type PlainFields<T> = { [F in keyof T as T[F] extends number | string | null ? F : never]: T[F] }
+
+type RecordTables = { [K in Kind]: PlainFields<RecordOf[K]> & { companyId: string } }
+
+export type Counters = {
+  /** The version of the company's latest write. Its row is the company's write lock. */
+  counter: number
+  /** The highest version that was purged. A device with an earlier cursor may have missed that deletion. */
+  purgeHorizon: number
+  repairNumber: number
+}
+
+type SyncTables = {
+  appliedCommands: { companyId: string; counter: number; id: string; userId: string }
+  counters: Counters & { companyId: string }
+  /** One row. A restore changes its id. */
+  epoch: { id: string }
+  migrations: { number: number }
+}
+
+export type Schema = RecordTables & SyncTables
+export type Database = Kysely<Schema>

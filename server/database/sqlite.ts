@@ -1,0 +1,57 @@
+import { mkdirSync } from 'node:fs'
+import { join } from 'node:path'
+
+import Sqlite from 'better-sqlite3'
+import {
+  CompiledQuery,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type Dialect,
+  type SqliteDatabase,
+  type TransactionSettings
+} from 'kysely'
+
+const KEPT_STATEMENTS = 500
+const BUSY_TIMEOUT_MS = 30_000
+
+export function sqlitePath(dataDir: string): string {
+  return join(dataDir, 'database.sqlite')
+}
+
+/** Kysely compiles a statement at every use, which costs more than most of ours take to run. */
+function keepingStatements(file: Sqlite.Database): SqliteDatabase {
+  const statements = new Map<string, Sqlite.Statement>()
+
+  return {
+    close: () => file.close(),
+    get inTransaction() {
+      return file.inTransaction
+    },
+    prepare(text) {
+      if (statements.size >= KEPT_STATEMENTS) statements.clear()
+      if (!statements.has(text)) statements.set(text, file.prepare(text))
+
+      return statements.get(text)!
+    }
+  }
+}
+
+/** A transaction that read first would fail at its first write, not wait, if another process wrote meanwhile. */
+class LockingDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw(settings?.accessMode === 'read only' ? 'begin' : 'begin immediate'))
+  }
+}
+
+export function connectSqlite(dataDir: string): Dialect {
+  mkdirSync(dataDir, { mode: 0o700, recursive: true })
+  const file = new Sqlite(sqlitePath(dataDir), { timeout: BUSY_TIMEOUT_MS })
+  file.pragma('journal_mode = WAL')
+  // A commit is on the disk before a device is told so.
+  file.pragma('synchronous = FULL')
+  file.pragma('foreign_keys = ON')
+  const config = { database: keepingStatements(file) }
+
+  return Object.assign(new SqliteDialect(config), { createDriver: () => new LockingDriver(config) })
+}

@@ -1,0 +1,98 @@
+import { isKnownCommand, parseInput, runCommand, type CommandType } from '@pli/domain/commands/index'
+import { Refusal } from '@pli/domain/errors'
+import type { CommandResult, Envelope, Owner } from '@pli/domain/protocol'
+
+import { dialectOf } from '../database/dialects'
+import type { Database } from '../database/schema'
+import { readActor, runBatch, type AppliedCommand } from './runBatch'
+import { withCompanyLock } from './withCompanyLock'
+
+export type Sender = Owner & {
+  deviceId: string
+  now: number
+  /** Told of a rule that failed for a reason other than a refusal. */
+  onFault?: (error: unknown, type: string) => void
+  /** By the device's clock. */
+  sentAt: number
+}
+
+async function readApplied(database: Database, companyId: string, ids: string[]): Promise<AppliedCommand[]> {
+  return database
+    .selectFrom('appliedCommands')
+    .select(['counter', 'id', 'userId'])
+    .where('companyId', '=', companyId)
+    .where(dialectOf(database).isAmong('id', ids))
+    .execute()
+}
+
+/** Applies each command whole or not at all, in order, and commits them together. */
+export function executeCommands(
+  database: Database,
+  { companyId, deviceId, now, onFault, sentAt, userId }: Sender,
+  envelopes: readonly Envelope[]
+): Promise<CommandResult[]> {
+  const clockOffset = now - sentAt
+  const inputs = new Map<Envelope, unknown>()
+
+  function inputOf(envelope: Envelope, type: CommandType): unknown {
+    if (!inputs.has(envelope)) inputs.set(envelope, parseInput(type, envelope.input))
+
+    return inputs.get(envelope)
+  }
+
+  return withCompanyLock(database, companyId, async (transaction, counters) => {
+    const actor = await readActor(transaction, companyId, userId)
+    const ids = envelopes.map(envelope => envelope.id)
+    const earlier = await readApplied(transaction, companyId, ids)
+
+    const { faults, results } = await runBatch(transaction, companyId, counters, batch => {
+      const applied = new Map(earlier.map(command => [command.id, command]))
+      const failed: [error: unknown, type: string][] = []
+
+      function execute(envelope: Envelope): CommandResult {
+        const { id, madeAt, seen } = envelope
+        const remembered = applied.get(id)
+        if (remembered && remembered.userId !== userId) throw new Refusal('conflict')
+        if (remembered) return { counter: remembered.counter, id, outcome: 'applied' }
+        if (!isKnownCommand(envelope)) return { id, outcome: 'unsupported' }
+
+        const input = inputOf(envelope, envelope.type)
+        const at = Math.max(0, Math.min(madeAt + clockOffset, now))
+        const counter = batch.apply((records, version) =>
+          runCommand(envelope.type, input, {
+            actor,
+            at,
+            clockOffset,
+            commandId: id,
+            companyId,
+            deviceId,
+            isReplay: false,
+            records,
+            seen,
+            version
+          })
+        )
+        applied.set(id, { counter, id, userId })
+        batch.remember({ counter, id, userId })
+
+        return { counter, id, outcome: 'applied' }
+      }
+
+      function attempt(envelope: Envelope): CommandResult {
+        try {
+          return execute(envelope)
+        } catch (error) {
+          if (!(error instanceof Refusal)) failed.push([error, envelope.type])
+          const { reason } = error instanceof Refusal ? error : new Refusal('internal')
+
+          return { id: envelope.id, outcome: 'refused', reason }
+        }
+      }
+
+      return { faults: failed, results: envelopes.map(attempt) }
+    })
+    for (const [error, type] of faults) onFault?.(error, type)
+
+    return results
+  })
+}

@@ -1,0 +1,47 @@
+import type { Member } from '@pli/domain/records'
+import { runRule, type Context } from '@pli/domain/rules'
+
+import { newId } from '../database/newId'
+import type { Database } from '../database/schema'
+import { readActor, runBatch } from './runBatch'
+import { withCompanyLock } from './withCompanyLock'
+
+type Occasion = {
+  /** The id of a current member, or a whole member who is not in the company yet. */
+  actor: Member | string
+  companyId: string
+  now: number
+}
+
+/**
+ * Runs a rule of the server's own, such as a change of membership, within the caller's transaction if it passes one.
+ * Like a command's rule it must be pure, since it runs more than once. Returns its value, or throws its `Refusal`.
+ */
+export function runServerRule<T>(
+  database: Database,
+  { actor: who, companyId, now }: Occasion,
+  rule: (context: Context) => T
+): Promise<T> {
+  return withCompanyLock(database, companyId, async (transaction, counters) => {
+    const actor = typeof who === 'string' ? await readActor(transaction, companyId, who) : who
+    const commandId = newId()
+    const fixed = { actor, at: now, clockOffset: 0, commandId, companyId, deviceId: 'server', isReplay: false }
+
+    return runBatch(transaction, companyId, counters, batch => {
+      let value!: T
+      batch.apply((records, version) => {
+        const writes = runRule({ ...fixed, records, seen: counters.counter, version }, context => {
+          value = rule(context)
+        })
+        // A timeline entry shows this id to every member, and a command under the same id would overwrite the entry.
+        if (writes.some(write => write.kind === 'events')) {
+          batch.remember({ counter: version, id: commandId, userId: fixed.deviceId })
+        }
+
+        return writes
+      })
+
+      return value
+    })
+  })
+}
