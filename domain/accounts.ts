@@ -78,3 +78,4 @@ export type Profile = z.output<typeof profileSchema>
 export type SignUp = z.output<typeof signUpSchema>
 export type AccountChanges = z.output<typeof accountChangesSchema>
 export type MemberChanges = z.output<typeof memberChangesSchema>
+export type CodeProof = z.output<typeof codeProofSchema>

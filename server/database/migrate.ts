@@ -3,12 +3,13 @@ import type { Kysely } from 'kysely'
 import type { ColumnTypes } from './columnTypes'
 import { dialectOf } from './dialects'
 import { createRecords } from './migrations/001_records'
+import { createAccounts } from './migrations/002_accounts'
 import type { Database } from './schema'
 
 type Migration = (database: Kysely<unknown>, types: ColumnTypes) => Promise<void>
 
 /** Append only: a released migration never changes. */
-const MIGRATIONS: readonly Migration[] = [createRecords]
+const MIGRATIONS: readonly Migration[] = [createRecords, createAccounts]
 
 /** Kysely's own migrator takes no lock and no transaction on SQLite. Here all that is due runs, or none of it. */
 export async function migrate(database: Database): Promise<void> {

@@ -1,6 +1,8 @@
 import type { Kind, RecordOf } from '@pli/domain/records'
 import type { Kysely } from 'kysely'
 
+import type { AccountTables } from './accountTables'
+
 /** Lists and flags read differently on the two databases, so they are left to `readRecords` and `upsertRows`. */
 type PlainFields<T> = { [F in keyof T as T[F] extends number | string | null ? F : never]: T[F] }
 
@@ -22,5 +24,5 @@ type SyncTables = {
   migrations: { number: number }
 }
 
-export type Schema = RecordTables & SyncTables
+export type Schema = AccountTables & RecordTables & SyncTables
 export type Database = Kysely<Schema>

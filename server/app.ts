@@ -1,0 +1,76 @@
+import { constants } from 'node:zlib'
+
+import fastifyCompress from '@fastify/compress'
+import fastifyHelmet from '@fastify/helmet'
+import { HOUR, MINUTE } from '@pli/domain/time'
+import Fastify from 'fastify'
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod'
+
+import { openDatabase } from './database/openDatabase'
+import { describeApi } from './http/describeApi'
+import { guardRoutes } from './http/guardRoutes'
+import { loggerOptions, type Output } from './http/logging'
+import { repeatWhileOpen } from './http/repeatWhileOpen'
+import { replyWithError } from './http/replyWithError'
+import { SECURITY_HEADERS } from './http/securityHeaders'
+import { serveWebApp } from './http/serveWebApp'
+import type { App } from './http/types'
+import { createMailer } from './mail/createMailer'
+import { openMedia } from './media/openMedia'
+import { ROUTES } from './routes'
+import type { Services } from './services'
+import { mediaSettings, type Settings } from './settings'
+import { dropExpired } from './useCases/accounts/dropExpired'
+
+type Surroundings = {
+  now?: () => number
+  /** Takes the log, and a local server's sign-in codes. */
+  output?: Output
+}
+
+/** Routes that take more say so themselves. */
+const BODY_BYTES = 256 * 1024
+
+/** Closing the app lets running requests finish, then closes the database. */
+export async function createApp(
+  settings: Settings,
+  { now = Date.now, output = process.stdout }: Surroundings = {}
+): Promise<{ app: App; services: Services }> {
+  const app = Fastify({
+    bodyLimit: BODY_BYTES,
+    frameworkErrors: replyWithError,
+    logger: loggerOptions(settings, output),
+    // Room for the largest document on a weak signal.
+    requestTimeout: 20 * MINUTE,
+    return503OnClosing: false,
+    trustProxy: settings.TRUST_PROXY
+  }).withTypeProvider<ZodTypeProvider>()
+  const database = await openDatabase({ databaseUrl: settings.DATABASE_URL, dataDir: settings.DATA_DIR })
+  app.addHook('onClose', () => database.destroy())
+  const services: Services = {
+    database,
+    log: app.log,
+    mailer: createMailer(settings, output),
+    media: openMedia(mediaSettings(settings)),
+    now,
+    settings
+  }
+
+  app.setValidatorCompiler(validatorCompiler)
+  app.setSerializerCompiler(serializerCompiler)
+  app.setErrorHandler(replyWithError)
+  await app.register(fastifyHelmet, SECURITY_HEADERS)
+  await app.register(fastifyCompress, {
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+    zlibOptions: { level: 3 }
+  })
+  guardRoutes(app, services)
+  await describeApi(app)
+  for (const addRoutes of ROUTES) await addRoutes(app, services)
+  await serveWebApp(app)
+  repeatWhileOpen(app, HOUR, () => dropExpired(services))
+
+  return { app, services }
+}

@@ -1,0 +1,30 @@
+import { program } from 'commander'
+
+import { description, name, version } from '../../package.json'
+import { readSettings } from '../settings'
+import { serve } from './serve'
+
+program
+  .name(name)
+  .description(description)
+  .version(version)
+  .addHelpText(
+    'after',
+    `
+Settings are environment variables. The main ones:
+  PORT, HOST    where to listen (3000, localhost)
+  DATA_DIR      the database and media (./data)
+  PUBLIC_URL    the https:// address of a deployed server; needs SMTP_URL
+docs/operation.md lists them all.`
+  )
+
+program
+  .command('serve', { isDefault: true })
+  .description('serve the API and the web app (the default)')
+  .action(() => serve(readSettings(process.env)))
+
+try {
+  await program.parseAsync()
+} catch (error) {
+  program.error(error instanceof Error ? error.message : String(error))
+}

@@ -1,0 +1,39 @@
+import type { AddressInfo } from 'node:net'
+
+import { SECOND } from '@pli/domain/time'
+
+import { createApp } from '../app'
+import { isDeployed, type Settings } from '../settings'
+
+const DRAIN_TIME = 25 * SECOND
+
+function addressOf({ HOST }: Settings, { port }: AddressInfo): string {
+  // Passkeys work at localhost and not at an IP address.
+  const host = ['0.0.0.0', '::'].includes(HOST) ? 'localhost' : HOST
+
+  return `http://${host.includes(':') ? `[${host}]` : host}:${port}`
+}
+
+export async function serve(settings: Settings): Promise<void> {
+  const { app } = await createApp(settings)
+  try {
+    await app.listen({ host: settings.HOST, port: settings.PORT })
+  } catch (error) {
+    await app.close()
+    const { message } = error as Error
+    throw new Error(`Cannot listen with HOST=${settings.HOST} and PORT=${settings.PORT}: ${message}`, { cause: error })
+  }
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => {
+      // A stalled upload must not outlast the supervisor's patience. The phone sends it again.
+      setTimeout(() => app.server.closeAllConnections(), DRAIN_TIME).unref()
+      void app.close()
+    })
+  }
+  const mode = isDeployed(settings)
+    ? `Users reach it at ${settings.PUBLIC_URL}`
+    : 'Local mode: sign-in codes are printed here.'
+  process.stdout.write(
+    `Power Line Inspection is at ${addressOf(settings, app.server.address() as AddressInfo)}\n${mode}\n`
+  )
+}

@@ -1,0 +1,45 @@
+import { CODE_MINUTES } from '@pli/domain/accounts'
+import { SECOND } from '@pli/domain/time'
+import { createTransport } from 'nodemailer'
+
+import type { Output } from '../http/logging'
+import type { Settings } from '../settings'
+
+export type Mailer = { delivery: 'email' | 'terminal'; sendCode(email: string, code: string): Promise<void> }
+
+/** Shorter than the app's patience, so that the user hears of a dead mail server. */
+const SMTP_TIMEOUT = 10 * SECOND
+
+export function createMailer({ MAIL_FROM, PUBLIC_URL, SMTP_URL }: Settings, terminal: Output): Mailer {
+  if (!PUBLIC_URL) {
+    return {
+      delivery: 'terminal',
+      async sendCode(email, code) {
+        terminal.write(`Sign-in code for ${email}: ${code}\n`)
+      }
+    }
+  }
+  const transport = createTransport({
+    connectionTimeout: SMTP_TIMEOUT,
+    greetingTimeout: SMTP_TIMEOUT,
+    socketTimeout: SMTP_TIMEOUT,
+    url: SMTP_URL
+  })
+  const { hostname } = new URL(PUBLIC_URL)
+
+  return {
+    delivery: 'email',
+    async sendCode(email, code) {
+      await transport.sendMail({
+        from: { address: MAIL_FROM ?? `no-reply@${hostname}`, name: 'Power Line Inspection' },
+        subject: `${code} is your Power Line Inspection code`,
+        text: [
+          `Your code for ${hostname} is ${code}.`,
+          `It works once, for ${CODE_MINUTES} minutes. Do not pass it on.`,
+          'If you did not ask for it, you can ignore this message.'
+        ].join('\n\n'),
+        to: { address: email, name: '' }
+      })
+    }
+  }
+}

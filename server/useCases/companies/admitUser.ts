@@ -1,0 +1,38 @@
+import { Refusal } from '@pli/domain/errors'
+import type { Member } from '@pli/domain/records'
+import type { Role } from '@pli/domain/rights'
+
+import { readRecord } from '../../database/readRecords'
+import type { Store } from '../../services'
+import { runServerRule } from '../../sync/runServerRule'
+import { contactOf } from '../accounts/changeAccount'
+
+/** Makes a user with no company a member of this one. Run it under the company's lock. */
+export async function admitUser(
+  { database, now }: Store,
+  companyId: string,
+  userId: string,
+  role: Role
+): Promise<void> {
+  const user = await database
+    .updateTable('users')
+    .set({ companyId })
+    .where('id', '=', userId)
+    .where('companyId', 'is', null)
+    .returningAll()
+    .executeTakeFirst()
+  if (!user) throw new Refusal('already_member')
+  const former = await readRecord(database, companyId, 'members', userId)
+  const pastRoles = former ? [...former.pastRoles, { role: former.role, until: former.removedAt ?? now() }] : []
+  const actor: Member = {
+    ...contactOf(user),
+    crew: null,
+    id: userId,
+    lastSyncAt: null,
+    pastRoles,
+    removedAt: null,
+    role,
+    version: 0
+  }
+  await runServerRule(database, { actor, companyId, now: now() }, context => context.put('members', actor))
+}

@@ -1,0 +1,22 @@
+import { newId } from '../../database/newId'
+import type { Store } from '../../services'
+import { runServerRule } from '../../sync/runServerRule'
+import { withCompanyLock } from '../../sync/withCompanyLock'
+import { admitUser } from './admitUser'
+
+const DEFAULT_DUE_DAYS = { criticalDays: 1, majorDays: 30 }
+
+/** The founder becomes its first coordinator. */
+export async function createCompany(
+  { database, now }: Store,
+  founderId: string,
+  name: string,
+  companyId = newId()
+): Promise<void> {
+  await withCompanyLock(database, companyId, async transaction => {
+    await admitUser({ database: transaction, now }, companyId, founderId, 'tlc')
+    await runServerRule(transaction, { actor: founderId, companyId, now: now() }, context =>
+      context.put('companies', { ...DEFAULT_DUE_DAYS, createdAt: context.at, id: companyId, name })
+    )
+  })
+}
