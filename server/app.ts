@@ -45,7 +45,7 @@ export async function createApp(
     return503OnClosing: false,
     trustProxy: settings.TRUST_PROXY
   }).withTypeProvider<ZodTypeProvider>()
-  const database = await openDatabase({ databaseUrl: settings.DATABASE_URL, dataDir: settings.DATA_DIR })
+  const database = await openDatabase({ dataDir: settings.DATA_DIR, databaseUrl: settings.DATABASE_URL })
   app.addHook('onClose', () => database.destroy())
   const services: Services = {
     database,

@@ -17,8 +17,8 @@ export async function describeApi(app: App): Promise<void> {
       info: { title: 'Power Line Inspection', version },
       openapi: '3.1.0'
     },
-    transform: ({ route, schema = {}, ...rest }) => {
-      const response = { ...(schema.response as object | undefined), default: reasonBodySchema.describe('A refusal') }
+    transform: ({ route, schema, ...rest }) => {
+      const response = { ...(schema?.response as object | undefined), default: reasonBodySchema.describe('A refusal') }
       const security = route.config?.isPublic ? [] : [{ session: [] }]
 
       return jsonSchemaTransform({ ...rest, route, schema: { ...schema, response, security } })
