@@ -39,7 +39,7 @@ export function Distance({ prefix = '', to, ...textProps }: DistanceProps) {
   })
 
   return words === null ? null : (
-    <Text testID="distance" variant="smallBold" {...textProps}>
+    <Text testID="distance" variant="captionStrong" {...textProps}>
       {prefix + words}
     </Text>
   )

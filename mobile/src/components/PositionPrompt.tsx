@@ -1,0 +1,24 @@
+import { openLocationSettings } from '@device/location'
+import { useAction } from '@hooks/useAction'
+import { useLocationAccess, useReceiver } from '@hooks/usePosition'
+import { askForPosition, canLocate } from '@stores/position'
+
+import { Notice } from './Notice'
+
+type PositionPromptProps = {
+  /** Ends the sentence "Allow location ...": "to see distances". */
+  purpose: string
+}
+
+/** Says why a screen wants the position before the system asks. Shows nothing once it can be had. */
+export function PositionPrompt({ purpose }: PositionPromptProps) {
+  useReceiver()
+  const access = useLocationAccess()
+  const { run: ask } = useAction(askForPosition)
+  if (!access || canLocate(access)) return null
+
+  const where = access.canAsk ? '' : openLocationSettings ? ' in Settings' : ' in this browser’s site settings'
+  const request = access.isServiceOn ? `Allow location${where}` : 'Turn on location services'
+
+  return <Notice icon="locateOff" message={`${request} ${purpose}.`} onPress={ask} />
+}
