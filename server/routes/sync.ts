@@ -1,0 +1,41 @@
+import { Refusal } from '@pli/domain/errors'
+import { LIMITS } from '@pli/domain/limits'
+import { pageRequestSchema, syncReplySchema, syncRequestSchema, tableSchema } from '@pli/domain/protocol'
+import type { FastifyReply } from 'fastify'
+
+import type { App } from '../http/types'
+import type { Services } from '../services'
+import { answerSync } from '../sync/answerSync'
+import { readStanding } from '../sync/readStanding'
+import { readCopyPage } from '../sync/readTables'
+
+/** Text bypasses the serializer, so the response schemas here only describe. Tests hold the replies to them. */
+function sendJsonText(reply: FastifyReply, text: string): FastifyReply {
+  return reply.type('application/json').send(text)
+}
+
+export function syncRoutes(app: App, services: Services): void {
+  app.post(
+    '/sync',
+    {
+      bodyLimit: LIMITS.syncBytes,
+      schema: {
+        body: syncRequestSchema,
+        response: { 200: syncReplySchema },
+        summary: 'Apply queued commands and get the changes since a cursor'
+      }
+    },
+    async ({ body, caller }, reply) => sendJsonText(reply, await answerSync(services, caller, body))
+  )
+
+  app.post(
+    '/sync/copy',
+    { schema: { body: pageRequestSchema, response: { 200: tableSchema }, summary: 'Get one page of a fresh copy' } },
+    async ({ body, caller }, reply) => {
+      const { epoch } = await readStanding(services.database, caller, body)
+      if (epoch !== body.epoch) throw new Refusal('copy_outdated')
+
+      return sendJsonText(reply, await readCopyPage(services.database, body.companyId, body))
+    }
+  )
+}
