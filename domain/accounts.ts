@@ -29,7 +29,12 @@ export const accountSchema = z.object({
 export const sessionSchema = z.object({ account: accountSchema, token: z.string() })
 
 /** What the sign-in screens need to know of a server. */
-export const serverInfoSchema = z.object({ codeDelivery: z.enum(['email', 'terminal']), hasSample: z.boolean() })
+export const serverInfoSchema = z.object({
+  codeDelivery: z.enum(['email', 'terminal']),
+  hasSample: z.boolean(),
+  /** Passkeys work only through this host name, and on the platforms that the operator has set up. */
+  passkeys: z.object({ host: z.string(), platforms: z.array(z.string()) })
+})
 
 export const emailSchema = z
   .string()

@@ -2,6 +2,7 @@ import { program } from 'commander'
 
 import { description, name, version } from '../../package.json'
 import { readSettings } from '../settings'
+import { printDiagnostics } from './printDiagnostics'
 import { serve } from './serve'
 
 program
@@ -22,6 +23,13 @@ program
   .command('serve', { isDefault: true })
   .description('serve the API and the web app (the default)')
   .action(() => serve(readSettings(process.env)))
+
+program
+  .command('diagnostics')
+  .description("print the errors that users' apps have reported, newest first, as JSON lines")
+  .option('--email <address>', 'only those of this user')
+  .option('--limit <count>', 'how many to print', '100')
+  .action((options: { email?: string; limit: string }) => printDiagnostics(readSettings(process.env), options))
 
 try {
   await program.parseAsync()

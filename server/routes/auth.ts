@@ -3,10 +3,11 @@ import { codeRequestSchema, codeSignInSchema, serverInfoSchema, sessionSchema } 
 import { NO_CONTENT } from '../http/describeApi'
 import type { App } from '../http/types'
 import type { Services } from '../services'
+import { isDeployed } from '../settings'
 import { sendCode } from '../useCases/accounts/sendCode'
 import { closeSession } from '../useCases/accounts/sessions'
 import { signInWithCode } from '../useCases/accounts/signInWithCode'
-import { isDeployed } from '../settings'
+import { describePasskeys } from '../useCases/passkeys/relyingParty'
 
 export function authRoutes(app: App, services: Services): void {
   const config = { isPublic: true }
@@ -16,7 +17,8 @@ export function authRoutes(app: App, services: Services): void {
     { config, schema: { response: { 200: serverInfoSchema }, summary: 'Learn how this server signs users in' } },
     () => ({
       codeDelivery: services.mailer.delivery,
-      hasSample: !isDeployed(services.settings)
+      hasSample: !isDeployed(services.settings),
+      passkeys: describePasskeys(services.settings)
     })
   )
 

@@ -1,14 +1,20 @@
 import type { App } from '../http/types'
 import type { Services } from '../services'
+import { associationRoutes } from './associations'
 import { authRoutes } from './auth'
 import { companyRoutes } from './companies'
+import { diagnosticsRoutes } from './diagnostics'
 import { healthRoutes } from './health'
 import { meRoutes } from './me'
+import { passkeyRoutes } from './passkeys'
 import { syncRoutes } from './sync'
 
 export const ROUTES: ((app: App, services: Services) => void | Promise<void>)[] = [
   healthRoutes,
   authRoutes,
+  passkeyRoutes,
+  associationRoutes,
+  diagnosticsRoutes,
   meRoutes,
   syncRoutes,
   companyRoutes

@@ -1,0 +1,24 @@
+import type { ErrorEntry } from '@pli/domain/diagnostics'
+
+import type { Store } from '../services'
+import { countAttempt } from './countAttempt'
+
+export const ERRORS_PER_USER = 200
+
+/** Keeps a user's latest errors. Sending one twice stores it once. */
+export async function keepDiagnostics(store: Store, userId: string, entries: ErrorEntry[]): Promise<void> {
+  const { database, now } = store
+  await countAttempt(store, 'diagnosticsPerUser', userId)
+  await database
+    .insertInto('diagnostics')
+    .values(entries.map(entry => ({ ...entry, at: Math.min(entry.at, now()), userId })))
+    .onConflict(conflict => conflict.doNothing())
+    .execute()
+  const latest = database
+    .selectFrom('diagnostics')
+    .select('id')
+    .where('userId', '=', userId)
+    .orderBy('at', 'desc')
+    .limit(ERRORS_PER_USER)
+  await database.deleteFrom('diagnostics').where('userId', '=', userId).where('id', 'not in', latest).execute()
+}
