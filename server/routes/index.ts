@@ -7,6 +7,7 @@ import { diagnosticsRoutes } from './diagnostics'
 import { healthRoutes } from './health'
 import { meRoutes } from './me'
 import { passkeyRoutes } from './passkeys'
+import { sampleRoutes } from './sample'
 import { syncRoutes } from './sync'
 
 export const ROUTES: ((app: App, services: Services) => void | Promise<void>)[] = [
@@ -17,5 +18,6 @@ export const ROUTES: ((app: App, services: Services) => void | Promise<void>)[] 
   diagnosticsRoutes,
   meRoutes,
   syncRoutes,
+  sampleRoutes,
   companyRoutes
 ]
