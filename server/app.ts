@@ -17,10 +17,12 @@ import { serveWebApp } from './http/serveWebApp'
 import type { App } from './http/types'
 import { createMailer } from './mail/createMailer'
 import { openMedia } from './media/openMedia'
+import { sweepPartialFiles } from './media/partialFiles'
 import { ROUTES } from './routes'
 import type { Services } from './services'
 import { mediaSettings, type Settings } from './settings'
 import { dropExpired } from './useCases/accounts/dropExpired'
+import { purgeDeleted } from './useCases/purgeDeleted'
 
 type Surroundings = {
   now?: () => number
@@ -71,6 +73,8 @@ export async function createApp(
   for (const addRoutes of ROUTES) await addRoutes(app, services)
   await serveWebApp(app)
   repeatWhileOpen(app, HOUR, () => dropExpired(services))
+  repeatWhileOpen(app, HOUR, () => purgeDeleted(services))
+  repeatWhileOpen(app, HOUR, () => sweepPartialFiles(settings.DATA_DIR))
 
   return { app, services }
 }

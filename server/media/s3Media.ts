@@ -1,3 +1,4 @@
+import { openAsBlob } from 'node:fs'
 import { Readable } from 'node:stream'
 
 import { Refusal } from '@pli/domain/errors'
@@ -33,8 +34,9 @@ export function s3Media({ url, ...credentials }: S3Settings): Media {
     async remove(key) {
       await send(key, { method: 'DELETE' }, 'NoSuchKey')
     },
-    async write(key, body) {
-      return !!(await send(key, { body, headers: { 'if-none-match': '*' }, method: 'PUT' }, 'PreconditionFailed'))
+    async write(key, path) {
+      const init = { body: await openAsBlob(path), headers: { 'if-none-match': '*' }, method: 'PUT' }
+      await send(key, init, 'PreconditionFailed')
     }
   }
 }

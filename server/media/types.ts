@@ -8,6 +8,6 @@ export type Media = {
   read(key: string): Promise<StoredFile | undefined>
   /** Does nothing if there is no such file. */
   remove(key: string): Promise<void>
-  /** Resolves when the whole file is durable. False if the key has a file already, which is left as it is. */
-  write(key: string, content: Buffer): Promise<boolean>
+  /** Takes a file from `withPartialFile`, and resolves when it is durable. A key that has a file keeps that one. */
+  write(key: string, path: string): Promise<void>
 }

@@ -1,6 +1,7 @@
 import type { App } from '../http/types'
 import type { Services } from '../services'
 import { associationRoutes } from './associations'
+import { attachmentRoutes } from './attachments'
 import { authRoutes } from './auth'
 import { companyRoutes } from './companies'
 import { diagnosticsRoutes } from './diagnostics'
@@ -18,6 +19,7 @@ export const ROUTES: ((app: App, services: Services) => void | Promise<void>)[] 
   diagnosticsRoutes,
   meRoutes,
   syncRoutes,
+  attachmentRoutes,
   sampleRoutes,
   companyRoutes
 ]

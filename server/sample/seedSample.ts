@@ -4,6 +4,7 @@ import sharp from 'sharp'
 
 import { readRecord } from '../database/readRecords'
 import { mediaKey } from '../media/mediaKey'
+import { storeBytes } from '../media/storeBytes'
 import type { Services } from '../services'
 import { runServerRule } from '../sync/runServerRule'
 import { withCompanyLock } from '../sync/withCompanyLock'
@@ -15,7 +16,7 @@ import { sampleTerritory } from './territory'
 import { writeDocument } from './writeDocument'
 
 /** Photos of one defect share a drawing. */
-async function storePictures({ media }: Services, { companyId, pictures }: Script): Promise<void> {
+async function storePictures(services: Services, { companyId, pictures }: Script): Promise<void> {
   const drawings = new Map<string, Promise<[Buffer, Buffer]>>()
   await Promise.all(
     pictures.map(async ({ id, isRepaired, item }) => {
@@ -27,13 +28,13 @@ async function storePictures({ media }: Services, { companyId, pictures }: Scrip
         )
       }
       const [photo, thumbnail] = await drawings.get(subject)!
-      await media.write(mediaKey(companyId, 'photos', id), photo)
-      await media.write(mediaKey(companyId, 'thumbnails', id), thumbnail)
+      await storeBytes(services, mediaKey(companyId, 'photos', id), photo)
+      await storeBytes(services, mediaKey(companyId, 'thumbnails', id), thumbnail)
     })
   )
 }
 
-async function attachStructureList({ media }: Services, script: Script): Promise<string> {
+async function attachStructureList(services: Services, script: Script): Promise<string> {
   const content = await writeDocument(sampleTerritory().lines[0]!)
   const id = script.issue(1, script.people[0]!, script.now - 90 * DAY, 'attachDocument', {
     lineId: script.rounds[0]!.find(step => step.type === 'createLine')!.id,
@@ -41,7 +42,7 @@ async function attachStructureList({ media }: Services, script: Script): Promise
     sizeBytes: content.length,
     title: 'Structure list'
   })
-  await media.write(mediaKey(script.companyId, 'documents', id), content)
+  await storeBytes(services, mediaKey(script.companyId, 'documents', id), content)
 
   return id
 }

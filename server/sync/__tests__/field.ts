@@ -1,7 +1,10 @@
+import { randomBytes } from 'node:crypto'
+
 import { CHECKLISTS } from '@pli/domain/checklists'
 import { childId, repairIdOf } from '@pli/domain/ids'
 import { syncReplySchema, tableSchema } from '@pli/domain/protocol'
 import { fromTable } from '@pli/domain/tables'
+import sharp from 'sharp'
 
 import { newId } from '../../database/newId'
 
@@ -68,4 +71,18 @@ export function upload(user, kind, id, content) {
   form.set('file', new Blob([content]), 'file')
 
   return user.call('POST', `/${kind}?id=${id}`, form)
+}
+
+export const newDocument = (lineId, title = 'Plan') =>
+  command('attachDocument', { lineId, title, mimeType: 'application/pdf', sizeBytes: 1 })
+
+export const pdfOf = (bytes = 1000) => Buffer.concat([Buffer.from('%PDF-1.7\n'), randomBytes(bytes - 9)])
+
+export const pictureOf = (width = 800, height = 600) =>
+  sharp({ create: { width, height, channels: 3, background: `#${randomBytes(3).toString('hex')}` } })
+
+export async function download(user, path) {
+  const response = await user.send('GET', path)
+
+  return { status: response.status, headers: response.headers, bytes: Buffer.from(await response.arrayBuffer()) }
 }

@@ -1,0 +1,88 @@
+import fastifyMultipart from '@fastify/multipart'
+import type { AttachmentKind } from '@pli/domain/records'
+import { rootIdSchema } from '@pli/domain/schemas'
+import type { FastifyReply } from 'fastify'
+import { fileTypeStream } from 'file-type/node'
+import * as z from 'zod'
+
+import { NO_CONTENT } from '../http/describeApi'
+import type { App } from '../http/types'
+import { uploadedFile } from '../http/uploadedFile'
+import { checkSize } from '../media/acceptedFiles'
+import type { StoredFile } from '../media/types'
+import type { Services } from '../services'
+import { openAttachment } from '../useCases/attachments/openAttachment'
+import { storeAttachment } from '../useCases/attachments/storeAttachment'
+import { requireMember } from '../useCases/requireMember'
+
+/** Room in a request for the form around its file. */
+const FORM_BYTES = 16 * 1024
+
+const idOnly = z.object({ id: rootIdSchema })
+
+/** Whatever a file holds, a browser runs none of it. */
+function sendFile(reply: FastifyReply, { bytes, content }: StoredFile, type: string): FastifyReply {
+  return reply
+    .type(type)
+    .headers({ 'content-length': bytes, 'content-security-policy': "default-src 'none'; sandbox" })
+    .send(content)
+}
+
+/** RFC 8187, which leaves only letters, digits and a few marks unescaped. */
+function asDownload(title: string): string {
+  const name = encodeURIComponent(title).replace(/['()*]/g, mark => `%${mark.charCodeAt(0).toString(16)}`)
+
+  return `attachment; filename*=UTF-8''${name}`
+}
+
+function addUploadRoute(app: App, services: Services, kind: AttachmentKind): void {
+  const schema = {
+    description: 'The body is multipart/form-data with one part, named `file`. A repeat changes nothing.',
+    querystring: idOnly,
+    response: NO_CONTENT,
+    summary: `Upload the file of one of your ${kind}`
+  }
+  app.post(`/${kind}`, { schema }, async (request, reply) => {
+    const { companyId, member } = await requireMember(services, request.caller)
+    checkSize(kind, Number(request.headers['content-length'] ?? 0) - FORM_BYTES)
+    const upload = { content: uploadedFile(request), id: request.query.id, kind }
+    await storeAttachment(services, { companyId, userId: member.id }, upload)
+
+    return reply.code(204).send()
+  })
+}
+
+export async function attachmentRoutes(app: App, services: Services): Promise<void> {
+  await app.register(async (forms: App) => {
+    await forms.register(fastifyMultipart)
+    addUploadRoute(forms, services, 'photos')
+    addUploadRoute(forms, services, 'documents')
+  })
+
+  // These files are compressed already, and their length drives the app's progress bars.
+  const download = (summary: string) => ({ compress: false as const, schema: { params: idOnly, summary } })
+
+  app.get('/photos/:id', download('Get a photo as it was uploaded'), async ({ caller, params }, reply) => {
+    const photo = await openAttachment(services, caller, { ...params, kind: 'photos' })
+    const content = await fileTypeStream(photo.content)
+
+    return sendFile(reply, { ...photo, content }, content.fileType?.mime ?? 'application/octet-stream')
+  })
+
+  app.get(
+    '/photos/:id/thumbnail',
+    download('Get a small, upright JPEG of a photo'),
+    async ({ caller, params }, reply) =>
+      sendFile(
+        reply,
+        await openAttachment(services, caller, { ...params, kind: 'photos', shelf: 'thumbnails' }),
+        'image/jpeg'
+      )
+  )
+
+  app.get('/documents/:id', download('Get a document'), async ({ caller, params }, reply) => {
+    const { record, ...file } = await openAttachment(services, caller, { ...params, kind: 'documents' })
+
+    return sendFile(reply.header('content-disposition', asDownload(record.title)), file, record.mimeType)
+  })
+}
