@@ -3,6 +3,7 @@ import { program } from 'commander'
 import { description, name, version } from '../../package.json'
 import { readSettings } from '../settings'
 import { printDiagnostics } from './printDiagnostics'
+import { previewImport } from './previewImport'
 import { serve } from './serve'
 
 program
@@ -30,6 +31,20 @@ program
   .option('--email <address>', 'only those of this user')
   .option('--limit <count>', 'how many to print', '100')
   .action((options: { email?: string; limit: string }) => printDiagnostics(readSettings(process.env), options))
+
+program
+  .command('preview-import')
+  .description('print the poles of a CSV, XLSX, GeoJSON or KML file as the app would read them')
+  .argument('<file>')
+  .option('--line <name>', 'the line, if the file names none')
+  .option('--kv <n>', 'the voltage, where the file gives none')
+  .option(
+    '--column <field=header>',
+    'the column that holds line, kv, number, lat or lon; repeatable',
+    (pair, earlier?: string[]) => [...(earlier ?? []), pair]
+  )
+  .option('--sheet <name>', 'the sheet of a workbook')
+  .action(previewImport)
 
 try {
   await program.parseAsync()

@@ -6,6 +6,7 @@ import { authRoutes } from './auth'
 import { companyRoutes } from './companies'
 import { diagnosticsRoutes } from './diagnostics'
 import { healthRoutes } from './health'
+import { importRoutes } from './imports'
 import { meRoutes } from './me'
 import { passkeyRoutes } from './passkeys'
 import { sampleRoutes } from './sample'
@@ -21,5 +22,6 @@ export const ROUTES: ((app: App, services: Services) => void | Promise<void>)[] 
   syncRoutes,
   attachmentRoutes,
   sampleRoutes,
+  importRoutes,
   companyRoutes
 ]

@@ -1,0 +1,42 @@
+import { strToU8, zipSync } from 'fflate'
+
+type Cell = string | number | null | { dateSerial: number } | { error: string }
+
+const MAIN = 'xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main"'
+const RELATIONS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships'
+
+function cellXml(cell: Cell, address: string) {
+  if (cell === null) return ''
+  if (typeof cell === 'string') return `<c r="${address}" t="inlineStr"><is><t>${cell}</t></is></c>`
+  if (typeof cell === 'number') return `<c r="${address}"><v>${cell}</v></c>`
+
+  return 'error' in cell
+    ? `<c r="${address}" t="e"><v>${cell.error}</v></c>`
+    : `<c r="${address}" s="1"><v>${cell.dateSerial}</v></c>`
+}
+
+/** A small XLSX file. */
+export function workbook(sheets: Record<string, Cell[][]>, extraParts: Record<string, Uint8Array> = {}) {
+  const names = Object.keys(sheets)
+  const parts = {
+    'xl/workbook.xml': `<workbook ${MAIN} xmlns:r="${RELATIONS}"><sheets>${names.map((name, at) => `<sheet name="${name}" sheetId="${at + 1}" r:id="s${at}"/>`).join('')}</sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships><Relationship Id="st" Type="${RELATIONS}/styles" Target="styles.xml"/>${names.map((_, at) => `<Relationship Id="s${at}" Type="${RELATIONS}/worksheet" Target="worksheets/sheet${at}.xml"/>`).join('')}</Relationships>`,
+    'xl/styles.xml': `<styleSheet ${MAIN}><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>`,
+    ...Object.fromEntries(
+      Object.values(sheets).map((rows, at) => {
+        const data = rows.map(
+          (cells, row) =>
+            `<row r="${row + 1}">${cells.map((cell, column) => cellXml(cell, String.fromCharCode(65 + column) + (row + 1))).join('')}</row>`
+        )
+
+        return [
+          `xl/worksheets/sheet${at}.xml`,
+          `<worksheet ${MAIN}><sheetData>${data.join('')}</sheetData></worksheet>`
+        ]
+      })
+    )
+  }
+  const files = Object.fromEntries(Object.entries(parts).map(([name, xml]) => [name, strToU8(xml)]))
+
+  return Buffer.from(zipSync({ ...files, ...extraParts }, { level: 1, mtime: '2020-01-01' }))
+}

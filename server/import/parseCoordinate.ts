@@ -1,0 +1,49 @@
+const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i
+const HEMISPHERE = /^([NSEW])?\s*([^NSEW]+?)\s*([NSEW])?$/
+const PART = String.raw`(\d+(?:\.\d+)?)`
+const SEXAGESIMAL = new RegExp(
+  String.raw`^([+-])?${PART}(?:(?: ?[°D:-] ?| )${PART}(?:(?: ?['M:-] ?| )${PART})?)? ?[°'"]*$`
+)
+const HEMISPHERES = { lat: 'NS', lon: 'EW' }
+const LONGEST = 48
+
+/** Digits, signs and marks as a keyboard types them, whatever a word processor or a locale made of them. */
+function plain(text: string): string {
+  return text
+    .replace(/[º˚]/g, '°')
+    .replace(/[’‘′´]/g, "'")
+    .replace(/[”“″]/g, '"')
+    .normalize('NFKC')
+    .replace(/[\u2212\u2013]/g, '-')
+    .replaceAll(',', '.')
+    .replace(/^'/, '')
+    .toUpperCase()
+}
+
+/** A number with a decimal point or comma, or NaN. */
+export function parseNumber(text: string): number {
+  const spelled = DECIMAL.test(text) ? text : plain(text)
+
+  return DECIMAL.test(spelled) ? Number(spelled) : NaN
+}
+
+/** Degrees from decimal degrees, or from degrees, minutes and seconds. NaN for anything that could mean two things. */
+export function parseCoordinate(text: string, axis: 'lat' | 'lon'): number {
+  if (text.length > LONGEST) return NaN
+  const decimal = parseNumber(text)
+  if (!Number.isNaN(decimal)) return decimal
+
+  const [, before, body = '', after] = HEMISPHERE.exec(plain(text)) ?? []
+  const [, sign, degrees, minutes, seconds] = SEXAGESIMAL.exec(body) ?? []
+  const hemisphere = before ?? after
+  if (!degrees || (before && after) || (hemisphere && !HEMISPHERES[axis].includes(hemisphere))) return NaN
+  const isSouthOrWest = hemisphere === 'S' || hemisphere === 'W'
+  if (sign && hemisphere && (sign === '-') !== isSouthOrWest) return NaN
+  // In 42d47m10s the last letter is the unit, and not "south".
+  if (after === 'S' && body.includes('M')) return NaN
+  const hasEarlyFraction = (minutes && degrees.includes('.')) || (seconds && minutes!.includes('.'))
+  if (hasEarlyFraction || Number(minutes) >= 60 || Number(seconds) > 60) return NaN
+  const size = Number(degrees) + Number(minutes ?? 0) / 60 + Number(seconds ?? 0) / 3600
+
+  return sign === '-' || isSouthOrWest ? -size : size
+}
