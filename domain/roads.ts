@@ -8,7 +8,7 @@ import { latitudeSchema, longitudeSchema } from './schemas'
 const pointSchema = z.object({ lat: latitudeSchema, lon: longitudeSchema })
 
 export const directionsSchema = z.object({
-  distanceM: z.number().describe('The whole way, with the stretches off the road'),
+  distanceM: z.number().describe('Of the drive, without the stretches off the road'),
   durationS: z.number(),
   isEstimate: z.boolean().describe('No road leads there: the path is the direct line, and the figures come from it'),
   lastStretchM: z.number().describe('From the end of the path, where the road is left, to the destination'),

@@ -56,6 +56,8 @@ const settingsSchema = z
       .refine(url => url.protocol === 'https:' || url.hostname === 'localhost', 'must start with https://')
       .transform(url => url.origin)
       .optional(),
+    /** The ids of the companies that may use the roads and tiles. Unset, all may. */
+    ROADS_COMPANIES: commaSeparated(z.string().regex(/^[0-9a-z]+$/, 'must list company ids')).optional(),
     ROADS_FILE: fileSchema.optional(),
     S3_ACCESS_KEY_ID: z.string().optional(),
     S3_REGION: z.string().default('us-east-1'),

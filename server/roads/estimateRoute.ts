@@ -1,0 +1,18 @@
+import { distanceM, type Point } from '@pli/domain/geo'
+import type { Directions } from '@pli/domain/roads'
+
+/** How much longer than the direct line a drive usually is. */
+const DETOUR = 1.3
+const METRES_PER_SECOND = 50 / 3.6
+
+export function estimateRoute(from: Point, to: Point): Directions {
+  const metres = distanceM(from, to) * DETOUR
+
+  return {
+    distanceM: Math.round(metres),
+    durationS: Math.round(metres / METRES_PER_SECOND),
+    isEstimate: true,
+    lastStretchM: 0,
+    path: [from, to]
+  }
+}

@@ -1,0 +1,43 @@
+import { parentPort, workerData } from 'node:worker_threads'
+
+import type { Point } from '@pli/domain/geo'
+import type { TileSet } from '@pli/domain/roads'
+
+import { cutTile, LAST_ROAD_ZOOM, ROAD_LAYER } from './cutTile'
+import { findRoute } from './findRoute'
+import { addressAt } from './nearestRoad'
+import { buildNetwork } from './network'
+import { readRoads } from './readRoads'
+import { FIRST_ROAD_ZOOM } from './roadRules'
+import type { RoadSource, TileAddress } from './types'
+
+// The entry of the thread that holds the roads, so that a long route never holds up a sync.
+
+export type Answers = typeof answers
+export type Question = { [Name in keyof Answers]: [Name, ...Parameters<Answers[Name]>] }[keyof Answers]
+
+/** The parsed file is several times the size of the network, and is let go on return. */
+function load(source: RoadSource) {
+  const { ways, ...about } = readRoads(source)
+
+  return { about, network: buildNetwork(ways) }
+}
+
+const { about, network } = load(workerData as RoadSource)
+const answers = {
+  reverse: (point: Point) => addressAt(network, point),
+  route: (from: Point, to: Point) => findRoute(network, from, to),
+  tile: (address: TileAddress) => cutTile(network, address),
+  tileSet: (): TileSet => ({
+    ...about,
+    bounds: [network.index.minX, network.index.minY, network.index.maxX, network.index.maxY],
+    layers: [ROAD_LAYER],
+    maxZoom: LAST_ROAD_ZOOM,
+    minZoom: FIRST_ROAD_ZOOM,
+    type: 'vector'
+  })
+}
+
+parentPort!.on('message', ([name, ...input]: Question) => {
+  parentPort!.postMessage((answers[name] as (...given: typeof input) => unknown)(...input))
+})

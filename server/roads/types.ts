@@ -1,0 +1,22 @@
+import type { Point } from '@pli/domain/geo'
+import type { Directions, TileSet } from '@pli/domain/roads'
+
+export type TileAddress = { x: number; y: number; z: number }
+export type Tile = { bytes: Uint8Array; type: string }
+
+/** All that the product asks about roads. The operator's road file and the stand-in both sit behind it. */
+export type Guide = {
+  reverse(point: Point): Promise<string | null>
+  route(from: Point, to: Point): Promise<Directions>
+}
+
+export type Atlas = {
+  /** Null where there is nothing to draw. */
+  tile(address: TileAddress): Promise<Tile | null>
+  tileSet(): Promise<TileSet | null>
+}
+
+export type Closable = { close(): Promise<unknown> }
+
+/** A path, or the GeoJSON itself. */
+export type RoadSource = { file: string } | { geoJson: string }
