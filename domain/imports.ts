@@ -53,6 +53,8 @@ const pointSchema = z.tuple([z.string(), z.number(), z.number()])
 
 export const previewSchema = z.object({
   columns: columnsSchema,
+  /** The first values under each header. */
+  examples: z.array(z.string()),
   headers: z.array(z.string()),
   kind: z.enum(IMPORT_KINDS),
   /** In file order. A name or voltage is null when the file gives none. */

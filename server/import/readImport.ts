@@ -8,6 +8,14 @@ import { headersFor } from './headers'
 import { readPoles, readSubstations, type Assets } from './readAssets'
 import { checkCount, quote, refuseFile, type Table } from './table'
 
+const EXAMPLE_ROWS = 3
+
+function examplesOf(table: Table, header: string): string {
+  const cells = cellsOf({ ...table, rows: table.rows.slice(0, EXAMPLE_ROWS) }, header)
+
+  return [...new Set(cells.filter(Boolean))].map(quote).join(', ')
+}
+
 /** Repeats are often a sign of the wrong column, so this names one that would do. */
 function suggestNumbers(table: Table, columns: Columns): string {
   const unused = table.headers.filter(header => !Object.values(columns).includes(header))
@@ -42,7 +50,17 @@ export async function readImport(bytes: Buffer, choices: ImportChoices): Promise
 
   const kind = choices.kind ?? 'poles'
   const { columns, question } = chooseColumns(table, kind, choices)
-  const outline = { columns, headers, kind, notes, rowWord: isMap ? 'Feature' : 'Row', sheet, sheets } as const
+  const examples = headers.map(header => examplesOf(table, header))
+  const outline = {
+    columns,
+    examples,
+    headers,
+    kind,
+    notes,
+    rowWord: isMap ? 'Feature' : 'Row',
+    sheet,
+    sheets
+  } as const
   const obstacle = (columns.lat && columns.lon && checkCoordinates(table, columns.lat, columns.lon)) || question
   if (obstacle) return { ...outline, lines: [], obstacle, problemCount: 0, problems: [], substations: [] }
 
