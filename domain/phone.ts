@@ -15,3 +15,8 @@ export function toE164(typed: string, countryCode: string): string | null {
 export function formatPhone(e164: string): string {
   return parsePhoneNumberFromString(e164)?.formatInternational() ?? e164
 }
+
+/** Without the dialing code, for a field that shows that apart. */
+export function formatNational(e164: string): string {
+  return parsePhoneNumberFromString(e164)?.formatNational() ?? e164
+}

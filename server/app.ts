@@ -8,6 +8,7 @@ import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fas
 
 import { openDatabase } from './database/openDatabase'
 import { describeApi } from './http/describeApi'
+import { drainOnClose } from './http/drainOnClose'
 import { guardRoutes } from './http/guardRoutes'
 import { loggerOptions, type Output } from './http/logging'
 import { repeatWhileOpen } from './http/repeatWhileOpen'
@@ -68,6 +69,7 @@ export async function createApp(
     globalDecompression: false,
     zlibOptions: { level: 3 }
   })
+  drainOnClose(app)
   guardRoutes(app, services)
   await describeApi(app)
   for (const addRoutes of ROUTES) await addRoutes(app, services)

@@ -4,12 +4,16 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 
 import { isDiskFull } from '../database/isDiskFull'
 
+function describeSize(bytes: number): string {
+  return bytes < 1024 ** 2 ? `${bytes / 1024} KB` : megabytes(bytes)
+}
+
 function toRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error
   if (isDiskFull(error)) return new Refusal('storage_full')
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     return new Refusal('too_large', {
-      message: `The limit for this request is ${megabytes(request.routeOptions.bodyLimit)}.`
+      message: `The limit for this request is ${describeSize(request.routeOptions.bodyLimit)}.`
     })
   }
   const [problem] = error.validation ?? []

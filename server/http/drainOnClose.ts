@@ -1,0 +1,13 @@
+import type { App } from './types'
+
+/** A request under way at closing is answered, and its connection then ends, or it would be waited for while idle. */
+export function drainOnClose(app: App): void {
+  let isClosing = false
+  app.addHook('preClose', async () => {
+    isClosing = true
+  })
+  app.addHook('onSend', (_request, reply, payload, done) => {
+    if (isClosing) void reply.header('connection', 'close')
+    done(null, payload)
+  })
+}
