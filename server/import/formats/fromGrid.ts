@@ -1,9 +1,11 @@
 import { distinctHeaders, namesCoordinates } from '../headers'
 import { parseCoordinate } from '../parseCoordinate'
-import { checkCount, cleanCell, type Row, type Table } from '../table'
+import { checkCount, cleanCell, quote, type Row, type Table } from '../table'
 
 /** How far down a header is looked for. */
 export const HEADER_DEPTH = 50
+
+const SUMMARY = /^((grand |sub)?totals?|sum|summe|average):?$/i
 
 /** Undefined for a blank row. */
 export function toRow(raw: readonly string[], number: number): Row | undefined {
@@ -31,6 +33,18 @@ function findHeader(rows: readonly Row[]): number {
   return firstData < 0 ? 0 : firstData - 1
 }
 
+/** Says so of a row that is no asset's, which is clearer than naming its first bad cell. */
+function withFault(row: Row): Row {
+  const filled = row.cells.filter(cell => cell !== '')
+  if (SUMMARY.test(filled[0]!)) return { ...row, fault: 'This looks like a row of totals. Remove it.' }
+  if (filled.length > 1 && filled.some(cell => /\p{N}/u.test(cell))) return row
+
+  return {
+    ...row,
+    fault: `It has no coordinates. If ${quote(filled.join(', '))} is a note or a row of units, remove it.`
+  }
+}
+
 /** Finds the table in a sheet's rows, under any title. */
 export function fromGrid(grid: Row[]): Table {
   const at = findHeader(grid)
@@ -46,6 +60,6 @@ export function fromGrid(grid: Row[]): Table {
     isMap: false,
     notes,
     // Printed reports repeat their header on each page.
-    rows: rows.filter(({ cells }) => cells[0] !== header[0] || cells.join() !== repeated)
+    rows: rows.filter(({ cells }) => cells[0] !== header[0] || cells.join() !== repeated).map(withFault)
   }
 }
