@@ -1,0 +1,71 @@
+import { Refusal } from '@pli/domain/errors'
+import { reasonBodySchema } from '@pli/domain/protocol'
+import { SECOND } from '@pli/domain/time'
+
+export type RawReply = { body: string; status: number }
+
+export type RequestOptions = {
+  /** Sent as JSON, unless it is a form. */
+  body?: unknown
+  /** POST if there is a body, else GET. */
+  method?: 'DELETE' | 'GET' | 'PATCH' | 'POST'
+  signal?: AbortSignal
+  timeoutMs?: number
+}
+
+export type Upload = {
+  headers: Record<string, string>
+  id: string
+  onProgress: (fraction: number) => void
+  signal: AbortSignal
+  url: string
+}
+
+export type Connection = { serverUrl: string; token: string | null }
+
+/** No answer came from our server: there is no signal, or a proxy or a captive portal answered in its place. */
+export class Unreachable extends Error {
+  constructor() {
+    super('The server cannot be reached. Check your connection and try again.')
+  }
+}
+
+export function bearerHeaders({ token }: Connection): Record<string, string> {
+  return token ? { authorization: `Bearer ${token}` } : {}
+}
+
+/** A status alone is never believed: only our server's own words sign a user out or erase their data. */
+export function readReply<T>({ body, status }: RawReply): T {
+  if (status === 204) return undefined as T
+  let parsed: unknown
+  try {
+    parsed = JSON.parse(body)
+  } catch {
+    throw new Unreachable()
+  }
+  if (status >= 200 && status < 300) return parsed as T
+  const reason = reasonBodySchema.safeParse(parsed).data
+
+  throw reason ? new Refusal(reason.code, reason) : new Unreachable()
+}
+
+export async function send<T>(connection: Connection, path: string, options: RequestOptions = {}): Promise<T> {
+  const { body, method = body === undefined ? 'GET' : 'POST', signal, timeoutMs = 30 * SECOND } = options
+  const isJson = body !== undefined && !(body instanceof FormData)
+  const limit = new AbortController()
+  const abort = () => limit.abort()
+  const timer = setTimeout(abort, timeoutMs)
+  signal?.addEventListener('abort', abort)
+
+  const reply = await fetch(connection.serverUrl + path, {
+    body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
+    headers: { ...bearerHeaders(connection), ...(isJson && { 'content-type': 'application/json' }) },
+    method,
+    signal: limit.signal
+  })
+    .then(async response => ({ body: await response.text(), status: response.status }))
+    .catch(() => Promise.reject(new Unreachable()))
+    .finally(() => clearTimeout(timer))
+
+  return readReply(reply)
+}

@@ -1,0 +1,61 @@
+import type { PageRequest, SyncReply, SyncRequest } from '@pli/domain/protocol'
+import type { AttachmentKind } from '@pli/domain/records'
+import type { Table } from '@pli/domain/tables'
+import { MINUTE } from '@pli/domain/time'
+
+import { bearerHeaders, readReply, send, Unreachable, type Connection, type RawReply, type Upload } from './http'
+
+export type Transport = {
+  fetchPage(request: PageRequest): Promise<Table>
+  isReachable(): Promise<boolean>
+  sync(request: SyncRequest): Promise<SyncReply>
+  upload(kind: AttachmentKind, id: string, onProgress: (fraction: number) => void): Promise<void>
+}
+
+/** Long enough for a page of records on one bar of signal. */
+const PATIENCE = 2 * MINUTE
+
+export function createTransport(
+  connection: () => Promise<Connection>,
+  uploadFile: (upload: Upload) => Promise<RawReply>
+): Transport {
+  async function post<T>(path: string, body: unknown, expectedField: keyof T & string): Promise<T> {
+    const reply = await send<T | undefined>(await connection(), path, { body, timeoutMs: PATIENCE })
+    if (!Array.isArray(reply?.[expectedField])) throw new Unreachable()
+
+    return reply
+  }
+
+  async function upload(kind: AttachmentKind, id: string, onProgress: (fraction: number) => void): Promise<void> {
+    const current = await connection()
+    // A large file may take as long as it needs while its bytes keep moving.
+    const stall = new AbortController()
+    const watch = () => setTimeout(() => stall.abort(), PATIENCE)
+    let timer = watch()
+    const reply = await uploadFile({
+      headers: bearerHeaders(current),
+      id,
+      onProgress(fraction) {
+        clearTimeout(timer)
+        timer = watch()
+        onProgress(fraction)
+      },
+      signal: stall.signal,
+      url: `${current.serverUrl}/${kind}?id=${id}`
+    }).finally(() => clearTimeout(timer))
+    if (readReply(reply) !== undefined) throw new Unreachable()
+  }
+
+  return {
+    fetchPage: request => post<Table>('/sync/copy', request, 'rows'),
+    isReachable: () =>
+      connection()
+        .then(current => send(current, '/health'))
+        .then(
+          () => true,
+          () => false
+        ),
+    sync: request => post<SyncReply>('/sync', request, 'results'),
+    upload
+  }
+}

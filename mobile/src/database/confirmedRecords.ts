@@ -1,0 +1,102 @@
+import type { CopyPage, SyncReply } from '@pli/domain/protocol'
+import type { Kind, RecordOf, Records } from '@pli/domain/records'
+import { KINDS, type Table } from '@pli/domain/tables'
+import type { KeyValue } from '@utils/keyValue'
+
+import { openCopy, type Copy, type Manifest } from './copy'
+import { readJson } from './readJson'
+
+/** The ids that changed, by kind; 'all' when any may have. */
+export type Changes = ReadonlyMap<Kind, ReadonlySet<string> | 'all'>
+export type ConfirmedRecords = ReturnType<typeof openConfirmedRecords>
+
+const EVERYTHING: Changes = new Map(KINDS.map(kind => [kind, 'all']))
+
+/** These ids start with their parent's, so one parent's history is in one bucket. */
+const PARENT_FIELDS: Partial<Record<Kind, string>> = { events: 'repairId', findings: 'inspectionId' }
+
+/**
+ * What the server has confirmed. A fresh copy is built beside the current one and replaces it only when complete;
+ * the very first is shown as it arrives.
+ */
+export function openConfirmedRecords(store: KeyValue, newId: () => string) {
+  function open(key: string): Copy | undefined {
+    const manifest = readJson<Manifest>(store, key)
+
+    return manifest && openCopy(store, manifest)
+  }
+
+  let current = open('current')
+  let incoming = open('incoming')
+  if (incoming?.manifest.generation === current?.manifest.generation || incoming?.isDamaged()) incoming = undefined
+  const shown = () => current ?? incoming
+  const save = (key: string, manifest: Manifest) => store.set({ [key]: JSON.stringify(manifest) })
+
+  function removeCopiesBut(kept: Copy | undefined): Promise<void> {
+    return store.remove(
+      store.keys().filter(key => key !== 'current' && key.split('/')[0] !== kept?.manifest.generation)
+    )
+  }
+
+  async function abandonCopy(): Promise<void> {
+    incoming = undefined
+    await store.remove(['incoming'])
+    await removeCopiesBut(current)
+  }
+
+  async function beginCopy({ copy = [], cursor, epoch }: SyncReply): Promise<void> {
+    await abandonCopy()
+    const missingPages = copy.filter(page => KINDS.includes(page.kind))
+    const manifest = { buckets: [], cursor, epoch, generation: newId(), missingPages, pageCount: missingPages.length }
+    await save('incoming', manifest)
+    incoming = openCopy(store, manifest)
+  }
+
+  async function addPage(page: CopyPage, table: Table): Promise<Changes> {
+    const copy = incoming!
+    await copy.addPage(page, table)
+    const isKindWhole = copy.manifest.missingPages.every(missing => missing.kind !== page.kind)
+    await save('incoming', copy.manifest)
+
+    return new Map(!current && isKindWhole ? [[page.kind, 'all']] : [])
+  }
+
+  async function finishCopy(): Promise<Changes> {
+    const changes = current ? EVERYTHING : new Map()
+    await save('current', incoming!.manifest)
+    ;[current, incoming] = [incoming, undefined]
+    // The old copy's keys go now, or else with the next copy's.
+    await removeCopiesBut(current).catch(() => undefined)
+
+    return changes
+  }
+
+  const records: Records = {
+    get: (kind, id) => shown()?.load(kind, id.charAt(0)).byId.get(id),
+    where: (kind, field, value) =>
+      shown()
+        ?.load(kind, PARENT_FIELDS[kind] === field ? value.charAt(0) : undefined)
+        .where(field, value) ?? []
+  }
+
+  return {
+    ...records,
+    abandonCopy,
+    addPage,
+    all: <K extends Kind>(kind: K): RecordOf[K][] => [...(shown()?.load(kind).byId.values() ?? [])],
+    append: ({ changes, cursor }: SyncReply): Promise<Changes> => current!.append({ changes, cursor }),
+    beginCopy,
+    cursor: (): number => shown()?.cursor() ?? 0,
+    epoch: (): string | null => shown()?.manifest.epoch ?? null,
+    finishCopy,
+    /** The copy that is being fetched. */
+    incoming: (): Readonly<Manifest> | undefined => incoming?.manifest,
+    /** False until every record of this kind has arrived once. */
+    isLoaded: (kind: Kind): boolean => !!shown()?.manifest.missingPages.every(page => page.kind !== kind),
+    needsCopy: (): boolean => !current || current.isDamaged(),
+    async tidy(): Promise<void> {
+      const copy = current
+      if (copy?.hasLongLog()) await copy.foldLog(() => save('current', copy.manifest))
+    }
+  }
+}

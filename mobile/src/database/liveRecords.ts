@@ -1,0 +1,90 @@
+import type { AnyRecord, Kind, RecordOf, Records } from '@pli/domain/records'
+import { KINDS } from '@pli/domain/tables'
+import { createSignal } from '@utils/createSignal'
+
+import type { Changes, ConfirmedRecords } from './confirmedRecords'
+import type { OutboxEntry } from './outbox'
+import type { Replayer } from './replay'
+
+export type { Changes }
+
+/** What screens show: the confirmed records with the outbox replayed over them. Soft-deleted ones are included. */
+export type LiveRecords = Records & {
+  all<K extends Kind>(kind: K): readonly RecordOf[K][]
+  /** False while the first sync has yet to bring all of this kind. */
+  isLoaded(kind: Kind): boolean
+  /** Grows whenever a record of one of these kinds changes. */
+  revision(kinds: readonly Kind[]): number
+  subscribe: (listener: (changes: Changes) => void) => () => void
+}
+
+function isSame(a: AnyRecord, b: AnyRecord | undefined): boolean {
+  return JSON.stringify(a) === JSON.stringify(b)
+}
+
+export function createLiveRecords(confirmed: ConfirmedRecords, replayer: Replayer) {
+  const changed = createSignal<Changes>()
+  const revisions = new Map<Kind, number>()
+  const lists = new Map<Kind, readonly AnyRecord[]>()
+  let replay = replayer.replayAll()
+
+  function announce(changes: Changes): void {
+    for (const kind of changes.keys()) {
+      revisions.set(kind, (revisions.get(kind) ?? 0) + 1)
+      lists.delete(kind)
+    }
+    if (changes.size > 0) changed.emit(changes)
+  }
+
+  function listOf(kind: Kind): AnyRecord[] {
+    const above = replay.overlay.written.get(kind)?.byId
+    const below = confirmed.all(kind)
+
+    return above ? [...below.filter(record => !above.has(record.id)), ...above.values()] : below
+  }
+
+  /** Shows a command that was just stored, without replaying the ones before it. */
+  function show(entry: OutboxEntry): void {
+    const changes = new Map<Kind, Set<string>>()
+    for (const { kind, record } of replayer.add(replay, entry)) {
+      changes.set(kind, (changes.get(kind) ?? new Set<string>()).add(record.id))
+    }
+    announce(changes)
+  }
+
+  /** Replays the outbox after the confirmed records or its entries changed, and announces only what differs. */
+  function refresh(pulled: Changes = new Map()): void {
+    const before = replay.overlay.written
+    replay = replayer.replayAll()
+    const changes = new Map(pulled)
+    for (const kind of KINDS) {
+      const [was, is, confirmedIds] = [before.get(kind)?.byId, replay.overlay.written.get(kind)?.byId, pulled.get(kind)]
+      if ((!was && !is) || confirmedIds === 'all') continue
+      const ids = new Set(confirmedIds)
+      for (const id of was?.keys() ?? []) if (!is?.has(id)) ids.add(id)
+      for (const [id, record] of is ?? []) if (!was?.has(id) || !isSame(record, was.get(id))) ids.add(id)
+      if (ids.size > 0) changes.set(kind, ids)
+    }
+    announce(changes)
+  }
+
+  const records: LiveRecords = {
+    all<K extends Kind>(kind: K) {
+      if (!lists.has(kind)) lists.set(kind, listOf(kind))
+
+      return lists.get(kind) as RecordOf[K][]
+    },
+    get: (kind, id) => replay.overlay.get(kind, id),
+    isLoaded: confirmed.isLoaded,
+    revision: kinds => kinds.reduce((sum, kind) => sum + (revisions.get(kind) ?? 0), 0),
+    subscribe: changed.subscribe,
+    where: (kind, field, value) => replay.overlay.where(kind, field, value)
+  }
+
+  return {
+    commandIdOf: (recordId: string): string | undefined => replay.commandIds.get(recordId),
+    records,
+    refresh,
+    show
+  }
+}

@@ -1,0 +1,82 @@
+import { runCommand } from '@pli/domain/commands/index'
+import { Refusal } from '@pli/domain/errors'
+import { createOverlay, type Overlay } from '@pli/domain/overlay'
+import type { Owner } from '@pli/domain/protocol'
+import type { Member, Records, Write } from '@pli/domain/records'
+
+import type { ConfirmedRecords } from './confirmedRecords'
+import type { Outbox, OutboxEntry } from './outbox'
+
+export type Replay = {
+  /** For each record that the outbox touches, the command that says most about its delivery. */
+  commandIds: Map<string, string>
+  overlay: Overlay
+}
+
+export type Replayer = ReturnType<typeof createReplayer>
+
+/** Runs the outbox over the confirmed records, by the same rules as the server. */
+export function createReplayer(owner: Owner, confirmed: ConfirmedRecords, outbox: Outbox) {
+  function run(
+    { id, input, madeAt, seen, type }: OutboxEntry['command'],
+    records: Records,
+    isReplay: boolean
+  ): Write[] {
+    // Unsent evidence must show even while the member's own record is missing, when a replay needs only its id.
+    const actor = records.get('members', owner.userId) ?? ({ id: owner.userId, pastRoles: [] } as unknown as Member)
+    const { companyId } = owner
+
+    return runCommand(type, input, {
+      actor,
+      at: madeAt,
+      clockOffset: 0,
+      commandId: id,
+      companyId,
+      deviceId: '',
+      isReplay,
+      records,
+      seen,
+      version: 0
+    })
+  }
+
+  function shownWrites(entry: OutboxEntry, records: Records): Write[] {
+    const writes = run(entry.command, records, true)
+    // A refused edit is undone, but what a refused command would have created stays, to carry the reason.
+    if (entry.refusal) return writes.filter(({ kind, record }) => kind !== 'events' && !records.get(kind, record.id))
+    if (!outbox.isAcknowledged(entry)) return writes
+
+    // A fresh copy can be ahead of its cursor.
+    return writes.filter(({ kind, record }) => (confirmed.get(kind, record.id)?.version ?? 0) < entry.ack!.counter)
+  }
+
+  function add({ commandIds, overlay }: Replay, entry: OutboxEntry): Write[] {
+    let writes: Write[] = []
+    try {
+      writes = shownWrites(entry, overlay)
+    } catch (error) {
+      // It has nothing to show on today's records. It stays queued all the same: only the server refuses.
+      if (!(error instanceof Refusal)) throw error
+    }
+    overlay.apply(writes)
+    const refusedId = entry.refusal?.recordId
+    for (const id of [...writes.map(write => write.record.id), ...(refusedId ? [refusedId] : [])]) {
+      if (!outbox.get(commandIds.get(id) ?? '')?.refusal) commandIds.set(id, entry.command.id)
+    }
+
+    return writes
+  }
+
+  /** A command stays overlaid until the cursor reaches it, so it neither vanishes between pages nor shows twice. */
+  function replayAll(exceptId?: string): Replay {
+    const replay = { commandIds: new Map<string, string>(), overlay: createOverlay(confirmed) }
+    for (const entry of outbox.all()) {
+      const isConfirmed = outbox.isAcknowledged(entry) && entry.ack!.counter <= confirmed.cursor()
+      if (!isConfirmed && entry.command.id !== exceptId) add(replay, entry)
+    }
+
+    return replay
+  }
+
+  return { add, replayAll, run }
+}

@@ -1,0 +1,66 @@
+import { SECOND } from '@pli/domain/time'
+import type { KeyValue } from '@utils/keyValue'
+
+import { readJson } from './readJson'
+import type { AttachmentRef, Outbox, OutboxEntry } from './outbox'
+
+/** The waits before each of a file's five retries. */
+export const RETRY_DELAYS = [2, 6, 18, 54, 162].map(seconds => seconds * SECOND)
+
+type Attempts = {
+  failures: number
+  message?: string
+  /** The epoch in which the server took the file, or the user gave it up. */
+  settledIn?: string | null
+}
+
+export type UnsentFile = AttachmentRef & Attempts & { entry: OutboxEntry; hasFailed: boolean }
+export type Uploads = ReturnType<typeof openUploads>
+
+const PREFIX = 'upload/'
+
+/**
+ * The state of each file that a command names. There is no separate queue to fall out of step with the outbox: a file
+ * is unsent from the moment that its command is stored until it is marked as settled.
+ */
+export function openUploads(store: KeyValue, outbox: Outbox, currentEpoch: () => string | null) {
+  const known = new Map<string, Attempts>()
+
+  function attemptsOf(id: string): Attempts {
+    if (!known.has(id)) known.set(id, readJson<Attempts>(store, PREFIX + id) ?? { failures: 0 })
+
+    return known.get(id)!
+  }
+
+  async function save(id: string, attempts: Attempts): Promise<void> {
+    await store.set({ [PREFIX + id]: JSON.stringify(attempts) })
+    known.set(id, attempts)
+  }
+
+  function unsentOf(entry: OutboxEntry): UnsentFile[] {
+    return entry.attachments.flatMap(file => {
+      const attempts = attemptsOf(file.id)
+      const hasFailed = attempts.failures > RETRY_DELAYS.length
+
+      return attempts.settledIn === currentEpoch() ? [] : { ...file, ...attempts, entry, hasFailed }
+    })
+  }
+
+  /** Undefined for a file that this device does not hold. */
+  function stateOf(id: string): 'failed' | 'pending' | 'uploaded' | undefined {
+    const entry = outbox.all().find(each => each.attachments.some(file => file.id === id))
+    const unsent = entry && unsentOf(entry).find(file => file.id === id)
+
+    return entry && (!unsent ? 'uploaded' : unsent.hasFailed ? 'failed' : 'pending')
+  }
+
+  return {
+    fail: (id: string, message: string): Promise<void> => save(id, { failures: attemptsOf(id).failures + 1, message }),
+    forget: (ids: readonly string[]): Promise<void> => store.remove(ids.map(id => PREFIX + id)),
+    reset: (id: string): Promise<void> => save(id, { failures: 0 }),
+    settle: (id: string, epoch: string | null): Promise<void> => save(id, { failures: 0, settledIn: epoch }),
+    stateOf,
+    unsent: (): UnsentFile[] => outbox.all().flatMap(unsentOf),
+    unsentOf
+  }
+}

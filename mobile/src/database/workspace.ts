@@ -1,0 +1,166 @@
+import { COMMAND_VERSION, parseInput, type CommandType, type InputOf } from '@pli/domain/commands/index'
+import type { Owner } from '@pli/domain/protocol'
+import type { Records } from '@pli/domain/records'
+import { createQueue } from '@utils/createQueue'
+import { createSignal } from '@utils/createSignal'
+import type { OpenKeyValue } from '@utils/keyValue'
+
+import { openConfirmedRecords, type Changes } from './confirmedRecords'
+import { createLiveRecords } from './liveRecords'
+import { openLocalValues } from './localValues'
+import { upgradeStores, type Stores } from './migrations'
+import { openOutbox, type AttachmentRef, type OutboxEntry } from './outbox'
+import { createReplayer } from './replay'
+import { openUploads } from './uploads'
+
+/** What the store needs from the device. It is passed in, so that the store runs in Node too. */
+export type Platform = {
+  newId(): string
+  now(): number
+  openKeyValue: OpenKeyValue
+  removeFile(id: string): Promise<void>
+}
+
+export type WorkspaceOwner = Owner & { serverUrl: string }
+export type Workspace = Awaited<ReturnType<typeof openWorkspace>>
+
+export function workspaceName({ companyId, serverUrl, userId }: WorkspaceOwner): string {
+  return `${serverUrl.replace(/[^a-z0-9]+/gi, '_').slice(0, 120)}-${companyId}-${userId}`
+}
+
+async function openStores(owner: WorkspaceOwner, open: OpenKeyValue): Promise<Stores> {
+  // Apart, so that damage to the large and replaceable records cannot reach unsent work.
+  const name = workspaceName(owner)
+  const [local, outbox, records] = await Promise.all([
+    open(`${name}.local`),
+    open(`${name}.outbox`),
+    open(`${name}.records`)
+  ])
+
+  return { local, outbox, records }
+}
+
+export async function eraseWorkspace(owner: WorkspaceOwner, open: OpenKeyValue): Promise<void> {
+  for (const store of Object.values(await openStores(owner, open))) await store.remove(store.keys())
+}
+
+/** All that this device holds for one user in one company on one server. */
+export async function openWorkspace(owner: WorkspaceOwner, platform: Platform) {
+  const stores = await openStores(owner, platform.openKeyValue)
+  await upgradeStores(stores)
+  const deviceId = stores.outbox.get('device') ?? platform.newId()
+  if (!stores.outbox.get('device')) await stores.outbox.set({ device: deviceId })
+
+  const confirmed = openConfirmedRecords(stores.records, () => platform.newId())
+  const outbox = openOutbox(stores.outbox, confirmed.epoch)
+  const uploads = openUploads(stores.outbox, outbox, confirmed.epoch)
+  const replayer = createReplayer(owner, confirmed, outbox)
+  const live = createLiveRecords(confirmed, replayer)
+  /** The outbox or an upload changed. */
+  const deliveryChanged = createSignal()
+  /** There is something new to send. */
+  const workAdded = createSignal()
+  const inTurn = createQueue()
+
+  function refresh(pulled?: Changes): void {
+    live.refresh(pulled)
+    deliveryChanged.emit()
+  }
+
+  /** Runs the rule as the server will, which throws its refusal, and gives the files that the command names. */
+  function rehearse(command: OutboxEntry['command'], records: Records): AttachmentRef[] {
+    return replayer
+      .run(command, records, false)
+      .flatMap(({ kind, record }) =>
+        kind === 'photos' || (kind === 'documents' && record.id === command.id) ? { id: record.id, kind } : []
+      )
+  }
+
+  /** Resolves to the command's id once it is stored. Issuing an id a second time does nothing. */
+  function issue<T extends CommandType>(type: T, input: InputOf<T>, { id = platform.newId() } = {}): Promise<string> {
+    return inTurn(async () => {
+      if (outbox.get(id)) return id
+      const command = {
+        id,
+        input: parseInput(type, input),
+        madeAt: platform.now(),
+        seen: confirmed.cursor(),
+        type,
+        version: COMMAND_VERSION
+      }
+      const attachments = rehearse(command, live.records)
+      const entry = { attachments, command, epoch: confirmed.epoch(), order: outbox.nextOrder() }
+      await outbox.save([entry])
+      live.show(entry)
+      deliveryChanged.emit()
+      workAdded.emit()
+
+      return id
+    })
+  }
+
+  /** Queues a parked command again, with a corrected input if given, along with those that were parked for lack of it. */
+  function retry(id: string, correctedInput?: unknown): Promise<void> {
+    return inTurn(async () => {
+      const parked = outbox.get(id)
+      if (!parked?.refusal) return
+      const entry = { ...parked }
+      if (correctedInput !== undefined) {
+        entry.command = { ...parked.command, input: parseInput(parked.command.type, correctedInput) }
+        entry.attachments = rehearse(entry.command, replayer.replayAll(id).overlay)
+      }
+      const dependants = outbox
+        .parked()
+        .filter(each => each.order > entry.order && each.refusal?.code === 'missing_record')
+      await outbox.save([entry, ...dependants].map(each => ({ ...each, refusal: undefined })))
+      refresh()
+      workAdded.emit()
+    })
+  }
+
+  /** Drops commands with their files. The commands go first, so that none is ever left without its files. */
+  async function drop(entries: readonly OutboxEntry[]): Promise<void> {
+    const fileIds = entries.flatMap(entry => entry.attachments.map(file => file.id))
+    await outbox.remove(entries.map(entry => entry.command.id))
+    for (const id of fileIds) await platform.removeFile(id)
+    if (fileIds.length > 0) await uploads.forget(fileIds)
+  }
+
+  function discard(id: string): Promise<void> {
+    return inTurn(() => drop(outbox.parked().filter(entry => entry.command.id === id)).finally(refresh))
+  }
+
+  async function retryUpload(id: string): Promise<void> {
+    await uploads.reset(id)
+    deliveryChanged.emit()
+    workAdded.emit()
+  }
+
+  async function giveUpUpload(id: string): Promise<void> {
+    await uploads.settle(id, confirmed.epoch())
+    deliveryChanged.emit()
+  }
+
+  return {
+    confirmed,
+    deliveryChanged,
+    deviceId,
+    discard,
+    drop,
+    /** The unconfirmed command that touches a record: a refused one if there is any, else the latest. */
+    entryOf: (recordId: string): OutboxEntry | undefined => outbox.get(live.commandIdOf(recordId) ?? ''),
+    giveUpUpload,
+    issue,
+    local: openLocalValues(stores.local),
+    name: workspaceName(owner),
+    now: (): number => platform.now(),
+    outbox,
+    owner,
+    records: live.records,
+    refresh,
+    retry,
+    retryUpload,
+    uploads,
+    workAdded
+  }
+}

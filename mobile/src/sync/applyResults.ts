@@ -1,0 +1,40 @@
+import type { OutboxEntry } from '@database/outbox'
+import type { Workspace } from '@database/workspace'
+import type { ErrorCode } from '@pli/domain/errors'
+import type { CommandResult, SyncReply } from '@pli/domain/protocol'
+import { DAY } from '@pli/domain/time'
+
+/** After a restore these mean that another phone has yet to send its part again. */
+const TOO_EARLY: readonly ErrorCode[] = ['missing_record', 'illegal_move']
+const WAIT_FOR_OTHERS = 30 * DAY
+
+function withResult(entry: OutboxEntry, result: CommandResult, epoch: string, now: number): OutboxEntry | undefined {
+  if (result.outcome === 'applied') return { ...entry, ack: { at: now, counter: result.counter, epoch } }
+  // A command that the server does not know stays queued until the server is upgraded.
+  if (result.outcome !== 'refused') return undefined
+  const predatesRestore = entry.epoch !== epoch && now - (entry.ack?.at ?? entry.command.madeAt) < WAIT_FOR_OTHERS
+
+  return predatesRestore && TOO_EARLY.includes(result.reason.code) ? undefined : { ...entry, refusal: result.reason }
+}
+
+/** Stores the server's word on each command. Returns the ids of those that stay queued. */
+export async function applyResults(workspace: Workspace, { epoch, results }: SyncReply): Promise<string[]> {
+  const now = workspace.now()
+  const settled: OutboxEntry[] = []
+  const stillQueued: string[] = []
+  for (const result of results) {
+    const entry = workspace.outbox.get(result.id)
+    const changed = entry && withResult(entry, result, epoch, now)
+    if (changed) settled.push(changed)
+    else stillQueued.push(result.id)
+  }
+  await workspace.outbox.save(settled)
+
+  return stillQueued
+}
+
+/** The server lost commits but kept its epoch, as when its files are put back by hand: send everything again. */
+export async function withdrawAcknowledgements({ outbox, uploads }: Workspace): Promise<void> {
+  for (const file of outbox.all().flatMap(entry => entry.attachments)) await uploads.reset(file.id)
+  await outbox.save(outbox.all().map(entry => ({ ...entry, ack: undefined, epoch: null })))
+}

@@ -1,0 +1,73 @@
+import { Unreachable } from '@api/http'
+import type { Transport } from '@api/transport'
+import { RETRY_DELAYS, type UnsentFile } from '@database/uploads'
+import type { Workspace } from '@database/workspace'
+import { isRefusal } from '@pli/domain/errors'
+
+export type Transfer = { fraction: number; id: string }
+
+/**
+ * Gives a function that uploads each file that is due, oldest first, and resolves to the wait until the next retry,
+ * if there is one. Calls must not overlap.
+ */
+export function createFileSync(
+  workspace: Workspace,
+  transport: Transport,
+  onTransfer: (transfer: Transfer | null) => void
+): () => Promise<number | undefined> {
+  const { confirmed, outbox, uploads } = workspace
+  const failedAt = new Map<string, number>()
+
+  function waitOf({ failures, id }: UnsentFile): number {
+    const waited = workspace.now() - (failedAt.get(id) ?? -Infinity)
+
+    // A clock that was set back must not put a retry off for days.
+    return failures === 0 || waited < 0 ? 0 : Math.max(0, RETRY_DELAYS[failures - 1]! - waited)
+  }
+
+  /** The server takes a file only once it has the command that names it. */
+  function ready(): UnsentFile[] {
+    return uploads
+      .unsent()
+      .filter(
+        ({ entry, hasFailed }) => !hasFailed && outbox.isAcknowledged(entry) && entry.ack!.counter <= confirmed.cursor()
+      )
+  }
+
+  function isWanted({ id, kind }: UnsentFile): boolean {
+    const record = confirmed.get(kind, id)
+    if (record?.isUploaded) return false
+
+    return kind === 'photos' || confirmed.needsCopy() || confirmed.get('documents', id)?.deletedAt === null
+  }
+
+  /** Resolves to false when the cause is not this file's, so that the attempt does not count and others can wait. */
+  async function attempt(file: UnsentFile): Promise<boolean> {
+    const { id, kind } = file
+    const epoch = confirmed.epoch()
+    try {
+      if (isWanted(file)) await transport.upload(kind, id, fraction => onTransfer({ fraction, id }))
+    } catch (error) {
+      const isSignedOut = isRefusal(error, 'unauthenticated') || isRefusal(error, 'member_removed')
+      if (isSignedOut || (error instanceof Unreachable && !(await transport.isReachable()))) return false
+      failedAt.set(id, workspace.now())
+      await uploads.fail(id, error instanceof Unreachable ? 'The upload broke off.' : (error as Error).message)
+
+      return true
+    }
+    await uploads.settle(id, epoch)
+
+    return true
+  }
+
+  return async function syncFiles() {
+    for (let file; (file = ready().find(each => waitOf(each) === 0));) {
+      const isOnline = await attempt(file).finally(() => onTransfer(null))
+      workspace.deliveryChanged.emit()
+      if (!isOnline) return undefined
+    }
+    const waits = ready().map(waitOf)
+
+    return waits.length > 0 ? Math.min(...waits) : undefined
+  }
+}

@@ -1,0 +1,12 @@
+/**
+ * Durable text by key. A write resolves once it is stored and rejects if it is not. Each key is written whole or not
+ * at all, but several keys are not one transaction: the app may die between any two.
+ */
+export type KeyValue = {
+  get(key: string): string | undefined
+  keys(): string[]
+  remove(keys: readonly string[]): Promise<void>
+  set(entries: Readonly<Record<string, string>>): Promise<void>
+}
+
+export type OpenKeyValue = (name: string) => Promise<KeyValue>
