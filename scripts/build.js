@@ -1,0 +1,64 @@
+import { copyFileSync, rmSync } from 'node:fs'
+import { join } from 'node:path'
+
+import { build } from 'esbuild'
+
+import { refresh, ROOT, run } from './run.js'
+
+const MOBILE = join(ROOT, 'mobile')
+
+function buildWeb() {
+  const sources = [
+    'package-lock.json',
+    'domain',
+    'scripts',
+    'mobile/src',
+    'mobile/assets',
+    'mobile/index.ts',
+    'mobile/app.json'
+  ]
+
+  return refresh(
+    { folder: 'dist/web', sources, title: 'Building the web app. The first time takes a minute or two.' },
+    async () => {
+      run('npx expo export --platform web --output-dir ../dist/web', { cwd: MOBILE })
+      copyFileSync(
+        join(ROOT, 'node_modules/maplibre-gl/dist/maplibre-gl-worker.mjs'),
+        join(ROOT, 'dist/web/maplibre-gl-worker.mjs')
+      )
+    }
+  )
+}
+
+function buildServer() {
+  return refresh(
+    { folder: 'dist/server', sources: ['package.json', 'domain', 'scripts', 'server'], title: 'Building the server.' },
+    async () => {
+      rmSync(join(ROOT, 'dist/server'), { force: true, recursive: true })
+      await build({
+        absWorkingDir: ROOT,
+        // The domain is a private workspace, so it goes into the bundle; all other packages are installed beside it.
+        alias: { '@pli/domain': './domain' },
+        bundle: true,
+        entryNames: '[name]',
+        entryPoints: ['server/cli/main.ts', 'server/**/*Worker.ts'],
+        format: 'esm',
+        outdir: 'dist/server',
+        packages: 'external',
+        platform: 'node',
+        splitting: true,
+        target: 'node20'
+      })
+    }
+  )
+}
+
+/** Hermes bytecode for both phones. Nothing installs it: it shows that the app compiles for them. */
+function buildPhones() {
+  run('npx expo export --platform ios --platform android --output-dir ../dist/phones', { cwd: MOBILE })
+}
+
+const TARGETS = { phones: buildPhones, server: buildServer, web: buildWeb }
+const named = process.argv.slice(2)
+
+for (const target of named.length > 0 ? named : ['server', 'web']) await TARGETS[target]()

@@ -1,0 +1,5 @@
+import { installIfNeeded, run } from './run.js'
+
+await installIfNeeded()
+run('npx vitest run --project unit')
+run('npm test --workspace mobile')
