@@ -1,0 +1,5 @@
+import { ProfileScreen } from '@features/Account/Profile'
+
+export default function ProfileRoute() {
+  return <ProfileScreen />
+}

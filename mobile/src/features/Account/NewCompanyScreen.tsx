@@ -1,0 +1,46 @@
+import { Button } from '@components/Button'
+import { Text } from '@components/Text'
+import { TextField } from '@components/TextField'
+import { useAction } from '@hooks/useAction'
+import { useForm } from '@hooks/useForm'
+import { newCompanySchema } from '@pli/domain/accounts'
+
+import { Failure } from './Failure'
+import { Step } from './Step'
+import { createCompany } from './useCases/manageAccount'
+
+export function NewCompanyScreen() {
+  const form = useForm(newCompanySchema, { name: '' })
+  const create = useAction(
+    async () => {
+      const values = form.validate()
+      if (values) await createCompany(values.name)
+    },
+    { isInline: true }
+  )
+
+  return (
+    <Step
+      footer={
+        <>
+          <Failure message={create.error} />
+          <Button isBusy={create.isBusy} label="Create company" onPress={create.run} />
+        </>
+      }
+      title="Create a company"
+    >
+      <Text color="muted">
+        You become its first Transmission Line Coordinator (TLC): you add its lines, invite its people and assign its
+        repairs.
+      </Text>
+      <TextField
+        {...form.field('name')}
+        autoCapitalize="words"
+        autoComplete="organization"
+        autoFocus
+        label="Company name"
+        onSubmitEditing={() => create.run()}
+      />
+    </Step>
+  )
+}

@@ -1,0 +1,42 @@
+import { Block } from '@components/Block'
+import { Button } from '@components/Button'
+import { Sheet } from '@components/Sheet'
+import { TextField } from '@components/TextField'
+import { useAction } from '@hooks/useAction'
+import { useForm } from '@hooks/useForm'
+import { profileSchema, type Account } from '@pli/domain/accounts'
+import { formatNational } from '@pli/domain/phone'
+
+import { PhoneField } from '../PhoneField'
+import { saveProfile } from '../useCases/manageAccount'
+
+type DetailsSheetProps = { account: Account; onClose: () => void }
+
+export function DetailsSheet({ account: { countryCode, name, phoneE164 }, onClose }: DetailsSheetProps) {
+  const form = useForm(profileSchema, { countryCode, name, phone: formatNational(phoneE164) })
+  const save = useAction(async () => {
+    const profile = form.validate()
+    if (!profile) return
+    if (form.isDirty) await saveProfile(profile)
+    onClose()
+  })
+
+  return (
+    <Sheet
+      footer={<Button isBusy={save.isBusy} label="Save" onPress={save.run} />}
+      isDirty={form.isDirty}
+      onClose={onClose}
+      title="Your details"
+    >
+      <Block>
+        <TextField {...form.field('name')} autoCapitalize="words" autoComplete="name" label="Full name" />
+        <PhoneField
+          {...form.field('phone')}
+          countryCode={form.values.countryCode}
+          onChangeCountry={code => form.set({ countryCode: code })}
+          onSubmitEditing={() => save.run()}
+        />
+      </Block>
+    </Sheet>
+  )
+}

@@ -1,0 +1,62 @@
+import { Button } from '@components/Button'
+import { Notice } from '@components/Notice'
+import { useAction } from '@hooks/useAction'
+import { useForm } from '@hooks/useForm'
+import { codeRequestSchema } from '@pli/domain/accounts'
+import { useSession } from '@stores/session'
+import { router } from 'expo-router'
+
+import { EmailField } from './EmailField'
+import { Failure } from './Failure'
+import { Step } from './Step'
+import { beginCodeSignIn, signInWithPasskey } from './useCases/signIn'
+import { useServerInfo } from './useServerInfo'
+
+type SignInScreenProps = { onBack?: () => void }
+
+export function SignInScreen({ onBack }: SignInScreenProps) {
+  const hasExpired = useSession(session => session.notice === 'expired')
+  const { hasPasskeys } = useServerInfo()
+  const form = useForm(codeRequestSchema, { email: '' })
+  const withPasskey = useAction(signInWithPasskey)
+  const withCode = useAction(
+    async () => {
+      const values = form.validate()
+      if (!values) return
+      await beginCodeSignIn(values)
+      router.push('/welcome/code')
+    },
+    { isInline: true }
+  )
+
+  return (
+    <Step
+      footer={
+        <>
+          <Failure message={withCode.error} />
+          <Button icon="mail" isBusy={withCode.isBusy} label="Send me a code" onPress={withCode.run} />
+          {hasPasskeys && (
+            <Button
+              icon="key"
+              isBusy={withPasskey.isBusy}
+              label="Use a passkey"
+              onPress={withPasskey.run}
+              variant="secondary"
+            />
+          )}
+        </>
+      }
+      onBack={onBack}
+      title="Sign in"
+    >
+      {hasExpired && (
+        <Notice
+          icon="lock"
+          kind="warning"
+          message="Your session has ended. Work that was not sent is still on this device, and goes out when you sign in again."
+        />
+      )}
+      <EmailField {...form.field('email')} enterKeyHint="send" onSubmitEditing={() => withCode.run()} />
+    </Step>
+  )
+}

@@ -1,0 +1,45 @@
+import { Button } from '@components/Button'
+import { ButtonRow } from '@components/ButtonRow'
+import { Text } from '@components/Text'
+import { space } from '@constants/theme'
+import { useAction } from '@hooks/useAction'
+import { ROLE_LABELS } from '@pli/domain/labels'
+import type { Role } from '@pli/domain/rights'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { enterSample } from '../useCases/signIn'
+
+const ROLES_ON_OFFER: Role[] = ['tlc', 'inspector', 'lineman', 'contractor']
+
+export function SampleEntry() {
+  const [chosen, setChosen] = useState<Role>()
+  const entry = useAction((role: Role) => {
+    setChosen(role)
+
+    return enterSample(role)
+  })
+
+  return (
+    <View style={styles.frame}>
+      <Text variant="captionStrong">Explore the sample company as</Text>
+      <ButtonRow>
+        {ROLES_ON_OFFER.map(role => (
+          <Button
+            isBusy={entry.isBusy && role === chosen}
+            key={role}
+            label={ROLE_LABELS[role]}
+            onPress={() => entry.run(role)}
+            style={styles.role}
+            variant="secondary"
+          />
+        ))}
+      </ButtonRow>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: space.sm },
+  role: { flexBasis: '45%', flexGrow: 1, paddingHorizontal: space.xs }
+})

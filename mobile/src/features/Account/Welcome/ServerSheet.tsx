@@ -1,0 +1,51 @@
+import { Block } from '@components/Block'
+import { Button } from '@components/Button'
+import { Sheet } from '@components/Sheet'
+import { TextField } from '@components/TextField'
+import { useAction } from '@hooks/useAction'
+import { useForm } from '@hooks/useForm'
+import { useSession } from '@stores/session'
+import * as z from 'zod'
+
+import { chooseServer, serverAddressSchema } from '../useCases/chooseServer'
+
+type ServerSheetProps = { onClose: () => void }
+
+const formSchema = z.object({ address: serverAddressSchema })
+
+export function ServerSheet({ onClose }: ServerSheetProps) {
+  const form = useForm(formSchema, { address: useSession(session => session.serverUrl) })
+  const save = useAction(
+    async () => {
+      const values = form.validate()
+      if (!values) return
+      await chooseServer(values.address)
+      onClose()
+    },
+    { isInline: true }
+  )
+
+  return (
+    <Sheet
+      footer={<Button isBusy={save.isBusy} label="Connect" onPress={save.run} />}
+      isDirty={form.isDirty}
+      onClose={onClose}
+      title="Server"
+    >
+      <Block>
+        <TextField
+          {...form.field('address')}
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoFocus
+          error={form.errorOf('address') ?? save.error}
+          hint="Your coordinator has it. It is the address that they open in a browser."
+          inputMode="url"
+          label="Server address"
+          onSubmitEditing={() => save.run()}
+          placeholder="inspection.example.com"
+        />
+      </Block>
+    </Sheet>
+  )
+}

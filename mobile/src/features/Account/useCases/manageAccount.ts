@@ -1,0 +1,59 @@
+import { request } from '@api/client'
+import { makePasskey, type CreationOptions } from '@device/passkeys'
+import type { Account, CodeProof, Profile } from '@pli/domain/accounts'
+import { endSession, updateAccount, useSession } from '@stores/session'
+import { useSyncStatus } from '@stores/syncStatus'
+import { openSessionWorkspace } from '@sync/followSession'
+
+async function changeAccount(path: string, body: object, method: 'PATCH' | 'POST' = 'POST'): Promise<void> {
+  const account = await request<Account>(path, { body, method })
+  if (useSession.getState().account?.id !== account.id) return
+  await updateAccount(account)
+  useSyncStatus.getState().syncNow()
+}
+
+export async function refreshAccount(): Promise<void> {
+  const before = useSession.getState().account
+  if (!before) return
+  const account = await request<Account>('/me')
+  // A slow reply must not undo what happened meanwhile, such as joining a company or signing out.
+  if (useSession.getState().account === before) await updateAccount(account)
+}
+
+export function joinCompany(inviteCode: string): Promise<void> {
+  return changeAccount('/companies/join', { inviteCode })
+}
+
+export function createCompany(name: string): Promise<void> {
+  return changeAccount('/companies', { name })
+}
+
+export function saveProfile(profile: Profile): Promise<void> {
+  return changeAccount('/me', { profile }, 'PATCH')
+}
+
+export function confirmEmail(proof: CodeProof): Promise<void> {
+  return changeAccount('/me/email', proof)
+}
+
+export async function addPasskey(): Promise<void> {
+  const options = await request<CreationOptions>('/me/passkeys/options', { method: 'POST' })
+  await request('/me/passkeys', { body: { registration: await makePasskey(options) } })
+}
+
+/** Works with no signal: the device forgets its token, and the server's copy lapses by itself. */
+export function signOut(): Promise<void> {
+  request('/auth/sign-out', { method: 'POST' }).catch(() => undefined)
+
+  return endSession()
+}
+
+export async function deleteAccount(account: Account): Promise<void> {
+  await request('/me', { method: 'DELETE' })
+  if (account.companyId) {
+    await updateAccount({ ...account, companyId: null, removedFrom: [...account.removedFrom, account.companyId] })
+    // Erases the company's data, which needs the account still to be there.
+    await openSessionWorkspace()
+  }
+  await endSession()
+}

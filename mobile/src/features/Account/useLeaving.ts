@@ -1,0 +1,59 @@
+import { useAction } from '@hooks/useAction'
+import { askToConfirm, showToast } from '@stores/overlays'
+import { useSession } from '@stores/session'
+import { useSyncStatus } from '@stores/syncStatus'
+import { formatCount } from '@utils/formatCount'
+
+import { deleteAccount, signOut } from './useCases/manageAccount'
+
+/** "2 changes and 1 photo or file", or nothing. */
+function describeUnsent(): string {
+  const { failedFiles, refusedChanges, waitingChanges, waitingFiles } = useSyncStatus.getState()
+  const changes = waitingChanges + refusedChanges
+  const files = waitingFiles + failedFiles
+
+  return [
+    changes > 0 && formatCount(changes, 'change'),
+    files > 0 && formatCount(files, 'photo or file', 'photos or files')
+  ]
+    .filter(Boolean)
+    .join(' and ')
+}
+
+async function confirmSignOut(): Promise<void> {
+  const unsent = describeUnsent()
+  const work = unsent
+    ? `Not sent yet: ${unsent}. This work stays on this device, and goes out when you next sign in here.`
+    : 'All your work has been sent.'
+  const wayBack = useSession.getState().account?.isEmailConfirmed
+    ? 'Signing in again needs a connection.'
+    : 'Your email is not confirmed, so only your passkey can sign you in again.'
+  if (await askToConfirm({ confirmLabel: 'Sign out', message: `${work} ${wayBack}`, title: 'Sign out?' }))
+    await signOut()
+}
+
+async function confirmDeletion(): Promise<void> {
+  const unsent = describeUnsent()
+  const isConfirmed = await askToConfirm({
+    confirmLabel: 'Delete account',
+    isDestructive: true,
+    message: [
+      'Your email, phone number, passkeys and error reports are erased, and you leave your company.',
+      'Your past inspections and repairs stay with the company, under your name.',
+      unsent && `Not sent yet, and lost with the account: ${unsent}.`,
+      'This cannot be undone.'
+    ]
+      .filter(Boolean)
+      .join(' '),
+    title: 'Delete your account?'
+  })
+  const { account } = useSession.getState()
+  if (!isConfirmed || !account) return
+  await deleteAccount(account)
+  showToast('Your account has been deleted.')
+}
+
+/** The two ways out, each behind a question that says what becomes of unsent work. */
+export function useLeaving() {
+  return { deletion: useAction(confirmDeletion), signOut: useAction(confirmSignOut) }
+}

@@ -1,0 +1,21 @@
+import { request } from '@api/client'
+import { canUsePasskeys } from '@device/passkeys'
+import type { ServerInfo } from '@pli/domain/accounts'
+import { SECOND } from '@pli/domain/time'
+import { useSession } from '@stores/session'
+import { useQuery } from '@tanstack/react-query'
+
+/** What the chosen server offers. It is asked again until it answers. */
+export function useServerInfo() {
+  const serverUrl = useSession(session => session.serverUrl)
+  const { data: info, isError } = useQuery({
+    enabled: serverUrl !== '',
+    networkMode: 'always',
+    queryFn: ({ signal }) => request<ServerInfo>('/auth/info', { signal }),
+    queryKey: ['serverInfo', serverUrl],
+    refetchInterval: query => !query.state.data && 10 * SECOND,
+    retry: false
+  })
+
+  return { hasPasskeys: !!info && canUsePasskeys(info.passkeys, serverUrl), info, isUnreachable: isError && !info }
+}

@@ -1,0 +1,72 @@
+import { Block } from '@components/Block'
+import { EmptyState } from '@components/EmptyState'
+import { ListRow } from '@components/ListRow'
+import { Screen } from '@components/Screen'
+import { SearchField } from '@components/SearchField'
+import { Section } from '@components/Section'
+import { useNow } from '@hooks/useNow'
+import { useAllRecords } from '@hooks/useRecords'
+import { useCan, useMe } from '@hooks/useWorkspace'
+import { foldText } from '@pli/domain/text'
+import { FlashList } from '@shopify/flash-list'
+import { useSyncStatus } from '@stores/syncStatus'
+import { describeRole } from '@utils/describeRole'
+import { formatCount } from '@utils/formatCount'
+import { router } from 'expo-router'
+import { useEffect, useState } from 'react'
+
+import { CoordinatorsOnly } from './CoordinatorsOnly'
+import { describeLastSync } from './describeMember'
+import { InviteCode } from './InviteCode'
+
+/** Fewer than this fit on a screen. */
+const SEARCH_FROM = 8
+
+export function MembersScreen() {
+  const me = useMe()
+  const canManage = useCan('manageCompany')
+  const everyone = useAllRecords('members')
+  const now = useNow()
+  const [search, setSearch] = useState('')
+  // Someone may have joined a moment ago.
+  useEffect(() => useSyncStatus.getState().syncNow(), [])
+  if (!canManage) return <CoordinatorsOnly />
+
+  const members = everyone
+    .filter(member => member.removedAt === null)
+    .sort((one, other) => one.name.localeCompare(other.name))
+  const wanted = foldText(search.trim())
+
+  return (
+    <Screen isScrollable={false} title="Members">
+      <FlashList
+        data={members.filter(member => foldText(`${member.name} ${describeRole(member)}`).includes(wanted))}
+        extraData={now}
+        keyboardShouldPersistTaps="handled"
+        keyExtractor={member => member.id}
+        ListEmptyComponent={<EmptyState message="Search by name, role or crew." title="No member matches" />}
+        ListHeaderComponent={
+          <>
+            <InviteCode removals={everyone.length - members.length} />
+            <Section title={formatCount(members.length, 'member')}>
+              {(members.length >= SEARCH_FROM || search !== '') && (
+                <Block>
+                  <SearchField label="Search members" onChangeText={setSearch} value={search} />
+                </Block>
+              )}
+            </Section>
+          </>
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => (
+          <ListRow
+            isStrong
+            onPress={() => router.push(`/team/${item.id}`)}
+            subtitle={`${describeRole(item)} · ${describeLastSync(item, now)}`}
+            title={item.id === me.id ? `${item.name} (you)` : item.name}
+          />
+        )}
+      />
+    </Screen>
+  )
+}
