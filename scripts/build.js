@@ -41,7 +41,7 @@ function buildServer() {
         alias: { '@pli/domain': './domain' },
         bundle: true,
         entryNames: '[name]',
-        entryPoints: ['server/cli/main.ts', 'server/**/*Worker.ts'],
+        entryPoints: ['server/cli/main.ts', 'server/**/*Worker.ts', 'server/import/importReader.ts'],
         format: 'esm',
         outdir: 'dist/server',
         packages: 'external',

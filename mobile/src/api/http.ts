@@ -5,7 +5,7 @@ import { SECOND } from '@pli/domain/time'
 export type RawReply = { body: string; status: number }
 
 export type RequestOptions = {
-  /** Sent as JSON, unless it is a form. */
+  /** Sent as JSON, unless it is bytes. */
   body?: unknown
   /** POST if there is a body, else GET. */
   method?: 'DELETE' | 'GET' | 'PATCH' | 'POST'
@@ -51,15 +51,16 @@ export function readReply<T>({ body, status }: RawReply): T {
 
 export async function send<T>(connection: Connection, path: string, options: RequestOptions = {}): Promise<T> {
   const { body, method = body === undefined ? 'GET' : 'POST', signal, timeoutMs = 30 * SECOND } = options
-  const isJson = body !== undefined && !(body instanceof FormData)
+  const isBytes = body instanceof Uint8Array
+  const contentType = isBytes ? 'application/octet-stream' : 'application/json'
   const limit = new AbortController()
   const abort = () => limit.abort()
   const timer = setTimeout(abort, timeoutMs)
   signal?.addEventListener('abort', abort)
 
   const reply = await fetch(connection.serverUrl + path, {
-    body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
-    headers: { ...bearerHeaders(connection), ...(isJson && { 'content-type': 'application/json' }) },
+    body: isBytes ? (body as Uint8Array<ArrayBuffer>) : JSON.stringify(body),
+    headers: { ...bearerHeaders(connection), ...(body !== undefined && { 'content-type': contentType }) },
     method,
     signal: limit.signal
   })

@@ -1,0 +1,43 @@
+import { Button } from '@components/Button'
+import { EmptyState } from '@components/EmptyState'
+import { Notice } from '@components/Notice'
+import { Screen } from '@components/Screen'
+import { useNow } from '@hooks/useNow'
+import { useSyncSummary } from '@hooks/useSyncSummary'
+import { FlashList } from '@shopify/flash-list'
+import { useSyncStatus } from '@stores/syncStatus'
+import { formatMoment } from '@utils/formatTime'
+
+import { BacklogRow } from './BacklogRow'
+import { useBacklog } from './useBacklog'
+
+export function SyncStatusScreen() {
+  const { failure, isSyncing, lastSyncAt, syncNow } = useSyncStatus()
+  const { icon, kind, message } = useSyncSummary()
+  const backlog = useBacklog()
+  const now = useNow()
+
+  return (
+    <Screen
+      banner={<Notice icon={icon} kind={kind} message={failure ? `${message} ${failure}` : message} />}
+      footer={<Button icon="refresh" isBusy={isSyncing} isWide label="Sync now" onPress={syncNow} />}
+      isScrollable={false}
+      subtitle={lastSyncAt ? `Last synced ${formatMoment(lastSyncAt, now)}` : 'Not synced yet'}
+      title="Sync"
+    >
+      {backlog.length === 0 ? (
+        <EmptyState
+          icon="cloudCheck"
+          message="What you save without signal waits here, and is sent as soon as there is some."
+          title="Nothing is waiting"
+        />
+      ) : (
+        <FlashList
+          data={backlog}
+          keyExtractor={item => item.key}
+          renderItem={({ item }) => <BacklogRow item={item} />}
+        />
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,39 @@
+import type { OutboxEntry } from '@database/outbox'
+import type { UnsentFile } from '@database/uploads'
+import type { Workspace } from '@database/workspace'
+import { useWorkspace } from '@hooks/useWorkspace'
+import { useEffect, useState } from 'react'
+
+import { describeCommand } from './describeCommand'
+
+export type BacklogItem = { entry: OutboxEntry; file?: UnsentFile; key: string; title: string }
+
+/** What needs the user comes first. */
+function listBacklog({ outbox, records, uploads }: Workspace): BacklogItem[] {
+  const change = (entry: OutboxEntry) => ({
+    entry,
+    key: entry.command.id,
+    title: describeCommand(entry.command, records)
+  })
+  const files = uploads.unsent().map(file => ({ ...change(file.entry), file, key: `file/${file.id}` }))
+
+  return [
+    ...outbox.parked().map(change),
+    ...files.filter(item => item.file.hasFailed),
+    ...outbox.waiting().map(change),
+    ...files.filter(item => !item.file.hasFailed)
+  ]
+}
+
+export function useBacklog(): BacklogItem[] {
+  const workspace = useWorkspace()
+  const [items, setItems] = useState(() => listBacklog(workspace))
+  useEffect(() => {
+    const update = () => setItems(listBacklog(workspace))
+    update()
+
+    return workspace.deliveryChanged.subscribe(update)
+  }, [workspace])
+
+  return items
+}
