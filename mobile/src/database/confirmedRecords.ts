@@ -84,7 +84,7 @@ export function openConfirmedRecords(store: KeyValue, newId: () => string) {
     abandonCopy,
     addPage,
     all: <K extends Kind>(kind: K): RecordOf[K][] => [...(shown()?.load(kind).byId.values() ?? [])],
-    append: ({ changes, cursor }: SyncReply): Promise<Changes> => current!.append({ changes, cursor }),
+    append: ({ changes, cursor, hasMore }: SyncReply): Promise<Changes> => current!.append({ changes, cursor, hasMore }),
     beginCopy,
     cursor: (): number => shown()?.cursor() ?? 0,
     epoch: (): string | null => shown()?.manifest.epoch ?? null,
@@ -94,6 +94,8 @@ export function openConfirmedRecords(store: KeyValue, newId: () => string) {
     /** False until every record of this kind has arrived once. */
     isLoaded: (kind: Kind): boolean => !!shown()?.manifest.missingPages.every(page => page.kind !== kind),
     needsCopy: (): boolean => !current || current.isDamaged(),
+    /** Every record that a command up to this counter value wrote is here. */
+    settledCursor: (): number => shown()?.settledCursor() ?? 0,
     async tidy(): Promise<void> {
       const copy = current
       if (copy?.hasLongLog()) await copy.foldLog(() => save('current', copy.manifest))

@@ -20,7 +20,7 @@ export type Manifest = {
   pageCount: number
 }
 
-type LogEntry = { changes: Tables; cursor: number }
+type LogEntry = { changes: Tables; cursor: number; hasMore: boolean }
 type Loaded = { buckets: Set<string>; records: RecordSet<AnyRecord> }
 
 /** Past either, the log is folded into the buckets, since all of it is read at start. */
@@ -39,6 +39,8 @@ export function openCopy(store: KeyValue, initial: Manifest) {
   let logged = new Map<Kind, Map<string, AnyRecord>>()
   let logKeys: string[] = []
   let cursor = manifest.cursor
+  // Midway through a pull, a record may be missing because a later command, on a later page, wrote it again.
+  let settledCursor = cursor
   const present = new Set(store.keys())
   let isDamaged = manifest.buckets.some(name => !present.has(keyOf(name)))
 
@@ -83,6 +85,7 @@ export function openCopy(store: KeyValue, initial: Manifest) {
     }
     logKeys.push(keyOf(`log/${cursor}`))
     cursor = entry.cursor
+    if (!entry.hasMore) settledCursor = cursor
 
     return changed
   }
@@ -139,5 +142,5 @@ export function openCopy(store: KeyValue, initial: Manifest) {
 
   for (let entry; (entry = readJson<LogEntry>(store, keyOf(`log/${cursor}`)));) takeIn(entry)
 
-  return { addPage, append, cursor: () => cursor, foldLog, hasLongLog, isDamaged: () => isDamaged, load, manifest }
+  return { addPage, append, cursor: () => cursor, foldLog, hasLongLog, isDamaged: () => isDamaged, load, manifest, settledCursor: () => settledCursor }
 }

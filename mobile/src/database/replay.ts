@@ -46,7 +46,7 @@ export function createReplayer(owner: Owner, confirmed: ConfirmedRecords, outbox
     if (entry.refusal) return writes.filter(({ kind, record }) => kind !== 'events' && !records.get(kind, record.id))
     if (!outbox.isAcknowledged(entry)) return writes
 
-    // A fresh copy can be ahead of its cursor.
+    // Some of its records may have arrived already.
     return writes.filter(({ kind, record }) => (confirmed.get(kind, record.id)?.version ?? 0) < entry.ack!.counter)
   }
 
@@ -71,7 +71,7 @@ export function createReplayer(owner: Owner, confirmed: ConfirmedRecords, outbox
   function replayAll(exceptId?: string): Replay {
     const replay = { commandIds: new Map<string, string>(), overlay: createOverlay(confirmed) }
     for (const entry of outbox.all()) {
-      const isConfirmed = outbox.isAcknowledged(entry) && entry.ack!.counter <= confirmed.cursor()
+      const isConfirmed = outbox.isAcknowledged(entry) && entry.ack!.counter <= confirmed.settledCursor()
       if (!isConfirmed && entry.command.id !== exceptId) add(replay, entry)
     }
 

@@ -30,7 +30,7 @@ export function createFileSync(
     return uploads
       .unsent()
       .filter(
-        ({ entry, hasFailed }) => !hasFailed && outbox.isAcknowledged(entry) && entry.ack!.counter <= confirmed.cursor()
+        ({ entry, hasFailed }) => !hasFailed && outbox.isAcknowledged(entry) && entry.ack!.counter <= confirmed.settledCursor()
       )
   }
 

@@ -11,7 +11,7 @@ export function pruneOutbox(workspace: Workspace): Promise<void> {
   let files = 0
   const spent = outbox
     .all()
-    .filter(entry => outbox.isAcknowledged(entry) && entry.ack!.counter <= confirmed.cursor())
+    .filter(entry => outbox.isAcknowledged(entry) && entry.ack!.counter <= confirmed.settledCursor())
     .filter(entry => uploads.unsentOf(entry).length === 0)
     .reverse()
     .filter((entry, newer) => {
