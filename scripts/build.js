@@ -4,6 +4,7 @@ import { join } from 'node:path'
 import { build } from 'esbuild'
 
 import { refresh, ROOT, run } from './run.js'
+import { writeServiceWorker } from './serviceWorker.js'
 
 const MOBILE = join(ROOT, 'mobile')
 
@@ -26,6 +27,7 @@ function buildWeb() {
         join(ROOT, 'node_modules/maplibre-gl/dist/maplibre-gl-worker.mjs'),
         join(ROOT, 'dist/web/maplibre-gl-worker.mjs')
       )
+      await writeServiceWorker(join(ROOT, 'dist/web'))
     }
   )
 }
