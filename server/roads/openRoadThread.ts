@@ -28,7 +28,7 @@ export function openRoadThread(source: () => RoadSource): Atlas & Closable & Gui
     const worker = startWorker(source())
     const waiting: Waiter[] = []
     let cause: unknown = new Refusal('unavailable')
-    worker.on('message', (answer: never) => waiting.shift()?.resolve(answer))
+    worker.on('message', answer => waiting.shift()?.resolve(answer as never))
     worker.on('error', error => (cause = error))
     worker.on('exit', () => {
       running = undefined
