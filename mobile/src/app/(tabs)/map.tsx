@@ -1,0 +1,5 @@
+import { MapScreen } from '@features/Map'
+
+export default function MapRoute() {
+  return <MapScreen />
+}

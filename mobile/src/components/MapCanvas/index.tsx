@@ -1,0 +1,104 @@
+import { Text } from '@components/Text'
+import { Tile } from '@components/Tile'
+import { space } from '@constants/theme'
+import type { Point } from '@pli/domain/geo'
+import { useImperativeHandle, useMemo, useState, type ReactNode, type Ref } from 'react'
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native'
+
+import { describePins } from './describePins'
+import { MAP_COLORS } from './mapColors'
+import { Surface } from './Surface'
+import type { MapContent, MapHandle, Size } from './types'
+import { useBaseTiles } from './useBaseTiles'
+import { useCamera } from './useCamera'
+import { useDrawings } from './useDrawings'
+import { MAX_ZOOM, MIN_ZOOM, pointsInView, pointUnderFinger } from './viewport'
+
+const NONE: readonly never[] = []
+/** With more pins in view, their labels would hide the map. */
+const MAX_LABELS = 24
+
+type MapCanvasProps = MapContent & {
+  /** Laid over the map. */
+  children?: ReactNode
+  /** Tiles above the zoom buttons. */
+  controls?: ReactNode
+  /** What to frame, in place of all the content. */
+  fit?: readonly Point[]
+  /** The map frames its content again when this changes. */
+  fitKey?: unknown
+  /** Keeps the buttons clear of the status bar on a full-bleed map. */
+  insetTop?: number
+  label: string
+  /** A tap that hits no pin, or any tap if pins cannot be pressed. */
+  onPick?: (point: Point) => void
+  onPinPress?: (id: string) => void
+  ref?: Ref<MapHandle>
+  style?: StyleProp<ViewStyle>
+}
+
+/** The one map of the app. It works with no connection, and without gestures. */
+export function MapCanvas(props: MapCanvasProps) {
+  const { children, controls, insetTop = 0, label, onPick, onPinPress, pins = NONE, ref, style } = props
+  const windowSize = useWindowDimensions()
+  const [measured, setMeasured] = useState<Size>()
+  const size = measured ?? windowSize
+  const { centreOn, frame, reveal, setViewpoint, target, viewpoint, zoomBy } = useCamera(props, size)
+  const inView = useMemo(() => pointsInView(pins, viewpoint, size), [pins, size, viewpoint])
+  const labelled = useMemo(() => (inView.length > MAX_LABELS ? NONE : inView.filter(pin => pin.label)), [inView])
+  const drawings = useDrawings(props, labelled)
+  const tiles = useBaseTiles()
+  useImperativeHandle(ref, () => ({ centreOn, frame, reveal }))
+
+  function press(point: Point): void {
+    const pin = onPinPress && pointUnderFinger(pins, point, viewpoint.zoom)
+    if (pin) onPinPress(pin.id)
+    else onPick?.(point)
+  }
+
+  return (
+    <View
+      // A tab that is not in front has no size.
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && layout.width > 0 && setMeasured(layout)}
+      style={[styles.frame, style]}
+      testID="map"
+    >
+      <Surface drawings={drawings} onMoved={setViewpoint} onPress={press} target={target} tiles={tiles} />
+      <View
+        accessible
+        aria-label={pins.length > 0 ? `${label}. ${describePins(inView)}` : label}
+        role="img"
+        style={styles.summary}
+      />
+      {!!tiles?.tileSet.attribution && (
+        <Text color="muted" style={styles.attribution} variant="caption">
+          {tiles.tileSet.attribution}
+        </Text>
+      )}
+      <View style={[styles.controls, { top: insetTop + space.md }]}>
+        {controls}
+        <View style={styles.zoom}>
+          <Tile icon="add" isDisabled={viewpoint.zoom >= MAX_ZOOM} label="Zoom in" onPress={() => zoomBy(1)} />
+          <Tile icon="minus" isDisabled={viewpoint.zoom <= MIN_ZOOM} label="Zoom out" onPress={() => zoomBy(-1)} />
+        </View>
+      </View>
+      {children}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  attribution: {
+    backgroundColor: MAP_COLORS.land,
+    bottom: 0,
+    fontSize: 12,
+    paddingHorizontal: space.xs,
+    pointerEvents: 'none',
+    position: 'absolute',
+    right: 0
+  },
+  controls: { gap: space.sm, pointerEvents: 'box-none', position: 'absolute', right: space.md },
+  frame: { backgroundColor: MAP_COLORS.land, flex: 1, overflow: 'hidden' },
+  summary: { inset: 0, pointerEvents: 'none', position: 'absolute' },
+  zoom: { gap: space.xxs }
+})

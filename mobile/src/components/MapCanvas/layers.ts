@@ -1,0 +1,170 @@
+import { colors, ratingColors } from '@constants/theme'
+import type {
+  CircleLayerSpecification,
+  LayerSpecification,
+  LineLayerSpecification
+} from '@maplibre/maplibre-react-native'
+import type { ExpressionSpecification } from 'maplibre-gl'
+
+import { LABEL_FONT } from './baseStyle'
+import { MAX_ZOOM } from './viewport'
+
+// How each kind of content looks, on both renderers. Each function takes the id of its source.
+
+const { accent, accentBright: trail, ink, white: ring } = colors
+const ROUND = { 'line-cap': 'round', 'line-join': 'round' } as const
+const RATING: ExpressionSpecification = ['get', 'rating']
+const IS_SUBSTATION: ExpressionSpecification = ['==', ['get', 'kind'], 'substation']
+
+function circle(source: string, id: string, paint: CircleLayerSpecification['paint']): CircleLayerSpecification {
+  return { id, paint, source, type: 'circle' }
+}
+
+function line(source: string, id: string, paint: LineLayerSpecification['paint']): LineLayerSpecification {
+  return { id, layout: ROUND, paint, source, type: 'line' }
+}
+
+function except(ids: string[]): ExpressionSpecification {
+  return ids.length > 0 ? ['match', ['get', 'id'], ids, false, true] : ['has', 'id']
+}
+
+/** Worse is larger. Healthy poles shrink the most from afar, so that trouble stands out along a line. */
+function pinRadius(extra: number): ExpressionSpecification {
+  const sized = (ok: number, minor: number, major: number, critical: number): ExpressionSpecification => [
+    '+',
+    extra,
+    [
+      'max',
+      ['case', IS_SUBSTATION, major, 0],
+      ['match', RATING, 'critical', critical, 'major', major, 'minor', minor, ok]
+    ]
+  ]
+
+  return [
+    'interpolate',
+    ['linear'],
+    ['zoom'],
+    6,
+    sized(1, 1.5, 2.25, 3.5),
+    10,
+    sized(2, 3.5, 4.5, 6.5),
+    13,
+    sized(5, 7, 9, 12)
+  ]
+}
+
+/** A pole has a white rim, and a substation a heavy dark one. */
+export function pinLayers(source: string, hiddenIds: string[] = []): LayerSpecification[] {
+  const rim = (pole: number, substation: number): ExpressionSpecification => ['case', IS_SUBSTATION, substation, pole]
+
+  return [
+    {
+      ...circle(source, source, {
+        'circle-color': [
+          'match',
+          RATING,
+          'critical',
+          ratingColors.critical.pin,
+          'major',
+          ratingColors.major.pin,
+          'minor',
+          ratingColors.minor.pin,
+          ratingColors.ok.pin
+        ],
+        'circle-radius': pinRadius(0),
+        'circle-stroke-color': ['case', IS_SUBSTATION, ink, ring],
+        'circle-stroke-width': ['interpolate', ['linear'], ['zoom'], 6, rim(0, 1.5), 10, rim(0.5, 3), 13, rim(2, 4)]
+      }),
+      filter: except(hiddenIds)
+    }
+  ]
+}
+
+export function pathLayers(source: string, hiddenIds: string[] = []): LayerSpecification[] {
+  const width: ExpressionSpecification = ['interpolate', ['linear'], ['zoom'], 6, 1, 13, 2.5]
+
+  return [{ ...line(source, source, { 'line-color': ink, 'line-width': width }), filter: except(hiddenIds) }]
+}
+
+export function selectionLayers(source: string): LayerSpecification[] {
+  return [
+    circle(source, source, {
+      'circle-opacity': 0,
+      'circle-radius': pinRadius(7),
+      'circle-stroke-color': accent,
+      'circle-stroke-width': 3
+    })
+  ]
+}
+
+export function labelLayers(source: string): LayerSpecification[] {
+  return [
+    {
+      id: source,
+      layout: {
+        'text-field': ['get', 'text'],
+        'text-font': [LABEL_FONT],
+        'text-radial-offset': 1.2,
+        'text-size': 14,
+        'text-variable-anchor': ['top-left', 'bottom-right']
+      },
+      paint: { 'text-color': ink, 'text-halo-color': ring, 'text-halo-width': 1.5 },
+      source,
+      type: 'symbol'
+    }
+  ]
+}
+
+export function routeLayers(source: string): LayerSpecification[] {
+  const isRoad: ExpressionSpecification = ['==', ['get', 'way'], 'road']
+
+  return [
+    { ...line(source, `${source}-edge`, { 'line-color': ring, 'line-width': 10 }), filter: isRoad },
+    { ...line(source, `${source}-road`, { 'line-color': accent, 'line-width': 6 }), filter: isRoad },
+    {
+      ...line(source, `${source}-direct`, { 'line-color': accent, 'line-dasharray': [0.1, 2], 'line-width': 5 }),
+      filter: ['!', isRoad]
+    }
+  ]
+}
+
+export function trailLayers(source: string): LayerSpecification[] {
+  return [line(source, source, { 'line-color': trail, 'line-dasharray': [1, 2], 'line-width': 3 })]
+}
+
+export function accuracyLayers(source: string): LayerSpecification[] {
+  const radius: ExpressionSpecification = ['get', 'worldRadius']
+
+  return [
+    circle(source, source, {
+      'circle-color': trail,
+      'circle-opacity': 0.22,
+      'circle-radius': ['interpolate', ['exponential', 2], ['zoom'], 0, radius, MAX_ZOOM, ['*', radius, 2 ** MAX_ZOOM]]
+    })
+  ]
+}
+
+export function positionLayers(source: string): LayerSpecification[] {
+  return [
+    circle(source, source, {
+      'circle-color': accent,
+      'circle-radius': 7,
+      'circle-stroke-color': ring,
+      'circle-stroke-width': 3
+    })
+  ]
+}
+
+/** A target: a ring round the exact point. */
+export function pickedLayers(source: string): LayerSpecification[] {
+  return [
+    circle(source, `${source}-ring`, {
+      'circle-color': ring,
+      'circle-opacity': 0.6,
+      'circle-radius': 14,
+      'circle-stroke-color': ink,
+      'circle-stroke-width': 3
+    }),
+    circle(source, source, { 'circle-color': ink, 'circle-radius': 4 })
+  ]
+}

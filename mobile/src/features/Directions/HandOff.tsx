@@ -1,0 +1,29 @@
+import { Button } from '@components/Button'
+import { ButtonRow } from '@components/ButtonRow'
+import { Tile } from '@components/Tile'
+import { openNavigationApp } from '@device/navigationApp'
+import { useAction } from '@hooks/useAction'
+import type { Point } from '@pli/domain/geo'
+import { showToast } from '@stores/overlays'
+import { coordinatePair } from '@utils/navigationLinks'
+import { setStringAsync } from 'expo-clipboard'
+
+type HandOffProps = { to: Point }
+
+/** Needs neither a connection nor our permission to locate. */
+export function HandOff({ to }: HandOffProps) {
+  const { run: navigate } = useAction(() =>
+    openNavigationApp(to).catch(() => showToast('No navigation app was found. Copy the coordinates instead.'))
+  )
+  const { run: copy } = useAction(async () => {
+    const pair = coordinatePair(to)
+    showToast((await setStringAsync(pair)) ? `Copied ${pair}` : `Could not copy ${pair}`)
+  })
+
+  return (
+    <ButtonRow>
+      <Button icon="navigation" isWide label="Open in navigation app" onPress={navigate} />
+      <Tile icon="copy" label="Copy coordinates" onPress={copy} />
+    </ButtonRow>
+  )
+}

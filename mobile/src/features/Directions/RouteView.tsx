@@ -1,0 +1,77 @@
+import { MapCanvas } from '@components/MapCanvas'
+import type { MapRoute } from '@components/MapCanvas/types'
+import { Footer } from '@components/Screen/Footer'
+import { colors, sizes } from '@constants/theme'
+import { useIsWide } from '@hooks/useIsWide'
+import { usePosition } from '@hooks/usePosition'
+import type { Point } from '@pli/domain/geo'
+import type { Directions } from '@pli/domain/roads'
+import { useMemo } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+
+import { HandOff } from './HandOff'
+import { NoPosition } from './NoPosition'
+import { RouteSummary } from './RouteSummary'
+import { StraightLine } from './StraightLine'
+import type { Destination } from './useDestination'
+import { useDirections } from './useDirections'
+
+type RouteViewProps = { from: Point | null; to: Destination }
+
+function drawingOf(directions: Directions | undefined, from: Point, to: Point): MapRoute {
+  if (!directions || directions.isEstimate) return { direct: [[from, to]], road: [] }
+  const { path } = directions
+
+  return {
+    direct: [
+      [from, ...path.slice(0, 1)],
+      [...path.slice(-1), to]
+    ],
+    road: path
+  }
+}
+
+export function RouteView({ from, to }: RouteViewProps) {
+  const isWide = useIsWide()
+  const position = usePosition()
+  const { directions, isFetching, isUnavailable, retry } = useDirections(from, to)
+  const route = useMemo(() => from && drawingOf(directions, from, to), [directions, from, to])
+  const pins = useMemo(() => [to], [to])
+
+  return (
+    <View style={[styles.fill, isWide && styles.desk]}>
+      <MapCanvas
+        fitKey={`${!!from} ${!!directions}`}
+        label={`Map of the way to ${to.label}`}
+        pins={pins}
+        position={position}
+        route={route}
+      />
+      <View style={isWide ? styles.side : styles.foot}>
+        <ScrollView>
+          {!from && <NoPosition />}
+          {from && directions && <RouteSummary directions={directions} from={from} to={to} />}
+          {from && !directions && (
+            <StraightLine
+              from={position ?? from}
+              isFetching={isFetching}
+              isUnavailable={isUnavailable}
+              onRetry={retry}
+              to={to}
+            />
+          )}
+        </ScrollView>
+        <Footer>
+          <HandOff to={to} />
+        </Footer>
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  desk: { borderColor: colors.hairline, borderTopWidth: sizes.hairline, flexDirection: 'row-reverse' },
+  fill: { flex: 1 },
+  foot: { maxHeight: '60%' },
+  side: { width: sizes.dialog }
+})

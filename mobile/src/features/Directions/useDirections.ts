@@ -1,0 +1,30 @@
+import { request } from '@api/client'
+import { queryClient } from '@api/queryClient'
+import type { Point } from '@pli/domain/geo'
+import type { Directions } from '@pli/domain/roads'
+import { SECOND } from '@pli/domain/time'
+import { useSyncStatus } from '@stores/syncStatus'
+import { keepPreviousData, useQuery } from '@tanstack/react-query'
+import { coordinatePair } from '@utils/navigationLinks'
+
+/** On one bar of signal, the straight line now is worth more than a route in a minute. */
+const PATIENCE_MS = 10 * SECOND
+
+/** The route, asked for again as the user moves and when the connection comes or goes. It is never stored. */
+export function useDirections(from: Point | null, to: Point) {
+  const isOffline = useSyncStatus(status => status.isOffline)
+  const path = from && `/route?from=${coordinatePair(from)}&to=${coordinatePair(to)}`
+  const { data, isError, isFetching, refetch } = useQuery(
+    {
+      enabled: path !== null,
+      gcTime: 0,
+      placeholderData: keepPreviousData,
+      queryFn: ({ signal }) => request<Directions>(path!, { signal, timeoutMs: PATIENCE_MS }),
+      queryKey: [path, isOffline]
+    },
+    queryClient
+  )
+  const directions = isError || !from ? undefined : data
+
+  return { directions, isFetching, isUnavailable: !directions && (isError || isOffline), retry: () => void refetch() }
+}

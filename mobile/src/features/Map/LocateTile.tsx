@@ -1,0 +1,20 @@
+import { Tile } from '@components/Tile'
+import { useAction } from '@hooks/useAction'
+import type { Point } from '@pli/domain/geo'
+import { showToast } from '@stores/overlays'
+import { askForPosition } from '@stores/position'
+import { takeFreshFix } from '@stores/receiver'
+
+type LocateTileProps = { onFound: (position: Point) => void; position: Point | null }
+
+export function LocateTile({ onFound, position }: LocateTileProps) {
+  const { isBusy, run } = useAction(async () => {
+    if (position) return onFound(position)
+    if (!(await askForPosition())) return showToast('Allow location to see where you are.')
+    const fix = await takeFreshFix()
+
+    return fix ? onFound(fix) : showToast('No position yet. Try again under open sky.')
+  })
+
+  return <Tile icon={position ? 'locate' : 'locateOff'} isActive={isBusy} label="Show my position" onPress={run} />
+}

@@ -1,0 +1,79 @@
+import { MapCanvas } from '@components/MapCanvas'
+import type { MapHandle } from '@components/MapCanvas/types'
+import { Tile } from '@components/Tile'
+import { sizes, space } from '@constants/theme'
+import { usePosition } from '@hooks/usePosition'
+import { useIsLoaded } from '@hooks/useRecords'
+import { useTrail } from '@hooks/useTrail'
+import { useIsFocused } from 'expo-router'
+import { StatusBar } from 'expo-status-bar'
+import { useMemo, useRef, useState, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { EmptyMap } from './EmptyMap'
+import { LocateTile } from './LocateTile'
+import { PinSheet } from './PinSheet'
+import { useNetwork } from './useNetwork'
+
+type MapScreenProps = {
+  /** Floats at the top left. */
+  chip?: ReactNode
+}
+
+export function MapScreen({ chip }: MapScreenProps) {
+  const map = useRef<MapHandle>(null)
+  const { top } = useSafeAreaInsets()
+  const isFocused = useIsFocused()
+  const { paths, pins } = useNetwork()
+  const isLoaded = useIsLoaded('poles')
+  const position = usePosition()
+  const trail = useTrail()
+  const [selectedId, setSelectedId] = useState<string | null>(null)
+  const selected = useMemo(() => (selectedId ? pins.find(pin => pin.id === selectedId) : undefined), [pins, selectedId])
+
+  function select(id: string): void {
+    setSelectedId(id)
+    map.current?.reveal(pins.find(pin => pin.id === id)!)
+  }
+
+  return (
+    <View role="main" style={styles.screen}>
+      {isFocused && <StatusBar style="dark" />}
+      <MapCanvas
+        controls={
+          <>
+            <LocateTile onFound={found => map.current?.centreOn(found)} position={position} />
+            {pins.length > 0 && <Tile icon="frame" label="Show all lines" onPress={() => map.current?.frame(pins)} />}
+          </>
+        }
+        fitKey={isLoaded && pins.length > 0}
+        insetTop={top}
+        label="Map of poles and substations"
+        onPick={() => setSelectedId(null)}
+        onPinPress={select}
+        paths={paths}
+        pins={pins}
+        position={position}
+        ref={map}
+        selectedId={selectedId}
+        trail={trail}
+      >
+        <View style={[styles.chip, { top: top + space.md }]}>{chip}</View>
+        {pins.length === 0 && <EmptyMap isLoading={!isLoaded} />}
+      </MapCanvas>
+      {selected && <PinSheet onClose={() => setSelectedId(null)} pin={selected} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    alignItems: 'flex-start',
+    left: space.md,
+    pointerEvents: 'box-none',
+    position: 'absolute',
+    right: sizes.target + space.xl
+  },
+  screen: { flex: 1 }
+})

@@ -1,0 +1,36 @@
+import type { MapPath, MapPin } from '@components/MapCanvas/types'
+import type { LiveRecords } from '@database/liveRecords'
+import { pathOfLine } from '@database/queries/places'
+import { worstOpenRating } from '@database/queries/severity'
+import type { Rating } from '@pli/domain/ratings'
+import { isLive } from '@pli/domain/records'
+
+export function readPaths(records: LiveRecords): MapPath[] {
+  return records
+    .all('lines')
+    .filter(isLive)
+    .map(line => pathOfLine(records, line.id))
+}
+
+/** Only assets that have ever had work are looked up, which is few of a company's poles. */
+function readRatings(records: LiveRecords): Map<string, Rating> {
+  const ratings = new Map<string, Rating>()
+  for (const { assetId } of [...records.all('repairs'), ...records.all('hazards')]) {
+    if (!ratings.has(assetId)) ratings.set(assetId, worstOpenRating(records, assetId))
+  }
+
+  return ratings
+}
+
+export function readPins(records: LiveRecords): MapPin[] {
+  const ratings = readRatings(records)
+  const pins: MapPin[] = []
+  for (const { id, lat, lon, name } of records.all('substations').filter(isLive)) {
+    pins.push({ id, isSubstation: true, label: name, lat, lon, rating: ratings.get(id) ?? 'ok' })
+  }
+  for (const { id, lat, lon, number } of records.all('poles').filter(isLive)) {
+    pins.push({ id, isSubstation: false, label: number, lat, lon, rating: ratings.get(id) ?? 'ok' })
+  }
+
+  return pins
+}

@@ -1,0 +1,16 @@
+import type { Point } from '@pli/domain/geo'
+import type { Reverse } from '@pli/domain/roads'
+
+import { useRemembered } from './useRemembered'
+
+export type Address = { status: 'known'; text: string } | { status: 'loading' | 'none' | 'offline'; text: null }
+
+/** An asset's address: the one that was typed for it, or else the nearest road, which is remembered for offline. */
+export function useAddress({ address: typed, lat, lon }: Point & { address: string | null }): Address {
+  const { answer, isAsking } = useRemembered<Reverse>(typed ? null : `/reverse?lat=${lat}&lon=${lon}`)
+  const text = typed || answer?.address
+  if (text) return { status: 'known', text }
+  if (answer) return { status: 'none', text: null }
+
+  return { status: isAsking ? 'loading' : 'offline', text: null }
+}
