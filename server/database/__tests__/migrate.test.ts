@@ -1,0 +1,56 @@
+import { mkdtemp, rm } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+
+import { FIELDS, KINDS } from '@pli/domain/tables'
+import { afterEach, beforeEach, expect, test } from 'vitest'
+
+import { storedColumns } from '../columns'
+import { openDatabase } from '../openDatabase'
+import { readRecords } from '../readRecords'
+import { upsertRows } from '../upsertRows'
+import { createTestDatabase } from './testDatabase'
+
+let settings, database
+beforeEach(async () => {
+  settings = { dataDir: await mkdtemp(join(tmpdir(), 'pli-test-')), ...(await createTestDatabase()) }
+  database = await openDatabase(settings)
+})
+afterEach(async () => {
+  await database.destroy()
+  await settings.drop()
+  await rm(settings.dataDir, { recursive: true })
+})
+
+test('the migrations give each field of each kind a column that keeps its values', async () => {
+  const samples = { boolean: true, integer: 2 ** 52 + 1, json: ['é', { a: 1 }], real: 0.1 + 0.2, text: '007' }
+  for (const kind of KINDS) {
+    const record = Object.fromEntries(Object.entries(FIELDS[kind]).map(([field, type]) => [field, samples[type]]))
+    const records = Array.from({ length: 131 }, (_, index) => ({ ...record, id: `r${index}`, stamps: { index } }))
+    await upsertRows(database, { columns: storedColumns(kind), companyId: 'c', table: kind }, records)
+    const read = await readRecords(
+      database,
+      'c',
+      kind,
+      'id',
+      records.map(each => each.id)
+    )
+
+    expect(read.toSorted((a, b) => a.stamps.index - b.stamps.index)).toEqual(records)
+  }
+})
+
+test('opening again changes nothing', async () => {
+  const readEpoch = () => database.selectFrom('epoch').selectAll().execute()
+  const before = await readEpoch()
+  await database.destroy()
+  database = await openDatabase(settings)
+
+  expect(await readEpoch()).toEqual(before)
+})
+
+test('a database from a newer release is refused', async () => {
+  await database.insertInto('migrations').values({ number: 999 }).execute()
+
+  await expect(openDatabase(settings)).rejects.toThrow('newer release')
+})
