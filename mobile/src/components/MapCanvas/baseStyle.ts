@@ -1,5 +1,4 @@
 import type { LayerSpecification, StyleSpecification } from '@maplibre/maplibre-react-native'
-import type { ExpressionSpecification } from 'maplibre-gl'
 import { toPoint, type TileSet } from '@pli/domain/roads'
 import { Asset } from 'expo-asset'
 import type { MultiPolygon, Polygon } from 'geojson'
@@ -9,6 +8,7 @@ import type { GeometryCollection, Topology } from 'topojson-specification'
 
 import { collectionOf, unbroken } from './features'
 import { MAP_COLORS } from './mapColors'
+import type { Expression } from './types'
 
 export const LABEL_FONT = 'Labels'
 export const TILE_SOURCE = 'tiles'
@@ -66,9 +66,9 @@ function roadLayers(name: string): LayerSpecification[] {
     'source-layer': name,
     type: 'line'
   } as const
-  const kind = ['coalesce', ['get', 'highway'], ['get', 'kind'], ['get', 'class'], ''] as ExpressionSpecification
-  const isTrack: ExpressionSpecification = ['match', kind, UNPAVED, true, false]
-  const width = (extra: number): ExpressionSpecification => [
+  const kind: Expression = ['coalesce', ['get', 'highway'], ['get', 'kind'], ['get', 'class'], '']
+  const isTrack: Expression = ['match', kind, UNPAVED, true, false]
+  const width = (extra: number): Expression => [
     'interpolate',
     ['exponential', 1.5],
     ['zoom'],

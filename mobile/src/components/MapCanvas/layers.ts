@@ -4,17 +4,17 @@ import type {
   LayerSpecification,
   LineLayerSpecification
 } from '@maplibre/maplibre-react-native'
-import type { ExpressionSpecification } from 'maplibre-gl'
 
 import { LABEL_FONT } from './baseStyle'
+import type { Expression } from './types'
 import { MAX_ZOOM } from './viewport'
 
 // How each kind of content looks, on both renderers. Each function takes the id of its source.
 
 const { accent, accentBright: trail, ink, white: ring } = colors
 const ROUND = { 'line-cap': 'round', 'line-join': 'round' } as const
-const RATING: ExpressionSpecification = ['get', 'rating']
-const IS_SUBSTATION: ExpressionSpecification = ['==', ['get', 'kind'], 'substation']
+const RATING: Expression = ['get', 'rating']
+const IS_SUBSTATION: Expression = ['==', ['get', 'kind'], 'substation']
 
 function circle(source: string, id: string, paint: CircleLayerSpecification['paint']): CircleLayerSpecification {
   return { id, paint, source, type: 'circle' }
@@ -24,13 +24,13 @@ function line(source: string, id: string, paint: LineLayerSpecification['paint']
   return { id, layout: ROUND, paint, source, type: 'line' }
 }
 
-function except(ids: string[]): ExpressionSpecification {
+function except(ids: string[]): Expression {
   return ids.length > 0 ? ['match', ['get', 'id'], ids, false, true] : ['has', 'id']
 }
 
 /** Worse is larger. Healthy poles shrink the most from afar, so that trouble stands out along a line. */
-function pinRadius(extra: number): ExpressionSpecification {
-  const sized = (ok: number, minor: number, major: number, critical: number): ExpressionSpecification => [
+function pinRadius(extra: number): Expression {
+  const sized = (ok: number, minor: number, major: number, critical: number): Expression => [
     '+',
     extra,
     [
@@ -55,7 +55,7 @@ function pinRadius(extra: number): ExpressionSpecification {
 
 /** A pole has a white rim, and a substation a heavy dark one. */
 export function pinLayers(source: string, hiddenIds: string[] = []): LayerSpecification[] {
-  const rim = (pole: number, substation: number): ExpressionSpecification => ['case', IS_SUBSTATION, substation, pole]
+  const rim = (pole: number, substation: number): Expression => ['case', IS_SUBSTATION, substation, pole]
 
   return [
     {
@@ -81,7 +81,7 @@ export function pinLayers(source: string, hiddenIds: string[] = []): LayerSpecif
 }
 
 export function pathLayers(source: string, hiddenIds: string[] = []): LayerSpecification[] {
-  const width: ExpressionSpecification = ['interpolate', ['linear'], ['zoom'], 6, 1, 13, 2.5]
+  const width: Expression = ['interpolate', ['linear'], ['zoom'], 6, 1, 13, 2.5]
 
   return [{ ...line(source, source, { 'line-color': ink, 'line-width': width }), filter: except(hiddenIds) }]
 }
@@ -116,7 +116,7 @@ export function labelLayers(source: string): LayerSpecification[] {
 }
 
 export function routeLayers(source: string): LayerSpecification[] {
-  const isRoad: ExpressionSpecification = ['==', ['get', 'way'], 'road']
+  const isRoad: Expression = ['==', ['get', 'way'], 'road']
 
   return [
     { ...line(source, `${source}-edge`, { 'line-color': ring, 'line-width': 10 }), filter: isRoad },
@@ -133,7 +133,7 @@ export function trailLayers(source: string): LayerSpecification[] {
 }
 
 export function accuracyLayers(source: string): LayerSpecification[] {
-  const radius: ExpressionSpecification = ['get', 'worldRadius']
+  const radius: Expression = ['get', 'worldRadius']
 
   return [
     circle(source, source, {

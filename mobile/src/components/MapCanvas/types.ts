@@ -1,4 +1,4 @@
-import type { LayerSpecification } from '@maplibre/maplibre-react-native'
+import type { CircleLayerSpecification, LayerSpecification } from '@maplibre/maplibre-react-native'
 import type { Fix, Point } from '@pli/domain/geo'
 import type { Rating } from '@pli/domain/ratings'
 import type { TileSet } from '@pli/domain/roads'
@@ -30,6 +30,9 @@ export type MapHandle = {
 
 export type Viewpoint = { centre: Point; zoom: number }
 export type Size = { height: number; width: number }
+
+/** A style expression, for which the phone's library exports no type of its own. */
+export type Expression = Extract<NonNullable<CircleLayerSpecification['paint']>['circle-radius'], unknown[]>
 
 /** One source with its layers. Its data crosses to the renderer only when it is a new object. */
 export type Drawing = { data: FeatureCollection; id: string; layers: LayerSpecification[] }

@@ -1,12 +1,21 @@
 import { authHeaders } from '@api/client'
 import { toLonLat } from '@pli/domain/roads'
-import { AJAXError, Map as GlMap, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl'
+import {
+  AJAXError,
+  Map as GlMap,
+  setWorkerUrl,
+  type FilterSpecification,
+  type GeoJSONSource,
+  type LayerSpecification,
+  type StyleSpecification
+} from 'maplibre-gl'
 
 import { ABOVE_TILES, baseStyle, TILE_SOURCE, tileLayers } from './baseStyle'
 import type { BaseTiles, Drawing, SurfaceProps } from './types'
 import { MAX_ZOOM, MIN_ZOOM } from './viewport'
 
-// The browser loads this module, and maplibre-gl with it, when the first map is shown.
+// The browser loads this module, and maplibre-gl with it, when the first map is shown. The style is written in
+// the phone's release of the style types, hence the casts.
 
 setWorkerUrl('/maplibre-gl-worker.mjs')
 
@@ -24,7 +33,7 @@ export function openWebMap(container: HTMLElement, start: SurfaceProps['target']
     locale: { 'Map.Title': 'Map. The arrow keys move it.' },
     maxZoom: MAX_ZOOM,
     minZoom: MIN_ZOOM,
-    style: baseStyle(),
+    style: baseStyle() as StyleSpecification,
     touchPitch: false,
     transformRequest: (url, type) => ({ headers: type === 'Tile' ? authHeaders() : {}, url }),
     zoom: start.zoom
@@ -54,13 +63,13 @@ export function openWebMap(container: HTMLElement, start: SurfaceProps['target']
     shown.set(id, drawing)
     if (!before) {
       map.addSource(id, { data, type: 'geojson' })
-      for (const layer of layers) map.addLayer(layer)
+      for (const layer of layers) map.addLayer(layer as LayerSpecification)
 
       return
     }
 
     if (data !== before.data) void map.getSource<GeoJSONSource>(id)!.setData(data)
-    for (const layer of layers) if ('filter' in layer) map.setFilter(layer.id, layer.filter)
+    for (const layer of layers) if ('filter' in layer) map.setFilter(layer.id, layer.filter as FilterSpecification)
   }
 
   function showTiles(tiles: BaseTiles | null): void {
@@ -70,7 +79,7 @@ export function openWebMap(container: HTMLElement, start: SurfaceProps['target']
 
     const { bounds, maxZoom, minZoom, type } = tiles.tileSet
     map.addSource(TILE_SOURCE, { bounds, maxzoom: maxZoom, minzoom: minZoom, tiles: [tiles.url], type })
-    for (const layer of tileLayers(tiles.tileSet)) map.addLayer(layer, ABOVE_TILES)
+    for (const layer of tileLayers(tiles.tileSet)) map.addLayer(layer as LayerSpecification, ABOVE_TILES)
   }
 
   function goTo({ centre, durationMs, zoom }: SurfaceProps['target']): void {
