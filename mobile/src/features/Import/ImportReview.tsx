@@ -1,0 +1,85 @@
+import { queryClient } from '@api/queryClient'
+import { Block } from '@components/Block'
+import { Button } from '@components/Button'
+import { EmptyState } from '@components/EmptyState'
+import { Notice } from '@components/Notice'
+import { Screen } from '@components/Screen'
+import { Refusal } from '@pli/domain/errors'
+import type { ImportChoices, ImportKind } from '@pli/domain/imports'
+import { useQuery } from '@tanstack/react-query'
+import { messageOf } from '@utils/messageOf'
+import { useState, type ReactNode } from 'react'
+
+import { ColumnChoices } from './ColumnChoices'
+import { PreviewForm } from './PreviewForm'
+import type { ImportFile } from './useCases/pickImportFile'
+import type { ImportPlan } from './useCases/planImport'
+import { requestPreview } from './useCases/requestPreview'
+
+type ImportReviewProps = {
+  file: ImportFile
+  kind: ImportKind
+  kindChoice: ReactNode
+  onConfirm: (plan: ImportPlan, givenKv: number) => void
+  onPick: () => void
+}
+
+/** Has the server read the file, again whenever a column is corrected. */
+export function ImportReview({ file, kind, kindChoice, onConfirm, onPick }: ImportReviewProps) {
+  const [choices, setChoices] = useState<ImportChoices>({ kind })
+  const { data, error, isFetching, refetch } = useQuery(
+    {
+      gcTime: 0,
+      networkMode: 'always',
+      queryFn: () => requestPreview(file.bytes, choices),
+      queryKey: ['import', file.id, choices],
+      retry: false,
+      staleTime: Infinity,
+      structuralSharing: false
+    },
+    queryClient
+  )
+  // The last reading stays while the next one loads or fails, and with it what was typed.
+  const [preview, setPreview] = useState(data)
+  if (data && data !== preview) setPreview(data)
+
+  const pickAnother = <Button label="Change file" onPress={onPick} variant="secondary" />
+  const retry = <Button label="Try again" onPress={() => void refetch()} variant="secondary" />
+
+  if (!preview) {
+    return (
+      <Screen subtitle={file.name} title="Import">
+        <Block>{kindChoice}</Block>
+        {error && !isFetching ? (
+          <EmptyState icon="warning" message={messageOf(error)} title="This file was not read">
+            {pickAnother}
+            {!(error instanceof Refusal && error.status < 500) && retry}
+          </EmptyState>
+        ) : (
+          <EmptyState isLoading title="Reading the file" />
+        )}
+      </Screen>
+    )
+  }
+
+  const failure = error && !isFetching && (
+    <Notice icon="warning" kind="danger" message={messageOf(error)}>
+      {retry}
+    </Notice>
+  )
+
+  return (
+    <PreviewForm
+      banner={failure}
+      fileName={file.name}
+      isCurrent={!isFetching && !error}
+      isReading={isFetching}
+      kindChoice={kindChoice}
+      onConfirm={onConfirm}
+      otherAction={pickAnother}
+      preview={preview}
+    >
+      <ColumnChoices choices={choices} onChange={setChoices} preview={preview} />
+    </PreviewForm>
+  )
+}

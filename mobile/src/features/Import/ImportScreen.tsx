@@ -1,0 +1,97 @@
+import { Block } from '@components/Block'
+import { Button } from '@components/Button'
+import { EmptyState } from '@components/EmptyState'
+import { Screen } from '@components/Screen'
+import { Segments } from '@components/Segments'
+import { useAction } from '@hooks/useAction'
+import { useCan, useWorkspace } from '@hooks/useWorkspace'
+import { IMPORT_LIMITS, type ImportKind } from '@pli/domain/imports'
+import { megabytes } from '@pli/domain/limits'
+import { formatCount } from '@utils/formatCount'
+import { messageOf } from '@utils/messageOf'
+import { useState } from 'react'
+
+import { ImportProgress, type Saving } from './ImportProgress'
+import { ImportReview } from './ImportReview'
+import { pickImportFile, type ImportFile } from './useCases/pickImportFile'
+import { countChanges, type ImportPlan } from './useCases/planImport'
+import { saveImport } from './useCases/saveImport'
+
+const KINDS = [
+  { label: 'Poles', value: 'poles' },
+  { label: 'Substations', value: 'substations' }
+] as const
+
+const NEEDS: Record<ImportKind, string> = {
+  poles: `One row for each pole, in order along its line, with its number, latitude and longitude. Line name and voltage are optional. Up to ${formatCount(IMPORT_LIMITS.rows, 'row')}`,
+  substations: `One row for each substation, with its name, latitude and longitude. Up to ${formatCount(IMPORT_LIMITS.substations, 'row')}`
+}
+
+export function ImportScreen() {
+  const workspace = useWorkspace()
+  const canImport = useCan('editAssets')
+  const [kind, setKind] = useState<ImportKind>('poles')
+  const [file, setFile] = useState<ImportFile>()
+  const [saving, setSaving] = useState<Saving>()
+  const pick = useAction(async () => {
+    const picked = await pickImportFile()
+    if (picked) setFile(picked)
+  })
+
+  function save(plan: ImportPlan, givenKv: number): void {
+    const update = (change: (current: Saving) => Partial<Saving>) =>
+      setSaving(current => current && { ...current, ...change(current) })
+    setSaving({ failure: undefined, isStored: false, issued: [], total: countChanges(plan) })
+    saveImport(workspace, plan, {
+      givenKv,
+      onIssued: one => update(({ issued }) => ({ issued: [...issued, one] }))
+    }).then(
+      () => update(() => ({ isStored: true })),
+      (error: unknown) => update(() => ({ failure: messageOf(error) }))
+    )
+  }
+
+  function startAgain(): void {
+    setSaving(undefined)
+    setFile(undefined)
+  }
+
+  if (!canImport) {
+    return (
+      <Screen title="Import">
+        <EmptyState
+          icon="lock"
+          message="Ask a coordinator to import your file."
+          title="Only coordinators import assets"
+        />
+      </Screen>
+    )
+  }
+  if (saving)
+    return <ImportProgress onImportAnother={startAgain} onReview={() => setSaving(undefined)} saving={saving} />
+
+  const kindChoice = <Segments label="What the file lists" onChange={setKind} options={KINDS} value={kind} />
+  if (file) {
+    return (
+      <ImportReview
+        file={file}
+        key={`${file.id} ${kind}`}
+        kind={kind}
+        kindChoice={kindChoice}
+        onConfirm={save}
+        onPick={pick.run}
+      />
+    )
+  }
+
+  return (
+    <Screen footer={<Button icon="upload" isWide label="Choose file" onPress={pick.run} />} title="Import">
+      <Block>{kindChoice}</Block>
+      <EmptyState
+        icon="spreadsheet"
+        message={`${NEEDS[kind]} and ${megabytes(IMPORT_LIMITS.bytes)}. You see a preview before anything is saved.`}
+        title="Choose a CSV, XLSX, GeoJSON or KML file"
+      />
+    </Screen>
+  )
+}

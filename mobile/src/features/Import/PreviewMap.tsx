@@ -1,0 +1,36 @@
+import { MapCanvas } from '@components/MapCanvas'
+import type { MapPin } from '@components/MapCanvas/types'
+import type { ImportedPoint, Preview } from '@pli/domain/imports'
+import { StyleSheet, View } from 'react-native'
+
+type PreviewMapProps = { preview: Preview }
+
+const HEIGHT = 280
+
+function pinsOf(points: readonly ImportedPoint[], group: string): MapPin[] {
+  const isSubstation = group === 'substation'
+
+  return points.map(([label, lat, lon], index) => ({
+    id: `${group}-${index}`,
+    isSubstation,
+    label,
+    lat,
+    lon,
+    rating: 'ok'
+  }))
+}
+
+export function PreviewMap({ preview: { columns, lines, sheet, substations } }: PreviewMapProps) {
+  const paths = lines.map((line, index) => pinsOf(line.poles, String(index)))
+  const pins = [...paths.flat(), ...pinsOf(substations, 'substation')]
+
+  return (
+    <View style={styles.frame}>
+      <MapCanvas fitKey={[sheet, columns.lat, columns.lon].join()} label="Map of the file" paths={paths} pins={pins} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: { height: HEIGHT }
+})

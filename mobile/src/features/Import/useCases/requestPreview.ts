@@ -1,0 +1,12 @@
+import { request } from '@api/client'
+import type { ImportChoices, Preview } from '@pli/domain/imports'
+import { MINUTE } from '@pli/domain/time'
+
+/** Long enough to send the largest file over a weak signal. */
+const PATIENCE = 5 * MINUTE
+
+export function requestPreview(bytes: Uint8Array, choices: ImportChoices): Promise<Preview> {
+  const query = new URLSearchParams(Object.entries(choices).filter(([, value]) => value !== undefined))
+
+  return request<Preview>(`/imports/preview?${query.toString()}`, { body: bytes, timeoutMs: PATIENCE })
+}
