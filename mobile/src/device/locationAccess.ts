@@ -6,3 +6,11 @@ export type LocationAccess = {
   isServiceOn: boolean
   permission: 'denied' | 'granted' | 'undetermined'
 }
+
+/** What the background task needs besides. */
+export type TaskAccess = {
+  /** iOS relaunches a closed app for its task only under "Always". */
+  canOfferAlways: boolean
+  /** Android 13 and later hide the service's notice without the notification permission. */
+  isNoticeBlocked: boolean
+}

@@ -31,3 +31,6 @@ export function writeTrackingValue(key: string, value: string): void {
 export function clearTrackingValues(): void {
   open().clearAll()
 }
+
+/** Only a browser has a second writer: another tab. */
+export function onTrackingValuesChanged(_listener: () => void): void {}

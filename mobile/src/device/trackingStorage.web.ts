@@ -13,3 +13,10 @@ export function clearTrackingValues(): void {
     if (key.startsWith(PREFIX)) localStorage.removeItem(key)
   }
 }
+
+/** Another tab's change, so that turning off in one tab is not undone by the next. */
+export function onTrackingValuesChanged(listener: () => void): void {
+  window.addEventListener('storage', event => {
+    if (event.key === null || event.key.startsWith(PREFIX)) listener()
+  })
+}

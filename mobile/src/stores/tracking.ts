@@ -1,3 +1,4 @@
+import { onTrackingValuesChanged } from '@device/trackingStorage'
 import { forgetOld } from '@pli/domain/tracking/retention'
 import { create } from 'zustand'
 
@@ -8,6 +9,8 @@ import { loadTrackingRecord, saveTrackingRecord, type TrackingRecord } from './t
  * task can use it with no screen and a locked keychain, and distances are there in the first frame.
  */
 export const useTracking = create<TrackingRecord>(loadTrackingRecord)
+
+onTrackingValuesChanged(() => useTracking.setState(loadTrackingRecord()))
 
 /** Every change also drops the positions that have passed their 24 hours. */
 export function changeTracking(changes: Partial<TrackingRecord>): void {

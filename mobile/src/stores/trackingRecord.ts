@@ -6,21 +6,22 @@ import * as z from 'zod'
 const VERSION = 1
 
 const consentSchema = z.object({
-  /** When the shift timer ends tracking, if one is set. */
-  endsAt: z.number().nullable(),
   givenAt: z.number(),
   /** The server, company and user that agreed. Anyone else on this device has to agree for themselves. */
-  owner: z.string()
+  owner: z.string(),
+  shift: z.object({ endsAt: z.number(), hours: z.number() }).nullable()
 })
 
 const stateSchema = z.object({
   consent: consentSchema.nullable(),
-  /** Why tracking is off, when the user did not turn it off. */
-  ended: z.object({ at: z.number(), by: z.enum(['system', 'timer']) }).nullable(),
+  /** Why tracking last ended. */
+  ended: z.object({ at: z.number(), by: z.enum(['system', 'timer', 'user']) }).nullable(),
   /** When the task last delivered a fix. Null while there is a known reason for silence. */
   heardAt: z.number().nullable(),
   /** A stretch that the system kept from the task, until the user has read about it. */
-  interruption: z.object({ from: z.number(), to: z.number() }).nullable()
+  interruption: z.object({ from: z.number(), to: z.number() }).nullable(),
+  /** Whether the account's `bgLocationEnabled` has still to be told of the last change. */
+  isUnreported: z.boolean()
 })
 
 const trackSchema = z.object({ last: fixSchema, speedMps: z.number(), supportMs: z.number() }).nullable()
@@ -44,7 +45,8 @@ export const NO_TRACKING: TrackingRecord = {
   ended: null,
   filter: EMPTY_FILTER,
   heardAt: null,
-  interruption: null
+  interruption: null,
+  isUnreported: false
 }
 
 /** A damaged value, or one from another version, reads as absent: no consent and no pings are the safe state. */

@@ -1,5 +1,6 @@
 import { MapScreen } from '@features/Map'
+import { TrackingChip } from '@features/Tracking/TrackingChip'
 
 export default function MapRoute() {
-  return <MapScreen />
+  return <MapScreen chip={<TrackingChip />} />
 }

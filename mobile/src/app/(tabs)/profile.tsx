@@ -1,5 +1,6 @@
 import { ProfileScreen } from '@features/Account/Profile'
+import { TrackingRow } from '@features/Tracking/TrackingRow'
 
 export default function ProfileRoute() {
-  return <ProfileScreen />
+  return <ProfileScreen trackingRow={<TrackingRow />} />
 }

@@ -1,0 +1,3 @@
+// The location task is defined first: the system may launch the app for it alone, with no route loaded.
+import '@features/Tracking/register'
+import 'expo-router/entry'

@@ -1,0 +1,54 @@
+import { Button } from '@components/Button'
+import { ListRow } from '@components/ListRow'
+import { Section } from '@components/Section'
+import { distanceUnit } from '@device/region'
+import { useAction } from '@hooks/useAction'
+import { useNow } from '@hooks/useNow'
+import type { Fix } from '@pli/domain/geo'
+import { askToConfirm } from '@stores/overlays'
+import { useTracking } from '@stores/tracking'
+import { formatCount } from '@utils/formatCount'
+import { formatDistance } from '@utils/formatDistance'
+import { formatMoment } from '@utils/formatTime'
+import { router } from 'expo-router'
+
+import { erasePings } from '../useCases/switchTracking'
+
+async function confirmErase(): Promise<void> {
+  const question = {
+    confirmLabel: 'Erase pings',
+    isDestructive: true,
+    message: 'Tracking stays on and starts a new trail.',
+    title: 'Erase your pings?'
+  }
+  if (await askToConfirm(question)) erasePings()
+}
+
+function describePlace({ accuracyM, lat, lon }: Fix): string {
+  const accuracy = accuracyM === null ? '' : ` · ±${formatDistance(accuracyM, distanceUnit())}`
+
+  return `${lat.toFixed(5)}, ${lon.toFixed(5)}${accuracy}`
+}
+
+export function Pings() {
+  const pings = useTracking(state => state.filter.pings)
+  const { run: erase } = useAction(confirmErase)
+  const now = useNow()
+  const last = pings.at(-1)
+
+  return (
+    <Section
+      action={last && <Button icon="trash" label="Erase" onPress={erase} variant="quiet" />}
+      empty={!last && 'No pings yet. The first comes with the next precise position.'}
+      title="Your pings"
+    >
+      {last && (
+        <>
+          <ListRow subtitle={describePlace(last)} title="Last ping" value={formatMoment(last.at, now)} />
+          <ListRow title="Last 24 hours" value={formatCount(pings.length, 'ping')} />
+          <ListRow onPress={() => router.dismissTo('/map')} title="See today’s trail on the map" />
+        </>
+      )}
+    </Section>
+  )
+}

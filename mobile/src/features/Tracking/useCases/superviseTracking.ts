@@ -1,0 +1,43 @@
+import { defineLocationTask } from '@device/locationTask'
+import { forgetPosition } from '@stores/position'
+import { useSession } from '@stores/session'
+import { changeTracking, useTracking } from '@stores/tracking'
+import { AppState } from 'react-native'
+
+import { currentOwner } from '../utils/currentOwner'
+import { withdrawConsent } from './endTracking'
+import { reconcileTracking } from './reconcileTracking'
+import { recordFixes } from './recordFixes'
+
+/** Sign-out, an expired session and removal all end up here, as does another user's consent found at start-up. */
+function followOwner(owner: string | null): void {
+  const { consent } = useTracking.getState()
+  if (owner === null) forgetPosition()
+  try {
+    if (consent && consent.owner !== owner) {
+      withdrawConsent({ at: Date.now(), by: 'user' })
+      // Whoever signs in next did not make this choice.
+      changeTracking({ isUnreported: false })
+    }
+  } finally {
+    void reconcileTracking()
+  }
+}
+
+/**
+ * Called once from the entry file. The system may launch the app only to deliver fixes, with no layout mounted, and it
+ * unregisters a task that it finds undefined. Such a launch restores no session, so only the task runs.
+ */
+export function superviseTracking(): void {
+  defineLocationTask(recordFixes)
+
+  let known: string | null | undefined
+  useSession.subscribe(({ isRestored }) => {
+    if (!isRestored || currentOwner() === known) return
+    known = currentOwner()
+    followOwner(known)
+  })
+  AppState.addEventListener('change', state => {
+    if (state === 'active' && known !== undefined) void reconcileTracking()
+  })
+}
