@@ -2,6 +2,7 @@ import { program } from 'commander'
 
 import { description, name, version } from '../../package.json'
 import { readSettings } from '../settings'
+import { addBackupCommands } from './backupCommands'
 import { printDiagnostics } from './printDiagnostics'
 import { previewImport } from './previewImport'
 import { serve } from './serve'
@@ -45,6 +46,8 @@ program
   )
   .option('--sheet <name>', 'the sheet of a workbook')
   .action(previewImport)
+
+addBackupCommands(program)
 
 try {
   await program.parseAsync()

@@ -10,4 +10,9 @@ export function drainOnClose(app: App): void {
     if (isClosing) void reply.header('connection', 'close')
     done(null, payload)
   })
+  // A download's headers may have left before the closing began.
+  app.addHook('onResponse', (request, _reply, done) => {
+    if (isClosing) request.raw.socket.end()
+    done()
+  })
 }

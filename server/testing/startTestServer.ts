@@ -9,6 +9,7 @@ import type { Role } from '@pli/domain/rights'
 import { createApp } from '../app'
 import { createTestDatabase } from '../database/__tests__/testDatabase'
 import { newId } from '../database/newId'
+import { createTestBucket } from '../media/__tests__/testBucket'
 import { readSettings } from '../settings'
 import { createTestClient, createTestUser, type TestUser } from './testUser'
 
@@ -16,19 +17,23 @@ type Options = { env?: Record<string, string>; now?: () => number }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>
 
+/** As `env`, keeps a server on SQLite and a folder whatever the other tests run on. */
+export const DEFAULT_STORAGE = { DATABASE_URL: '', S3_ACCESS_KEY_ID: '', S3_SECRET_ACCESS_KEY: '', S3_URL: '' }
+
 export const TEST_PROFILE = { countryCode: 'US', name: 'Test User', phone: '201 555 0123' }
 
 /**
- * The real server on a free port and a temporary folder, with SQLite, or a fresh database on TEST_DATABASE_URL. It
+ * The real server on a free port and a temporary folder, or on TEST_DATABASE_URL and TEST_S3_URL if set. It
  * needs no test runner, so the simulation and the benchmarks use it too.
  */
 export async function startTestServer({ env, now = Date.now }: Options = {}) {
   const dataDir = await mkdtemp(joinPath(tmpdir(), 'pli-test-'))
   const testDatabase = await createTestDatabase()
+  const storage = { DATABASE_URL: testDatabase.databaseUrl, DATA_DIR: dataDir, ...(await createTestBucket()) }
   const printed: string[] = []
 
   async function listen(port: number, changes?: Options['env']) {
-    const settings = readSettings({ DATABASE_URL: testDatabase.databaseUrl, DATA_DIR: dataDir, ...env, ...changes })
+    const settings = readSettings({ ...storage, ...env, ...changes })
     const started = await createApp(settings, { now, output: { write: line => printed.push(line) } })
     await started.app.listen({ host: '127.0.0.1', port })
 
@@ -95,6 +100,8 @@ export async function startTestServer({ env, now = Date.now }: Options = {}) {
       return running.services
     },
     signUp,
+    /** The settings with which another process shares this server's data. */
+    storage: { ...storage, ...env },
     url
   }
 }
