@@ -1,4 +1,5 @@
 import { request } from '@api/client'
+import { queryClient } from '@api/queryClient'
 import { canUsePasskeys } from '@device/passkeys'
 import type { ServerInfo } from '@pli/domain/accounts'
 import { SECOND } from '@pli/domain/time'
@@ -8,14 +9,15 @@ import { useQuery } from '@tanstack/react-query'
 /** What the chosen server offers. It is asked again until it answers. */
 export function useServerInfo() {
   const serverUrl = useSession(session => session.serverUrl)
-  const { data: info, isError } = useQuery({
-    enabled: serverUrl !== '',
-    networkMode: 'always',
-    queryFn: ({ signal }) => request<ServerInfo>('/auth/info', { signal }),
-    queryKey: ['serverInfo', serverUrl],
-    refetchInterval: query => !query.state.data && 10 * SECOND,
-    retry: false
-  })
+  const { data: info, isError } = useQuery(
+    {
+      enabled: serverUrl !== '',
+      queryFn: ({ signal }) => request<ServerInfo>('/auth/info', { signal }),
+      queryKey: ['serverInfo', serverUrl],
+      refetchInterval: query => !query.state.data && 10 * SECOND
+    },
+    queryClient
+  )
 
   return { hasPasskeys: !!info && canUsePasskeys(info.passkeys, serverUrl), info, isUnreachable: isError && !info }
 }

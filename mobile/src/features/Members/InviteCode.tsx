@@ -1,4 +1,5 @@
 import { request, serverUrl } from '@api/client'
+import { queryClient } from '@api/queryClient'
 import { Block } from '@components/Block'
 import { Button } from '@components/Button'
 import { ButtonRow } from '@components/ButtonRow'
@@ -19,13 +20,14 @@ type InviteCodeProps = {
 
 export function InviteCode({ removals }: InviteCodeProps) {
   const { name } = useWorkspace()
-  const invite = useQuery({
-    gcTime: 0,
-    networkMode: 'always',
-    queryFn: ({ signal }) => request<{ inviteCode: string }>('/companies/invite', { signal }),
-    queryKey: ['inviteCode', name, removals],
-    retry: false
-  })
+  const invite = useQuery(
+    {
+      gcTime: 0,
+      queryFn: ({ signal }) => request<{ inviteCode: string }>('/companies/invite', { signal }),
+      queryKey: ['inviteCode', name, removals]
+    },
+    queryClient
+  )
   const code = invite.data?.inviteCode
   const copy = useAction(async (text: string) => {
     if (!(await setStringAsync(text))) throw new Error('The code could not be copied.')
