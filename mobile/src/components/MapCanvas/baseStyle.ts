@@ -73,7 +73,7 @@ function roadLayers(name: string): LayerSpecification[] {
     ['exponential', 1.5],
     ['zoom'],
     8,
-    ['match', kind, MAIN, 1.5 + extra, 0.5 + extra / 2],
+    ['match', kind, MAIN, 1.5 + extra, 0.75 + extra],
     17,
     ['match', kind, MAIN, 20 + extra, 12 + extra]
   ]
@@ -85,7 +85,7 @@ function roadLayers(name: string): LayerSpecification[] {
       id: `${name}-tracks`,
       layout: {},
       minzoom: 11,
-      paint: { 'line-color': MAP_COLORS.track, 'line-dasharray': [3, 2], 'line-width': 1.25 }
+      paint: { 'line-color': MAP_COLORS.track, 'line-dasharray': [3, 1.5], 'line-width': 1.5 }
     },
     {
       ...road,

@@ -39,13 +39,15 @@ export function pathData(paths: readonly NumberedPath[]): FeatureCollection {
   return collectionOf(paths.flatMap(({ id, points }) => lineFeatures(points, { id })))
 }
 
-export function pinFeature(pin: MapPin): Feature {
+function pinFeature(pin: MapPin): Feature {
   return pointFeature(pin, { id: pin.id, kind: pin.isSubstation ? 'substation' : 'pole', rating: pin.rating })
 }
 
-/** The worst come last, so that they are drawn on top. */
+/** Substations come after poles and the worst come last, so that they are drawn on top. */
 export function pinData(pins: readonly MapPin[]): FeatureCollection {
-  return collectionOf(RATINGS.flatMap(rating => pins.filter(pin => pin.rating === rating).map(pinFeature)))
+  const byKind = [...pins.filter(pin => !pin.isSubstation), ...pins.filter(pin => pin.isSubstation)]
+
+  return collectionOf(RATINGS.flatMap(rating => byKind.filter(pin => pin.rating === rating).map(pinFeature)))
 }
 
 /** The worst come first, so that they keep their label where there is no room for all. */
@@ -54,7 +56,7 @@ export function labelData(pins: readonly MapPin[]): FeatureCollection {
 
   return collectionOf(
     worstFirst.map(pin =>
-      pointFeature(pin, { text: pin.rating === 'ok' ? pin.label : `${pin.label} · ${RATING_LABELS[pin.rating]}` })
+      pointFeature(pin, { text: pin.rating === 'ok' ? pin.label : `${pin.label}\n${RATING_LABELS[pin.rating]}` })
     )
   )
 }

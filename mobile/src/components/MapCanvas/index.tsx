@@ -12,7 +12,7 @@ import type { MapContent, MapHandle, Size } from './types'
 import { useBaseTiles } from './useBaseTiles'
 import { useCamera } from './useCamera'
 import { useDrawings } from './useDrawings'
-import { MAX_ZOOM, MIN_ZOOM, pointsInView, pointUnderFinger } from './viewport'
+import { MAX_ZOOM, MIN_ZOOM, pinUnderFinger, pointsInView } from './viewport'
 
 const NONE: readonly never[] = []
 /** With more pins in view, their labels would hide the map. */
@@ -51,7 +51,7 @@ export function MapCanvas(props: MapCanvasProps) {
   useImperativeHandle(ref, () => ({ centreOn, frame, reveal }))
 
   function press(point: Point): void {
-    const pin = onPinPress && pointUnderFinger(pins, point, viewpoint.zoom)
+    const pin = onPinPress && pinUnderFinger(pins, point, viewpoint.zoom)
     if (pin) onPinPress(pin.id)
     else onPick?.(point)
   }

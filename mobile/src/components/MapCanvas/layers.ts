@@ -102,11 +102,12 @@ export function labelLayers(source: string): LayerSpecification[] {
     {
       id: source,
       layout: {
+        'text-anchor': 'bottom',
         'text-field': ['get', 'text'],
         'text-font': [LABEL_FONT],
-        'text-radial-offset': 1.2,
-        'text-size': 14,
-        'text-variable-anchor': ['top-left', 'bottom-right']
+        'text-max-width': 8,
+        'text-offset': [0, -1.1],
+        'text-size': 14
       },
       paint: { 'text-color': ink, 'text-halo-color': ring, 'text-halo-width': 1.5 },
       source,

@@ -1,6 +1,7 @@
 import type { Point } from '@pli/domain/geo'
+import { RATINGS } from '@pli/domain/ratings'
 
-import type { Size, Viewpoint } from './types'
+import type { MapPin, Size, Viewpoint } from './types'
 
 // Web Mercator, as MapLibre uses it. Doing this here keeps framing and taps the same on both renderers.
 
@@ -13,9 +14,11 @@ const WORLD_PIXELS = 512
 const MAX_LATITUDE = 85
 const RADIANS = Math.PI / 180
 const MARGIN = 72
-const ABOVE_CENTRE = 0.12
+/** What a sheet usually covers, and the most that it is allowed for on a small phone. */
+const SHEET = { height: 380, share: 0.65 }
 /** Half of a target for a gloved finger. */
 const REACH = 28
+const PULL_PER_RANK = 4
 
 /** From 0 at the top of the world to 1 at its foot. */
 function toY(lat: number): number {
@@ -60,7 +63,8 @@ export function viewpointOver(points: readonly Point[], size: Size): Viewpoint |
 
 /** Pans just enough to bring a point into the upper part of the map, which a sheet leaves clear. */
 export function viewpointRevealing(point: Point, { centre, zoom }: Viewpoint, size: Size): Viewpoint {
-  const lowest = toY(centre.lat) - (size.height * ABOVE_CENTRE) / pixelsAround(zoom)
+  const covered = Math.min(SHEET.height, size.height * SHEET.share)
+  const lowest = toY(centre.lat) + (size.height / 2 - covered) / pixelsAround(zoom)
 
   return { centre: { lat: toLat(toY(centre.lat) + Math.max(0, toY(point.lat) - lowest)), lon: centre.lon }, zoom }
 }
@@ -76,10 +80,12 @@ export function pointsInView<T extends Point>(points: readonly T[], { centre, zo
   )
 }
 
-/** The nearest of the points that a finger at `touch` covers. */
-export function pointUnderFinger<T extends Point>(points: readonly T[], touch: Point, zoom: number): T | undefined {
-  const gap = ({ lat, lon }: Point) => Math.hypot(degreesEast(touch.lon, lon) / 360, toY(lat) - toY(touch.lat))
-  const covered = pointsInView(points, { centre: touch, zoom }, { height: 2 * REACH, width: 2 * REACH })
+/** The nearest of the pins that a finger covers. One that is drawn larger is the likelier target. */
+export function pinUnderFinger(pins: readonly MapPin[], touch: Point, zoom: number): MapPin | undefined {
+  const gap = ({ isSubstation, lat, lon, rating }: MapPin) =>
+    Math.hypot(degreesEast(touch.lon, lon) / 360, toY(lat) - toY(touch.lat)) * pixelsAround(zoom) -
+    (RATINGS.indexOf(rating) + Number(!!isSubstation)) * PULL_PER_RANK
+  const covered = pointsInView(pins, { centre: touch, zoom }, { height: 2 * REACH, width: 2 * REACH })
 
   return covered.sort((a, b) => gap(a) - gap(b))[0]
 }

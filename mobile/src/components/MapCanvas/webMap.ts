@@ -54,6 +54,7 @@ export function openWebMap(container: HTMLElement, start: SurfaceProps['target']
     // A tile that cannot be fetched is an everyday matter offline: the rest of the map is drawn without it.
     if (!(error instanceof AJAXError)) reportError(error)
   })
+  window.addEventListener('online', retryTiles)
   // The only way to ask what a canvas shows, from the console or a test.
   Object.assign(container, { maplibre: map })
 
@@ -82,9 +83,18 @@ export function openWebMap(container: HTMLElement, start: SurfaceProps['target']
     for (const layer of tileLayers(tiles.tileSet)) map.addLayer(layer as LayerSpecification, ABOVE_TILES)
   }
 
+  function retryTiles(): void {
+    if (map.getSource(TILE_SOURCE)) map.refreshTiles(TILE_SOURCE)
+  }
+
+  function close(): void {
+    window.removeEventListener('online', retryTiles)
+    map.remove()
+  }
+
   function goTo({ centre, durationMs, zoom }: SurfaceProps['target']): void {
     map.easeTo({ center: toLonLat(centre), duration: durationMs, zoom })
   }
 
-  return { close: () => map.remove(), draw, goTo, showTiles }
+  return { close, draw, goTo, showTiles }
 }
