@@ -5,6 +5,7 @@ import { POSTGRES_TYPES, SQLITE_TYPES, type ColumnTypes } from './columnTypes'
 
 /** All that the queries need to say differently on the two databases. */
 type Dialect = {
+  afterMigration: RawBuilder<unknown>[]
   /** Ends a `create table` whose rows are read by ranges of their key. */
   clustered: RawBuilder<unknown>
   /** Takes one parameter, however many values there are. */
@@ -18,6 +19,7 @@ type Dialect = {
 }
 
 const POSTGRES: Dialect = {
+  afterMigration: [],
   clustered: sql``,
   isAmong: (column, values) => sql`${sql.id(column)} = any(${values})`,
   jsonRows: columns => `json_agg(json_build_array(${columns.map(([name]) => `"${name}"`).join()}))::text`,
@@ -32,7 +34,23 @@ function sqliteJsonValue([name, type]: readonly [string, FieldType]): string {
   return type === 'json' ? `json("${name}")` : `"${name}"`
 }
 
+/**
+ * With no statistics SQLite takes a company for ten rows, and scans it rather than use an index. These fixed ones say
+ * that a company is large and its indexes selective, and unlike measured ones they hold from the first import on.
+ */
+const SQLITE_STATISTICS = [
+  sql`analyze sqlite_schema`,
+  sql`delete from sqlite_stat1`,
+  sql`insert into sqlite_stat1
+    select tables.name, iif(indexes.origin = 'pk', tables.name, indexes.name),
+      iif(indexes."unique", '100000 100000 1', '100000 100000 10')
+    from pragma_table_list as tables, pragma_index_list(tables.name) as indexes, pragma_index_info(indexes.name) as columns
+    where columns.seqno = 0 and columns.name = 'companyId' and tables.wr`,
+  sql`analyze sqlite_schema`
+]
+
 const SQLITE: Dialect = {
+  afterMigration: SQLITE_STATISTICS,
   clustered: sql`without rowid`,
   isAmong: (column, values) => sql`${sql.id(column)} in (select value from json_each(${JSON.stringify(values)}))`,
   jsonRows: columns => `nullif(json_group_array(json_array(${columns.map(sqliteJsonValue).join()})), '[]')`,

@@ -13,7 +13,7 @@ const MIGRATIONS: readonly Migration[] = [createRecords, createAccounts]
 
 /** Kysely's own migrator takes no lock and no transaction on SQLite. Here all that is due runs, or none of it. */
 export async function migrate(database: Database): Promise<void> {
-  const { migrationLock, types } = dialectOf(database)
+  const { afterMigration, migrationLock, types } = dialectOf(database)
   await database.transaction().execute(async transaction => {
     await migrationLock.execute(transaction)
     await transaction.schema
@@ -31,6 +31,7 @@ export async function migrate(database: Database): Promise<void> {
     for (let number = done + 1; number <= MIGRATIONS.length; number++) {
       await MIGRATIONS[number - 1]!(transaction as unknown as Kysely<unknown>, types)
       await transaction.insertInto('migrations').values({ number }).execute()
+      for (const statement of afterMigration) await statement.execute(transaction)
     }
   })
 }

@@ -50,7 +50,11 @@ export function connectSqlite(dataDir: string): Dialect {
   file.pragma('journal_mode = WAL')
   // A commit is on the disk before a device is told so.
   file.pragma('synchronous = FULL')
+  // Else each statement of many rows keeps its undo log in a temporary file.
+  file.pragma('temp_store = MEMORY')
   file.pragma('foreign_keys = ON')
+  // 40 MB. At the default of 4 MB every large push would write its pages twice before its reply.
+  file.pragma('wal_autocheckpoint = 10000')
   const config = { database: keepingStatements(file) }
 
   return Object.assign(new SqliteDialect(config), { createDriver: () => new LockingDriver(config) })

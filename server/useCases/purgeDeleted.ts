@@ -40,12 +40,12 @@ async function purgeKind({ database, media }: Stores, companyId: string, kind: D
 export async function purgeDeleted(stores: Stores): Promise<void> {
   const cutoff = stores.now() - PURGE_AFTER_DAYS * DAY
   for (const kind of DELETABLE_KINDS) {
-    const companies = await stores.database
+    // Asked for distinct companies, SQLite would walk the whole table.
+    const expired = await stores.database
       .selectFrom(kind)
       .select('companyId')
-      .distinct()
       .where('deletedAt', '<=', cutoff)
       .execute()
-    for (const { companyId } of companies) await purgeKind(stores, companyId, kind, cutoff)
+    for (const companyId of new Set(expired.map(row => row.companyId))) await purgeKind(stores, companyId, kind, cutoff)
   }
 }

@@ -3,9 +3,11 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 
 import { FIELDS, KINDS } from '@pli/domain/tables'
+import { sql } from 'kysely'
 import { afterEach, beforeEach, expect, test } from 'vitest'
 
 import { storedColumns } from '../columns'
+import { dialectOf } from '../dialects'
 import { openDatabase } from '../openDatabase'
 import { readRecords } from '../readRecords'
 import { upsertRows } from '../upsertRows'
@@ -38,6 +40,19 @@ test('the migrations give each field of each kind a column that keeps its values
 
     expect(read.toSorted((a, b) => a.stamps.index - b.stamps.index)).toEqual(records)
   }
+})
+
+test.each([
+  ['repairs', 'assetId'],
+  ['poles', 'lineId'],
+  ['events', 'repairId']
+])('SQLite finds %s by the index on %s, and not by scanning the company', async (table, column) => {
+  const sqlite = await openDatabase({ dataDir: join(settings.dataDir, 'sqlite') })
+  const { rows } = await sql`explain query plan select * from ${sql.id(table)}
+    where "companyId" = 'c' and ${dialectOf(sqlite).isAmong(column, ['a'])}`.execute(sqlite)
+  await sqlite.destroy()
+
+  expect(rows[0].detail).toContain(`USING INDEX ${table}_${column}`)
 })
 
 test('opening again changes nothing', async () => {
