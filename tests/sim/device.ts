@@ -1,0 +1,84 @@
+import { Unreachable } from '@api/http'
+import { createTransport } from '@api/transport'
+import { eraseWorkspace, openWorkspace } from '@database/workspace'
+import { createFileSync } from '@sync/fileSync'
+import { createRecordSync } from '@sync/recordSync'
+import sharp from 'sharp'
+
+import { createDisk } from './disk'
+
+const JPEG = await sharp({ create: { background: 'grey', channels: 3, height: 8, width: 8 } })
+  .jpeg()
+  .toBuffer()
+const PDF = Buffer.from('%PDF-1.4\n1 0 obj<<>>endobj\ntrailer<<>>\n%%EOF\n')
+export const PDF_BYTES = PDF.length
+
+/** A phone without its screens: the app's own store, sync and transport, on a disk and a network that can fail. */
+export async function createDevice({ clock, newId, serverUrl, user }) {
+  const disk = createDisk()
+  const owner = { companyId: user.companyId, serverUrl, userId: user.id }
+
+  const direct = createTransport(
+    async () => ({ serverUrl, token: device.token }),
+    async ({ headers, id, url }) => {
+      if (!disk.files.has(id)) throw new Error('The file is no longer on this device.')
+      const body = new FormData()
+      body.append('file', new Blob([url.includes('/photos') ? JPEG : PDF]), id)
+      const response = await fetch(url, { body, headers, method: 'POST' }).catch(() =>
+        Promise.reject(new Unreachable())
+      )
+
+      return { body: await response.text(), status: response.status }
+    }
+  )
+
+  const device = {
+    disk,
+    erase: () => eraseWorkspace(owner, disk.mount().openKeyValue),
+    /** Opens the app anew from what is on the disk. */
+    async launch() {
+      if (device.run) device.run.isKilled = true
+      const run = (device.run = disk.mount())
+      const now = () => clock() + device.skew
+      device.workspace = await openWorkspace(owner, {
+        newId,
+        now,
+        openKeyValue: run.openKeyValue,
+        removeFile: run.removeFile
+      })
+      device.transport = Object.fromEntries(
+        Object.entries(direct).map(([name, call]) => [
+          name,
+          (...args) =>
+            run.isKilled ? Promise.reject(new Unreachable()) : device.network(() => call(...args), name, args[0])
+        ])
+      )
+      device.syncRecords = createRecordSync(device.workspace, device.transport)
+      device.syncFiles = createFileSync(device.workspace, device.transport, () => undefined)
+    },
+    /** Every request passes through this. Replace it to drop, repeat or delay. */
+    network: (deliver, _name, _request) => deliver(),
+    newPhoto() {
+      const id = newId()
+      disk.files.add(id)
+
+      return { id, place: null, takenAt: clock() }
+    },
+    run: undefined,
+    skew: 0,
+    async sync() {
+      await device.syncRecords()
+      await device.syncFiles()
+      await device.syncRecords()
+    },
+    syncFiles: undefined,
+    syncRecords: undefined,
+    token: user.token,
+    transport: undefined,
+    user,
+    workspace: undefined
+  }
+  await device.launch()
+
+  return device
+}
