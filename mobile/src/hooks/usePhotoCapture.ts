@@ -1,0 +1,101 @@
+import { keepPhotos, recoveredKey, TARGET_KEY, type CaptureTarget } from '@database/capturedPhotos'
+import type { LocalValues } from '@database/localValues'
+import { HAS_OWN_CAMERA } from '@device/photoFile'
+import { mayUse, pickPhotos, type PhotoSource } from '@device/photoPicker'
+import { LIMITS } from '@pli/domain/limits'
+import type { PhotoInput } from '@pli/domain/schemas'
+import { positionForEvidence } from '@stores/position'
+import { formatCount } from '@utils/formatCount'
+import { messageOf } from '@utils/messageOf'
+import type { PhotoOrigin } from '@utils/readExif'
+import { useLocalSearchParams, usePathname } from 'expo-router'
+import { useEffect, useRef, useState } from 'react'
+
+import { useAction } from './useAction'
+import { useLocalValue } from './useLocalValue'
+import { useReceiver } from './usePosition'
+import { useWorkspace } from './useWorkspace'
+
+export type CaptureProblem = { isForSettings?: boolean; message: string }
+
+type CaptureOptions = {
+  /** Stores the photos durably. Their files are already kept. */
+  onAdd: (photos: PhotoInput[]) => unknown
+  /** How many more may be added. */
+  room: number
+  /** Names the place in the form, the same after a restart. */
+  slot: string
+}
+
+const NONE: PhotoInput[] = []
+const FULL = `The limit is ${LIMITS.photosPerFinding} photos.`
+const CAMERA_DENIED = { isForSettings: true, message: 'The camera is not allowed, so photos come from your library.' }
+const ALL_DENIED = {
+  isForSettings: true,
+  message: 'To add a photo, open Settings and allow this app to use the Camera or Photos. What you entered is kept.'
+}
+
+function hereAndNow(): PhotoOrigin {
+  const fix = positionForEvidence()
+
+  return { place: fix && { lat: fix.lat, lon: fix.lon }, takenAt: Date.now() }
+}
+
+async function allowedSource(wanted: PhotoSource): Promise<PhotoSource | undefined> {
+  if (await mayUse(wanted)) return wanted
+
+  return wanted === 'camera' && (await mayUse('library')) ? 'library' : undefined
+}
+
+async function pickFor(local: LocalValues, target: CaptureTarget) {
+  // Only a phone is killed behind its picker, and a full disk must not stop the attempt.
+  if (HAS_OWN_CAMERA) await local.set(TARGET_KEY, target).catch(() => undefined)
+
+  return pickPhotos(target.source, target.room).finally(() => local.set(TARGET_KEY, undefined))
+}
+
+/** Adds photos to a form: camera first, the library if that is denied, and what was taken before a kill. */
+export function usePhotoCapture({ onAdd, room, slot }: CaptureOptions) {
+  const { local } = useWorkspace()
+  const route = { params: useLocalSearchParams(), pathname: usePathname() }
+  const [problem, setProblem] = useState<CaptureProblem | null>(null)
+  const [recovered] = useLocalValue(recoveredKey(slot), NONE)
+  // The form may have changed by the time that the picker closes.
+  const latestOnAdd = useRef(onAdd)
+  useReceiver()
+
+  useEffect(() => {
+    latestOnAdd.current = onAdd
+  })
+
+  useEffect(() => {
+    const photos = local.get<PhotoInput[]>(recoveredKey(slot))
+    if (!photos) return
+    const handOver = async () => Promise.all([latestOnAdd.current(photos), local.set(recoveredKey(slot), undefined)])
+    handOver().catch(error => setProblem({ message: messageOf(error) }))
+  }, [local, recovered, slot])
+
+  const { error, isBusy, run } = useAction(
+    async (wanted: PhotoSource) => {
+      if (room <= 0) return setProblem({ message: FULL })
+      const source = await allowedSource(wanted)
+      setProblem(source === wanted ? null : source ? CAMERA_DENIED : ALL_DENIED)
+      if (!source) return
+      const target = { here: hereAndNow(), room, route, slot, source }
+      const picked = await pickFor(local, target)
+      const { failures, photos } = await keepPhotos(picked, { ...target, here: hereAndNow() })
+      if (photos.length > 0) await latestOnAdd.current(photos)
+      const messages = [...new Set(failures.map(messageOf))]
+      if (picked.length > room) messages.push(`${FULL} Left out: ${formatCount(picked.length - room, 'photo')}.`)
+      if (messages.length > 0) setProblem({ message: messages.join(' ') })
+    },
+    { isInline: true }
+  )
+
+  return {
+    choosePhotos: () => run('library'),
+    isBusy,
+    problem: error ? { message: error } : problem,
+    takePhoto: () => run('camera')
+  }
+}
