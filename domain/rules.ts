@@ -47,13 +47,16 @@ export function defineCommand<Schema extends z.ZodType>(definition: CommandDefin
 export function runRule(circumstances: Circumstances, rule: (context: Context) => void): Write[] {
   const writes: Write[] = []
   rule({
-    ...circumstances,
     check(condition, code, details) {
       if (!condition && !circumstances.isReplay) throw new Refusal(code, details)
     },
     put(kind, record) {
-      writes.push({ kind, record: { ...record, version: circumstances.version } as RecordOf[typeof kind] })
-    }
+      writes.push({
+        kind,
+        record: Object.assign({}, record, { version: circumstances.version }) as RecordOf[typeof kind]
+      })
+    },
+    ...circumstances
   })
 
   return writes

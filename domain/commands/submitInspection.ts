@@ -41,8 +41,8 @@ export const submitInspection = defineCommand({
     const corrected = (time: number) => Math.min(at, time + context.clockOffset)
 
     context.put('inspections', {
-      ...asset,
       accuracyM: fix?.accuracyM ?? null,
+      ...asset,
       completedAt: at,
       id: inspectionId,
       inspectorId: context.actor.id,

@@ -11,9 +11,10 @@ export function openRepair(context: Context, asset: AssetRef, source: Source): v
   const { actor, at } = context
   const days = (context.records.get('companies', context.companyId) ?? DEFAULT_DUE_DAYS)[`${source.severity}Days`]
   context.put('repairs', {
+    // V8 is far slower at a literal that starts with a spread and then adds fields.
+    assignedAt: null,
     ...asset,
     ...source,
-    assignedAt: null,
     assignedBy: null,
     assigneeId: null,
     createdAt: at,
