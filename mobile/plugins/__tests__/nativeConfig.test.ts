@@ -35,7 +35,7 @@ function mergedPermissions(manifest) {
   const merged = new Set([...own.map(each => each['android:name']), ...fromLibraries])
   for (const each of own) if (each['tools:node'] === 'remove') merged.delete(each['android:name'])
 
-  return [...merged].map(name => name.replace('android.permission.', '')).sort()
+  return [...merged].map(name => name.replace('android.permission.', '')).sort((one, other) => one.localeCompare(other))
 }
 
 describe('a build for a deployed server', () => {
