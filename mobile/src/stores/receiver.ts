@@ -56,7 +56,7 @@ export function holdReceiver(): () => void {
   return () => {
     holders -= 1
     // One screen lets go just before the next takes hold, which should not restart the receiver.
-    queueMicrotask(() => {
+    void Promise.resolve().then(() => {
       if (holders > 0) return
       appState?.remove()
       appState = undefined

@@ -28,7 +28,7 @@ function List() {
   )
 }
 
-const happen = event => act(async () => void (await event()))
+const happen = async event => act(async () => void (await event()))
 const wait = ms => happen(() => jest.advanceTimersByTimeAsync(ms))
 
 async function open(changes = { permission: 'whenInUse' }, initialUrl = '/') {

@@ -37,7 +37,7 @@ async function press(name, role = 'button') {
   await act(settle)
 }
 
-const happen = event => act(async () => void (await event()))
+const happen = async event => act(async () => void (await event()))
 const expectState = name => expect(screen.getByRole('heading', { name })).toBeOnTheScreen()
 
 async function agree() {

@@ -48,7 +48,7 @@ let requests
 
 /** Runs the entry file in a new process, as the system does when it has only fixes to deliver. */
 function launchHeadless() {
-  jest.clearAllTimers()
+  jest.useFakeTimers({ now: Date.now() })
   jest.resetModules()
   const system = require('../../../../jest/location/system')
   system.connectSystem()
