@@ -6,6 +6,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { router, Stack } from 'expo-router'
 import { renderRouter } from 'expo-router/testing-library'
 
+import { happen } from '../../../jest/location/happen'
 import { north } from '../../../jest/location/journeys'
 import { phone, receive, resetPhone } from '../../../jest/location/phone'
 import { changeSettings, connectSystem, setOnScreen, settle } from '../../../jest/location/system'
@@ -28,7 +29,6 @@ function List() {
   )
 }
 
-const happen = async event => act(async () => void (await event()))
 const wait = ms => happen(() => jest.advanceTimersByTimeAsync(ms))
 
 async function open(changes = { permission: 'whenInUse' }, initialUrl = '/') {

@@ -7,6 +7,7 @@ import { Stack } from 'expo-router'
 import { renderRouter } from 'expo-router/testing-library'
 import { Platform } from 'react-native'
 
+import { happen } from '../../../../jest/location/happen'
 import { ACCOUNT, drive, north } from '../../../../jest/location/journeys'
 import { phone, receive, resetPhone } from '../../../../jest/location/phone'
 import { changeSettings, connectSystem, settle } from '../../../../jest/location/system'
@@ -37,7 +38,6 @@ async function press(name, role = 'button') {
   await act(settle)
 }
 
-const happen = async event => act(async () => void (await event()))
 const expectState = name => expect(screen.getByRole('heading', { name })).toBeOnTheScreen()
 
 async function agree() {

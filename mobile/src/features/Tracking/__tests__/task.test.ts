@@ -97,7 +97,7 @@ beforeEach(async () => {
   Object.assign(mockKeychain, { isLocked: false, token: null })
   requests = []
   globalThis.fetch = async (url, { body, method }) => {
-    requests.push(`${method} ${url} ${body}`)
+    requests.push({ body, method, url })
 
     return { status: 200, text: async () => '{}' }
   }
@@ -138,7 +138,7 @@ describe('consent', () => {
     await app.setOnScreen(true)
     await app.changeSettings({})
 
-    expect(requests).toEqual(['PATCH /me {"bgLocationEnabled":true}'])
+    expect(requests).toEqual([{ body: '{"bgLocationEnabled":true}', method: 'PATCH', url: '/me' }])
   })
 
   it('does not reach back to a position cached before it was given', async () => {
