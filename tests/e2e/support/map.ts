@@ -24,7 +24,7 @@ export function renderedOn(page: Page, layers: string[]) {
 
 /** `{ id, kind, rating, colour, x, y }` of each pin in view. Use it with `expect.poll`. */
 export function renderedPins(page: Page) {
-  return renderedOn(page, ['pins', 'changed-pins'])
+  return renderedOn(page, ['poles', 'changed-poles', 'pins', 'changed-pins'])
 }
 
 export async function expectPinRating(page: Page, id: string, rating: string) {

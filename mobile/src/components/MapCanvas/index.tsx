@@ -2,7 +2,7 @@ import { Text } from '@components/Text'
 import { Tile } from '@components/Tile'
 import { space } from '@constants/theme'
 import type { Point } from '@pli/domain/geo'
-import { useImperativeHandle, useMemo, useState, type ReactNode, type Ref } from 'react'
+import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react'
 import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native'
 
 import { describePins } from './describePins'
@@ -12,11 +12,10 @@ import type { MapContent, MapHandle, Size } from './types'
 import { useBaseTiles } from './useBaseTiles'
 import { useCamera } from './useCamera'
 import { useDrawings } from './useDrawings'
-import { MAX_ZOOM, MIN_ZOOM, pinUnderFinger, pointsInView } from './viewport'
+import { usePinsToDraw } from './usePinsToDraw'
+import { MAX_ZOOM, MIN_ZOOM, pinUnderFinger } from './viewport'
 
 const NONE: readonly never[] = []
-/** With more pins in view, their labels would hide the map. */
-const MAX_LABELS = 24
 
 type MapCanvasProps = MapContent & {
   /** Laid over the map. */
@@ -44,9 +43,8 @@ export function MapCanvas(props: MapCanvasProps) {
   const [measured, setMeasured] = useState<Size>()
   const size = measured ?? windowSize
   const { centreOn, frame, reveal, setViewpoint, target, viewpoint, zoomBy } = useCamera(props, size)
-  const inView = useMemo(() => pointsInView(pins, viewpoint, size), [pins, size, viewpoint])
-  const labelled = useMemo(() => (inView.length > MAX_LABELS ? NONE : inView.filter(pin => pin.label)), [inView])
-  const drawings = useDrawings(props, labelled)
+  const toDraw = usePinsToDraw(pins, viewpoint, size)
+  const drawings = useDrawings(props, toDraw)
   const tiles = useBaseTiles()
   useImperativeHandle(ref, () => ({ centreOn, frame, reveal }))
 
@@ -66,7 +64,7 @@ export function MapCanvas(props: MapCanvasProps) {
       <Surface drawings={drawings} onMoved={setViewpoint} onPress={press} target={target} tiles={tiles} />
       <View
         accessible
-        aria-label={pins.length > 0 ? `${label}. ${describePins(inView)}` : label}
+        aria-label={pins.length > 0 ? `${label}. ${describePins(toDraw.inView)}` : label}
         role="img"
         style={styles.summary}
       />

@@ -16,6 +16,7 @@ import {
 } from './layers'
 import { createPatcher, type Patched } from './patching'
 import type { Drawing, MapContent, MapPin } from './types'
+import type { PinsToDraw } from './usePinsToDraw'
 import { pixelsAtWorldZoom } from './viewport'
 
 const NONE: readonly never[] = []
@@ -51,6 +52,13 @@ function usePatchedDrawings<T>(
   )
 }
 
+function usePinDrawings(id: string, pins: readonly MapPin[]): Drawing[] {
+  const [patch] = useState(() => createPatcher(isSamePin, MAX_CHANGED_PINS))
+  const patched = useMemo(() => patch(pins), [patch, pins])
+
+  return usePatchedDrawings(id, patched, pinData, pinLayers)
+}
+
 function useDrawing<T>(
   id: string,
   input: T | null | undefined,
@@ -79,11 +87,9 @@ function routeData({ direct, road }: NonNullable<MapContent['route']>) {
 }
 
 /** Turns the content into sources and layers, and keeps each one's identity for as long as its input does. */
-export function useDrawings(content: MapContent, labelled: readonly MapPin[]): Drawing[] {
+export function useDrawings(content: MapContent, { healthy, labelled, marked }: PinsToDraw): Drawing[] {
   const { paths = NONE, picked, pins = NONE, position, route, selectedId, trail } = content
-  const [patchPins] = useState(() => createPatcher(isSamePin, MAX_CHANGED_PINS))
   const [patchPaths] = useState(() => createPatcher(isSamePath, MAX_CHANGED_PATHS))
-  const patchedPins = useMemo(() => patchPins(pins), [patchPins, pins])
   const patchedPaths = useMemo(
     () => patchPaths(paths.map((points, index) => ({ id: String(index), points }))),
     [patchPaths, paths]
@@ -95,7 +101,8 @@ export function useDrawings(content: MapContent, labelled: readonly MapPin[]): D
     ...usePatchedDrawings('paths', patchedPaths, pathData, pathLayers),
     useDrawing('trail', trail, trailData, trailLayers),
     useDrawing('route', route, routeData, routeLayers),
-    ...usePatchedDrawings('pins', patchedPins, pinData, pinLayers),
+    ...usePinDrawings('poles', healthy),
+    ...usePinDrawings('pins', marked),
     useDrawing('selection', selected, selectionData, selectionLayers),
     useDrawing('labels', labelled, labelData, labelLayers),
     useDrawing('position', position, pointData, positionLayers),

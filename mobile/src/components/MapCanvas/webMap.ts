@@ -3,6 +3,8 @@ import { toLonLat } from '@pli/domain/roads'
 import {
   AJAXError,
   Map as GlMap,
+  prewarm,
+  setWorkerCount,
   setWorkerUrl,
   type FilterSpecification,
   type GeoJSONSource,
@@ -18,6 +20,9 @@ import { MAX_ZOOM, MIN_ZOOM } from './viewport'
 // the phone's release of the style types, hence the casts.
 
 setWorkerUrl('/maplibre-gl-worker.mjs')
+// Pins and paths are tiled side by side, by workers that start while WebGL does and outlive each map.
+setWorkerCount(2)
+prewarm()
 
 export type WebMap = ReturnType<typeof openWebMap>
 type Listeners = Pick<SurfaceProps, 'onMoved' | 'onPress'> & { onReady: () => void }
