@@ -1,4 +1,3 @@
-import { Button } from '@components/Button'
 import { Notice } from '@components/Notice'
 import { useAction } from '@hooks/useAction'
 import { useForm } from '@hooks/useForm'
@@ -7,16 +6,14 @@ import { useSession } from '@stores/session'
 import { router } from 'expo-router'
 
 import { EmailField } from './EmailField'
-import { Failure } from './Failure'
+import { ProofButtons } from './ProofButtons'
 import { Step } from './Step'
 import { beginCodeSignIn, signInWithPasskey } from './useCases/signIn'
-import { useServerInfo } from './useServerInfo'
 
 type SignInScreenProps = { onBack?: () => void }
 
 export function SignInScreen({ onBack }: SignInScreenProps) {
   const hasExpired = useSession(session => session.notice === 'expired')
-  const { hasPasskeys } = useServerInfo()
   const form = useForm(codeRequestSchema, { email: '' })
   const withPasskey = useAction(signInWithPasskey)
   const withCode = useAction(
@@ -30,25 +27,7 @@ export function SignInScreen({ onBack }: SignInScreenProps) {
   )
 
   return (
-    <Step
-      footer={
-        <>
-          <Failure message={withCode.error} />
-          <Button icon="mail" isBusy={withCode.isBusy} label="Send me a code" onPress={withCode.run} />
-          {hasPasskeys && (
-            <Button
-              icon="key"
-              isBusy={withPasskey.isBusy}
-              label="Use a passkey"
-              onPress={withPasskey.run}
-              variant="secondary"
-            />
-          )}
-        </>
-      }
-      onBack={onBack}
-      title="Sign in"
-    >
+    <Step footer={<ProofButtons withCode={withCode} withPasskey={withPasskey} />} onBack={onBack} title="Sign in">
       {hasExpired && (
         <Notice
           icon="lock"

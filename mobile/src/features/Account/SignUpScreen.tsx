@@ -1,4 +1,3 @@
-import { Button } from '@components/Button'
 import { Notice } from '@components/Notice'
 import { TextField } from '@components/TextField'
 import { useAction } from '@hooks/useAction'
@@ -8,15 +7,13 @@ import { isRefusal } from '@pli/domain/errors'
 import { router } from 'expo-router'
 
 import { EmailField } from './EmailField'
-import { Failure } from './Failure'
 import { PhoneField } from './PhoneField'
 import { deviceCountry } from './PhoneField/countries'
+import { ProofButtons } from './ProofButtons'
 import { Step } from './Step'
 import { beginCodeSignIn, signInWithCode, signUpWithPasskey, usePendingSignIn } from './useCases/signIn'
-import { useServerInfo } from './useServerInfo'
 
 export function SignUpScreen() {
-  const { hasPasskeys } = useServerInfo()
   const proven = usePendingSignIn(({ pending }) => (pending?.provenCode ? pending : null))
   const address = useForm(codeRequestSchema, { email: proven?.email ?? '' })
   const form = useForm(profileSchema, { countryCode: deviceCountry().code, name: '', phone: '' })
@@ -52,26 +49,7 @@ export function SignUpScreen() {
 
   return (
     <Step
-      footer={
-        <>
-          <Failure message={withCode.error} />
-          <Button
-            icon={provenCode ? 'check' : 'mail'}
-            isBusy={withCode.isBusy}
-            label={provenCode ? 'Create account' : 'Send me a code'}
-            onPress={withCode.run}
-          />
-          {hasPasskeys && !provenCode && (
-            <Button
-              icon="key"
-              isBusy={withPasskey.isBusy}
-              label="Use a passkey"
-              onPress={withPasskey.run}
-              variant="secondary"
-            />
-          )}
-        </>
-      }
+      footer={<ProofButtons codeLabel={provenCode && 'Create account'} withCode={withCode} withPasskey={withPasskey} />}
       title="Sign up"
     >
       {!!provenCode && <Notice icon="info" message="No account uses this address yet. Add your details to open one." />}

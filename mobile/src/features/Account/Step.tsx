@@ -24,7 +24,7 @@ export function Step({ children, ...screen }: StepProps) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  desk: { alignSelf: 'center', maxHeight: sizes.column, maxWidth: sizes.dialog },
+  desk: { alignSelf: 'center', maxHeight: 640, maxWidth: sizes.dialog },
   frame: { flex: 1, width: '100%' },
   ground: { backgroundColor: colors.ink, flex: 1, justifyContent: 'center' }
 })

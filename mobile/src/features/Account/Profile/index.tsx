@@ -68,7 +68,7 @@ export function ProfileScreen({ trackingRow }: ProfileScreenProps) {
             disabled={passkey.isBusy}
             icon="key"
             onPress={passkey.run}
-            subtitle="Sign in with your face, fingerprint or screen lock"
+            subtitle="Sign in with no code"
             title="Add a passkey"
           />
         )}
