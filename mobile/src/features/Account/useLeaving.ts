@@ -21,15 +21,18 @@ function describeUnsent(): string {
 }
 
 async function confirmSignOut(): Promise<void> {
+  const { account } = useSession.getState()
   const unsent = describeUnsent()
-  const work = unsent
-    ? `Not sent yet: ${unsent}. This work stays on this device, and goes out when you next sign in here.`
-    : 'All your work has been sent.'
-  const wayBack = useSession.getState().account?.isEmailConfirmed
-    ? 'Signing in again needs a connection.'
-    : 'Your email is not confirmed, so only your passkey can sign you in again.'
-  if (await askToConfirm({ confirmLabel: 'Sign out', message: `${work} ${wayBack}`, title: 'Sign out?' }))
-    await signOut()
+  const message = [
+    unsent && `Not sent yet: ${unsent}. This work stays on this device, and goes out when you next sign in here.`,
+    !unsent && account?.companyId && 'All your work has been sent.',
+    account?.isEmailConfirmed
+      ? 'Signing in again needs a connection.'
+      : 'Your email is not confirmed, so only your passkey can sign you in again.'
+  ]
+    .filter(Boolean)
+    .join(' ')
+  if (await askToConfirm({ confirmLabel: 'Sign out', message, title: 'Sign out?' })) await signOut()
 }
 
 async function confirmDeletion(): Promise<void> {

@@ -16,7 +16,7 @@ const KEY = 'errors.v1'
 const inTurn = createQueue()
 
 /** Newest first, for every user of this device. */
-export const useErrorLog = create<{ errors: LoggedError[] }>(() => ({ errors: [] }))
+export const useErrorLog = create<{ errors: LoggedError[]; isLoaded: boolean }>(() => ({ errors: [], isLoaded: false }))
 
 function currentOwner(): string | null {
   return useSession.getState().account?.id ?? null
@@ -31,7 +31,7 @@ function changeLog(change: (errors: LoggedError[]) => LoggedError[]): Promise<vo
     const storage = await openKeyValue('diagnostics')
     const before = readJson<LoggedError[]>(storage, KEY) ?? []
     const errors = change(before)
-    useErrorLog.setState({ errors })
+    useErrorLog.setState({ errors, isLoaded: true })
     if (errors !== before) await storage.set({ [KEY]: JSON.stringify(errors) })
   })
 }
@@ -39,7 +39,7 @@ function changeLog(change: (errors: LoggedError[]) => LoggedError[]): Promise<vo
 /** Never fails, or it would be called again for its own failure. What is not sent now is sent later. */
 export async function sendErrors(): Promise<void> {
   try {
-    await changeLog(errors => errors)
+    if (!useErrorLog.getState().isLoaded) await changeLog(errors => errors)
     const owner = currentOwner()
     const entries = useErrorLog.getState().errors.filter(error => isOwn(error) && !error.isSent)
     if (!owner || entries.length === 0) return
