@@ -113,3 +113,8 @@ export function followSession(): () => void {
     void inTurn(() => closeActive('closed'))
   }
 }
+
+/** For a user who has deleted their account, and so will never hear of a removal. */
+export function eraseCompanyData(owner: WorkspaceOwner): Promise<void> {
+  return inTurn(() => erase(owner))
+}

@@ -21,7 +21,7 @@ export type PanelProps = {
   /** False for content that scrolls by itself, such as a FlashList. The panel then takes its full height. */
   isScrollable?: boolean
   onClose: () => void
-  subtitle?: string
+  subtitle?: ReactNode
   title: string
 }
 

@@ -1,0 +1,5 @@
+import { HomeTabs } from '@features/Shell/HomeTabs'
+
+export default function TabsLayout() {
+  return <HomeTabs waitingRepairs={0} />
+}

@@ -1,0 +1,63 @@
+import { Overlays } from '@components/Overlays'
+import { PhotoRecovery } from '@components/Photos/PhotoRecovery'
+import { colors, fonts } from '@constants/theme'
+import { restoreSession, useSession } from '@stores/session'
+import { useWorkspaceState } from '@stores/workspace'
+import { followSession } from '@sync/followSession'
+import { useFonts } from 'expo-font'
+import { Stack } from 'expo-router'
+import * as SplashScreen from 'expo-splash-screen'
+import { useEffect, type ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+
+import { RouteGuard } from './RouteGuard'
+
+void SplashScreen.preventAutoHideAsync()
+
+const FONT_FILES = {
+  [fonts.bold]: require('@assets/fonts/PublicSans-Bold.ttf'),
+  [fonts.medium]: require('@assets/fonts/PublicSans-Medium.ttf')
+}
+
+type AppFrameProps = { waiting: ReactNode }
+
+/** Starts from what the device holds, and never waits for the network. */
+export function AppFrame({ waiting }: AppFrameProps) {
+  const [hasFonts, fontError] = useFonts(FONT_FILES)
+  const isRestored = useSession(session => session.isRestored)
+  const isReady = useWorkspaceState(state => state.phase === 'ready')
+  const canShow = isRestored && (hasFonts || fontError !== null)
+
+  useEffect(() => {
+    void restoreSession()
+
+    return followSession()
+  }, [])
+
+  useEffect(() => {
+    if (canShow) SplashScreen.hide()
+  }, [canShow])
+
+  if (!canShow) return null
+
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <Stack
+        screenLayout={({ children, route }) => (
+          <RouteGuard routeName={route.name} waiting={waiting}>
+            {children}
+          </RouteGuard>
+        )}
+        screenOptions={{ contentStyle: styles.ground, headerShown: false }}
+      />
+      {isReady && <PhotoRecovery />}
+      <Overlays />
+    </GestureHandlerRootView>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  ground: { backgroundColor: colors.white }
+})
