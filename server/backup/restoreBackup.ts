@@ -5,7 +5,7 @@ import { basename, join } from 'node:path'
 import Sqlite from 'better-sqlite3'
 
 import { openDatabase } from '../database/openDatabase'
-import { sqlitePath } from '../database/sqlite'
+import { isBusy, sqlitePath } from '../database/sqlite'
 import { flushFile, flushFolder } from '../media/files'
 import { mediaPath } from '../media/folderMedia'
 import type { Settings } from '../settings'
@@ -22,7 +22,7 @@ function refuseIfInUse(dataDir: string): void {
     file.exec('pragma locking_mode = exclusive; begin exclusive; rollback')
   } catch (error) {
     // Any other failure means a damaged database, which is what a restore is for.
-    if (error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY')) {
+    if (isBusy(error)) {
       throw new Error(`A server is using ${dataDir}. Stop it, then restore.`, { cause: error })
     }
   } finally {

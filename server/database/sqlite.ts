@@ -44,10 +44,27 @@ class LockingDriver extends SqliteDriver {
   }
 }
 
+export function isBusy(error: unknown): boolean {
+  return error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY')
+}
+
+/** Of two processes that switch a new file at once, SQLite fails one without waiting. */
+function switchToWal(file: Sqlite.Database): void {
+  for (const deadline = Date.now() + BUSY_TIMEOUT_MS; ;) {
+    try {
+      file.pragma('journal_mode = WAL')
+
+      return
+    } catch (error) {
+      if (!isBusy(error) || Date.now() > deadline) throw error
+    }
+  }
+}
+
 export function connectSqlite(dataDir: string): Dialect {
   mkdirSync(dataDir, { mode: 0o700, recursive: true })
   const file = new Sqlite(sqlitePath(dataDir), { timeout: BUSY_TIMEOUT_MS })
-  file.pragma('journal_mode = WAL')
+  switchToWal(file)
   // A commit is on the disk before a device is told so.
   file.pragma('synchronous = FULL')
   // Else each statement of many rows keeps its undo log in a temporary file.

@@ -11,8 +11,7 @@ function refuseDamaged(): never {
   throw new Refusal('bad_file', { message: 'This photo is damaged or incomplete.' })
 }
 
-/** An upright JPEG without the photo's position and other tags. Decoding the photo also proves that it is whole. */
-export async function makeThumbnail(path: string): Promise<Buffer> {
+async function shrink(path: string): Promise<Buffer> {
   // Cameras write many files with harmless flaws, and a refusal here would lose evidence.
   const photo = sharp(path, { autoOrient: true, failOn: 'truncated', limitInputPixels: false })
   const { height, width } = await photo.metadata().catch(refuseDamaged)
@@ -28,4 +27,17 @@ export async function makeThumbnail(path: string): Promise<Buffer> {
     .jpeg({ quality: 70 })
     .toBuffer()
     .catch(refuseDamaged)
+}
+
+let lastInLine: Promise<unknown> = Promise.resolve()
+
+/**
+ * An upright JPEG without the photo's position and other tags. Decoding the photo also proves that it is whole. They are
+ * made one at a time, which bounds memory and leaves Node's other worker threads to compress the replies to syncs.
+ */
+export function makeThumbnail(path: string): Promise<Buffer> {
+  const thumbnail = lastInLine.then(() => shrink(path))
+  lastInLine = thumbnail.catch(() => undefined)
+
+  return thumbnail
 }

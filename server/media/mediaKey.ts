@@ -3,7 +3,7 @@ import { rootIdSchema } from '@pli/domain/schemas'
 
 export type Shelf = AttachmentKind | 'thumbnails'
 
-/** Only ids go into a key, so no key leaves its company's folder. The id's first characters keep folders small. */
+/** Only ids go into a key, so no key leaves its company's folder. The id's first character keeps folders small. */
 export function mediaKey(companyId: string, shelf: Shelf, id: string): string {
-  return `${rootIdSchema.parse(companyId)}/${shelf}/${id.slice(0, 2)}/${rootIdSchema.parse(id)}`
+  return `${rootIdSchema.parse(companyId)}/${shelf}/${id[0]}/${rootIdSchema.parse(id)}`
 }
