@@ -1,0 +1,8 @@
+import { LineDetailScreen } from '@features/Lines/LineDetail'
+import { useLocalSearchParams } from 'expo-router'
+
+export default function LineRoute() {
+  const { id } = useLocalSearchParams<{ id: string }>()
+
+  return <LineDetailScreen lineId={id} />
+}

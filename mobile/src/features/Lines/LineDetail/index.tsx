@@ -1,0 +1,148 @@
+import { Button } from '@components/Button'
+import { ButtonRow } from '@components/ButtonRow'
+import { CountTabs } from '@components/CountTabs'
+import { EmptyState } from '@components/EmptyState'
+import { Notice } from '@components/Notice'
+import { RefusalNotice } from '@components/RefusalNotice'
+import { Screen } from '@components/Screen'
+import { SyncBanner } from '@components/SyncBanner'
+import { Tile } from '@components/Tile'
+import { useIsLoaded, useRecord, useRecordsWhere } from '@hooks/useRecords'
+import { useCan } from '@hooks/useWorkspace'
+import { isLive, type Hazard, type Inspection, type Pole } from '@pli/domain/records'
+import { FlashList } from '@shopify/flash-list'
+import { formatCount } from '@utils/formatCount'
+import { router } from 'expo-router'
+import { useState, type ReactNode } from 'react'
+
+import { usePolesOfLine } from '../usePolesOfLine'
+import { HazardRow, InspectionRow } from './EvidenceRows'
+import { LineOverview } from './LineOverview'
+import { PoleRow } from './PoleRow'
+
+type LineDetailScreenProps = { documents?: ReactNode; lineId: string }
+
+const EMPTY = { hazards: 'No open hazards', inspections: 'No inspections yet', poles: 'No poles yet' }
+
+export function LineDetailScreen({ documents, lineId }: LineDetailScreenProps) {
+  const line = useRecord('lines', lineId)
+  const poles = usePolesOfLine(lineId)
+  const inspections = [...useRecordsWhere('inspections', 'lineId', lineId)].sort(
+    (a, b) => b.completedAt - a.completedAt
+  )
+  const hazards = useRecordsWhere('hazards', 'lineId', lineId)
+    .filter(hazard => hazard.status === 'open')
+    .sort((a, b) => b.createdAt - a.createdAt)
+  const isCurrent = !!line && isLive(line)
+  const [chosenTab, setTab] = useState<keyof typeof EMPTY>('poles')
+  const [isReordering, setIsReordering] = useState(false)
+  const tab = chosenTab === 'poles' && !isCurrent ? 'inspections' : chosenTab
+  const [areLinesLoaded, isTabLoaded] = [useIsLoaded('lines'), useIsLoaded(tab)]
+  const [canEdit, canInspect] = [useCan('editAssets'), useCan('inspect')]
+  const rows: readonly (Hazard | Inspection | Pole)[] = { hazards, inspections, poles }[tab]
+
+  if (!line && inspections.length === 0) {
+    return (
+      <Screen title="Line">
+        {areLinesLoaded ? (
+          <EmptyState icon="line" message="It may have been deleted." title="This line is not here" />
+        ) : (
+          <EmptyState isLoading title="Fetching the line" />
+        )}
+      </Screen>
+    )
+  }
+
+  function renderFooter() {
+    if (isReordering) return <Button isWide label="Finish reordering" onPress={() => setIsReordering(false)} />
+    if (canEdit) {
+      return (
+        <ButtonRow>
+          {poles.length > 1 && (
+            <Button icon="sort" label="Reorder" onPress={() => setIsReordering(true)} variant="secondary" />
+          )}
+          <Button
+            icon="add"
+            isWide
+            label="Add pole"
+            onPress={() => router.push({ params: { lineId }, pathname: '/pole/new' })}
+          />
+        </ButtonRow>
+      )
+    }
+
+    return (
+      canInspect && (
+        <ButtonRow>
+          <Button
+            label="Add hazard"
+            onPress={() => router.push({ params: { assetIds: lineId, assetType: 'line' }, pathname: '/hazard/new' })}
+            variant="secondary"
+          />
+          <Button icon="inspect" isWide label="Inspect line" onPress={() => router.push(`/inspect/line/${lineId}`)} />
+        </ButtonRow>
+      )
+    )
+  }
+
+  const header = (
+    <>
+      {isCurrent && <LineOverview line={line} poles={poles} />}
+      {isCurrent && documents}
+      <CountTabs
+        onChange={setTab}
+        tabs={[
+          ...(isCurrent ? [{ count: poles.length, label: 'Poles', value: 'poles' as const }] : []),
+          { count: inspections.length, label: 'Inspections', value: 'inspections' },
+          { count: hazards.length, label: 'Open hazards', value: 'hazards' }
+        ]}
+        value={tab}
+      />
+    </>
+  )
+
+  return (
+    <Screen
+      actions={
+        isCurrent && (
+          <>
+            {poles.length > 0 && (
+              <Tile
+                icon="navigation"
+                label="Directions"
+                onPress={() => router.push({ params: { assetId: lineId, assetType: 'line' }, pathname: '/directions' })}
+              />
+            )}
+            {canEdit && <Tile icon="pencil" label="Edit line" onPress={() => router.push(`/line/${lineId}/edit`)} />}
+          </>
+        )
+      }
+      banner={
+        <>
+          <SyncBanner />
+          <RefusalNotice recordId={lineId} />
+          {!isCurrent && <Notice icon="trash" message="This line was deleted. Its history stays." />}
+        </>
+      }
+      footer={isCurrent && renderFooter()}
+      isScrollable={false}
+      subtitle={isCurrent ? `${line.voltageKv} kV · ${formatCount(poles.length, 'pole')}` : undefined}
+      title={line?.name ?? inspections[0]?.lineName ?? 'Line'}
+    >
+      <FlashList
+        data={isReordering ? poles : rows}
+        extraData={isReordering}
+        getItemType={row => ('position' in row ? 'pole' : 'worst' in row ? 'inspection' : 'hazard')}
+        keyExtractor={row => row.id}
+        ListEmptyComponent={<EmptyState isLoading={!isTabLoaded} title={isTabLoaded ? EMPTY[tab] : 'Still arriving'} />}
+        ListHeaderComponent={isReordering ? null : header}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ index, item }) => {
+          if ('position' in item) return <PoleRow index={index} isReordering={isReordering} pole={item} poles={poles} />
+
+          return 'worst' in item ? <InspectionRow inspection={item} /> : <HazardRow hazard={item} />
+        }}
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,154 @@
+import { Block } from '@components/Block'
+import { Button } from '@components/Button'
+import { ButtonRow } from '@components/ButtonRow'
+import { CountTabs, type CountTab } from '@components/CountTabs'
+import { EmptyState } from '@components/EmptyState'
+import { Screen } from '@components/Screen'
+import { SearchField } from '@components/SearchField'
+import { SyncBanner } from '@components/SyncBanner'
+import { Tile } from '@components/Tile'
+import { useAllRecords, useIsLoaded } from '@hooks/useRecords'
+import { useCan, useMe } from '@hooks/useWorkspace'
+import { LIMITS } from '@pli/domain/limits'
+import type { Line, Substation } from '@pli/domain/records'
+import { FlashList } from '@shopify/flash-list'
+import { showToast } from '@stores/overlays'
+import { formatCount } from '@utils/formatCount'
+import { router } from 'expo-router'
+import { useState } from 'react'
+
+import { LineRow } from './LineRow'
+import { SubstationRow } from './SubstationRow'
+import { liveByName, matching } from './useCases/findByName'
+
+type Shelf = 'lines' | 'mine' | 'substations'
+
+export function LinesScreen() {
+  const me = useMe()
+  const [canEdit, canInspect] = [useCan('editAssets'), useCan('inspect')]
+  const lines = liveByName(useAllRecords('lines'))
+  const substations = liveByName(useAllRecords('substations'))
+  const [chosenShelf, setShelf] = useState<Shelf>('mine')
+  const [search, setSearch] = useState('')
+  const [ticked, setTicked] = useState<string[]>()
+
+  const mine = canInspect ? lines.filter(line => line.inspectorIds.includes(me.id)) : []
+  const shelf = chosenShelf === 'mine' && mine.length === 0 ? 'lines' : chosenShelf
+  const isOfLines = shelf !== 'substations'
+  const isLoaded = useIsLoaded(isOfLines ? 'lines' : 'substations')
+  const all: readonly (Line | Substation)[] = { lines, mine, substations }[shelf]
+  const shown = matching(all, search, asset =>
+    'voltageKv' in asset ? `${asset.name} ${asset.voltageKv} kV` : asset.name
+  )
+  const selected = canInspect && isOfLines ? ticked?.filter(id => lines.some(line => line.id === id)) : undefined
+  const tabs: CountTab<Shelf>[] = [
+    ...(mine.length > 0 ? [{ count: mine.length, label: 'My lines', value: 'mine' as const }] : []),
+    { count: lines.length, label: 'All lines', value: 'lines' },
+    { count: substations.length, label: 'Substations', value: 'substations' }
+  ]
+
+  function toggle(id: string): void {
+    const current = selected ?? []
+    if (current.includes(id)) setTicked(current.filter(each => each !== id))
+    else if (current.length < LIMITS.linesPerHazard) setTicked([...current, id])
+    else showToast(`One hazard covers up to ${LIMITS.linesPerHazard} lines.`)
+  }
+
+  function addHazard(): void {
+    router.push({ params: { assetIds: selected!.join(), assetType: 'line' }, pathname: '/hazard/new' })
+    setTicked(undefined)
+  }
+
+  function renderFooter() {
+    if (selected)
+      return (
+        <Button
+          icon="warning"
+          isDisabled={selected.length === 0}
+          isWide
+          label="Add hazard to selected"
+          onPress={addHazard}
+        />
+      )
+
+    return (
+      canEdit && (
+        <ButtonRow>
+          <Button icon="upload" label="Import" onPress={() => router.push('/import-assets')} variant="secondary" />
+          <Button
+            icon="add"
+            isWide
+            label={isOfLines ? 'Add line' : 'Add substation'}
+            onPress={() => router.push(isOfLines ? '/line/new' : '/substation/new')}
+          />
+        </ButtonRow>
+      )
+    )
+  }
+
+  function renderEmpty() {
+    const things = isOfLines ? 'lines' : 'substations'
+    if (all.length > 0)
+      return (
+        <EmptyState icon="search" message="Check the spelling, or try part of the name." title={`No ${things} match`} />
+      )
+    if (!isLoaded) return <EmptyState isLoading title={`Fetching your ${things}`} />
+    const message = canEdit
+      ? 'Add the first one, or import them from a spreadsheet or a map file.'
+      : 'They appear here once a coordinator adds them.'
+
+    return <EmptyState icon={isOfLines ? 'line' : 'substation'} message={message} title={`No ${things} yet`} />
+  }
+
+  return (
+    <Screen
+      actions={
+        canInspect &&
+        isOfLines &&
+        lines.length > 0 && (
+          <Tile
+            icon={selected ? 'close' : 'select'}
+            label={selected ? 'Stop selecting' : 'Select lines'}
+            onPress={() => setTicked(selected ? undefined : [])}
+          />
+        )
+      }
+      banner={<SyncBanner />}
+      footer={renderFooter()}
+      isScrollable={false}
+      isTab
+      subtitle={selected && `${formatCount(selected.length, 'line')} selected`}
+      title="Lines"
+    >
+      <CountTabs onChange={setShelf} tabs={tabs} value={shelf} />
+      {all.length > 0 && (
+        <Block>
+          <SearchField
+            label={isOfLines ? 'Search lines' : 'Search substations'}
+            onChangeText={setSearch}
+            value={search}
+          />
+        </Block>
+      )}
+      {shown.length === 0 ? (
+        renderEmpty()
+      ) : (
+        <FlashList
+          data={shown}
+          extraData={selected}
+          key={shelf}
+          keyboardShouldPersistTaps="handled"
+          keyExtractor={asset => asset.id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item }) =>
+            'voltageKv' in item ? (
+              <LineRow isChecked={selected?.includes(item.id)} line={item} onToggle={canInspect ? toggle : undefined} />
+            ) : (
+              <SubstationRow substation={item} />
+            )
+          }
+        />
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,37 @@
+import { EmptyState } from '@components/EmptyState'
+import { Screen } from '@components/Screen'
+import { useIsLoaded, useRecord } from '@hooks/useRecords'
+import { useCan } from '@hooks/useWorkspace'
+import { isLive, type RecordOf } from '@pli/domain/records'
+import { useState, type ReactNode } from 'react'
+
+type AssetKind = 'lines' | 'poles' | 'substations'
+
+type EditGateProps<K extends AssetKind> = {
+  children: (record: RecordOf[K] | undefined) => ReactNode
+  /** Left out for a form that needs no record. */
+  id?: string
+  kind: K
+}
+
+/** Opens a form for a coordinator whose record exists. Once open it stays, so that typed text is never snatched away. */
+export function EditGate<K extends AssetKind>({ children, id, kind }: EditGateProps<K>) {
+  const record = useRecord(kind, id)
+  const [canEdit, isLoaded] = [useCan('editAssets'), useIsLoaded(kind)]
+  const [isOpen, setIsOpen] = useState(false)
+  const mayOpen = canEdit && (id === undefined || (!!record && isLive(record)))
+  if (mayOpen && !isOpen) setIsOpen(true)
+  if (mayOpen || (isOpen && (id === undefined || record))) return children(record)
+
+  return (
+    <Screen title="Edit">
+      {!canEdit && (
+        <EmptyState icon="lock" message="Ask a coordinator to make the change." title="Only coordinators edit assets" />
+      )}
+      {canEdit && !isLoaded && <EmptyState isLoading title="Still arriving" />}
+      {canEdit && isLoaded && (
+        <EmptyState icon="trash" message="It may have been deleted." title="This is no longer here" />
+      )}
+    </Screen>
+  )
+}

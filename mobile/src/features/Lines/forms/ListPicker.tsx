@@ -1,0 +1,58 @@
+import { Block } from '@components/Block'
+import { ChoiceRow } from '@components/ChoiceRow'
+import { PickerField } from '@components/PickerField'
+import { SearchField } from '@components/SearchField'
+import { Sheet } from '@components/Sheet'
+import { FlashList } from '@shopify/flash-list'
+import { useState } from 'react'
+
+import { matching } from '../useCases/findByName'
+
+/** The null id stands for none. */
+export type Option = { id: string | null; name: string }
+
+type ListPickerProps = {
+  hint?: string
+  label: string
+  onChange: (id: string | null) => void
+  options: readonly Option[]
+  value: string | null
+}
+
+/** One choice from a list that may be long. A value that is not on offer reads as the first option. */
+export function ListPicker({ hint, label, onChange, options, value }: ListPickerProps) {
+  const [search, setSearch] = useState<string>()
+  const chosen = options.find(option => option.id === value) ?? options[0]!
+
+  function choose({ id }: Option): void {
+    onChange(id)
+    setSearch(undefined)
+  }
+
+  return (
+    <>
+      <PickerField hint={hint} label={label} onPress={() => setSearch('')} value={chosen.name} />
+      {search !== undefined && (
+        <Sheet isScrollable={false} onClose={() => setSearch(undefined)} title={label}>
+          <Block>
+            <SearchField label="Search" onChangeText={setSearch} value={search} />
+          </Block>
+          <FlashList
+            data={matching(options, search, option => option.name)}
+            keyboardShouldPersistTaps="handled"
+            keyExtractor={option => String(option.id)}
+            maintainVisibleContentPosition={{ disabled: true }}
+            renderItem={({ item }) => (
+              <ChoiceRow
+                isChecked={item.id === chosen.id}
+                kind="radio"
+                onPress={() => choose(item)}
+                title={item.name}
+              />
+            )}
+          />
+        </Sheet>
+      )}
+    </>
+  )
+}
