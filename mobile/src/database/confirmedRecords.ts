@@ -52,13 +52,10 @@ export function openConfirmedRecords(store: KeyValue, newId: () => string) {
     incoming = openCopy(store, manifest)
   }
 
-  async function addPage(page: CopyPage, table: Table): Promise<Changes> {
+  async function addPage(page: CopyPage, table: Table): Promise<void> {
     const copy = incoming!
     await copy.addPage(page, table)
-    const isKindWhole = copy.manifest.missingPages.every(missing => missing.kind !== page.kind)
     await save('incoming', copy.manifest)
-
-    return new Map(!current && isKindWhole ? [[page.kind, 'all']] : [])
   }
 
   async function finishCopy(): Promise<Changes> {
@@ -84,7 +81,8 @@ export function openConfirmedRecords(store: KeyValue, newId: () => string) {
     abandonCopy,
     addPage,
     all: <K extends Kind>(kind: K): RecordOf[K][] => [...(shown()?.load(kind).byId.values() ?? [])],
-    append: ({ changes, cursor, hasMore }: SyncReply): Promise<Changes> => current!.append({ changes, cursor, hasMore }),
+    append: ({ changes, cursor, hasMore }: SyncReply): Promise<Changes> =>
+      current!.append({ changes, cursor, hasMore }),
     beginCopy,
     cursor: (): number => shown()?.cursor() ?? 0,
     epoch: (): string | null => shown()?.manifest.epoch ?? null,

@@ -142,5 +142,15 @@ export function openCopy(store: KeyValue, initial: Manifest) {
 
   for (let entry; (entry = readJson<LogEntry>(store, keyOf(`log/${cursor}`)));) takeIn(entry)
 
-  return { addPage, append, cursor: () => cursor, foldLog, hasLongLog, isDamaged: () => isDamaged, load, manifest, settledCursor: () => settledCursor }
+  return {
+    addPage,
+    append,
+    cursor: () => cursor,
+    foldLog,
+    hasLongLog,
+    isDamaged: () => isDamaged,
+    load,
+    manifest,
+    settledCursor: () => settledCursor
+  }
 }

@@ -27,6 +27,7 @@ export function createLiveRecords(confirmed: ConfirmedRecords, replayer: Replaye
   const revisions = new Map<Kind, number>()
   const lists = new Map<Kind, readonly AnyRecord[]>()
   let replay = replayer.replayAll()
+  let loadedKinds = new Set(KINDS.filter(confirmed.isLoaded))
 
   function announce(changes: Changes): void {
     for (const kind of changes.keys()) {
@@ -57,8 +58,15 @@ export function createLiveRecords(confirmed: ConfirmedRecords, replayer: Replaye
     const before = replay.overlay.written
     replay = replayer.replayAll()
     const changes = new Map(pulled)
+    // A first sync shows each kind once, when the last of its pages is in.
+    for (const kind of KINDS) if (confirmed.isLoaded(kind) !== loadedKinds.has(kind)) changes.set(kind, 'all')
+    loadedKinds = new Set(KINDS.filter(confirmed.isLoaded))
     for (const kind of KINDS) {
-      const [was, is, confirmedIds] = [before.get(kind)?.byId, replay.overlay.written.get(kind)?.byId, pulled.get(kind)]
+      const [was, is, confirmedIds] = [
+        before.get(kind)?.byId,
+        replay.overlay.written.get(kind)?.byId,
+        changes.get(kind)
+      ]
       if ((!was && !is) || confirmedIds === 'all') continue
       const ids = new Set(confirmedIds)
       for (const id of was?.keys() ?? []) if (!is?.has(id)) ids.add(id)
@@ -75,7 +83,7 @@ export function createLiveRecords(confirmed: ConfirmedRecords, replayer: Replaye
       return lists.get(kind) as RecordOf[K][]
     },
     get: (kind, id) => replay.overlay.get(kind, id),
-    isLoaded: confirmed.isLoaded,
+    isLoaded: kind => loadedKinds.has(kind),
     revision: kinds => kinds.reduce((sum, kind) => sum + (revisions.get(kind) ?? 0), 0),
     subscribe: changed.subscribe,
     where: (kind, field, value) => replay.overlay.where(kind, field, value)

@@ -14,9 +14,8 @@ export async function fetchCopy(workspace: Workspace, transport: Transport): Pro
   async function fetchPages(): Promise<void> {
     for (let page; errors.length === 0 && (page = queue.shift());) {
       const table = await transport.fetchPage({ ...page, companyId: owner.companyId, epoch, userId: owner.userId })
-      const changes = await confirmed.addPage(page, table)
-      if (changes.size > 0) workspace.refresh(changes)
-      else workspace.deliveryChanged.emit()
+      await confirmed.addPage(page, table)
+      workspace.refresh()
     }
   }
 

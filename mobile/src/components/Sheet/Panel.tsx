@@ -1,5 +1,5 @@
 import { colors, sizes, space } from '@constants/theme'
-import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet'
+import BottomSheet, { BottomSheetView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet'
 import { ToneContext } from '@hooks/useTone'
 import { useState, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
@@ -23,6 +23,11 @@ export type PanelProps = {
   onClose: () => void
   subtitle?: ReactNode
   title: string
+}
+
+/** The library's own is announced to screen readers as a control. */
+function Ground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, styles.ground]} />
 }
 
 function Handle() {
@@ -56,7 +61,7 @@ export function Panel({
           accessibilityRole={null}
           accessible={false}
           animationConfigs={SLIDE}
-          backgroundComponent={null}
+          backgroundComponent={Ground}
           enableContentPanningGesture={false}
           enableOverDrag={false}
           enablePanDownToClose={!isDirty}
@@ -102,13 +107,8 @@ const styles = StyleSheet.create({
   column: { flex: 1, maxWidth: sizes.sheet, pointerEvents: 'box-none', width: '100%' },
   fill: { flex: 1 },
   grip: { backgroundColor: colors.hairline, borderRadius: space.xxs, height: space.xs, width: 36 },
-  handle: {
-    alignItems: 'center',
-    backgroundColor: colors.white,
-    borderTopLeftRadius: space.lg,
-    borderTopRightRadius: space.lg,
-    paddingVertical: space.sm
-  },
+  ground: { backgroundColor: colors.white, borderTopLeftRadius: space.lg, borderTopRightRadius: space.lg },
+  handle: { alignItems: 'center', paddingVertical: space.sm },
   header: {
     alignItems: 'center',
     borderBottomWidth: sizes.hairline,
