@@ -3,7 +3,7 @@ import { makePasskey, type CreationOptions } from '@device/passkeys'
 import type { Account, CodeProof, Profile } from '@pli/domain/accounts'
 import { endSession, updateAccount, useSession } from '@stores/session'
 import { useSyncStatus } from '@stores/syncStatus'
-import { openSessionWorkspace } from '@sync/followSession'
+import { eraseCompanyData } from '@sync/followSession'
 
 async function changeAccount(path: string, body: object, method: 'PATCH' | 'POST' = 'POST'): Promise<void> {
   const account = await request<Account>(path, { body, method })
@@ -48,12 +48,9 @@ export function signOut(): Promise<void> {
   return endSession()
 }
 
-export async function deleteAccount(account: Account): Promise<void> {
+export async function deleteAccount({ companyId, id: userId }: Account): Promise<void> {
+  const { serverUrl } = useSession.getState()
   await request('/me', { method: 'DELETE' })
-  if (account.companyId) {
-    await updateAccount({ ...account, companyId: null, removedFrom: [...account.removedFrom, account.companyId] })
-    // Erases the company's data, which needs the account still to be there.
-    await openSessionWorkspace()
-  }
   await endSession()
+  if (companyId) await eraseCompanyData({ companyId, serverUrl, userId })
 }

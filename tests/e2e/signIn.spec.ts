@@ -1,0 +1,91 @@
+import { once } from 'node:events'
+import { createServer } from 'node:net'
+
+import { startMailServer } from '../../server/testing/startMailServer'
+import { enterWithCode, fillSignUp } from './support/accounts'
+import { allowError, expect, test } from './support/fixtures'
+import { button, field, openTab, shown } from './support/screen'
+
+async function freePort() {
+  const probe = createServer().listen(0, '127.0.0.1')
+  await once(probe, 'listening')
+  const { port } = probe.address()
+  await once(probe.close(), 'close')
+
+  return String(port)
+}
+
+test('a passkey signs up and signs in, and its address is then confirmed', async ({ openApp, server }) => {
+  const email = 'passkey@example.com'
+  const page = await openApp()
+  const browser = await page.context().newCDPSession(page)
+  await browser.send('WebAuthn.enable')
+  await browser.send('WebAuthn.addVirtualAuthenticator', {
+    options: {
+      hasResidentKey: true,
+      hasUserVerification: true,
+      isUserVerified: true,
+      protocol: 'ctap2',
+      transport: 'internal'
+    }
+  })
+  await fillSignUp(page, 'Coordinator P', email)
+  await button(page, 'Use passkey').click()
+  await button(page, 'Create a company instead').click()
+  await field(page, 'Company name').fill('Passkey Power')
+  await button(page, 'Create company').click()
+
+  await openTab(page, 'Profile')
+  await button(page, 'Sign out').click()
+  await expect(shown(page, 'only your passkey can sign you in again')).toBeVisible()
+  await button(page, 'Sign out').click()
+  await button(page, 'Sign in').click()
+  await button(page, 'Use passkey').click()
+  await openTab(page, 'Profile')
+  await expect(shown(page, 'Passkey Power')).toBeVisible()
+
+  await button(page, /^Confirm your email address/).click()
+  await enterWithCode(page, server, email)
+  await expect(button(page, /^Confirm your email address/)).toBeHidden()
+  expect((await server.signUp({ email })).account).toMatchObject({ isEmailConfirmed: true, name: 'Coordinator P' })
+})
+
+test('a deployed server mails the code over SMTP, and a new address goes on to sign up', async ({
+  openApp,
+  startServer
+}) => {
+  const email = 'mailed@example.com'
+  const mail = await startMailServer()
+  try {
+    const PORT = await freePort()
+    const server = await startServer({ PORT, PUBLIC_URL: `http://localhost:${PORT}`, SMTP_URL: mail.url })
+    const page = await openApp(null, { server })
+    allowError(page, /status of 40[04].*\/auth\/otp\/verify$/)
+    await button(page, 'Sign in').click()
+    await field(page, 'Email').fill(email)
+    await button(page, 'Send me a code').click()
+    await expect(shown(page, `We sent a code to ${email}.`)).toBeVisible()
+    const code = mail.codeFor(email)
+    await field(page, 'Code').fill(code === '000000' ? '111111' : '000000')
+    await expect(shown(page, 'That code is wrong or has expired.')).toBeVisible()
+    await field(page, 'Code').fill(code)
+
+    await expect(shown(page, 'No account uses this address yet.')).toBeVisible()
+    await field(page, 'Full name').fill('Inspector M')
+    await field(page, 'Phone number').fill('201 555 0123')
+    await button(page, 'Create account').click()
+    await expect(shown(page, 'Signed in as Inspector M')).toBeVisible()
+    expect(mail.messages).toHaveLength(1)
+    expect(server.printed.filter(line => line.includes(email) || line.includes('Sign-in code'))).toEqual([])
+  } finally {
+    await mail.close()
+  }
+})
+
+test('one tap enters the sample company', async ({ openApp }) => {
+  const page = await openApp()
+  await button(page, 'Lineman').click()
+  await openTab(page, 'Profile')
+  await expect(shown(page, /^Lineman, /)).toBeVisible()
+  await expect(button(page, /^Members/)).toBeHidden()
+})
