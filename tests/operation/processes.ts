@@ -25,7 +25,7 @@ export async function spawnServer(env, wrapper = []) {
   const child = spawn(program, args, optionsFor(env))
   const exit = once(child, 'exit')
   let output = ''
-  const url = await new Promise((resolveUrl, reject) => {
+  const url = await new Promise<string>((resolveUrl, reject) => {
     for (const stream of [child.stdout, child.stderr]) {
       stream.on('data', chunk => {
         output += chunk

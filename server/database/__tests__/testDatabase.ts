@@ -11,7 +11,7 @@ async function administer(serverUrl: string, statement: string): Promise<void> {
 /** A fresh database on the PostgreSQL server that TEST_DATABASE_URL names. Without one, tests run on SQLite. */
 export async function createTestDatabase(
   serverUrl = process.env.TEST_DATABASE_URL
-): Promise<{ databaseUrl: string | undefined; drop(): Promise<void> }> {
+): Promise<{ databaseUrl: string | undefined; drop: () => Promise<void> }> {
   if (!serverUrl) return { databaseUrl: undefined, drop: async () => {} }
   const name = `test_${newId()}`
   await administer(serverUrl, `create database ${name}`)
