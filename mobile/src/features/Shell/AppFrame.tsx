@@ -11,6 +11,7 @@ import { useEffect, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 
+import { useArea } from './areas'
 import { RouteGuard } from './RouteGuard'
 
 void SplashScreen.preventAutoHideAsync()
@@ -20,13 +21,17 @@ const FONT_FILES = {
   [fonts.medium]: require('@assets/fonts/PublicSans-Medium.ttf')
 }
 
-type AppFrameProps = { waiting: ReactNode }
+type AppFrameProps = {
+  /** Shown until the company's data is open. */
+  waiting: ReactNode
+}
 
 /** Starts from what the device holds, and never waits for the network. */
 export function AppFrame({ waiting }: AppFrameProps) {
   const [hasFonts, fontError] = useFonts(FONT_FILES)
   const isRestored = useSession(session => session.isRestored)
   const isReady = useWorkspaceState(state => state.phase === 'ready')
+  const area = useArea()
   const canShow = isRestored && (hasFonts || fontError !== null)
 
   useEffect(() => {
@@ -43,14 +48,15 @@ export function AppFrame({ waiting }: AppFrameProps) {
 
   return (
     <GestureHandlerRootView style={styles.fill}>
-      <Stack
-        screenLayout={({ children, route }) => (
-          <RouteGuard routeName={route.name} waiting={waiting}>
-            {children}
-          </RouteGuard>
-        )}
-        screenOptions={{ contentStyle: styles.ground, headerShown: false }}
-      />
+      {/* The navigator waits as a whole: tabs that mount later than their stack report the wrong address. */}
+      {area === 'company' && !isReady ? (
+        waiting
+      ) : (
+        <Stack
+          screenLayout={({ children, route }) => <RouteGuard routeName={route.name}>{children}</RouteGuard>}
+          screenOptions={{ contentStyle: styles.ground, headerShown: false }}
+        />
+      )}
       {isReady && <PhotoRecovery />}
       <Overlays />
     </GestureHandlerRootView>

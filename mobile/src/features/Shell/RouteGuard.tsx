@@ -1,20 +1,13 @@
-import { useWorkspaceState } from '@stores/workspace'
 import { router, useIsFocused } from 'expo-router'
 import { useEffect, type ReactNode } from 'react'
 
 import { AREA_HOMES, areaOfRoute, useArea } from './areas'
 
-type RouteGuardProps = {
-  children: ReactNode
-  routeName: string
-  /** Shown until the company's data is open. */
-  waiting: ReactNode
-}
+type RouteGuardProps = { children: ReactNode; routeName: string }
 
 /** Shows a route only to those it is for, and sends anyone else to where they belong. */
-export function RouteGuard({ children, routeName, waiting }: RouteGuardProps) {
+export function RouteGuard({ children, routeName }: RouteGuardProps) {
   const area = useArea()
-  const isReady = useWorkspaceState(state => state.phase === 'ready')
   const isFocused = useIsFocused()
   const isAllowed = areaOfRoute(routeName) === area
 
@@ -25,7 +18,5 @@ export function RouteGuard({ children, routeName, waiting }: RouteGuardProps) {
     else router.replace(AREA_HOMES[area])
   }, [area, isAllowed, isFocused])
 
-  if (!isAllowed) return null
-
-  return area === 'company' && !isReady ? waiting : children
+  return isAllowed ? children : null
 }
