@@ -14,7 +14,8 @@ export default defineConfig({
     hookTimeout: 120_000,
     projects: [
       { extends: true, test: { include: ['{domain,server,tests/sim}/**/*.test.ts'], name: 'unit' } },
-      { extends: true, test: { include: ['tests/operation/**/*.test.ts'], name: 'operation' } }
+      { extends: true, test: { include: ['tests/operation/**/*.test.ts'], name: 'operation' } },
+      { extends: true, test: { include: ['tests/package/**/*.test.ts'], name: 'package' } }
     ],
     testTimeout: 120_000
   }

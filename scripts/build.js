@@ -16,7 +16,8 @@ function buildWeb() {
     'mobile/src',
     'mobile/assets',
     'mobile/index.ts',
-    'mobile/app.json'
+    'mobile/app.json',
+    'mobile/app.config.js'
   ]
 
   return refresh(
