@@ -1,3 +1,7 @@
 // The location task is defined first: the system may launch the app for it alone, with no route loaded.
 import '@features/Tracking/register'
 import 'expo-router/entry'
+
+import { keepAppOffline } from '@device/keepAppOffline'
+
+keepAppOffline()

@@ -9,7 +9,7 @@ import { renderRouter } from 'expo-router/testing-library'
 import { happen } from '../../../jest/location/happen'
 import { north } from '../../../jest/location/journeys'
 import { phone, receive, resetPhone } from '../../../jest/location/phone'
-import { changeSettings, connectSystem, setOnScreen, settle } from '../../../jest/location/system'
+import { changeSettings, setOnScreen, settle } from '../../../jest/location/system'
 import { Distance } from '../Distance'
 import { PositionPrompt } from '../PositionPrompt'
 
@@ -37,7 +37,6 @@ async function open(changes = { permission: 'whenInUse' }, initialUrl = '/') {
   await act(settle)
 }
 
-beforeAll(connectSystem)
 beforeEach(() => {
   mockRegion = 'DE'
   forgetPosition()

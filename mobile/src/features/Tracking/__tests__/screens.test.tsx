@@ -10,7 +10,7 @@ import { Platform } from 'react-native'
 import { happen } from '../../../../jest/location/happen'
 import { ACCOUNT, drive, north } from '../../../../jest/location/journeys'
 import { phone, receive, resetPhone } from '../../../../jest/location/phone'
-import { changeSettings, connectSystem, settle } from '../../../../jest/location/system'
+import { changeSettings, settle } from '../../../../jest/location/system'
 import { Consent } from '../Consent'
 import { LocationScreen } from '../LocationScreen'
 import { TrackingChip } from '../TrackingChip'
@@ -54,7 +54,6 @@ async function startTracking() {
 let executors
 
 beforeAll(() => {
-  connectSystem()
   superviseTracking()
   executors = phone.executors
 })

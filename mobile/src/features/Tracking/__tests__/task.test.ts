@@ -1,12 +1,10 @@
 import { DAY, HOUR, MINUTE } from '@pli/domain/time'
 import { Platform } from 'react-native'
 
+import { disk } from '../../../../jest/fakes/mmkv'
+import { keychain } from '../../../../jest/fakes/secureStore'
 import { ACCOUNT, drive, north } from '../../../../jest/location/journeys'
 import { failReceiver, killProcess, phone, receive, resetPhone } from '../../../../jest/location/phone'
-
-// Here the app's process dies and starts again, so the disk and the keychain are kept outside its modules.
-const mockDisk = { files: new Map(), isFull: false, paths: new Map() }
-const mockKeychain = { isLocked: false, reads: 0, token: null }
 
 jest.mock('expo-router/entry', () => ({}))
 jest.mock('expo-file-system', () => ({
@@ -14,32 +12,6 @@ jest.mock('expo-file-system', () => ({
     this.uri = `${parent}${name}/`
   },
   Paths: { cache: 'file:///App%20Data/Library/Caches/' }
-}))
-jest.mock('expo-secure-store', () => ({
-  deleteItemAsync: async () => void (mockKeychain.token = null),
-  async getItemAsync() {
-    mockKeychain.reads += 1
-    if (mockKeychain.isLocked) throw new Error('User interaction is not allowed.')
-
-    return mockKeychain.token
-  },
-  setItemAsync: async (_, token) => void (mockKeychain.token = token)
-}))
-jest.mock('react-native-mmkv', () => ({
-  createMMKV({ id, path }) {
-    const file = mockDisk.files.get(id) ?? new Map()
-    mockDisk.files.set(id, file)
-    mockDisk.paths.set(id, path)
-
-    return {
-      clearAll: () => file.clear(),
-      getString: key => file.get(key),
-      set(key, value) {
-        if (mockDisk.isFull) throw new Error('No space left on device.')
-        file.set(key, value)
-      }
-    }
-  }
 }))
 
 const isIos = Platform.OS === 'ios'
@@ -88,13 +60,11 @@ async function startShift() {
   await app.setOnScreen(false)
 }
 
-const trackingFile = () => [...mockDisk.files.get('tracking').values()].join()
+const trackingFile = () => [...disk.files.get('tracking').values()].join()
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: Date.UTC(2026, 2, 6, 7) })
   resetPhone({ notice: 'granted' })
-  Object.assign(mockDisk, { files: new Map(), isFull: false })
-  Object.assign(mockKeychain, { isLocked: false, token: null })
   requests = []
   globalThis.fetch = async (url, { body, method }) => {
     requests.push({ body, method, url })
@@ -202,7 +172,7 @@ describe('ending', () => {
 
   it('stops, and says why, when a backup brings the task to a phone without its consent', async () => {
     await startShift()
-    mockDisk.files.delete('tracking')
+    disk.files.delete('tracking')
     killProcess({ keepsTask: true })
     launchHeadless()
     await drive(2)
@@ -217,20 +187,20 @@ describe('across the death of the process', () => {
     await startShift()
     await drive(2.5)
     killProcess({ keepsTask: true })
-    Object.assign(mockKeychain, { isLocked: true, reads: 0 })
+    Object.assign(keychain, { isLocked: true, reads: 0 })
     requests.length = 0
     launchHeadless()
     await drive(2.5, 1500)
 
     expect(app.pings().map(ping => Math.round((ping.at - app.pings()[0].at) / MINUTE))).toEqual([0, 1, 2, 3, 4, 5])
-    expect(mockKeychain.reads).toBe(0)
+    expect(keychain.reads).toBe(0)
     expect(requests).toEqual([])
   })
 
   it('does not take a locked keychain for a sign-out', async () => {
     await startShift()
     killProcess()
-    mockKeychain.isLocked = true
+    keychain.isLocked = true
     await openApp()
 
     expect(phone.task.isRunning).toBe(true)
@@ -290,7 +260,7 @@ describe('across the death of the process', () => {
     ['from a later version', '{"value":{},"version":2}']
   ])('turns off, and keeps no pings, when its record is %s', async (_, stored) => {
     await startShift()
-    mockDisk.files.get('tracking').set('head', stored)
+    disk.files.get('tracking').set('head', stored)
     await openApp()
 
     expect(phone.task).toBeNull()
@@ -301,7 +271,7 @@ describe('across the death of the process', () => {
 
 describe('faults', () => {
   it('keeps its store in a folder that is not backed up', () => {
-    expect(mockDisk.paths.get('tracking')).toBe(isIos ? '/App Data/Library/Caches/tracking/' : undefined)
+    expect(disk.paths.get('tracking')).toBe(isIos ? '/App Data/Library/Caches/tracking/' : undefined)
   })
 
   it('learns of a revoked permission from an error with no data', async () => {
@@ -315,11 +285,11 @@ describe('faults', () => {
 
   it('says so when the disk is full, and recovers', async () => {
     await startShift()
-    mockDisk.isFull = true
+    disk.isFull = true
     await drive(1)
     expect(app.status()).toMatchObject({ detail: expect.stringContaining('No space left'), state: 'failed' })
 
-    mockDisk.isFull = false
+    disk.isFull = false
     await drive(1, 600)
     expect(app.status().state).toBe('tracking')
   })

@@ -1,0 +1,40 @@
+import { screen } from '@testing-library/react-native'
+
+import { happen, openApp, press, startFakeServer, syncNow, workspace } from '../../../../jest/openApp'
+
+const LINE = { endSubstationId: null, inspectorIds: [], name: 'Ridge', startSubstationId: null, voltageKv: 138 }
+
+it('sends someone who is signed out to the welcome screen', async () => {
+  const app = await openApp(startFakeServer(), { url: '/profile' })
+
+  expect(app.getPathname()).toBe('/welcome')
+})
+
+it.each([
+  ['inspector', true],
+  ['lineman', false]
+])('opens the map for the %s, with the Inspect tab only if they inspect', async (role, canInspect) => {
+  const server = startFakeServer()
+  server.run(server.members.tlc, 'createLine', LINE)
+  await openApp(server, { as: role, url: '/profile' })
+  await press('Map', 'tab')
+
+  expect(screen.getByRole('button', { name: 'Tracking off' })).toBeOnTheScreen()
+  expect(screen.queryByRole('tab', { name: 'Inspect' }) !== null).toBe(canInspect)
+})
+
+it('starts offline from what it holds, and sends its work on reconnection', async () => {
+  const server = startFakeServer()
+  await openApp(server, { as: 'tlc', url: '/profile' })
+  server.isOffline = true
+  await happen(() => workspace().issue('createLine', LINE))
+
+  await openApp(server, { as: 'tlc', url: '/profile' })
+  expect(screen.getByText('Test Power')).toBeOnTheScreen()
+  expect(server.records.all('lines')).toEqual([])
+
+  server.isOffline = false
+  await syncNow()
+  expect(server.records.all('lines')).toMatchObject([{ name: 'Ridge' }])
+  expect(workspace().outbox.waiting()).toEqual([])
+})
