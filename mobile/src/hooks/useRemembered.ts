@@ -15,6 +15,7 @@ export function useRemembered<T>(path: string | null): { answer: T | undefined; 
   const { data, isFetching } = useQuery(
     {
       enabled: path !== null && !isOffline,
+      gcTime: Infinity,
       queryFn: async ({ signal }) => {
         const answer = await request<T>(path!, { signal })
         // On a full disk it still shows, and is only not there offline.

@@ -1,20 +1,16 @@
 import { Button } from '@components/Button'
 import { ButtonRow } from '@components/ButtonRow'
 import { Distance } from '@components/Distance'
-import { ListRow } from '@components/ListRow'
 import type { MapPin } from '@components/MapCanvas/types'
+import { OpenWorkRows } from '@components/OpenWorkRows'
 import { SeverityTag } from '@components/SeverityTag'
 import { Panel } from '@components/Sheet/Panel'
-import type { LiveRecords } from '@database/liveRecords'
-import { openWorkAt } from '@database/queries/severity'
 import { useNow } from '@hooks/useNow'
-import { useDerived, useRecord, useRecordsWhere } from '@hooks/useRecords'
+import { useRecord, useRecordsWhere } from '@hooks/useRecords'
 import { useCan } from '@hooks/useWorkspace'
-import { assetLabel, ITEM_LABELS, STATUS_LABELS } from '@pli/domain/labels'
-import { needsRepair } from '@pli/domain/ratings'
+import { assetLabel } from '@pli/domain/labels'
 import { formatDay } from '@utils/formatTime'
 import { router } from 'expo-router'
-import { useCallback } from 'react'
 
 type PinSheetProps = { onClose: () => void; pin: MapPin }
 
@@ -25,12 +21,6 @@ export function PinSheet({ onClose, pin }: PinSheetProps) {
   const canInspect = useCan('inspect')
   const line = useRecord('lines', useRecord('poles', id)?.lineId)
   const inspectedAt = Math.max(0, ...useRecordsWhere('inspections', 'assetId', id).map(each => each.completedAt))
-  const { hazards, repairs } = useDerived(
-    ['hazards', 'repairs'],
-    useCallback((records: LiveRecords) => openWorkAt(records, id), [id])
-  )
-  // A worse hazard is listed as its repair.
-  const minorHazards = hazards.filter(hazard => !needsRepair(hazard.severity))
 
   return (
     <Panel
@@ -60,25 +50,7 @@ export function PinSheet({ onClose, pin }: PinSheetProps) {
       }
       title={assetLabel({ assetName: label, assetType: type })}
     >
-      {repairs.map(repair => (
-        <ListRow
-          key={repair.id}
-          onPress={() => router.push(`/repair/${repair.id}`)}
-          subtitle={repair.note}
-          title={ITEM_LABELS[repair.item]}
-          value={STATUS_LABELS[repair.status]}
-        />
-      ))}
-      {minorHazards.map(hazard => (
-        <ListRow
-          key={hazard.id}
-          onPress={() => router.push(`/hazard/${hazard.id}`)}
-          subtitle={hazard.description}
-          title={ITEM_LABELS[hazard.type]}
-          value="Minor hazard"
-        />
-      ))}
-      {repairs.length + minorHazards.length === 0 && <ListRow icon="checkCircle" title="No open repairs or hazards" />}
+      <OpenWorkRows assetId={id} />
     </Panel>
   )
 }

@@ -1,0 +1,68 @@
+import { Distance } from '@components/Distance'
+import { ListRow } from '@components/ListRow'
+import { MapCanvas } from '@components/MapCanvas'
+import type { LiveRecords } from '@database/liveRecords'
+import { linesOfAsset, pathOfLine } from '@database/queries/places'
+import { worstOpenRating } from '@database/queries/severity'
+import { useAddress } from '@hooks/useAddress'
+import { useDerived } from '@hooks/useRecords'
+import type { Pole, Substation } from '@pli/domain/records'
+import { router } from 'expo-router'
+import { useCallback } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+const MAP_HEIGHT = 160
+const NO_ADDRESS = {
+  loading: 'Looking up the address…',
+  none: 'No named road nearby',
+  offline: 'Address unavailable offline'
+}
+
+type AssetPlaceProps = { asset: Pole | Substation }
+
+function readSurroundings(records: LiveRecords, assetId: string, lineId: string | null) {
+  const lines = linesOfAsset(records, { assetId, lineId }).flatMap(id => records.get('lines', id) ?? [])
+
+  return { lines, paths: lines.map(line => pathOfLine(records, line.id)), rating: worstOpenRating(records, assetId) }
+}
+
+/** Where it stands, and on which lines. */
+export function AssetPlace({ asset }: AssetPlaceProps) {
+  const { id, lat, lon } = asset
+  const lineId = 'lineId' in asset ? asset.lineId : null
+  const address = useAddress(asset)
+  const { lines, paths, rating } = useDerived(
+    ['hazards', 'lines', 'poles', 'repairs', 'substations'],
+    useCallback((records: LiveRecords) => readSurroundings(records, id, lineId), [id, lineId])
+  )
+  const coordinates = `${lat.toFixed(6)}, ${lon.toFixed(6)}`
+  const pins = [{ id, isSubstation: lineId === null, lat, lon, rating }]
+
+  return (
+    <>
+      <View style={styles.map}>
+        <MapCanvas fit={pins} fitKey={coordinates} label="Map of where it stands" paths={paths} pins={pins} />
+      </View>
+      <ListRow
+        icon="pin"
+        subtitle={coordinates}
+        title={address.status === 'known' ? address.text : NO_ADDRESS[address.status]}
+        trailing={<Distance style={styles.distance} to={asset} />}
+      />
+      {lines.map(line => (
+        <ListRow
+          icon="line"
+          key={line.id}
+          onPress={() => router.push(`/line/${line.id}`)}
+          title={line.name}
+          value={`${line.voltageKv} kV`}
+        />
+      ))}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  distance: { maxWidth: '35%', textAlign: 'right' },
+  map: { height: MAP_HEIGHT }
+})

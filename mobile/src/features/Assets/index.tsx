@@ -1,0 +1,62 @@
+import { EmptyState } from '@components/EmptyState'
+import { Notice } from '@components/Notice'
+import { OpenWorkRows } from '@components/OpenWorkRows'
+import { RefusalNotice } from '@components/RefusalNotice'
+import { Screen } from '@components/Screen'
+import { Section } from '@components/Section'
+import { SyncBanner } from '@components/SyncBanner'
+import { Tile } from '@components/Tile'
+import { useIsLoaded, useRecord } from '@hooks/useRecords'
+import { useCan } from '@hooks/useWorkspace'
+import { assetLabel } from '@pli/domain/labels'
+import { isLive } from '@pli/domain/records'
+import { router } from 'expo-router'
+
+import { AssetActions } from './AssetActions'
+import { AssetInspections } from './AssetInspections'
+import { AssetPlace } from './AssetPlace'
+
+type AssetScreenProps = { assetId: string; assetType: 'pole' | 'substation' }
+
+export function AssetScreen({ assetId, assetType }: AssetScreenProps) {
+  const kind = assetType === 'pole' ? 'poles' : 'substations'
+  const asset = useRecord(kind, assetId)
+  const isLoaded = useIsLoaded(kind)
+  const canEdit = useCan('editAssets')
+
+  if (!asset) {
+    return (
+      <Screen title={assetType === 'pole' ? 'Pole' : 'Substation'}>
+        {isLoaded ? (
+          <EmptyState icon={assetType} message="It may have been deleted." title={`This ${assetType} is not here`} />
+        ) : (
+          <EmptyState isLoading title={`Fetching the ${assetType}`} />
+        )}
+      </Screen>
+    )
+  }
+
+  const isCurrent = isLive(asset)
+  const edit = isCurrent && canEdit ? () => router.push(`/${assetType}/${assetId}`) : undefined
+
+  return (
+    <Screen
+      actions={edit && <Tile icon="pencil" label={`Edit ${assetType}`} onPress={edit} />}
+      banner={
+        <>
+          <SyncBanner />
+          <RefusalNotice onCorrect={edit} recordId={assetId} />
+          {!isCurrent && <Notice icon="trash" message={`This ${assetType} was deleted. Its history stays.`} />}
+        </>
+      }
+      footer={<AssetActions assetId={assetId} assetType={assetType} isCurrent={isCurrent} />}
+      title={assetLabel({ assetName: 'number' in asset ? asset.number : asset.name, assetType })}
+    >
+      <AssetPlace asset={asset} />
+      <Section title="Open repairs">
+        <OpenWorkRows assetId={assetId} hasTags />
+      </Section>
+      <AssetInspections assetId={assetId} />
+    </Screen>
+  )
+}

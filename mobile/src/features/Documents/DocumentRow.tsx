@@ -1,0 +1,48 @@
+import { Button } from '@components/Button'
+import { ListRow } from '@components/ListRow'
+import { ProgressBar } from '@components/ProgressBar'
+import { RefusalNotice } from '@components/RefusalNotice'
+import { Text } from '@components/Text'
+import { useAction } from '@hooks/useAction'
+import { useUpload, type UploadState } from '@hooks/useDelivery'
+import { useNow } from '@hooks/useNow'
+import type { LineDocument } from '@pli/domain/records'
+import { formatDay } from '@utils/formatTime'
+import { router } from 'expo-router'
+
+import { describeFile, extensionOf } from './fileTypes'
+
+const UPLOAD_WORDS: Partial<Record<UploadState['state'], string>> = {
+  elsewhere: 'Still uploading from another device',
+  failed: 'Upload failed. Sync status says why.',
+  pending: 'Upload pending'
+}
+
+type DocumentRowProps = { document: LineDocument }
+
+export function DocumentRow({ document }: DocumentRowProps) {
+  const { id, title, uploadedAt } = document
+  const { progress, retry, state } = useUpload('documents', id)
+  const { run: retryUpload } = useAction(retry)
+  const hasFailed = state === 'failed'
+
+  return (
+    <>
+      <ListRow
+        actions={hasFailed && <Button label="Retry" onPress={retryUpload} variant="secondary" />}
+        icon={extensionOf(document) === 'pdf' ? 'file' : 'image'}
+        onPress={() => router.push(`/viewer/${id}`)}
+        subtitle={`${describeFile(document)} · added ${formatDay(uploadedAt, useNow())}`}
+        title={title}
+      >
+        {progress !== null && <ProgressBar fraction={progress} label={`Uploading ${title}`} />}
+        {state in UPLOAD_WORDS && (
+          <Text color={hasFailed ? 'danger' : 'accent'} variant="caption">
+            {UPLOAD_WORDS[state]}
+          </Text>
+        )}
+      </ListRow>
+      <RefusalNotice recordId={id} />
+    </>
+  )
+}

@@ -1,0 +1,92 @@
+import { Unreachable } from '@api/client'
+import { Button } from '@components/Button'
+import { EmptyState } from '@components/EmptyState'
+import { ZoomableImage } from '@components/Photos/ZoomableImage'
+import { ProgressBar } from '@components/ProgressBar'
+import { RefusalNotice } from '@components/RefusalNotice'
+import { Screen } from '@components/Screen'
+import { Tile } from '@components/Tile'
+import { openInSystemViewer } from '@device/documentFile'
+import { useAction } from '@hooks/useAction'
+import { useDownload } from '@hooks/useDownloads'
+import { useOwnAttachment } from '@hooks/useOwnAttachment'
+import { useCan } from '@hooks/useWorkspace'
+import type { LineDocument } from '@pli/domain/records'
+import { useState } from 'react'
+
+import { EditSheet } from './EditSheet'
+import { describeFile, extensionOf, fileNameOf } from './fileTypes'
+import { NoPreview } from './NoPreview'
+import { PdfView } from './PdfView'
+
+/** The images that every phone and browser can draw. */
+const PICTURES = ['gif', 'jpeg', 'png', 'webp']
+
+type DocumentViewProps = { document: LineDocument }
+
+export function DocumentView({ document }: DocumentViewProps) {
+  const { id, isUploaded, mimeType, title } = document
+  const extension = extensionOf(document)
+  const canEdit = useCan('editAssets')
+  const [isEditing, setIsEditing] = useState(false)
+  const own = useOwnAttachment(id)
+  // Also on the device that attached it, which lets go of its own file some days after the upload.
+  const download = useDownload(
+    isUploaded ? { name: `${id}.${extension}`, path: `/documents/${id}`, shelf: 'documents' } : null
+  )
+  const uri = own ?? download.uri
+  const open = useAction((file: string) => openInSystemViewer(file, fileNameOf(document), mimeType))
+
+  function renderContent() {
+    if (uri && extension === 'pdf') return <PdfView title={title} uri={uri} />
+    if (uri) return PICTURES.includes(extension) ? <ZoomableImage label={title} uri={uri} /> : <NoPreview />
+    if (own === undefined) return null
+    if (!isUploaded) {
+      return (
+        <EmptyState
+          icon="cloudUpload"
+          message="It opens here once the device that attached it has sent it."
+          title="Still uploading"
+        />
+      )
+    }
+    if (download.error) {
+      const isOffline = download.error instanceof Unreachable
+
+      return (
+        <EmptyState
+          icon={isOffline ? 'cloudOff' : 'alert'}
+          message={isOffline ? 'Open it once with a connection, and it stays for offline use.' : download.error.message}
+          title="Not on this device yet"
+        >
+          <Button icon="refresh" label="Try again" onPress={download.retry} variant="secondary" />
+        </EmptyState>
+      )
+    }
+
+    return (
+      <EmptyState icon="download" title="Downloading">
+        <ProgressBar fraction={download.progress ?? 0} label={`Downloading ${title}`} />
+      </EmptyState>
+    )
+  }
+
+  return (
+    <Screen
+      actions={canEdit && <Tile icon="pencil" label="Edit document" onPress={() => setIsEditing(true)} />}
+      banner={<RefusalNotice recordId={id} />}
+      footer={
+        uri && (
+          <Button icon="external" isBusy={open.isBusy} label="Open in system viewer" onPress={() => open.run(uri)} />
+        )
+      }
+      isFullWidth
+      isScrollable={false}
+      subtitle={describeFile(document) + (uri ? ' · available offline' : '')}
+      title={title}
+    >
+      {renderContent()}
+      {isEditing && <EditSheet document={document} onClose={() => setIsEditing(false)} />}
+    </Screen>
+  )
+}

@@ -1,0 +1,53 @@
+import { Block } from '@components/Block'
+import { Button } from '@components/Button'
+import { ButtonRow } from '@components/ButtonRow'
+import { Sheet } from '@components/Sheet'
+import { TextField } from '@components/TextField'
+import { useAction } from '@hooks/useAction'
+import { useForm } from '@hooks/useForm'
+import { useWorkspace } from '@hooks/useWorkspace'
+import type { LineDocument } from '@pli/domain/records'
+import { nameSchema } from '@pli/domain/schemas'
+import { askToConfirm } from '@stores/overlays'
+import { goBack } from '@utils/goBack'
+import * as z from 'zod'
+
+const schema = z.object({ title: nameSchema })
+
+type EditSheetProps = { document: LineDocument; onClose: () => void }
+
+export function EditSheet({ document: { id: documentId, title }, onClose }: EditSheetProps) {
+  const { issue } = useWorkspace()
+  const form = useForm(schema, { title })
+  const save = useAction(async () => {
+    const values = form.validate()
+    if (!values) return
+    if (form.isDirty) await issue('renameDocument', { documentId, ...values })
+    onClose()
+  })
+  const remove = useAction(async () => {
+    const message = 'It goes for everyone in the company.'
+    const question = { confirmLabel: 'Delete document', isDestructive: true, message, title: `Delete ${title}?` }
+    if (!(await askToConfirm(question))) return
+    await issue('deleteDocument', { documentId })
+    goBack()
+  })
+
+  return (
+    <Sheet
+      footer={
+        <ButtonRow>
+          <Button icon="trash" label="Delete" onPress={remove.run} variant="danger" />
+          <Button isBusy={save.isBusy} isWide label="Save" onPress={save.run} />
+        </ButtonRow>
+      }
+      isDirty={form.isDirty}
+      onClose={onClose}
+      title="Edit document"
+    >
+      <Block>
+        <TextField {...form.field('title')} label="Title" onSubmitEditing={() => save.run()} returnKeyType="done" />
+      </Block>
+    </Sheet>
+  )
+}

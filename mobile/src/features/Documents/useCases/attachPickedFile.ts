@@ -1,0 +1,29 @@
+import type { Workspace } from '@database/workspace'
+import { keepAttachment, removeAttachment } from '@device/attachments'
+import { sizeOfPicked } from '@device/documentFile'
+import { newId } from '@device/randomId'
+import { DOCUMENT_TYPES } from '@pli/domain/commands/attachDocument'
+import { parseInput } from '@pli/domain/commands/index'
+import { LIMITS } from '@pli/domain/limits'
+import { getDocumentAsync } from 'expo-document-picker'
+
+/** Lets the user choose a file, and keeps it on this device until it is uploaded. */
+export async function attachPickedFile({ issue }: Workspace, lineId: string): Promise<void> {
+  const [picked] = (await getDocumentAsync({ base64: false, type: [...DOCUMENT_TYPES] })).assets ?? []
+  if (!picked) return
+  const title = picked.name.replace(/(.)\.\w{3,4}$/, '$1').slice(0, LIMITS.nameLength)
+  // Checked first, so that a file over the limit is never stored.
+  const input = parseInput('attachDocument', {
+    lineId,
+    mimeType: picked.mimeType,
+    sizeBytes: sizeOfPicked(picked),
+    title
+  })
+  const id = newId()
+
+  await keepAttachment(id, picked.uri)
+  await issue('attachDocument', input, { id }).catch(async (error: unknown) => {
+    await removeAttachment(id)
+    throw error
+  })
+}

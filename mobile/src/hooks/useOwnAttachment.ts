@@ -1,0 +1,20 @@
+import { attachmentUri } from '@device/attachments'
+import { useEffect, useState } from 'react'
+
+/** The file of a photo or document that was added on this device. Null if there is none, undefined until that is known. */
+export function useOwnAttachment(id: string): string | null | undefined {
+  const [found, setFound] = useState<{ id: string; uri: string | null }>()
+
+  useEffect(() => {
+    let isWanted = true
+    void attachmentUri(id)
+      .catch(() => null)
+      .then(uri => isWanted && setFound({ id, uri }))
+
+    return () => {
+      isWanted = false
+    }
+  }, [id])
+
+  return found?.id === id ? found.uri : undefined
+}
