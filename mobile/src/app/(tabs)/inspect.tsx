@@ -1,0 +1,1 @@
+export { InspectScreen as default } from '@features/Inspections/InspectScreen'

@@ -1,0 +1,124 @@
+import { Chip } from '@components/Chip'
+import { EmptyState } from '@components/EmptyState'
+import { ListRow } from '@components/ListRow'
+import { PositionPrompt } from '@components/PositionPrompt'
+import { Screen } from '@components/Screen'
+import { SearchField } from '@components/SearchField'
+import { Section } from '@components/Section'
+import { SyncBanner } from '@components/SyncBanner'
+import { space } from '@constants/theme'
+import type { LiveRecords } from '@database/liveRecords'
+import { useLocalValue } from '@hooks/useLocalValue'
+import { useNow } from '@hooks/useNow'
+import { useSteadyPosition } from '@hooks/usePosition'
+import { useAllRecords, useDerived, useIsLoaded } from '@hooks/useRecords'
+import { useMe } from '@hooks/useWorkspace'
+import { isLive } from '@pli/domain/records'
+import { FlashList } from '@shopify/flash-list'
+import { useCallback, useDeferredValue, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { headed, itemsFound, itemsOfLine, type Item } from './listItems'
+import { DraftRow, SiteRow, WholeLineRow } from './rows'
+import { useDrafts } from './useDrafts'
+
+/** The order holds still until the inspector has walked this far. */
+const REORDER_AFTER_M = 30
+
+export function InspectScreen() {
+  const { id: myId } = useMe()
+  const now = useNow()
+  const from = useSteadyPosition(REORDER_AFTER_M)
+  const drafts = useDrafts()
+  const isLoaded = useIsLoaded('poles')
+  const lines = useAllRecords('lines')
+  const [typed, setTyped] = useState('')
+  const text = useDeferredValue(typed)
+  const [lineId, setLineId] = useState<string>()
+  const [wantsMine, setWantsMine] = useLocalValue('inspect-my-lines', false)
+  const hasOwnLines = lines.some(line => isLive(line) && line.inspectorIds.includes(myId))
+  const inspectorId = wantsMine && hasOwnLines ? myId : null
+  const openLine = lines.find(line => line.id === lineId && isLive(line))
+  const select = useCallback(
+    (records: LiveRecords) =>
+      openLine ? itemsOfLine(records, openLine.id) : itemsFound(records, { from, inspectorId, text }),
+    [from, inspectorId, openLine, text]
+  )
+  const found = useDerived(['lines', 'poles', 'substations'], select)
+  const draftItems = drafts.map((draft, index): Item => ({ draft, id: `draft-${index}`, type: 'draft' }))
+  const items = openLine || text ? found : [...headed('Not saved yet', draftItems), ...found]
+
+  function renderItem({ item }: { item: Item }) {
+    if (item.type === 'heading') return <Section title={item.title} />
+    if (item.type === 'draft') return <DraftRow draft={item.draft} now={now} />
+    if (item.type === 'site') return <SiteRow now={now} site={item.site} />
+    if (item.type === 'wholeLine') return <WholeLineRow line={item.line} now={now} />
+
+    return (
+      <ListRow
+        icon="line"
+        isStrong
+        onPress={() => setLineId(item.id)}
+        title={item.line.name}
+        value={`${item.line.voltageKv} kV`}
+      />
+    )
+  }
+
+  const empty = text ? (
+    <EmptyState icon="search" message="Try a pole number, a line or a substation." title="Nothing matches" />
+  ) : (
+    <EmptyState
+      icon="line"
+      isLoading={!isLoaded}
+      message="Lines show here once a coordinator has added them."
+      title="Nothing to inspect yet"
+    />
+  )
+
+  return (
+    <Screen
+      actions={
+        hasOwnLines &&
+        !openLine && <Chip isChecked={wantsMine} label="My lines" onPress={() => void setWantsMine(!wantsMine)} />
+      }
+      banner={<SyncBanner />}
+      hasBack={!!openLine}
+      isScrollable={false}
+      isTab
+      onBack={() => setLineId(undefined)}
+      title={openLine?.name ?? 'Inspect'}
+    >
+      {!openLine && (
+        <>
+          <PositionPrompt purpose="to see the nearest poles first" />
+          <View style={styles.search}>
+            <SearchField
+              label="Search assets"
+              onChangeText={setTyped}
+              placeholder="Pole, line or substation"
+              value={typed}
+            />
+          </View>
+        </>
+      )}
+      {items.length === 0 ? (
+        empty
+      ) : (
+        <FlashList
+          data={items}
+          getItemType={item => item.type}
+          key={openLine?.id}
+          keyboardShouldPersistTaps="handled"
+          keyExtractor={item => item.id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={renderItem}
+        />
+      )}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.lg, paddingTop: space.sm }
+})

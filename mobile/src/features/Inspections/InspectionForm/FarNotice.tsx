@@ -1,0 +1,70 @@
+import { Button } from '@components/Button'
+import { Notice } from '@components/Notice'
+import type { LiveRecords } from '@database/liveRecords'
+import { distanceUnit } from '@device/region'
+import { useAction } from '@hooks/useAction'
+import { useNow } from '@hooks/useNow'
+import { usePosition } from '@hooks/usePosition'
+import { useDerived } from '@hooks/useRecords'
+import { useWorkspace } from '@hooks/useWorkspace'
+import { assetRefOf } from '@pli/domain/assets'
+import { bearingDeg, compassPoint, distanceM, type Fix, type Point } from '@pli/domain/geo'
+import { assetLabel } from '@pli/domain/labels'
+import type { AssetRef } from '@pli/domain/records'
+import { accuracyOf, ageOf, FRESH_MS } from '@pli/domain/tracking/fixes'
+import { formatDistance } from '@utils/formatDistance'
+import { router } from 'expo-router'
+import { useCallback } from 'react'
+
+import { nearestSites } from '../useCases/findAssets'
+import { moveDraft } from '../useCases/moveDraft'
+
+/** Past where one stands back from a tower with binoculars, and short of a usual span. */
+const FAR_M = 100
+
+type FarNoticeProps = { asset: AssetRef; lastSavedId: string | undefined }
+
+function Far({ asset, fix, lastSavedId, place }: FarNoticeProps & { fix: Fix; place: Point }) {
+  const workspace = useWorkspace()
+  const select = useCallback(
+    (records: LiveRecords) => {
+      const [pole] = nearestSites(fix, [records.all('poles')], 1)
+
+      return pole && assetRefOf(records, 'pole', pole.id)
+    },
+    [fix]
+  )
+  const nearest = useDerived(['poles'], select)
+  const { run: switchTo } = useAction(async (other: AssetRef) => {
+    await moveDraft(workspace, asset, other)
+    router.replace(`/inspect/pole/${other.assetId}`)
+  })
+  const away = `${formatDistance(distanceM(fix, place), distanceUnit())} ${compassPoint(bearingDeg(fix, place))}`
+  // Someone who has just saved the nearest pole is on their way from it, and has made no mistake.
+  const isOffered = !!nearest && nearest.assetId !== asset.assetId && nearest.assetId !== lastSavedId
+  const ofLine = nearest?.lineId === asset.lineId ? '' : ` of ${nearest?.lineName}`
+
+  return (
+    <Notice icon="navigation" kind={isOffered ? 'warning' : 'info'} message={`${assetLabel(asset)} is ${away} of you.`}>
+      {isOffered && (
+        <Button
+          label={`Switch to the nearest, ${assetLabel(nearest)}${ofLine}`}
+          onPress={() => switchTo(nearest)}
+          variant="secondary"
+        />
+      )}
+    </Notice>
+  )
+}
+
+/** Says when the inspector is far from the chosen pole, beyond what the fix's own doubt explains. */
+export function FarNotice(props: FarNoticeProps) {
+  const { assetLat: lat, assetLon: lon, assetType } = props.asset
+  const fix = usePosition()
+  const now = useNow()
+  if (assetType !== 'pole' || lat === null || lon === null || !fix || ageOf(fix, now) > FRESH_MS) return null
+
+  return distanceM(fix, { lat, lon }) - accuracyOf(fix) > FAR_M ? (
+    <Far {...props} fix={fix} place={{ lat, lon }} />
+  ) : null
+}

@@ -1,0 +1,69 @@
+import { Button } from '@components/Button'
+import { HazardFields } from '@components/HazardFields'
+import { ListRow } from '@components/ListRow'
+import { Section } from '@components/Section'
+import { freePhotos } from '@database/draftPhotos'
+import type { InspectionContent } from '@database/drafts'
+import { newId } from '@device/randomId'
+import { useAction } from '@hooks/useAction'
+import { useWorkspace } from '@hooks/useWorkspace'
+import { LIMITS } from '@pli/domain/limits'
+import { askToConfirm } from '@stores/overlays'
+
+type Hazards = InspectionContent['hazards']
+
+type InspectionHazardsProps = {
+  hazards: Hazards
+  onChange: (update: (current: Hazards) => Hazards) => Promise<void>
+  showsErrors: boolean
+}
+
+export function InspectionHazards({ hazards, onChange, showsErrors }: InspectionHazardsProps) {
+  const { records } = useWorkspace()
+  const isFull = hazards.length >= LIMITS.hazardsPerInspection
+  const { run: remove } = useAction(async ({ description, key, photos }: Hazards[number]) => {
+    const hasContent = description !== '' || photos.length > 0
+    if (
+      hasContent &&
+      !(await askToConfirm({ confirmLabel: 'Remove', isDestructive: true, title: 'Remove this hazard?' }))
+    )
+      return
+    await onChange(current => current.filter(each => each.key !== key))
+    await freePhotos(records, photos)
+  })
+  const add = () => void onChange(current => [...current, { description: '', key: newId(), photos: [] }])
+
+  return (
+    <>
+      {hazards.map((hazard, index) => (
+        <Section
+          action={
+            <Button
+              accessibilityLabel={`Remove hazard ${index + 1}`}
+              label="Remove"
+              onPress={() => remove(hazard)}
+              variant="quiet"
+            />
+          }
+          key={hazard.key}
+          title={`Hazard ${index + 1}`}
+        >
+          <HazardFields
+            entry={hazard}
+            onChange={changes =>
+              onChange(current => current.map(each => (each.key === hazard.key ? { ...each, ...changes } : each)))
+            }
+            showsErrors={showsErrors}
+            slot={`hazard/${hazard.key}`}
+          />
+        </Section>
+      ))}
+      <ListRow
+        hasChevron={false}
+        icon="warning"
+        onPress={isFull ? undefined : add}
+        title={isFull ? `The limit is ${LIMITS.hazardsPerInspection} hazards` : 'Add hazard'}
+      />
+    </>
+  )
+}

@@ -1,0 +1,35 @@
+import { Unavailable } from '@components/Unavailable'
+import { inspectionDraftKey, type InspectionContent } from '@database/drafts'
+import { useLocalValue } from '@hooks/useLocalValue'
+import { useDerived, useIsLoaded } from '@hooks/useRecords'
+import { useCan } from '@hooks/useWorkspace'
+import { assetRefOf } from '@pli/domain/assets'
+import type { AssetType, Records } from '@pli/domain/records'
+import { useCallback } from 'react'
+
+import { Checklist } from './Checklist'
+
+type InspectionFormProps = { assetId: string; assetType: AssetType }
+
+export function InspectionForm({ assetId, assetType }: InspectionFormProps) {
+  const canInspect = useCan('inspect')
+  const isLoaded = useIsLoaded('poles')
+  const select = useCallback((records: Records) => assetRefOf(records, assetType, assetId), [assetId, assetType])
+  const [draft] = useLocalValue<InspectionContent | null>(inspectionDraftKey(assetType, assetId), null)
+  // A draft outlives its asset.
+  const asset = useDerived(['lines', 'poles', 'substations'], select) ?? draft?.asset
+
+  if (!canInspect) {
+    return (
+      <Unavailable
+        icon="lock"
+        message="A coordinator can change your role. Drafts stay on this device."
+        title="Only inspectors inspect"
+      />
+    )
+  }
+  if (asset?.assetType !== assetType)
+    return <Unavailable isLoading={!isLoaded} message="It may have been deleted." title="Asset not found" />
+
+  return <Checklist asset={asset} key={assetId} />
+}
