@@ -26,7 +26,7 @@ function followOwner(owner: string | null): void {
 
 /**
  * Called once from the entry file. The system may launch the app only to deliver fixes, with no layout mounted, and it
- * unregisters a task that it finds undefined. Such a launch restores no session, so only the task runs.
+ * unregisters a task that it finds undefined. Until a layout restores the session, only the task runs.
  */
 export function superviseTracking(): void {
   defineLocationTask(recordFixes)
