@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router'
+import { router, useIsFocused, useNavigation } from 'expo-router'
 import { useEffect, type ReactNode } from 'react'
 
 import { AREA_HOMES, areaOfRoute, useArea } from './areas'
@@ -9,14 +9,16 @@ type RouteGuardProps = { children: ReactNode; routeName: string }
 export function RouteGuard({ children, routeName }: RouteGuardProps) {
   const area = useArea()
   const isFocused = useIsFocused()
+  const navigation = useNavigation()
   const isAllowed = areaOfRoute(routeName) === area
 
   useEffect(() => {
     if (isAllowed || !isFocused) return
     // Unwinding first leaves no way back into the area that was left.
-    if (router.canDismiss()) router.dismissAll()
+    // The router's own `canDismiss` still sees the old stack at this point.
+    if (navigation.getState()?.index) router.dismissAll()
     else router.replace(AREA_HOMES[area])
-  }, [area, isAllowed, isFocused])
+  }, [area, isAllowed, isFocused, navigation])
 
   return isAllowed ? children : null
 }
