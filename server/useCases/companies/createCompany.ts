@@ -1,10 +1,10 @@
+import { DEFAULT_DUE_DAYS } from '@pli/domain/repairs/openRepair'
+
 import { newId } from '../../database/newId'
 import type { Store } from '../../services'
 import { runServerRule } from '../../sync/runServerRule'
 import { withCompanyLock } from '../../sync/withCompanyLock'
 import { admitUser } from './admitUser'
-
-const DEFAULT_DUE_DAYS = { criticalDays: 1, majorDays: 30 }
 
 /** The founder becomes its first coordinator. */
 export async function createCompany(

@@ -8,12 +8,12 @@ import { useNow } from '@hooks/useNow'
 import { useAllRecords } from '@hooks/useRecords'
 import { useCan, useMe } from '@hooks/useWorkspace'
 import { foldText } from '@pli/domain/text'
-import { FlashList } from '@shopify/flash-list'
 import { useSyncStatus } from '@stores/syncStatus'
 import { describeRole } from '@utils/describeRole'
 import { formatCount } from '@utils/formatCount'
 import { router } from 'expo-router'
 import { useEffect, useState } from 'react'
+import { FlatList } from 'react-native'
 
 import { CoordinatorsOnly } from './CoordinatorsOnly'
 import { describeLastSync } from './describeMember'
@@ -39,7 +39,8 @@ export function MembersScreen() {
 
   return (
     <Screen isScrollable={false} title="Members">
-      <FlashList
+      {/* In a browser, FlashList throws when a row goes just as it is measured, which is what a removal does here. */}
+      <FlatList
         data={members.filter(member => foldText(`${member.name} ${describeRole(member)}`).includes(wanted))}
         extraData={now}
         keyboardShouldPersistTaps="handled"
@@ -57,7 +58,6 @@ export function MembersScreen() {
             </Section>
           </>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
           <ListRow
             isStrong
