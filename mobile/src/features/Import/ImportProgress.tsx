@@ -70,7 +70,7 @@ export function ImportProgress({ onImportAnother, onReview, saving }: ImportProg
           <ProgressBar fraction={(sumOf(issued) + sent) / (2 * total)} label="Import progress" />
         </Block>
         <EmptyState
-          isLoading
+          icon="cloudUpload"
           message={`${sent.toLocaleString('en-US')} of ${changes} sent. ${isStored ? 'You can leave this screen.' : 'Keep the app open.'}`}
           title={isStored ? 'Sending to the server' : 'Saving on this device'}
         />

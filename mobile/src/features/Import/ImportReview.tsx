@@ -11,21 +11,23 @@ import { messageOf } from '@utils/messageOf'
 import { useState, type ReactNode } from 'react'
 
 import { ColumnChoices } from './ColumnChoices'
-import { PreviewForm } from './PreviewForm'
+import { PreviewForm, type Answers } from './PreviewForm'
 import type { ImportFile } from './useCases/pickImportFile'
 import type { ImportPlan } from './useCases/planImport'
 import { requestPreview } from './useCases/requestPreview'
 
 type ImportReviewProps = {
+  answers: Answers
   file: ImportFile
   kind: ImportKind
   kindChoice: ReactNode
+  onAnswer: (answers: Answers) => void
   onConfirm: (plan: ImportPlan, givenKv: number) => void
   onPick: () => void
 }
 
 /** Has the server read the file, again whenever a column is corrected. */
-export function ImportReview({ file, kind, kindChoice, onConfirm, onPick }: ImportReviewProps) {
+export function ImportReview({ answers, file, kind, kindChoice, onAnswer, onConfirm, onPick }: ImportReviewProps) {
   const [choices, setChoices] = useState<ImportChoices>({ kind })
   const { data, error, isFetching, refetch } = useQuery(
     {
@@ -39,7 +41,7 @@ export function ImportReview({ file, kind, kindChoice, onConfirm, onPick }: Impo
     },
     queryClient
   )
-  // The last reading stays while the next one loads or fails, and with it what was typed.
+  // The last reading stays while the next one loads or fails.
   const [preview, setPreview] = useState(data)
   if (data && data !== preview) setPreview(data)
 
@@ -70,11 +72,13 @@ export function ImportReview({ file, kind, kindChoice, onConfirm, onPick }: Impo
 
   return (
     <PreviewForm
+      answers={answers}
       banner={failure}
       fileName={file.name}
       isCurrent={!isFetching && !error}
       isReading={isFetching}
       kindChoice={kindChoice}
+      onAnswer={onAnswer}
       onConfirm={onConfirm}
       otherAction={pickAnother}
       preview={preview}

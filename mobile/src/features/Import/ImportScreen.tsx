@@ -4,6 +4,7 @@ import { EmptyState } from '@components/EmptyState'
 import { Screen } from '@components/Screen'
 import { Segments } from '@components/Segments'
 import { useAction } from '@hooks/useAction'
+import { useUnsavedGuard } from '@hooks/useUnsavedGuard'
 import { useCan, useWorkspace } from '@hooks/useWorkspace'
 import { IMPORT_LIMITS, type ImportKind } from '@pli/domain/imports'
 import { megabytes } from '@pli/domain/limits'
@@ -22,6 +23,8 @@ const KINDS = [
   { label: 'Substations', value: 'substations' }
 ] as const
 
+const NO_ANSWERS = { name: '', voltage: '' }
+
 const NEEDS: Record<ImportKind, string> = {
   poles: `One row for each pole, in order along its line, with its number, latitude and longitude. Line name and voltage are optional. Up to ${formatCount(IMPORT_LIMITS.rows, 'row')}`,
   substations: `One row for each substation, with its name, latitude and longitude. Up to ${formatCount(IMPORT_LIMITS.substations, 'row')}`
@@ -33,6 +36,9 @@ export function ImportScreen() {
   const [kind, setKind] = useState<ImportKind>('poles')
   const [file, setFile] = useState<ImportFile>()
   const [saving, setSaving] = useState<Saving>()
+  // Kept here, so that choosing a corrected file does not ask again.
+  const [answers, setAnswers] = useState(NO_ANSWERS)
+  useUnsavedGuard(!saving && answers.name + answers.voltage !== '')
   const pick = useAction(async () => {
     const picked = await pickImportFile()
     if (picked) setFile(picked)
@@ -54,6 +60,7 @@ export function ImportScreen() {
   function startAgain(): void {
     setSaving(undefined)
     setFile(undefined)
+    setAnswers(NO_ANSWERS)
   }
 
   if (!canImport) {
@@ -74,10 +81,12 @@ export function ImportScreen() {
   if (file) {
     return (
       <ImportReview
+        answers={answers}
         file={file}
         key={`${file.id} ${kind}`}
         kind={kind}
         kindChoice={kindChoice}
+        onAnswer={setAnswers}
         onConfirm={save}
         onPick={pick.run}
       />

@@ -8,7 +8,6 @@ import { Section } from '@components/Section'
 import { TextField } from '@components/TextField'
 import type { LiveRecords } from '@database/liveRecords'
 import { useDerived, useIsLoaded } from '@hooks/useRecords'
-import { useUnsavedGuard } from '@hooks/useUnsavedGuard'
 import type { Preview } from '@pli/domain/imports'
 import { nameSchema, voltageSchema } from '@pli/domain/schemas'
 import { askToConfirm } from '@stores/overlays'
@@ -20,7 +19,11 @@ import { PlanSummary } from './PlanSummary'
 import { PreviewMap } from './PreviewMap'
 import { countChanges, planImport, type ImportPlan } from './useCases/planImport'
 
+/** What the user types for a file that lacks it. */
+export type Answers = { name: string; voltage: string }
+
 type PreviewFormProps = {
+  answers: Answers
   banner: ReactNode
   /** The choice of columns. */
   children: ReactNode
@@ -29,25 +32,27 @@ type PreviewFormProps = {
   isCurrent: boolean
   isReading: boolean
   kindChoice: ReactNode
+  onAnswer: (answers: Answers) => void
   onConfirm: (plan: ImportPlan, givenKv: number) => void
   otherAction: ReactNode
   preview: Preview
 }
 
 export function PreviewForm({
+  answers,
   banner,
   children,
   fileName,
   isCurrent,
   isReading,
   kindChoice,
+  onAnswer,
   onConfirm,
   otherAction,
   preview
 }: PreviewFormProps) {
   const { kind, lines, notes, problemCount, problems, rowWord, substations } = preview
-  const [name, setName] = useState('')
-  const [voltage, setVoltage] = useState('')
+  const { name, voltage } = answers
   const [isChecked, setIsChecked] = useState(false)
   const plan = useDerived(
     ['lines', 'poles', 'substations'],
@@ -55,7 +60,6 @@ export function PreviewForm({
   )
   // Until the company's assets have arrived, everything in the file would look new.
   const isLoaded = [useIsLoaded('lines'), useIsLoaded('poles'), useIsLoaded('substations')].every(Boolean)
-  useUnsavedGuard(name !== '' || voltage !== '')
 
   const obstacle = preview.obstacle ?? plan.obstacle
   const needsName = lines[0]?.name === null
@@ -113,7 +117,7 @@ export function PreviewForm({
             error={isChecked ? nameError : undefined}
             hint="The file names no line. The name of one of your lines updates it."
             label="Line name"
-            onChangeText={setName}
+            onChangeText={text => onAnswer({ name: text, voltage })}
             value={name}
           />
         )}
@@ -127,7 +131,7 @@ export function PreviewForm({
             }
             inputMode="decimal"
             label="Voltage (kV)"
-            onChangeText={setVoltage}
+            onChangeText={text => onAnswer({ name, voltage: text })}
             value={voltage}
           />
         )}

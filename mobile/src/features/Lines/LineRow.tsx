@@ -21,7 +21,7 @@ export function LineRow({ isChecked, line: { id, name, voltageKv }, onToggle }: 
     isStrong: true,
     subtitle: `${voltageKv} kV · ${formatCount(poleCount, 'pole')} · ${formatCount(hazardCount, 'open hazard')}`,
     title: name,
-    trailing: <AssetStatus assetId={id} />
+    trailing: <AssetStatus assetId={id} isLine />
   }
   const toggle = onToggle && (() => onToggle(id))
 

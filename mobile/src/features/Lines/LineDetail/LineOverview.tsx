@@ -16,7 +16,7 @@ import { SubstationRow } from '../SubstationRow'
 
 type LineOverviewProps = { line: Line; poles: readonly Pole[] }
 
-const MAP_HEIGHT = 180
+const MAP_HEIGHT = 220
 
 export function LineOverview({ line, poles }: LineOverviewProps) {
   const [start, end] = [

@@ -2,6 +2,7 @@ import { Button } from '@components/Button'
 import { ButtonRow } from '@components/ButtonRow'
 import { CountTabs } from '@components/CountTabs'
 import { EmptyState } from '@components/EmptyState'
+import { InspectionRow } from '@components/InspectionRow'
 import { Notice } from '@components/Notice'
 import { RefusalNotice } from '@components/RefusalNotice'
 import { Screen } from '@components/Screen'
@@ -16,7 +17,7 @@ import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 
 import { usePolesOfLine } from '../usePolesOfLine'
-import { HazardRow, InspectionRow } from './EvidenceRows'
+import { HazardRow, placeOn } from './HazardRow'
 import { LineOverview } from './LineOverview'
 import { PoleRow } from './PoleRow'
 
@@ -140,7 +141,11 @@ export function LineDetailScreen({ documents, lineId }: LineDetailScreenProps) {
         renderItem={({ index, item }) => {
           if ('position' in item) return <PoleRow index={index} isReordering={isReordering} pole={item} poles={poles} />
 
-          return 'worst' in item ? <InspectionRow inspection={item} /> : <HazardRow hazard={item} />
+          return 'worst' in item ? (
+            <InspectionRow inspection={item} title={placeOn(item)} />
+          ) : (
+            <HazardRow hazard={item} />
+          )
         }}
       />
     </Screen>

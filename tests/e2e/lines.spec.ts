@@ -1,0 +1,117 @@
+import { byPosition } from '@pli/domain/assets'
+import { isLive } from '@pli/domain/records'
+
+import { expect, test } from './support/fixtures'
+import { expectPinsJoined, renderedPins } from './support/map'
+import { addLine, issue, serverRecords } from './support/records'
+import { button, field, openTab, shown } from './support/screen'
+
+const poleAt = (number, step) => ({ number, place: { lat: (40_900 + 2 * step) / 1000, lon: -77.6 } })
+
+async function fillPole(page, { number, place }) {
+  await field(page, 'Pole number').fill(number)
+  await field(page, 'Latitude').fill(String(place.lat))
+  await field(page, 'Longitude').fill(String(place.lon))
+}
+
+async function polesOnServer(tlc) {
+  return (await serverRecords(tlc, 'poles')).filter(isLive).sort(byPosition)
+}
+
+const numbersOnServer = async tlc => (await polesOnServer(tlc)).map(pole => pole.number)
+
+test('check 3: a 138 kV line with 3 poles shows as 3 pins joined by a path', async ({ openApp, server }) => {
+  const tlc = await server.createCompany()
+  const page = await openApp(tlc, {
+    geolocation: { accuracy: 5, latitude: 40.902, longitude: -77.601 },
+    permissions: ['geolocation']
+  })
+  await button(page, 'Add line').click()
+  await field(page, 'Name').fill('Ridge–Valley')
+  await field(page, 'Voltage (kV)').fill('1380')
+  await button(page, 'Save line').click()
+  await expect(shown(page, 'between 1 and 1,200 kV')).toBeVisible()
+  await field(page, 'Voltage (kV)').fill('138')
+  await button(page, 'Save line').click()
+
+  // One position is typed, one taken from the device and one picked on the map.
+  await button(page, 'Add pole').click()
+  await fillPole(page, poleAt('1', 0))
+  await button(page, 'Save and next').click()
+  await expect(field(page, 'Pole number')).toHaveValue('2')
+  await button(page, 'Use my position').click()
+  await expect(field(page, 'Latitude')).toHaveValue('40.902000')
+  await button(page, 'Save and next').click()
+  await expect(field(page, 'Pole number')).toHaveValue('3')
+  await button(page, 'Pick on map').click()
+  await expect(async () => {
+    await page
+      .getByTestId('map-surface')
+      .last()
+      .click({ position: { x: 40, y: 30 } })
+    await expect(field(page, 'Latitude')).toHaveValue(/^40\.9/, { timeout: 1000 })
+  }).toPass()
+  await button(page, 'Save pole').click()
+  await expect(shown(page, '138 kV · 3 poles')).toBeVisible()
+
+  await button(page, 'Back').click()
+  await openTab(page, 'Map')
+  await expectPinsJoined(page, 3)
+  await expect.poll(() => numbersOnServer(tlc)).toEqual(['1', '2', '3'])
+})
+
+test('check 4: a second pole numbered 2 is rejected with a message', async ({ openApp, server }) => {
+  const tlc = await server.createCompany()
+  const { lineId } = await addLine(tlc, 'Ridge–Valley', [poleAt('1', 0), poleAt('2', 1)])
+  const page = await openApp(tlc, { path: `/line/${lineId}` })
+  await button(page, 'Add pole').click()
+  await fillPole(page, poleAt(' 2 ', 2))
+  await button(page, 'Save pole').click()
+
+  await expect(page.getByRole('alert').filter({ hasText: 'This line already has a pole numbered 2.' })).toBeVisible()
+  await expect(field(page, 'Latitude')).toHaveValue('40.904')
+  expect(await numbersOnServer(tlc)).toEqual(['1', '2'])
+})
+
+test('a pole that the server refuses is corrected, and poles are reordered, swapped and deleted', async ({
+  openApp,
+  server
+}) => {
+  const tlc = await server.createCompany()
+  const { lineId, poleIds } = await addLine(tlc, 'Ridge–Valley', [poleAt('1', 0)])
+  const page = await openApp(tlc, { path: `/line/${lineId}` })
+  await expect(shown(page, '138 kV · 1 pole')).toBeVisible()
+
+  await expect.poll(() => renderedPins(page)).toHaveLength(1)
+  await page.context().setOffline(true)
+  await button(page, 'Add pole').click()
+  await fillPole(page, poleAt('2', 2))
+  await button(page, 'Save pole').click()
+  await expect(shown(page, '138 kV · 2 poles')).toBeVisible()
+  await issue(tlc, 'addPoles', { lineId, poles: [poleAt('2', 1)] })
+  await page.context().setOffline(false)
+
+  await button(page, /Pole 2.*Refused/).click()
+  await button(page, /^Correct/).click()
+  await field(page, 'Pole number').fill('3')
+  await button(page, 'Save pole').click()
+  await expect.poll(() => numbersOnServer(tlc)).toEqual(['1', '3', '2'])
+
+  await page.goto(`/line/${lineId}`)
+  await button(page, 'Reorder').click()
+  await button(page, 'Move pole 3 down').click()
+  await expect.poll(() => numbersOnServer(tlc)).toEqual(['1', '2', '3'])
+
+  await page.goto(`/pole/${poleIds[0]}`)
+  await field(page, 'Pole number').fill('3')
+  await button(page, 'Save pole').click()
+  await button(page, 'Swap numbers').click()
+  await expect.poll(() => numbersOnServer(tlc)).toEqual(['3', '2', '1'])
+
+  await page.goto(`/pole/${poleIds[0]}`)
+  await button(page, 'Delete pole').click()
+  await expect(shown(page, 'Delete Pole 3?')).toBeVisible()
+  await button(page, 'Delete pole').click()
+  await expect(shown(page, '138 kV · 2 poles')).toBeVisible()
+  await expect.poll(() => numbersOnServer(tlc)).toEqual(['2', '1'])
+})
