@@ -1,5 +1,9 @@
+import { useOwnJobPhotos } from '@features/Repairs/hooks/useOwnJobPhotos'
+import { useWaitingRepairs } from '@features/Repairs/hooks/useWaitingRepairs'
 import { HomeTabs } from '@features/Shell/HomeTabs'
 
 export default function TabsLayout() {
-  return <HomeTabs waitingRepairs={0} />
+  useOwnJobPhotos()
+
+  return <HomeTabs waitingRepairs={useWaitingRepairs()} />
 }

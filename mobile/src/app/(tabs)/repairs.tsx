@@ -1,0 +1,5 @@
+import { RepairView } from '@features/Repairs/RepairView'
+
+export default function RepairsRoute() {
+  return <RepairView />
+}

@@ -1,0 +1,48 @@
+import { Block } from '@components/Block'
+import { Button } from '@components/Button'
+import { Sheet } from '@components/Sheet'
+import { Text } from '@components/Text'
+import { TextField } from '@components/TextField'
+import { useAction } from '@hooks/useAction'
+import { useForm } from '@hooks/useForm'
+import { useRecord } from '@hooks/useRecords'
+import { useWorkspace } from '@hooks/useWorkspace'
+import { DEFAULT_DUE_DAYS } from '@pli/domain/repairs/openRepair'
+import { dueDaysSchema } from '@pli/domain/schemas'
+import { showToast } from '@stores/overlays'
+import { parseDecimal } from '@utils/parseDecimal'
+import * as z from 'zod'
+
+const daysSchema = z.string().transform(parseDecimal).pipe(dueDaysSchema)
+const schema = z.object({ criticalDays: daysSchema, majorDays: daysSchema })
+
+type DueDaysSheetProps = { onClose: () => void }
+
+export function DueDaysSheet({ onClose }: DueDaysSheetProps) {
+  const { issue, owner } = useWorkspace()
+  const { criticalDays, majorDays } = useRecord('companies', owner.companyId) ?? DEFAULT_DUE_DAYS
+  const form = useForm(schema, { criticalDays: String(criticalDays), majorDays: String(majorDays) })
+
+  const save = useAction(async () => {
+    const days = form.validate()
+    if (!days) return
+    await issue('setDueDays', Object.fromEntries(form.changed.map(key => [key, days[key]])))
+    onClose()
+    showToast('Days to repair saved')
+  })
+
+  return (
+    <Sheet
+      footer={<Button isBusy={save.isBusy} label="Save" onPress={save.run} />}
+      isDirty={form.isDirty}
+      onClose={onClose}
+      title="Days to repair"
+    >
+      <Block>
+        <Text color="muted">These set the due date of repairs found from now on. Existing ones keep theirs.</Text>
+        <TextField {...form.field('criticalDays')} inputMode="numeric" label="Days for a critical repair" />
+        <TextField {...form.field('majorDays')} inputMode="numeric" label="Days for a major repair" />
+      </Block>
+    </Sheet>
+  )
+}

@@ -1,0 +1,122 @@
+import { Block } from '@components/Block'
+import { Button } from '@components/Button'
+import { ButtonRow } from '@components/ButtonRow'
+import { Notice } from '@components/Notice'
+import { PhotoField } from '@components/Photos/PhotoField'
+import { PhotoProblem } from '@components/Photos/PhotoProblem'
+import { PhotoStrip } from '@components/Photos/PhotoStrip'
+import { Screen } from '@components/Screen'
+import { Text } from '@components/Text'
+import { TextField } from '@components/TextField'
+import { useAction } from '@hooks/useAction'
+import { usePhotoCapture } from '@hooks/usePhotoCapture'
+import { useRecord } from '@hooks/useRecords'
+import { useMe, useWorkspace } from '@hooks/useWorkspace'
+import { Refusal } from '@pli/domain/errors'
+import { LIMITS } from '@pli/domain/limits'
+import type { Repair } from '@pli/domain/records'
+import { showToast } from '@stores/overlays'
+import { goBack } from '@utils/goBack'
+import { messageOf } from '@utils/messageOf'
+import { useState } from 'react'
+
+import { useFinishDraft, type FinishDraft } from './hooks/useFinishDraft'
+import { MissingRepair } from './MissingRepair'
+import { repairTitle, sentBackFlag } from './utils/wording'
+
+const MOVED_ON = 'This job has changed since you began. What you send is kept on its timeline for the coordinator.'
+
+type FinishFormProps = { repair: Repair }
+
+function FinishForm({ repair }: FinishFormProps) {
+  const { issue } = useWorkspace()
+  const me = useMe()
+  const { draft, hasDraft, setDraft } = useFinishDraft(repair.id)
+  const [turnAtOpening] = useState(repair.turnId)
+  const isCurrent = repair.status === 'in_progress' && repair.assigneeId === me.id
+  const turnId = isCurrent ? repair.turnId : (draft.turnId ?? turnAtOpening)
+  const earlierPhotoIds = isCurrent ? repair.donePhotoIds : []
+  const isReady = hasDraft || earlierPhotoIds.length > 0
+  const sentBack = sentBackFlag(repair)
+  const edit = (changes: Partial<FinishDraft>) => setDraft(current => ({ ...current, ...changes, turnId }))
+
+  const camera = usePhotoCapture({
+    onAdd: added => edit({ photos: [...draft.photos, ...added] }),
+    room: LIMITS.photosPerFinding - draft.photos.length,
+    slot: `done:${repair.id}`
+  })
+
+  const save = useAction(
+    async () => {
+      if (!isReady) throw new Refusal('evidence_required')
+      await issue('completeRepair', { note: draft.note, photos: draft.photos, repairId: repair.id, turnId })
+      goBack('/repairs')
+      showToast(isCurrent ? 'Marked done' : 'Kept for the coordinator')
+      await setDraft(undefined)
+    },
+    { isInline: true }
+  )
+
+  const footer = (
+    <>
+      {!!save.error && <Notice icon="alert" kind="danger" message={save.error} />}
+      <ButtonRow>
+        <Button
+          icon="camera"
+          isBusy={camera.isBusy}
+          isWide={!isReady}
+          label="Take photo"
+          onPress={camera.takePhoto}
+          variant={isReady ? 'secondary' : 'primary'}
+        />
+        <Button
+          icon="check"
+          isBusy={save.isBusy}
+          isDisabled={camera.isBusy}
+          isWide={isReady}
+          label="Mark done"
+          onPress={save.run}
+          variant={isReady ? 'primary' : 'secondary'}
+        />
+      </ButtonRow>
+    </>
+  )
+
+  return (
+    <Screen footer={footer} onBack={() => goBack('/repairs')} subtitle={repairTitle(repair)} title="Finish the job">
+      {sentBack && <Notice {...sentBack} icon="undo" />}
+      {!isCurrent && hasDraft && !save.isBusy && <Notice icon="info" kind="warning" message={MOVED_ON} />}
+      <Block>
+        <Text color="muted">Show the repair with a photo, a note or both.</Text>
+        <PhotoStrip label="Added earlier" photoIds={earlierPhotoIds} />
+        <PhotoField
+          label="Repaired"
+          onChange={photos => edit({ photos })}
+          photos={draft.photos}
+          slot={`done-field:${repair.id}`}
+        />
+        <PhotoProblem problem={camera.problem} />
+        <TextField
+          label="What was done"
+          multiline
+          onChangeText={note => void edit({ note }).catch(error => showToast(messageOf(error), 'danger'))}
+          value={draft.note}
+        />
+      </Block>
+    </Screen>
+  )
+}
+
+type FinishScreenProps = { repairId: string }
+
+export function FinishScreen({ repairId }: FinishScreenProps) {
+  const repair = useRecord('repairs', repairId)
+
+  return repair ? (
+    <FinishForm repair={repair} />
+  ) : (
+    <Screen title="Finish the job">
+      <MissingRepair />
+    </Screen>
+  )
+}

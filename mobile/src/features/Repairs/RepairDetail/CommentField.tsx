@@ -1,0 +1,36 @@
+import { Block } from '@components/Block'
+import { Button } from '@components/Button'
+import { TextField } from '@components/TextField'
+import { useAction } from '@hooks/useAction'
+import { useLocalValue } from '@hooks/useLocalValue'
+import { useWorkspace } from '@hooks/useWorkspace'
+import { showToast } from '@stores/overlays'
+import { messageOf } from '@utils/messageOf'
+
+type CommentFieldProps = { repairId: string }
+
+/** What is typed is kept until it is posted, also when another repair is opened meanwhile. */
+export function CommentField({ repairId }: CommentFieldProps) {
+  const { issue } = useWorkspace()
+  const [note, setNote] = useLocalValue(`repairComment:1:${repairId}`, '')
+  const post = useAction(
+    async () => {
+      await issue('commentOnRepair', { note, repairId })
+      await setNote(undefined)
+    },
+    { isInline: true }
+  )
+
+  return (
+    <Block>
+      <TextField
+        error={post.error}
+        label="Add a comment"
+        multiline
+        onChangeText={text => void setNote(text || undefined).catch(error => showToast(messageOf(error), 'danger'))}
+        value={note}
+      />
+      {note.trim() !== '' && <Button icon="send" label="Post comment" onPress={post.run} variant="secondary" />}
+    </Block>
+  )
+}

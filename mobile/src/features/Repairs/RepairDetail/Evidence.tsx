@@ -1,0 +1,111 @@
+import { Button } from '@components/Button'
+import { PhotoProblem } from '@components/Photos/PhotoProblem'
+import { PhotoThumbnail } from '@components/Photos/PhotoThumbnail'
+import { PhotoViewer } from '@components/Photos/PhotoViewer'
+import { UploadRetry } from '@components/Photos/UploadRetry'
+import { Text } from '@components/Text'
+import { colors, sizes, space } from '@constants/theme'
+import { usePhotoCapture } from '@hooks/usePhotoCapture'
+import { useRecord } from '@hooks/useRecords'
+import { useCan, useMe, useWorkspace } from '@hooks/useWorkspace'
+import { LIMITS } from '@pli/domain/limits'
+import type { Repair } from '@pli/domain/records'
+import { moveOn } from '@pli/domain/repairs/moves'
+import { formatMoment } from '@utils/formatTime'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+type SideProps = { blank: string; note: string | null; now: number; photoIds: string[]; title: string }
+
+function Side({ blank, note, now, photoIds, title }: SideProps) {
+  const [openId, setOpenId] = useState<string>()
+  const takenAt = useRecord('photos', photoIds[0])?.takenAt
+
+  return (
+    <View style={styles.side}>
+      <Text variant="captionStrong">{title}</Text>
+      <View style={styles.photos}>
+        {photoIds.map((id, index) => (
+          <PhotoThumbnail
+            isLarge={index === 0}
+            key={id}
+            label={`${title} photo ${index + 1}`}
+            onPress={() => setOpenId(id)}
+            photoId={id}
+            style={index === 0 ? styles.large : undefined}
+          />
+        ))}
+        {photoIds.length === 0 && (
+          <View style={[styles.large, styles.blank]}>
+            <Text color="muted" variant="caption">
+              {blank}
+            </Text>
+          </View>
+        )}
+      </View>
+      {!!note && <Text selectable>{note}</Text>}
+      {!!takenAt && <Text color="muted" variant="caption">{`Taken ${formatMoment(takenAt, now)}`}</Text>}
+      {openId && photoIds.includes(openId) && (
+        <PhotoViewer onClose={() => setOpenId(undefined)} photoIds={photoIds} startId={openId} title={title} />
+      )}
+    </View>
+  )
+}
+
+type EvidenceProps = { now: number; repair: Repair }
+
+/** Found and repaired, side by side. The assignee can add a photo at any time after starting. */
+export function Evidence({ now, repair }: EvidenceProps) {
+  const { issue } = useWorkspace()
+  const me = useMe()
+  const canAdd = useCan('workOnRepairs') && repair.assigneeId === me.id && repair.status !== 'assigned'
+  const move = moveOn(repair)
+  // The job may be reassigned while the camera is open, and the photo belongs to the turn that it was taken in.
+  const [ownTurnId, setOwnTurnId] = useState(repair.turnId)
+  if (canAdd && ownTurnId !== repair.turnId) setOwnTurnId(repair.turnId)
+  const camera = usePhotoCapture({
+    onAdd: photos => issue('addRepairPhotos', { ...move, photos, turnId: ownTurnId }),
+    room: LIMITS.photosPerFinding,
+    slot: `repair:${repair.id}`
+  })
+
+  return (
+    <>
+      <View style={styles.sides}>
+        <Side blank="No photo" note={repair.note} now={now} photoIds={repair.photoIds} title="Found" />
+        <Side
+          blank={repair.doneAt === null ? 'Not done yet' : 'No photo'}
+          note={repair.doneNote}
+          now={now}
+          photoIds={repair.donePhotoIds}
+          title="Repaired"
+        />
+      </View>
+      <UploadRetry photoIds={[...repair.photoIds, ...repair.donePhotoIds]} />
+      {canAdd && (
+        <Button
+          icon="camera"
+          isBusy={camera.isBusy}
+          label="Add a photo"
+          onPress={camera.takePhoto}
+          variant="secondary"
+        />
+      )}
+      <PhotoProblem problem={camera.problem} />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  blank: {
+    alignItems: 'center',
+    backgroundColor: colors.field,
+    borderColor: colors.hairline,
+    borderWidth: sizes.hairline,
+    justifyContent: 'center'
+  },
+  large: { aspectRatio: 4 / 3, width: '100%' },
+  photos: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  side: { flex: 1, gap: space.xs },
+  sides: { flexDirection: 'row', gap: space.md }
+})

@@ -1,0 +1,61 @@
+import { ListRow } from '@components/ListRow'
+import { Section } from '@components/Section'
+import type { LiveRecords } from '@database/liveRecords'
+import { linesOfAsset } from '@database/queries/places'
+import { useDerived } from '@hooks/useRecords'
+import { assetLabel } from '@pli/domain/labels'
+import { isLive, type Repair } from '@pli/domain/records'
+import { router } from 'expo-router'
+import { useCallback } from 'react'
+
+import { openDirections } from '../utils/links'
+
+function surroundingsOf(records: LiveRecords, repair: Repair) {
+  const lines = linesOfAsset(records, repair)
+    .flatMap(id => records.get('lines', id) ?? [])
+    .filter(isLive)
+
+  return { documents: lines.flatMap(line => records.where('documents', 'lineId', line.id)).filter(isLive), lines }
+}
+
+type PlaceRowsProps = { repair: Repair }
+
+/** The asset, its line and that line's engineering documents. */
+export function PlaceRows({ repair }: PlaceRowsProps) {
+  const { assetId, assetType } = repair
+  const { documents, lines } = useDerived(
+    ['documents', 'lines'],
+    useCallback((records: LiveRecords) => surroundingsOf(records, repair), [repair])
+  )
+
+  return (
+    <>
+      <Section title="Where">
+        {assetType !== 'line' && (
+          <ListRow
+            icon={assetType}
+            onPress={() => router.push(`/asset/${assetType}/${assetId}`)}
+            title={assetLabel(repair)}
+          />
+        )}
+        {lines.map(line => (
+          <ListRow
+            icon="line"
+            key={line.id}
+            onPress={() => router.push(`/line/${line.id}`)}
+            title={line.name}
+            value={`${line.voltageKv} kV`}
+          />
+        ))}
+        <ListRow icon="navigation" onPress={() => openDirections(repair)} title="Route from here" />
+      </Section>
+      {documents.length > 0 && (
+        <Section title="Line documents">
+          {documents.map(({ id, title }) => (
+            <ListRow icon="file" key={id} onPress={() => router.push(`/viewer/${id}`)} title={title} />
+          ))}
+        </Section>
+      )}
+    </>
+  )
+}

@@ -1,0 +1,58 @@
+import { Block } from '@components/Block'
+import { Button } from '@components/Button'
+import { Sheet } from '@components/Sheet'
+import { TextField } from '@components/TextField'
+import { useAction } from '@hooks/useAction'
+import { useForm } from '@hooks/useForm'
+import { noteSchema, reasonSchema } from '@pli/domain/schemas'
+import type { ReactNode } from 'react'
+import * as z from 'zod'
+
+const REQUIRED = z.object({ reason: reasonSchema })
+const OPTIONAL = z.object({ reason: noteSchema })
+
+type ReasonSheetProps = {
+  action: string
+  /** Fields above the reason. */
+  children?: ReactNode
+  isDisabled?: boolean
+  isOptional?: boolean
+  label: string
+  onClose: () => void
+  onSave: (reason: string) => Promise<unknown>
+  title: string
+}
+
+/** Asks why, for a change that the timeline must explain. */
+export function ReasonSheet({
+  action,
+  children,
+  isDisabled,
+  isOptional,
+  label,
+  onClose,
+  onSave,
+  title
+}: ReasonSheetProps) {
+  const form = useForm(isOptional ? OPTIONAL : REQUIRED, { reason: '' })
+  const save = useAction(async () => {
+    const values = form.validate()
+    if (!values) return
+    await onSave(values.reason)
+    onClose()
+  })
+
+  return (
+    <Sheet
+      footer={<Button isBusy={save.isBusy} isDisabled={isDisabled} label={action} onPress={save.run} />}
+      isDirty={form.isDirty}
+      onClose={onClose}
+      title={title}
+    >
+      <Block>
+        {children}
+        <TextField {...form.field('reason')} label={label} multiline />
+      </Block>
+    </Sheet>
+  )
+}

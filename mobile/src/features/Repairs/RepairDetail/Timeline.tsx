@@ -1,0 +1,43 @@
+import { ListRow } from '@components/ListRow'
+import { PhotoStrip } from '@components/Photos/PhotoStrip'
+import { Section } from '@components/Section'
+import { Text } from '@components/Text'
+import { useAllRecords, useIsLoaded, useRecordsWhere } from '@hooks/useRecords'
+import { useCan } from '@hooks/useWorkspace'
+import type { Repair } from '@pli/domain/records'
+import { formatMoment } from '@utils/formatTime'
+
+import { describeEvent } from '../utils/describeEvent'
+import { CommentField } from './CommentField'
+
+type TimelineProps = { now: number; repair: Repair }
+
+/** Everything that happened to a repair, newest first, with each attempt's own note and photos. */
+export function Timeline({ now, repair }: TimelineProps) {
+  const members = useAllRecords('members')
+  const events = useRecordsWhere('events', 'repairId', repair.id)
+  const isLoaded = useIsLoaded('events')
+  const canComment = useCan('commentOnRepairs')
+  const nameOf = (id: string | null) => members.find(member => member.id === id)?.name ?? 'a former member'
+  const found = repair.sourceType === 'finding' ? 'Found on inspection' : 'Reported as a hazard'
+
+  return (
+    <Section empty={!isLoaded && 'Earlier entries are still arriving.'} title="Timeline">
+      {[...events]
+        .sort((a, b) => b.at - a.at || b.version - a.version)
+        .map(event => (
+          <ListRow
+            key={event.id}
+            subtitle={event.isStale ? 'The repair had moved on, so this did not change it.' : undefined}
+            title={describeEvent(event, nameOf, now)}
+            value={formatMoment(event.at, now)}
+          >
+            {event.note !== '' && <Text color="muted" selectable>{`“${event.note}”`}</Text>}
+            <PhotoStrip label="Timeline" photoIds={event.photoIds.filter(id => !repair.donePhotoIds.includes(id))} />
+          </ListRow>
+        ))}
+      <ListRow title={`${found} by ${nameOf(repair.reporterId)}`} value={formatMoment(repair.createdAt, now)} />
+      {canComment && <CommentField repairId={repair.id} />}
+    </Section>
+  )
+}

@@ -1,0 +1,41 @@
+import { SeverityTag } from '@components/SeverityTag'
+import { Tag } from '@components/Tag'
+import { Text } from '@components/Text'
+import { colors, space } from '@constants/theme'
+import { STATUS_LABELS } from '@pli/domain/labels'
+import type { Repair } from '@pli/domain/records'
+import { isUnassignedTooLong } from '@pli/domain/repairs/status'
+import { formatDuration } from '@utils/formatTime'
+import { StyleSheet, View } from 'react-native'
+
+import { RepairDistance } from './RepairDistance'
+
+type StatusLineProps = { now: number; repair: Repair }
+
+/** Severity, status and distance. The red badge takes the place of "Open", so that it adds no line. */
+export function StatusLine({ now, repair }: StatusLineProps) {
+  return (
+    <View style={styles.line}>
+      <SeverityTag rating={repair.severity} />
+      <View style={styles.status}>
+        {isUnassignedTooLong(repair, now) ? (
+          <Tag
+            fill={colors.critical}
+            label={`Unassigned ${formatDuration(now - repair.openedAt)}`}
+            text={colors.white}
+          />
+        ) : (
+          <Text color="muted" variant="caption">
+            {STATUS_LABELS[repair.status]}
+          </Text>
+        )}
+      </View>
+      <RepairDistance repair={repair} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'center', columnGap: space.sm, flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xxs },
+  status: { flexGrow: 1, maxWidth: '100%' }
+})

@@ -1,0 +1,70 @@
+import { Icon } from '@components/Icon'
+import { PhotoThumbnail } from '@components/Photos/PhotoThumbnail'
+import { Text } from '@components/Text'
+import { colors, sizes, space } from '@constants/theme'
+import { useRecord } from '@hooks/useRecords'
+import { useMe } from '@hooks/useWorkspace'
+import type { Repair } from '@pli/domain/records'
+import { isOverdue } from '@pli/domain/repairs/status'
+import { StyleSheet, View } from 'react-native'
+
+import { describeDue, describeLine, joinFacts, repairTitle } from '../utils/wording'
+import { DeliveryMark } from './DeliveryMark'
+import { StatusLine } from './StatusLine'
+
+type SummaryProps = { now: number; repair: Repair }
+
+export function Summary({ now, repair }: SummaryProps) {
+  const me = useMe()
+  const line = useRecord('lines', repair.lineId)
+  const assignee = useRecord('members', repair.assigneeId)
+  const [photoId] = repair.photoIds
+
+  return (
+    <>
+      {photoId ? (
+        <PhotoThumbnail photoId={photoId} />
+      ) : (
+        <View style={styles.blank}>
+          <Icon color={colors.muted} name={repair.assetType} size={sizes.iconLarge} />
+        </View>
+      )}
+      <View style={styles.facts}>
+        <StatusLine now={now} repair={repair} />
+        <Text style={styles.title} variant="strong">
+          {repairTitle(repair)}
+        </Text>
+        {repair.note !== '' && (
+          <Text numberOfLines={1} variant="caption">
+            {repair.note}
+          </Text>
+        )}
+        {repair.lineName !== null && (
+          <Text color="muted" numberOfLines={1} variant="caption">
+            {describeLine(repair, line)}
+          </Text>
+        )}
+        <View style={styles.last}>
+          <Text color={isOverdue(repair, now) ? 'danger' : 'muted'} style={styles.due} variant="caption">
+            {joinFacts(assignee?.id === me.id ? 'You' : assignee?.name, describeDue(repair, now))}
+          </Text>
+          <DeliveryMark repair={repair} />
+        </View>
+      </View>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  blank: {
+    alignItems: 'center',
+    backgroundColor: colors.panel,
+    height: sizes.thumbnail,
+    justifyContent: 'center',
+    width: sizes.thumbnail
+  },
+  due: { flexGrow: 1, maxWidth: '100%' },
+  facts: { flex: 1 },
+  last: { columnGap: space.sm, flexDirection: 'row', flexWrap: 'wrap' },
+  title: { marginTop: space.xs }
+})

@@ -1,0 +1,35 @@
+import { Block } from '@components/Block'
+import { EmptyState } from '@components/EmptyState'
+import { Header } from '@components/Screen/Header'
+import { Text } from '@components/Text'
+import { useCan } from '@hooks/useWorkspace'
+import { useDeferredValue } from 'react'
+import { ScrollView } from 'react-native'
+
+import { BacklogChart } from '../BacklogChart'
+import type { ChangeFilter } from '../hooks/useRepairFilter'
+import type { RepairFilter } from '../query/filter'
+
+type IdlePaneProps = { filter: RepairFilter; onChange: ChangeFilter }
+
+/** Beside the list, while no repair is open. */
+export function IdlePane({ filter, onChange }: IdlePaneProps) {
+  const isCoordinator = useCan('coordinateRepairs')
+  // The list answers first, and the chart follows.
+  const charted = useDeferredValue(filter)
+  if (!isCoordinator) {
+    return <EmptyState icon="wrench" message="The up and down arrows move through the list." title="Choose a repair" />
+  }
+
+  return (
+    <ScrollView>
+      <Header subtitle="Unclosed repairs by age. Choose a bar to list them." title="Backlog" />
+      <BacklogChart filter={charted} onChange={onChange} />
+      <Block>
+        <Text color="muted" variant="caption">
+          Keys: up and down open a repair, Ctrl+Enter assigns or verifies it, X selects it, / searches.
+        </Text>
+      </Block>
+    </ScrollView>
+  )
+}

@@ -1,0 +1,36 @@
+import { useDownloads } from '@hooks/useDownloads'
+import { useWorkspace } from '@hooks/useWorkspace'
+import { isInField } from '@pli/domain/repairs/status'
+import { useSyncStatus } from '@stores/syncStatus'
+import { useEffect } from 'react'
+
+import { byPriority } from '../query/sorting'
+
+/** After each sync, fetches the photos of this user's jobs, the most urgent first, so that they open with no signal. */
+export function useOwnJobPhotos(): void {
+  const { owner, records } = useWorkspace()
+  const downloads = useDownloads()
+
+  useEffect(() => {
+    const controller = new AbortController()
+    let isFetching = false
+
+    async function fetchAhead(): Promise<void> {
+      if (isFetching) return
+      isFetching = true
+      const jobs = records.where('repairs', 'assigneeId', owner.userId).filter(isInField).sort(byPriority)
+      const photoIds = jobs.flatMap(job => [...job.photoIds, ...job.donePhotoIds])
+      await downloads.prefetchPhotos(photoIds, controller.signal)
+      isFetching = false
+    }
+
+    const unsubscribe = useSyncStatus.subscribe((status, before) => {
+      if (status.lastSyncAt !== before.lastSyncAt) void fetchAhead()
+    })
+
+    return () => {
+      unsubscribe()
+      controller.abort()
+    }
+  }, [downloads, owner.userId, records])
+}

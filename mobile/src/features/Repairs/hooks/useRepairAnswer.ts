@@ -1,0 +1,26 @@
+import { useNow } from '@hooks/useNow'
+import { useSteadyPosition } from '@hooks/usePosition'
+import { useMe, useWorkspace } from '@hooks/useWorkspace'
+import type { Point } from '@pli/domain/geo'
+import { useMemo, useSyncExternalStore } from 'react'
+
+import type { RepairFilter } from '../query/filter'
+import { needsPosition, openRepairQuery, type Answer } from '../query/repairQuery'
+
+/** Less than the span between two poles. */
+const POSITION_STEP_M = 100
+
+/** The repairs that pass a filter, kept up to date as records, time and the user's position change. */
+export function useRepairAnswer(filter: RepairFilter): Answer & { now: number; position: Point | null } {
+  const { records } = useWorkspace()
+  const { crew, id, role } = useMe()
+  const now = useNow()
+  const fix = useSteadyPosition(POSITION_STEP_M)
+  const position = needsPosition(filter) ? fix : null
+  const query = useMemo(
+    () => openRepairQuery(records, { filter, position, viewer: { crew, id, now, role } }),
+    [crew, filter, id, now, position, records, role]
+  )
+
+  return { ...useSyncExternalStore(query.subscribe, query.read), now, position }
+}

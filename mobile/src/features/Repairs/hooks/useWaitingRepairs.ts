@@ -1,0 +1,16 @@
+import type { LiveRecords } from '@database/liveRecords'
+import { useDerived } from '@hooks/useRecords'
+import { useMe } from '@hooks/useWorkspace'
+import { useCallback } from 'react'
+
+import { countWaiting } from '../query/queues'
+
+/** The count on the Repairs tab. */
+export function useWaitingRepairs(): number {
+  const { id, role } = useMe()
+
+  return useDerived(
+    ['repairs'],
+    useCallback((records: LiveRecords) => countWaiting(records, { id, role }), [id, role])
+  )
+}

@@ -1,0 +1,35 @@
+import type { Records, Repair } from '@pli/domain/records'
+
+import { ageBandOf, UNASSIGNED, type RepairFilter } from './filter'
+import type { RepairTest } from './queues'
+import { searchTests } from './search'
+
+export type Ruler = (repair: Repair) => number
+
+/** A substation's repairs are listed under the lines that end there. */
+function onLines(records: Records, lineIds: readonly string[]): RepairTest {
+  const ids = new Set(
+    lineIds.flatMap(id => {
+      const line = records.get('lines', id)
+
+      return [id, line?.startSubstationId, line?.endSubstationId]
+    })
+  )
+
+  return repair => ids.has(repair.lineId ?? repair.assetId)
+}
+
+/** What a repair must pass, the cheapest first. Without a position there is no ruler, and the radius is left out. */
+export function criteriaOf(records: Records, filter: RepairFilter, now: number, ruler: Ruler | null): RepairTest[] {
+  const { age, assignees, lines, search, severities, statuses, withinM } = filter
+  const tests: RepairTest[] = []
+  if (statuses.length > 0) tests.push(repair => statuses.includes(repair.status))
+  if (severities.length > 0) tests.push(repair => severities.includes(repair.severity))
+  if (assignees.length > 0) tests.push(repair => assignees.includes(repair.assigneeId ?? UNASSIGNED))
+  if (lines.length > 0) tests.push(onLines(records, lines))
+  if (age) tests.push(repair => ageBandOf(now - repair.createdAt) === age)
+  tests.push(...searchTests(search))
+  if (withinM && ruler) tests.push(repair => ruler(repair) <= withinM)
+
+  return tests
+}

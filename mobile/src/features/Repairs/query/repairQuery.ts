@@ -1,0 +1,113 @@
+import type { Changes, LiveRecords } from '@database/liveRecords'
+import type { Point } from '@pli/domain/geo'
+import type { Kind, Repair } from '@pli/domain/records'
+import { isUnassignedTooLong } from '@pli/domain/repairs/status'
+
+import { criteriaOf } from './criteria'
+import type { RepairFilter } from './filter'
+import { createRuler } from './places'
+import { queueFor, queuesOf, queueTests, type Queue, type Viewer } from './queues'
+import { byRank, positionAmong, rankerOf, type Ranked } from './sorting'
+
+export type Question = { filter: RepairFilter; position: Point | null; viewer: Viewer }
+
+export type Answer = {
+  /** How many repairs pass the filter in each of the role's queues, and how many of them carry the red badge. */
+  counts: Readonly<Partial<Record<Queue | 'alerts', number>>>
+  /** The chosen queue, sorted. */
+  repairs: readonly Repair[]
+}
+
+type Source = Pick<LiveRecords, 'all' | 'get' | 'revision' | 'subscribe' | 'where'>
+
+/** Past this many changes at once, starting over is quicker than moving rows one by one. */
+const MOST_PATCHED = 200
+
+/** Answers a question, and keeps what it needs to take in a changed repair without looking at the others. */
+function answerAfresh(records: Source, { filter, position, viewer }: Question) {
+  const ruler = position && createRuler(records, position)
+  const criteria = criteriaOf(records, filter, viewer.now, ruler)
+  const chosenLines = filter.lines.flatMap(id => records.get('lines', id) ?? [])
+  const rankOf = rankerOf(records, filter.sort, chosenLines.length > 0 ? chosenLines : records.all('lines'), ruler)
+  const tests = { ...queueTests(records, viewer), alerts: (repair: Repair) => isUnassignedTooLong(repair, viewer.now) }
+  const { more, tabs } = queuesOf(viewer.role)
+  const tallies = [...tabs, ...more, 'alerts' as const]
+  const isListed = tests[queueFor(viewer.role, filter.queue)]
+
+  const passing = criteria.reduce((left, test) => left.filter(test), records.all('repairs'))
+  const counts = Object.fromEntries(tallies.map(tally => [tally, passing.filter(tests[tally]).length]))
+  const rows: Ranked[] = passing.filter(isListed).map(repair => ({ rank: rankOf(repair), repair }))
+  const repairs = rows.sort(byRank).map(row => row.repair)
+  const passed = new Map<string, Repair>()
+  for (const repair of passing) passed.set(repair.id, repair)
+
+  function count(repair: Repair, step: number): void {
+    for (const tally of tallies) if (tests[tally](repair)) counts[tally]! += step
+  }
+
+  function remove(repair: Repair): void {
+    passed.delete(repair.id)
+    count(repair, -1)
+    if (!isListed(repair)) return
+    const at = repairs.indexOf(repair)
+    rows.splice(at, 1)
+    repairs.splice(at, 1)
+  }
+
+  function add(repair: Repair): void {
+    passed.set(repair.id, repair)
+    count(repair, 1)
+    if (!isListed(repair)) return
+    const row = { rank: rankOf(repair), repair }
+    const at = positionAmong(rows, row)
+    rows.splice(at, 0, row)
+    repairs.splice(at, 0, repair)
+  }
+
+  return {
+    snapshot: (): Answer => ({ counts: { ...counts }, repairs: [...repairs] }),
+    takeIn(id: string): void {
+      const [before, after] = [passed.get(id), records.get('repairs', id)]
+      if (before) remove(before)
+      if (after && criteria.every(test => test(after))) add(after)
+    }
+  }
+}
+
+export function needsPosition({ sort, withinM }: RepairFilter): boolean {
+  return sort === 'nearest' || withinM !== null
+}
+
+/** A live answer, in the shape that `useSyncExternalStore` takes. It does no work until it is read. */
+export function openRepairQuery(records: Source, question: Question) {
+  const readsPoles = question.filter.sort === 'line' || needsPosition(question.filter)
+  const kinds: Kind[] = ['repairs', 'lines', 'members', ...(readsPoles ? (['poles'] as const) : [])]
+  let state: { answer: Answer; revision: number; table: ReturnType<typeof answerAfresh> } | undefined
+
+  function read(): Answer {
+    const revision = records.revision(kinds)
+    if (state?.revision !== revision) {
+      const table = answerAfresh(records, question)
+      state = { answer: table.snapshot(), revision, table }
+    }
+
+    return state.answer
+  }
+
+  /** Only when repairs alone changed, and nothing was missed before: otherwise the next read starts over. */
+  function patch(changes: Changes): void {
+    const [ids, revision] = [changes.get('repairs'), records.revision(kinds)]
+    if (state?.revision !== revision - 1 || !ids || ids === 'all' || ids.size > MOST_PATCHED) return
+    for (const id of ids) state.table.takeIn(id)
+    state = { answer: state.table.snapshot(), revision, table: state.table }
+  }
+
+  function subscribe(onChange: () => void): () => void {
+    return records.subscribe(changes => {
+      patch(changes)
+      onChange()
+    })
+  }
+
+  return { read, subscribe }
+}

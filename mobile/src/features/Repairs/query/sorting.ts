@@ -1,0 +1,73 @@
+import type { Line, Records, Repair } from '@pli/domain/records'
+
+import type { Ruler } from './criteria'
+import type { Sort } from './filter'
+
+/** A repair with its place in one sort, worked out once and not in each comparison. */
+export type Ranked = { rank: number | string; repair: Repair }
+
+/** Larger than any time, so that a band and a time fit in one number. */
+const BAND = 2 ** 48
+
+/** Work that remains, critical first, held jobs after the others, by due date; then done; then the latest closed. */
+function priorityOf(repair: Repair): number {
+  if (repair.status === 'verified') return 9 * BAND - repair.verifiedAt!
+  const band = (repair.status === 'done' ? 4 : 0) + (repair.severity === 'critical' ? 0 : 2)
+
+  return (band + (repair.holdReason ? 1 : 0)) * BAND + repair.dueAt
+}
+
+/** Line by line: whole-line work, the first substation, the poles in order, the last substation. */
+function alongLines(records: Records, lines: readonly Line[]): (repair: Repair) => string {
+  const collator = new Intl.Collator(undefined, { numeric: true })
+  const prefixes = new Map<string | null, string>()
+  const sorted = [...lines].sort((a, b) => collator.compare(a.name, b.name))
+  sorted.forEach(({ endSubstationId, id, startSubstationId }, index) => {
+    const prefix = String(index).padStart(6, '0')
+    prefixes.set(id, prefix)
+    if (!prefixes.has(startSubstationId)) prefixes.set(startSubstationId, `${prefix}!`)
+    if (!prefixes.has(endSubstationId)) prefixes.set(endSubstationId, `${prefix}~`)
+  })
+
+  return repair => {
+    const prefix = prefixes.get(repair.lineId ?? repair.assetId) ?? '~'
+
+    return repair.assetType === 'pole' ? prefix + (records.get('poles', repair.assetId)?.position ?? '}') : prefix
+  }
+}
+
+/** Nearest needs a position, and falls back to priority without one. */
+export function rankerOf(
+  records: Records,
+  sort: Sort,
+  lines: readonly Line[],
+  ruler: Ruler | null
+): (repair: Repair) => Ranked['rank'] {
+  if (sort === 'oldest') return repair => repair.createdAt
+  if (sort === 'line') return alongLines(records, lines)
+
+  return sort === 'nearest' && ruler ? ruler : priorityOf
+}
+
+/** Ties go by id, which unlike the number is there before the server has seen the repair. */
+export function byRank(a: Ranked, b: Ranked): number {
+  if (a.rank !== b.rank) return a.rank < b.rank ? -1 : 1
+
+  return a.repair.id < b.repair.id ? -1 : 1
+}
+
+/** Where a row stands, or would stand, among sorted rows. */
+export function positionAmong(rows: readonly Ranked[], row: Ranked): number {
+  let [low, high] = [0, rows.length]
+  while (low < high) {
+    const middle = (low + high) >>> 1
+    if (byRank(rows[middle]!, row) < 0) low = middle + 1
+    else high = middle
+  }
+
+  return low
+}
+
+export function byPriority(a: Repair, b: Repair): number {
+  return byRank({ rank: priorityOf(a), repair: a }, { rank: priorityOf(b), repair: b })
+}

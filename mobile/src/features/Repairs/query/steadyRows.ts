@@ -1,0 +1,41 @@
+import type { Records, Repair } from '@pli/domain/records'
+
+/**
+ * The rows on screen after the answer changed under them. No row moves or goes, and new ones join at the end.
+ * Each stays the record that it was laid out for, so that its height holds too; its content is read live.
+ * Only this device's own changes, whose version is still 0, take effect at once: the user expects those.
+ */
+export function holdRows(records: Records, shown: readonly Repair[], answer: readonly Repair[]): readonly Repair[] {
+  if (shown.length === 0) return answer
+  // Records keep their identity until they change, so this leaves only the few that did.
+  const [wasShown, isAnswered] = [new Set(shown), new Set(answer)]
+  const unplaced = new Map(answer.filter(repair => !wasShown.has(repair)).map(repair => [repair.id, repair]))
+  const rows: Repair[] = []
+  for (const row of shown) {
+    if (isAnswered.has(row)) {
+      rows.push(row)
+      continue
+    }
+    const current = records.get('repairs', row.id)
+    const belongs = unplaced.delete(row.id)
+    if (current?.version === 0) {
+      if (belongs) rows.push(current)
+    } else if (current) {
+      rows.push(row)
+    }
+  }
+
+  return [...rows, ...unplaced.values()]
+}
+
+/** Whether taking the answer as it is would move anything. */
+export function wouldShift(
+  shown: readonly Repair[],
+  answer: readonly Repair[],
+  hasSameLayout: (a: Repair, b: Repair) => boolean
+): boolean {
+  return (
+    shown.length !== answer.length ||
+    shown.some((row, at) => row !== answer[at] && (row.id !== answer[at]!.id || !hasSameLayout(row, answer[at]!)))
+  )
+}

@@ -1,0 +1,14 @@
+import type { Repair } from '@pli/domain/records'
+import { router } from 'expo-router'
+
+export function openRepairScreen(id: string): void {
+  router.push({ params: { id }, pathname: '/repair/[id]' })
+}
+
+export function openFinishScreen(id: string): void {
+  router.push({ params: { id }, pathname: '/repair/[id]/done' })
+}
+
+export function openDirections({ assetId, assetType, id }: Repair): void {
+  router.push({ params: { assetId, assetType, repairId: id }, pathname: '/directions' })
+}

@@ -1,0 +1,62 @@
+import { assetLabel, HOLD_LABELS, ITEM_LABELS } from '@pli/domain/labels'
+import type { Line, Repair } from '@pli/domain/records'
+import { isUnfinished } from '@pli/domain/repairs/status'
+import { formatCount } from '@utils/formatCount'
+import { daysUntil, formatDay, formatDuration } from '@utils/formatTime'
+
+import { isUnreportedCritical } from './nextAction'
+
+/** Null until the server has numbered it. */
+export function repairNumber({ number }: Repair): string | null {
+  return number === null ? null : `R-${number}`
+}
+
+export function repairTitle(repair: Repair): string {
+  return `${assetLabel(repair)} · ${ITEM_LABELS[repair.item]}`
+}
+
+export function joinFacts(...facts: (false | string | null | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ')
+}
+
+/** "Ridge–Valley 138 kV". Many line names state their voltage already, and a whole-line repair's title has the name. */
+export function describeLine(repair: Repair, line: Line | undefined): string {
+  const name = repair.assetType === 'line' ? 'Whole line' : (repair.lineName ?? '')
+
+  return line && !/\d\s*kV/i.test(name) ? `${name} ${line.voltageKv} kV` : name
+}
+
+/** "due today", "due in 9 days", "3 h overdue", "done 2 days late". */
+export function describeDue(repair: Repair, now: number): string {
+  const { doneAt, dueAt } = repair
+  if (doneAt !== null) {
+    return doneAt > dueAt ? `done ${formatDuration(doneAt - dueAt)} late` : `done ${formatDay(doneAt, now)}, on time`
+  }
+  if (dueAt < now) return `${formatDuration(now - dueAt)} overdue`
+  const days = daysUntil(dueAt, now)
+
+  return days > 1 ? `due in ${formatCount(days, 'day')}` : `due ${formatDay(dueAt, now)}`
+}
+
+export type Flag = { kind: 'danger' | 'info' | 'warning'; message: string }
+
+export function sentBackFlag(repair: Repair): Flag | null {
+  return repair.sentBackReason && isUnfinished(repair)
+    ? { kind: 'danger', message: `Sent back: ${repair.sentBackReason}` }
+    : null
+}
+
+export function holdFlag({ holdReason }: Repair): Flag | null {
+  return holdReason && { kind: 'warning', message: `On hold: ${HOLD_LABELS[holdReason].toLowerCase()}` }
+}
+
+/** The one thing that a row says in a band of its own. */
+export function flagOf(repair: Repair): Flag | null {
+  if (isUnreportedCritical(repair)) return { kind: 'danger', message: 'This critical finding has not left this device' }
+
+  return (
+    holdFlag(repair) ??
+    sentBackFlag(repair) ??
+    (repair.hasLateEvidence ? { kind: 'info', message: 'Late evidence to review' } : null)
+  )
+}
