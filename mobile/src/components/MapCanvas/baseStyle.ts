@@ -85,7 +85,11 @@ function roadLayers(name: string): LayerSpecification[] {
       id: `${name}-tracks`,
       layout: {},
       minzoom: 11,
-      paint: { 'line-color': MAP_COLORS.track, 'line-dasharray': [3, 1.5], 'line-width': 1.5 }
+      paint: {
+        'line-color': MAP_COLORS.track,
+        'line-dasharray': [3, 1.5],
+        'line-width': ['interpolate', ['linear'], ['zoom'], 11, 0.75, 16, 2.5]
+      }
     },
     {
       ...road,

@@ -6,6 +6,6 @@ export const MAP_COLORS = {
   outline: colors.hairline,
   road: colors.white,
   roadEdge: '#C3C7BC',
-  track: '#8C8168',
+  track: '#A0977F',
   water: colors.selectedStrong
 } as const

@@ -13,7 +13,8 @@ export const WHOLE_WORLD: Viewpoint = { centre: { lat: 25, lon: 0 }, zoom: MIN_Z
 const WORLD_PIXELS = 512
 const MAX_LATITUDE = 85
 const RADIANS = Math.PI / 180
-const MARGIN = 72
+/** Keeps framed content clear of the buttons at the side, and a pin's label clear of those at the top. */
+const MARGINS = { height: 112, width: 72 }
 /** What a sheet usually covers, and the most that it is allowed for on a small phone. */
 const SHEET = { height: 380, share: 0.65 }
 /** Half of a target for a gloved finger. */
@@ -52,8 +53,8 @@ export function viewpointOver(points: readonly Point[], size: Size): Viewpoint |
     south = Math.min(south, lat)
     north = Math.max(north, lat)
   }
-  const room = (length: number) => Math.max(length - 2 * MARGIN, length / 2, 1)
-  const pixels = Math.min(room(size.width) / ((east - west) / 360), room(size.height) / (toY(south) - toY(north)))
+  const room = (side: keyof Size) => Math.max(size[side] - 2 * MARGINS[side], size[side] / 2, 1)
+  const pixels = Math.min(room('width') / ((east - west) / 360), room('height') / (toY(south) - toY(north)))
 
   return {
     centre: { lat: toLat((toY(south) + toY(north)) / 2), lon: degreesEast(0, first.lon + (west + east) / 2) },

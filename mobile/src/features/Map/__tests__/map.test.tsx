@@ -1,0 +1,116 @@
+import { camera, TransformRequestManager } from '@maplibre/maplibre-react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
+
+import { phone, receive } from '../../../../jest/location/phone'
+import { happen, openApp, press, startFakeServer, syncNow, wait } from '../../../../jest/openApp'
+import { seedHazard, seedLine } from '../../../../jest/seedLine'
+
+const sourceOf = id => screen.UNSAFE_getAllByType('GeoJSONSource').find(source => source.props.id === id)
+const sent = id => sourceOf(id).props.data
+const featuresOf = source => JSON.parse(sent(source)).features
+const ratingsOf = source => featuresOf(source).map(feature => feature.properties.rating)
+
+async function tapAt(lat, lon) {
+  fireEvent(screen.getByTestId('map-surface'), 'press', { nativeEvent: { lngLat: [lon, lat] } })
+  await wait()
+}
+
+it('draws pins by their worst open severity, joined by a path', async () => {
+  const server = startFakeServer()
+  const { poleIds } = seedLine(server, 4)
+  seedHazard(server, 'pole', poleIds[0], 'critical')
+  seedHazard(server, 'pole', poleIds[0], 'minor')
+  seedHazard(server, 'pole', poleIds[1], 'minor')
+  const closed = seedHazard(server, 'pole', poleIds[2], 'major')
+  server.put('repairs', { ...closed, status: 'verified' })
+  server.put('hazards', { ...server.records.get('hazards', closed.sourceId), status: 'resolved' })
+  await openApp(server, { as: 'lineman', url: '/map' })
+
+  expect([ratingsOf('pins'), ratingsOf('poles')]).toEqual([
+    ['minor', 'critical'],
+    ['ok', 'ok']
+  ])
+  expect(featuresOf('paths')[0].geometry.coordinates.map(([, lat]) => lat)).toEqual([50, 50.001, 50.002, 50.003])
+  expect(screen.getByRole('img', { name: /4 pins in view: 1 critical, 1 minor/ })).toBeTruthy()
+})
+
+it('sends one changed pin to the renderer without the rest', async () => {
+  const server = startFakeServer()
+  const { poleIds } = seedLine(server, 200)
+  for (const id of poleIds.slice(0, 10)) seedHazard(server, 'pole', id, 'major')
+  await openApp(server, { as: 'lineman', url: '/map' })
+  const before = ['poles', 'pins', 'paths'].map(sent)
+
+  seedHazard(server, 'pole', poleIds[50], 'critical')
+  await syncNow()
+
+  expect(['poles', 'pins', 'paths'].map(sent)).toEqual(before)
+  expect(featuresOf('changed-pins')).toMatchObject([{ properties: { id: poleIds[50], rating: 'critical' } }])
+  expect(sourceOf('poles').props.children[0].props.filter).toContainEqual([poleIds[50]])
+})
+
+it('opens a sheet on a pin, which leads to Asset Detail', async () => {
+  const server = startFakeServer()
+  const { poleIds } = seedLine(server)
+  seedHazard(server, 'pole', poleIds[1], 'critical', 'washout')
+  const app = await openApp(server, { as: 'inspector', url: '/map' })
+
+  await tapAt(50.001, 11)
+  expect(screen.getByText('Pole 2')).toBeTruthy()
+  expect(screen.getByText(/Hill 138 kV.*not inspected yet/)).toBeTruthy()
+  expect(screen.getByRole('button', { name: /Washout/ })).toBeTruthy()
+  await tapAt(50.001, 11.01)
+  expect(screen.queryByText('Pole 2')).toBeNull()
+
+  await tapAt(50.001, 11)
+  await press('Details')
+  expect(app.getPathname()).toBe(`/asset/pole/${poleIds[1]}`)
+})
+
+it('shows the own position, and moves there and zooms by button', async () => {
+  const server = startFakeServer()
+  seedLine(server)
+  phone.permission = 'whenInUse'
+  await openApp(server, { as: 'lineman', url: '/map' })
+  fireEvent(screen.getByTestId('map-surface'), 'didFinishLoadingStyle')
+  await happen(() => receive({ lat: 50.2, lon: 11.3 }))
+
+  await press('Show my position')
+  await press('Zoom out')
+
+  expect(featuresOf('position')[0].geometry.coordinates).toEqual([11.3, 50.2])
+  expect(camera.easeTo).toHaveBeenLastCalledWith(expect.objectContaining({ center: [11.3, 50.2], zoom: 15 }))
+})
+
+it('says what to do with an empty map, by role', async () => {
+  const server = startFakeServer()
+  await openApp(server, { as: 'lineman', url: '/map' })
+  expect(screen.getByText('Nothing on the map yet')).toBeTruthy()
+  expect(screen.queryByText('Add a line')).toBeNull()
+
+  const app = await openApp(server, { as: 'tlc', url: '/map' })
+  await press('Add a line')
+  expect(app.getPathname()).toBe('/line/new')
+})
+
+it('asks the backend for tiles with the session, and for the same ones after a restart offline', async () => {
+  const server = startFakeServer()
+  const tileSet = {
+    attribution: 'Survey office',
+    layers: ['roads'],
+    maxZoom: 14,
+    minZoom: 6,
+    type: 'vector',
+    version: 'a1'
+  }
+  server.routes['GET /tiles'] = () => ({ tileSet })
+  await openApp(server, { as: 'lineman', url: '/map' })
+  expect(TransformRequestManager.addHeader).toHaveBeenCalledWith(expect.objectContaining({ value: 'Bearer token' }))
+
+  server.isOffline = true
+  await openApp(server, { as: 'lineman', url: '/map' })
+
+  expect(screen.getByTestId('tiles').props.tiles).toEqual(['https://server.test/tiles/{z}/{x}/{y}?v=a1'])
+  expect(screen.getByText('Survey office')).toBeTruthy()
+  expect(screen.getByTestId('map-surface').props.mapStyle).not.toMatch(/https?:/)
+})

@@ -1,0 +1,65 @@
+import { sampleTerritory } from '../../server/sample/territory'
+import { allowError, expect, test } from './support/fixtures'
+import { expectPinsJoined, renderedOn, tapPin } from './support/map'
+import { addLine, serverRecords } from './support/records'
+import { button, shown } from './support/screen'
+
+const at = ({ lat, lon }) => ({ geolocation: { latitude: lat, longitude: lon }, permissions: ['geolocation'] })
+const waysDrawn = async page => (await renderedOn(page, ['route-road', 'route-direct'])).map(each => each.way).sort()
+const roadsDrawn = async page => (await renderedOn(page, ['roads'])).length
+
+test('check 9: directions show a route with distance and ETA, and the straight line offline', async ({
+  openApp,
+  startServer
+}) => {
+  const server = await startServer({ LOG_LEVEL: 'info' })
+  const lineman = await server.enterSample('lineman')
+  const { lines, substations } = sampleTerritory()
+  const place = lines[4].poles[6]
+  const pole = (await serverRecords(lineman, 'poles')).find(each => each.lat === place.lat && each.lon === place.lon)
+  const page = await openApp(lineman, { path: '/map', server, ...at(substations[0]) })
+
+  await expect.poll(() => roadsDrawn(page)).toBeGreaterThan(0)
+  await expect(shown(page, 'Invented sample roads')).toBeVisible()
+  await tapPin(page, pole.id)
+  await button(page, 'Details').click()
+  await expect(shown(page, /^(Near )?\w+ (Road|Lane|Pike)$/)).toBeVisible()
+  await button(page, 'Directions').click()
+
+  await expect(page.getByTestId('route-figures')).toHaveText(/^\d+ min · \d+(\.\d)? mi$/)
+  await expect(shown(page, /^ETA (today|tomorrow) \d\d:\d\d$/)).toBeVisible()
+  await expect(shown(page, /^Then \d+ ft [NESW]+ off the road\.$/)).toBeVisible()
+  await expect.poll(() => waysDrawn(page)).toContain('road')
+
+  await page.context().setOffline(true)
+  await expect(shown(page, 'Directions unavailable offline')).toBeVisible()
+  await expect(shown(page, /^7\.\d mi SE$/)).toBeVisible()
+  await expect(shown(page, /^Straight line, bearing 1[34]\d°$/)).toBeVisible()
+  await expect.poll(() => waysDrawn(page)).toEqual(['direct'])
+
+  await page.context().setOffline(false)
+  await expect(page.getByTestId('route-figures')).toBeVisible()
+  expect(server.printed.join('\n')).toContain('"/route"')
+  expect(server.printed.join('\n')).not.toMatch(/40\.9420|-77\.[56]|tiles\/\d/)
+})
+
+test('a server whose directions are unavailable leaves the map and the straight line', async ({
+  openApp,
+  startServer
+}) => {
+  const server = await startServer({ DIRECTIONS: 'unavailable' })
+  const tlc = await server.createCompany()
+  const poles = [50, 50.005, 50.01].map((lat, index) => ({ number: `${index + 1}`, place: { lat, lon: 11 } }))
+  const { poleIds } = await addLine(tlc, 'Hill', poles)
+  const page = await openApp(tlc, { locale: 'de-DE', path: '/map', server, ...at({ lat: 49.99, lon: 11 }) })
+  allowError(page, /status of 503.*\/route/)
+
+  await expectPinsJoined(page, 3)
+  await expect(page.getByRole('img', { name: 'Map of poles and substations. 3 pins in view: all OK.' })).toBeAttached()
+  await tapPin(page, poleIds[2])
+  await button(page, 'Directions').click()
+
+  await expect(shown(page, 'Directions unavailable offline')).toBeVisible()
+  await expect(shown(page, '2.2 km N')).toBeVisible()
+  await expect(button(page, 'Open in navigation app')).toBeEnabled()
+})
