@@ -3,6 +3,7 @@ import { createTransport } from '@api/transport'
 import { eraseWorkspace, openWorkspace } from '@database/workspace'
 import { createFileSync } from '@sync/fileSync'
 import { createRecordSync } from '@sync/recordSync'
+import { tidyStores } from '@sync/tidyStores'
 import sharp from 'sharp'
 
 import { createDisk } from './disk'
@@ -53,8 +54,10 @@ export async function createDevice({ clock, newId, serverUrl, user }) {
             run.isKilled ? Promise.reject(new Unreachable()) : device.network(() => call(...args), name, args[0])
         ])
       )
-      device.syncRecords = createRecordSync(device.workspace, device.transport)
-      device.syncFiles = createFileSync(device.workspace, device.transport, () => undefined)
+      const { transport, workspace } = device
+      const syncRecords = createRecordSync(workspace, transport)
+      device.syncRecords = () => syncRecords().then(() => tidyStores(workspace))
+      device.syncFiles = createFileSync(workspace, transport, () => undefined)
     },
     /** Every request passes through this. Replace it to drop, repeat or delay. */
     network: (deliver, _name, _request) => deliver(),

@@ -30,7 +30,8 @@ export function createFileSync(
     return uploads
       .unsent()
       .filter(
-        ({ entry, hasFailed }) => !hasFailed && outbox.isAcknowledged(entry) && entry.ack!.counter <= confirmed.settledCursor()
+        ({ entry, hasFailed }) =>
+          !hasFailed && outbox.isAcknowledged(entry) && entry.ack!.counter <= confirmed.settledCursor()
       )
   }
 

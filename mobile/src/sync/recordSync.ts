@@ -6,7 +6,6 @@ import type { Envelope, SyncReply } from '@pli/domain/protocol'
 
 import { applyResults, withdrawAcknowledgements } from './applyResults'
 import { fetchCopy } from './fetchCopy'
-import { pruneOutbox } from './pruneOutbox'
 
 /** Characters of commands in a request. It starts small after a failure, so that one bar of signal gets some through. */
 const BATCH = { growth: 4, largest: 800_000, smallest: 12_500 }
@@ -76,7 +75,5 @@ export function createRecordSync(workspace: Workspace, transport: Transport): ()
       for (const id of await takeIn(reply)) passedOver.add(id)
       hasMore = reply.hasMore || !!reply.copy
     }
-    await confirmed.tidy()
-    await pruneOutbox(workspace)
   }
 }

@@ -7,6 +7,7 @@ import type { SyncActivity } from '@stores/syncStatus'
 
 import { createFileSync } from './fileSync'
 import { createRecordSync } from './recordSync'
+import { tidyStores } from './tidyStores'
 
 export const SYNC_INTERVAL = 30 * SECOND
 export const LAST_SYNC_KEY = 'last-sync'
@@ -94,6 +95,7 @@ export function startSyncLoop(workspace: Workspace, transport: Transport, listen
       await workspace.local.set(LAST_SYNC_KEY, lastSyncAt)
       report({ failure: null, isOffline: false, isSyncing: false, lastSyncAt })
       files.request()
+      await tidyStores(workspace)
     } catch (error) {
       reportFailure(error)
     }

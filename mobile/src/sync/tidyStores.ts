@@ -4,8 +4,7 @@ import { DAY } from '@pli/domain/time'
 /** Delivered commands and their files are kept this long, within these caps, in case the server is restored. */
 export const KEEP_DELIVERED = { commands: 5000, days: 7, files: 1000 }
 
-/** Call it only after a sync, when the acknowledgements are known to be of the server's current epoch. */
-export function pruneOutbox(workspace: Workspace): Promise<void> {
+function pruneOutbox(workspace: Workspace): Promise<void> {
   const { confirmed, outbox, uploads } = workspace
   const oldest = workspace.now() - KEEP_DELIVERED.days * DAY
   let files = 0
@@ -21,4 +20,10 @@ export function pruneOutbox(workspace: Workspace): Promise<void> {
     })
 
   return workspace.drop(spent)
+}
+
+/** Call it only between syncs and after a good one, when the acknowledgements are known to be of the current epoch. */
+export async function tidyStores(workspace: Workspace): Promise<void> {
+  await workspace.confirmed.tidy()
+  await pruneOutbox(workspace)
 }
