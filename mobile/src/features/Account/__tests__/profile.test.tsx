@@ -1,0 +1,72 @@
+import { Refusal } from '@pli/domain/errors'
+import { useSession } from '@stores/session'
+import { fireEvent, screen } from '@testing-library/react-native'
+
+import { accountOf, happen, openApp, press, startFakeServer, typeInto, wait, workspace } from '../../../../jest/openApp'
+
+const LINE = { endSubstationId: null, inspectorIds: [], name: 'North', startSubstationId: null, voltageKv: 138 }
+let server
+
+beforeEach(() => {
+  server = startFakeServer()
+})
+
+/** The dialog's button has the name of the one that opened it. */
+async function confirm(name) {
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1))
+  await wait()
+  await wait()
+}
+
+describe('Profile', () => {
+  it.each([
+    ['tlc', 'Coordinator (TLC)', 1],
+    ['lineman', 'Lineman', 0]
+  ])('shows a %s their details, and Members only if they manage them', async (as, role, links) => {
+    await openApp(server, { as, url: '/profile' })
+    for (const text of [role, '+1 814 555 0101', 'Test Power', 'Everything is sent.'])
+      expect(screen.getByText(text)).toBeOnTheScreen()
+    expect(screen.queryAllByRole('button', { name: /Members/ })).toHaveLength(links)
+  })
+
+  it('saves a new name, and keeps it on screen if the save fails', async () => {
+    server.routes['PATCH /me'] = ({ profile }) => ({ ...accountOf(server, server.members.lineman), name: profile.name })
+    await openApp(server, { as: 'lineman', url: '/profile' })
+    await press('Edit your details')
+    await typeInto('Full name', 'Lineman B')
+    server.isOffline = true
+    await press('Save')
+    expect(screen.getByText(/Check your connection/)).toBeOnTheScreen()
+    server.isOffline = false
+    await press('Save')
+    expect(screen.getByText('Lineman B')).toBeOnTheScreen()
+  })
+
+  it('signs out offline, says what stays unsent, and sends it at the next sign-in', async () => {
+    const app = await openApp(server, { as: 'tlc', url: '/profile' })
+    server.isOffline = true
+    await happen(() => workspace().issue('createLine', LINE))
+    await press('Sign out')
+    expect(screen.getByText(/Not sent yet: 1 change\. This work stays on this device/)).toBeOnTheScreen()
+    await confirm('Sign out')
+    expect(app.getPathname()).toBe('/welcome')
+
+    server.isOffline = false
+    await openApp(server, { as: 'tlc', url: '/profile' })
+    expect(server.records.all('lines')).toMatchObject([{ name: 'North' }])
+  })
+
+  it('keeps the account when its deletion is refused, and leaves when it goes through', async () => {
+    server.routes['DELETE /me'] = () => Promise.reject(new Refusal('last_tlc'))
+    const app = await openApp(server, { as: 'tlc', url: '/profile' })
+    await press('Delete account')
+    await confirm('Delete account')
+    expect(screen.getByText(/A company needs a coordinator/)).toBeOnTheScreen()
+    expect(useSession.getState().account).not.toBeNull()
+
+    server.routes['DELETE /me'] = () => undefined
+    await press('Delete account')
+    await confirm('Delete account')
+    expect(app.getPathname()).toBe('/welcome')
+  })
+})

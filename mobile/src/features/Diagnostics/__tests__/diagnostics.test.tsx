@@ -1,0 +1,72 @@
+import { formatPhone } from '@pli/domain/phone'
+import { screen } from '@testing-library/react-native'
+
+import { happen, openApp, press, startFakeServer, syncNow, wait, workspace } from '../../../../jest/openApp'
+import { recordError, useErrorLog } from '../errorLog'
+
+jest.mock('@pli/domain/phone', () => ({ ...jest.requireActual('@pli/domain/phone'), formatPhone: jest.fn(String) }))
+
+let server
+
+const reported = () =>
+  server.requests.filter(({ route }) => route === 'POST /diagnostics').flatMap(({ body }) => body.entries)
+
+beforeEach(() => {
+  useErrorLog.setState(useErrorLog.getInitialState())
+  server = startFakeServer()
+  server.routes['POST /diagnostics'] = () => undefined
+})
+
+describe('diagnostics', () => {
+  it('keep the last 50 errors through a restart, and send them once, without positions', async () => {
+    await openApp(server, { as: 'lineman', url: '/profile' })
+    server.isOffline = true
+    await happen(async () => {
+      for (let count = 0; count < 60; count++) await recordError(new Error(`Failure ${count} at 49.95666, 11.54828`))
+    })
+    useErrorLog.setState(useErrorLog.getInitialState())
+    await openApp(server, { as: 'lineman', url: '/error-log' })
+    expect(screen.getAllByText(/Not sent yet/)).toHaveLength(50)
+
+    server.isOffline = false
+    await syncNow()
+    await syncNow()
+    expect(reported()).toHaveLength(50)
+    expect(reported()[0].message).toBe('Error: Failure 59 at …, …')
+    expect(JSON.stringify(reported())).not.toContain('49.95666')
+  })
+
+  it("neither show nor send one user's errors as another's", async () => {
+    await openApp(server, { as: 'lineman', url: '/profile' })
+    server.isOffline = true
+    await happen(() => recordError(new Error('Private')))
+    server.isOffline = false
+    await openApp(server, { as: 'contractor', url: '/error-log' })
+    expect(screen.getByText('No errors')).toBeOnTheScreen()
+    expect(reported()).toEqual([])
+  })
+
+  it('stand in for a screen that crashes, and lose no queued work', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined)
+    await openApp(server, { as: 'tlc', url: '/lines' })
+    server.isOffline = true
+    await happen(() =>
+      workspace().issue('createSubstation', { address: null, name: 'North', place: { lat: 40, lon: -77 } })
+    )
+    formatPhone.mockImplementation(() => {
+      throw new TypeError('Cannot draw')
+    })
+    await press(/Profile/, 'tab')
+    expect(screen.getByText('This screen could not be shown')).toBeOnTheScreen()
+
+    server.isOffline = false
+    await syncNow()
+    await wait()
+    expect(server.records.all('substations')).toMatchObject([{ name: 'North' }])
+    expect(reported()).toMatchObject([{ message: 'TypeError: Cannot draw' }])
+    formatPhone.mockImplementation(String)
+    await press('Try again')
+    expect(screen.getByText('Test Power')).toBeOnTheScreen()
+    consoleError.mockRestore()
+  })
+})

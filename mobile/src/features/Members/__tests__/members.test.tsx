@@ -1,0 +1,91 @@
+import { assetRefOf } from '@pli/domain/assets'
+import { moveOn } from '@pli/domain/repairs/moves'
+import { HOUR } from '@pli/domain/time'
+import { screen } from '@testing-library/react-native'
+
+import { openApp, press, startFakeServer, typeInto, wait } from '../../../../jest/openApp'
+
+let server, lineman
+
+const sent = method => server.requests.filter(({ route }) => route.startsWith(`${method} /members`))
+
+beforeEach(() => {
+  server = startFakeServer()
+  const { inspector, tlc } = server.members
+  lineman = server.put('members', { ...server.members.lineman, crew: 'Crew 2', lastSyncAt: Date.now() - 3.5 * HOUR })
+  const lineId = server.run(tlc, 'createLine', {
+    endSubstationId: null,
+    inspectorIds: [],
+    name: 'North',
+    startSubstationId: null,
+    voltageKv: 138
+  })
+  const assets = [assetRefOf(server.records, 'line', lineId)]
+  server.run(inspector, 'reportHazard', { assets, description: '', photos: [], severity: 'major', type: 'washout' })
+  server.run(tlc, 'assignRepairs', { assigneeId: lineman.id, moves: server.records.all('repairs').map(moveOn) })
+  let inviteCode = 'ABCD2345'
+  server.routes['GET /companies/invite'] = () => ({ inviteCode })
+  server.routes['POST /companies/invite'] = () => ({ inviteCode: (inviteCode = 'WXYZ6789') })
+  for (const { id } of Object.values(server.members)) {
+    const write = changes => void server.put('members', { ...server.records.get('members', id), ...changes })
+    server.routes[`PATCH /members/${id}`] = write
+    server.routes[`DELETE /members/${id}`] = () => write({ removedAt: Date.now() })
+  }
+})
+
+describe('Members', () => {
+  it('shows the invite code, and replaces it after a question', async () => {
+    await openApp(server, { as: 'tlc', url: '/team' })
+    expect(screen.getByText('ABCD2345')).toBeOnTheScreen()
+    await press('Replace')
+    await press('Replace code')
+    expect(screen.getByText('WXYZ6789')).toBeOnTheScreen()
+  })
+
+  it('lists members offline, and says that the code needs a connection', async () => {
+    await openApp(server, { as: 'tlc', url: '/profile' })
+    server.isOffline = true
+    await press(/Members/)
+    expect(screen.getByText(/Check your connection/)).toBeOnTheScreen()
+    expect(screen.getByText('Lineman, Crew 2 · Last synced 3 h ago')).toBeOnTheScreen()
+  })
+
+  it('is closed to other roles', async () => {
+    await openApp(server, { as: 'inspector', url: '/team' })
+    expect(screen.getByText('Coordinators manage members')).toBeOnTheScreen()
+    expect(server.requests.map(request => request.route)).not.toContain('GET /companies/invite')
+  })
+
+  it('sends only the field that changed, and shows it in the list', async () => {
+    await openApp(server, { as: 'tlc', url: '/team' })
+    await press(/Contractor A/)
+    await typeInto('Crew', 'Crew 7')
+    await press('Save')
+    await wait()
+    expect(sent('PATCH')).toMatchObject([{ body: { crew: 'Crew 7' } }])
+    expect(sent('PATCH')[0].body).not.toHaveProperty('role')
+    expect(screen.getByText(/^Contractor, Crew 7/)).toBeOnTheScreen()
+  })
+
+  it('warns of the last sync, open repairs and unsent work before a removal or a loss of repairs', async () => {
+    await openApp(server, { as: 'tlc', url: '/team' })
+    await press(/Lineman A/)
+    await press(/^Inspector/, 'radio')
+    await press('Save')
+    expect(screen.getByText(/^Last synced 3 h ago\. 1 unfinished repair will go back to Open\./)).toBeOnTheScreen()
+    await press('Cancel')
+    expect(sent('PATCH')).toEqual([])
+
+    await press('Remove')
+    expect(screen.getByText(/Work not yet sent from their phone will be lost/)).toBeOnTheScreen()
+    await press('Remove member')
+    await wait()
+    expect(screen.getByText('3 members')).toBeOnTheScreen()
+  })
+
+  it('offers no way to demote or remove the last coordinator', async () => {
+    await openApp(server, { as: 'tlc', url: `/team/${server.members.tlc.id}` })
+    expect(screen.getByRole('radio', { name: /^Lineman/ })).toBeDisabled()
+    expect(screen.queryByRole('button', { name: 'Remove' })).toBeNull()
+  })
+})
