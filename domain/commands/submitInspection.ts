@@ -19,7 +19,7 @@ const findingSchema = z.object({
 const schema = z
   .object({
     asset: assetRefSchema,
-    findings: z.array(findingSchema),
+    findings: listSchema(findingSchema, Object.values(CHECKLISTS).flat().length, 'findings'),
     hazards: listSchema(hazardSchema, LIMITS.hazardsPerInspection, 'hazards'),
     position: fixSchema.nullable(),
     startedAt: timeSchema
