@@ -5,7 +5,7 @@ import { addLine, serverRecords } from './support/records'
 import { button, shown } from './support/screen'
 
 const at = ({ lat, lon }) => ({ geolocation: { latitude: lat, longitude: lon }, permissions: ['geolocation'] })
-const waysDrawn = async page => (await renderedOn(page, ['route-road', 'route-direct'])).map(each => each.way).sort()
+const waysDrawn = async page => (await renderedOn(page, ['route-road', 'route-direct'])).map(each => each.way)
 const roadsDrawn = async page => (await renderedOn(page, ['roads'])).length
 
 test('check 9: directions show a route with distance and ETA, and the straight line offline', async ({

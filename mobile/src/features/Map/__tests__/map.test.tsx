@@ -105,7 +105,7 @@ it('asks the backend for tiles with the session, and for the same ones after a r
   }
   server.routes['GET /tiles'] = () => ({ tileSet })
   await openApp(server, { as: 'lineman', url: '/map' })
-  expect(TransformRequestManager.addHeader).toHaveBeenCalledWith(expect.objectContaining({ value: 'Bearer token' }))
+  expect(TransformRequestManager.addHeader.mock.lastCall).toMatchObject([{ value: 'Bearer token' }])
 
   server.isOffline = true
   await openApp(server, { as: 'lineman', url: '/map' })
