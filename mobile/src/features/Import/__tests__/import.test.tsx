@@ -49,6 +49,12 @@ async function openImport(answer, size = 3) {
   return server
 }
 
+/** The request starts only once the press has been drawn. */
+async function pressAndRead(name, role) {
+  await press(name, role)
+  await wait()
+}
+
 describe('the screen', () => {
   test('corrects a column, asks for what is missing, and saves only on confirmation', async () => {
     const server = await openImport(query =>
@@ -60,12 +66,12 @@ describe('the screen', () => {
           }
         : { ...EMPTY, obstacle: 'Row 3: Duplicate pole number.' }
     )
-    await press('Choose file')
+    await pressAndRead('Choose file')
     expect(screen.getByText('Row 3: Duplicate pole number.')).toBeOnTheScreen()
     expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled()
 
     await press(/^Pole number/)
-    await press('Tag', 'radio')
+    await pressAndRead('Tag', 'radio')
     expect(screen.getByText('Row 7')).toBeOnTheScreen()
     await press('Import 2 poles')
     expect(screen.getByText('Enter a name.')).toBeOnTheScreen()
@@ -87,16 +93,16 @@ describe('the screen', () => {
   test('says why a file was not read, and tries again after a lost connection', async () => {
     const server = await openImport(() => Promise.reject(new Refusal('bad_file', { message: 'This file is empty.' })))
     server.isOffline = true
-    await press('Choose file')
+    await pressAndRead('Choose file')
     expect(screen.getByText(/cannot be reached/)).toBeOnTheScreen()
     server.isOffline = false
-    await press('Try again')
+    await pressAndRead('Try again')
     expect(screen.getByText('This file is empty.')).toBeOnTheScreen()
   })
 
   test('refuses a file over the limit without sending it', async () => {
     const server = await openImport(() => EMPTY, IMPORT_LIMITS.bytes + 1)
-    await press('Choose file')
+    await pressAndRead('Choose file')
     expect(screen.getByText(/limit of 25 MB/)).toBeOnTheScreen()
     expect(server.requests.map(request => request.route)).not.toContain('POST /imports/preview')
   })
