@@ -1,10 +1,10 @@
 import { Button } from '@components/Button'
 import { EmptyState } from '@components/EmptyState'
+import { LongList } from '@components/LongList'
 import { Notice } from '@components/Notice'
 import { Screen } from '@components/Screen'
 import { useNow } from '@hooks/useNow'
 import { useSyncSummary } from '@hooks/useSyncSummary'
-import { FlashList } from '@shopify/flash-list'
 import { useSyncStatus } from '@stores/syncStatus'
 import { formatMoment } from '@utils/formatTime'
 
@@ -32,7 +32,7 @@ export function SyncStatusScreen() {
           title="Nothing is waiting"
         />
       ) : (
-        <FlashList
+        <LongList
           data={backlog}
           keyExtractor={item => item.key}
           renderItem={({ item }) => <BacklogRow item={item} />}
