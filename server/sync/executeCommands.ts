@@ -1,9 +1,10 @@
-import { isKnownCommand, parseInput, runCommand, type CommandType } from '@pli/domain/commands/index'
+import { isKnownCommand, runCommand } from '@pli/domain/commands/index'
 import { Refusal } from '@pli/domain/errors'
 import type { CommandResult, Envelope, Owner } from '@pli/domain/protocol'
 
 import { dialectOf } from '../database/dialects'
 import type { Database } from '../database/schema'
+import { parseInputs } from './parseInputs'
 import { readActor, runBatch, type AppliedCommand } from './runBatch'
 import { withCompanyLock } from './withCompanyLock'
 
@@ -32,13 +33,7 @@ export function executeCommands(
   envelopes: readonly Envelope[]
 ): Promise<CommandResult[]> {
   const clockOffset = now - sentAt
-  const inputs = new Map<Envelope, unknown>()
-
-  function inputOf(envelope: Envelope, type: CommandType): unknown {
-    if (!inputs.has(envelope)) inputs.set(envelope, parseInput(type, envelope.input))
-
-    return inputs.get(envelope)
-  }
+  const inputs = parseInputs(envelopes)
 
   return withCompanyLock(database, companyId, async (transaction, counters) => {
     const actor = await readActor(transaction, companyId, userId)
@@ -56,7 +51,8 @@ export function executeCommands(
         if (remembered) return { counter: remembered.counter, id, outcome: 'applied' }
         if (!isKnownCommand(envelope)) return { id, outcome: 'unsupported' }
 
-        const input = inputOf(envelope, envelope.type)
+        const { error, input } = inputs.get(envelope)!
+        if (error) throw error
         const at = Math.max(0, Math.min(madeAt + clockOffset, now))
         const counter = batch.apply((records, version) =>
           runCommand(envelope.type, input, {

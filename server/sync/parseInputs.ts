@@ -1,0 +1,29 @@
+import { COMMANDS, isKnownCommand, parseInput } from '@pli/domain/commands/index'
+import { Refusal } from '@pli/domain/errors'
+import type { Envelope } from '@pli/domain/protocol'
+import * as z from 'zod'
+
+/** Naming what is wrong means listing all of it, and one request has room for millions of faults. */
+const MOST_EXPLAINED = 10
+
+type Parsed = { error?: unknown; input?: unknown }
+
+/** The cleaned input of each known command, or why there is none. */
+export function parseInputs(envelopes: readonly Envelope[]): Map<Envelope, Parsed> {
+  let failures = 0
+
+  return new Map(
+    envelopes.filter(isKnownCommand).map((envelope): [Envelope, Parsed] => {
+      const { input, type } = envelope
+      try {
+        if (failures >= MOST_EXPLAINED && !z.validate(COMMANDS[type].schema, input)) throw new Refusal('invalid')
+
+        return [envelope, { input: parseInput(type, input) }]
+      } catch (error) {
+        failures++
+
+        return [envelope, { error }]
+      }
+    })
+  )
+}
