@@ -37,6 +37,13 @@ test('on a drive, distances and the nearest order follow the user, and no ping l
     await button(page, 'Agree and turn on').click()
     await expect(shown(page, '1 ping')).toBeVisible()
     await expect(shown(page, 'Background tracking needs the phone app')).toBeVisible()
+  })
+
+  await test.step('a revoked permission is named, and tracking resumes once it is back', async () => {
+    await page.context().clearPermissions()
+    await expect(page.getByRole('heading', { name: 'Location not allowed' })).toBeVisible()
+    await page.context().grantPermissions(['geolocation'])
+    await expect(page.getByRole('heading', { name: /^Tracking · / })).toBeVisible()
     await button(page, 'Back').click()
   })
 

@@ -2,7 +2,7 @@ import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native'
 
 import { phone } from './phone'
 
-const listeners = new Set()
+const listeners = { blur: new Set(), change: new Set(), focus: new Set(), memoryWarning: new Set() }
 
 /** Puts React Native's own system calls on the fake phone. Call it once in each process, before the app's code. */
 export function connectSystem() {
@@ -11,10 +11,10 @@ export function connectSystem() {
     configurable: true,
     get: () => (phone.isOnScreen ? 'active' : 'background')
   })
-  AppState.addEventListener = (_, listener) => {
-    listeners.add(listener)
+  AppState.addEventListener = (event, listener) => {
+    listeners[event].add(listener)
 
-    return { remove: () => listeners.delete(listener) }
+    return { remove: () => listeners[event].delete(listener) }
   }
   PermissionsAndroid.check = async () => phone.notice === 'granted'
   PermissionsAndroid.request = async () => {
@@ -36,7 +36,14 @@ export function settle() {
 
 export async function setOnScreen(isOnScreen) {
   phone.isOnScreen = isOnScreen
-  for (const listener of new Set(listeners)) listener(AppState.currentState)
+  for (const listener of new Set(listeners.change)) listener(AppState.currentState)
+  await settle()
+}
+
+/** Android's quick settings take only the focus. iOS's Control Centre makes the app inactive and active again. */
+export async function changeQuickSettings(changes) {
+  Object.assign(phone, changes)
+  for (const listener of new Set(listeners[Platform.OS === 'android' ? 'focus' : 'change'])) listener('active')
   await settle()
 }
 

@@ -1,7 +1,7 @@
 import type { Fix } from '@pli/domain/geo'
 import { SECOND } from '@pli/domain/time'
 import * as Location from 'expo-location'
-import { Linking, Platform } from 'react-native'
+import { AppState, Linking, Platform } from 'react-native'
 
 import type { LocationAccess } from './locationAccess'
 
@@ -22,6 +22,11 @@ export async function readLocationAccess(): Promise<LocationAccess> {
     isServiceOn,
     permission: status
   }
+}
+
+/** Android's quick settings switch location without the app ever leaving the front. */
+export function onAccessMayHaveChanged(listener: () => void): void {
+  if (Platform.OS === 'android') AppState.addEventListener('focus', listener)
 }
 
 export async function requestLocationPermission(): Promise<void> {

@@ -22,6 +22,15 @@ export async function readLocationAccess(): Promise<LocationAccess> {
   return { canAsk: permission === 'undetermined', isApproximate: false, isServiceOn: true, permission }
 }
 
+export function onAccessMayHaveChanged(listener: () => void): void {
+  void navigator.permissions.query({ name: 'geolocation' }).then(status => {
+    status.addEventListener('change', () => {
+      answer = 'undetermined'
+      listener()
+    })
+  })
+}
+
 export async function requestLocationPermission(): Promise<void> {
   answer = await new Promise(resolve => {
     navigator.geolocation.getCurrentPosition(

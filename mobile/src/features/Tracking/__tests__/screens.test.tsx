@@ -10,7 +10,7 @@ import { Platform } from 'react-native'
 import { happen } from '../../../../jest/location/happen'
 import { ACCOUNT, drive, north } from '../../../../jest/location/journeys'
 import { phone, receive, resetPhone } from '../../../../jest/location/phone'
-import { changeSettings, settle } from '../../../../jest/location/system'
+import { changeQuickSettings, changeSettings, settle } from '../../../../jest/location/system'
 import { Consent } from '../Consent'
 import { LocationScreen } from '../LocationScreen'
 import { TrackingChip } from '../TrackingChip'
@@ -142,6 +142,16 @@ it.each([
   await press('Open Settings')
   expect(phone.prompts.at(-1)).toBe(page)
   await happen(() => changeSettings(cure).then(() => drive(2, 9000)))
+  expectState(/^Tracking · /)
+})
+
+it('follows location being switched off and on without leaving the app', async () => {
+  await startTracking()
+  phone.task.isRunning = false
+  await happen(() => changeQuickSettings({ isServiceOn: false }))
+  expectState('Location services off')
+
+  await happen(() => changeQuickSettings({ isServiceOn: true }).then(() => drive(2)))
   expectState(/^Tracking · /)
 })
 

@@ -1,5 +1,6 @@
+import { onAccessMayHaveChanged } from '@device/location'
 import { defineLocationTask } from '@device/locationTask'
-import { forgetPosition } from '@stores/position'
+import { forgetPosition, refreshAccess, usePositionStore } from '@stores/position'
 import { useSession } from '@stores/session'
 import { changeTracking, useTracking } from '@stores/tracking'
 import { AppState } from 'react-native'
@@ -39,5 +40,9 @@ export function superviseTracking(): void {
   })
   AppState.addEventListener('change', state => {
     if (state === 'active' && known !== undefined) void reconcileTracking()
+  })
+  onAccessMayHaveChanged(() => void refreshAccess())
+  usePositionStore.subscribe(({ access }, before) => {
+    if (known && before.access && access !== before.access) void reconcileTracking()
   })
 }
