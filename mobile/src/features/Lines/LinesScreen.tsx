@@ -20,14 +20,15 @@ import { useState } from 'react'
 import { LineRow } from './LineRow'
 import { SubstationRow } from './SubstationRow'
 import { liveByName, matching } from './useCases/findByName'
+import { useWhileFocused } from './useWhileFocused'
 
 type Shelf = 'lines' | 'mine' | 'substations'
 
 export function LinesScreen() {
   const me = useMe()
   const [canEdit, canInspect] = [useCan('editAssets'), useCan('inspect')]
-  const lines = liveByName(useAllRecords('lines'))
-  const substations = liveByName(useAllRecords('substations'))
+  const lines = liveByName(useWhileFocused(useAllRecords('lines')))
+  const substations = liveByName(useWhileFocused(useAllRecords('substations')))
   const [chosenShelf, setShelf] = useState<Shelf>('mine')
   const [search, setSearch] = useState('')
   const [ticked, setTicked] = useState<string[]>()
