@@ -278,6 +278,19 @@ test('after a restore, phones send again what was lost, in whatever order they c
   expect(restored.photos.map(photo => photo.isUploaded)).toEqual([true, true])
 })
 
+test('a photo that follows its command by weeks is still kept for a restore', async () => {
+  await inspect({ photos: [inspector.newPhoto()] })
+  await inspector.syncRecords()
+  world.pass(20 * DAY)
+  await world.backUp()
+  await inspector.sync()
+  await world.restore()
+  inspector.token = await world.signIn(inspector.user)
+  await inspector.sync()
+
+  expect((await truth()).photos).toMatchObject([{ isUploaded: true }])
+})
+
 test('a long log is folded into the buckets without loss, wherever the app dies', async () => {
   const { lineId } = firstPole(tlc)
   for (const batch of ['a', 'b', 'c', 'd', 'e', 'f']) {

@@ -10,6 +10,7 @@ export const RETRY_DELAYS = [2, 6, 18, 54, 162].map(seconds => seconds * SECOND)
 type Attempts = {
   failures: number
   message?: string
+  settledAt?: number
   /** The epoch in which the server took the file, or the user gave it up. */
   settledIn?: string | null
 }
@@ -54,11 +55,18 @@ export function openUploads(store: KeyValue, outbox: Outbox, currentEpoch: () =>
     return entry && (!unsent ? 'uploaded' : unsent.hasFailed ? 'failed' : 'pending')
   }
 
+  /** When the last of an acknowledged command reached the server: its files can follow it by weeks. */
+  function deliveredAt({ ack, attachments }: OutboxEntry): number {
+    return Math.max(ack!.at, ...attachments.map(file => attemptsOf(file.id).settledAt ?? 0))
+  }
+
   return {
+    deliveredAt,
     fail: (id: string, message: string): Promise<void> => save(id, { failures: attemptsOf(id).failures + 1, message }),
     forget: (ids: readonly string[]): Promise<void> => store.remove(ids.map(id => PREFIX + id)),
     reset: (id: string): Promise<void> => save(id, { failures: 0 }),
-    settle: (id: string, epoch: string | null): Promise<void> => save(id, { failures: 0, settledIn: epoch }),
+    settle: (id: string, epoch: string | null, at: number): Promise<void> =>
+      save(id, { failures: 0, settledAt: at, settledIn: epoch }),
     stateOf,
     unsent: (): UnsentFile[] => outbox.all().flatMap(unsentOf),
     unsentOf

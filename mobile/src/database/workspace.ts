@@ -137,7 +137,7 @@ export async function openWorkspace(owner: WorkspaceOwner, platform: Platform) {
   }
 
   async function giveUpUpload(id: string): Promise<void> {
-    await uploads.settle(id, confirmed.epoch())
+    await uploads.settle(id, confirmed.epoch(), platform.now())
     deliveryChanged.emit()
   }
 

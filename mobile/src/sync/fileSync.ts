@@ -56,7 +56,7 @@ export function createFileSync(
 
       return true
     }
-    await uploads.settle(id, epoch)
+    await uploads.settle(id, epoch, workspace.now())
 
     return true
   }

@@ -16,7 +16,7 @@ function pruneOutbox(workspace: Workspace): Promise<void> {
     .filter((entry, newer) => {
       files += entry.attachments.length
 
-      return entry.ack!.at < oldest || newer >= KEEP_DELIVERED.commands || files > KEEP_DELIVERED.files
+      return uploads.deliveredAt(entry) < oldest || newer >= KEEP_DELIVERED.commands || files > KEEP_DELIVERED.files
     })
 
   return workspace.drop(spent)
