@@ -1,6 +1,7 @@
 import { Block } from '@components/Block'
 import { EmptyState } from '@components/EmptyState'
 import { ListRow } from '@components/ListRow'
+import { LongList } from '@components/LongList'
 import { SearchField } from '@components/SearchField'
 import { Sheet } from '@components/Sheet'
 import type { LiveRecords } from '@database/liveRecords'
@@ -12,7 +13,6 @@ import { ROLE_LABELS } from '@pli/domain/labels'
 import type { Member, Repair } from '@pli/domain/records'
 import { isInField, takesRepairs } from '@pli/domain/repairs/status'
 import { foldText } from '@pli/domain/text'
-import { FlashList } from '@shopify/flash-list'
 import { askToConfirm, showToast } from '@stores/overlays'
 import { formatCount } from '@utils/formatCount'
 import { formatAgo } from '@utils/formatTime'
@@ -92,11 +92,10 @@ export function AssignSheet({ onAssigned, onClose, repairs }: AssignSheetProps) 
           <Block>
             <SearchField label="Search by name or crew" onChangeText={setSearch} value={search} />
           </Block>
-          <FlashList
+          <LongList
             data={candidates.filter(({ member }) =>
               foldText(joinFacts(member.name, member.crew)).includes(foldText(search.trim()))
             )}
-            keyboardShouldPersistTaps="handled"
             keyExtractor={({ member }) => member.id}
             ListEmptyComponent={<EmptyState title="Nobody matches" />}
             renderItem={({ item }) => rowOf(item)}

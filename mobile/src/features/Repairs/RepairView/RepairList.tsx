@@ -1,7 +1,8 @@
 import { Button } from '@components/Button'
+import { LongList } from '@components/LongList'
 import { colors, sizes, space } from '@constants/theme'
 import type { Repair } from '@pli/domain/records'
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import type { FlashListRef } from '@shopify/flash-list'
 import { useEffect, useRef, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -48,10 +49,9 @@ export function RepairList({ empty, filterKey, now, onAssign, onOpen, openId, se
 
   return (
     <View {...touchProps} style={styles.fill} testID="repair-list">
-      <FlashList
+      <LongList
         contentContainerStyle={styles.content}
         data={rows}
-        keyboardShouldPersistTaps="handled"
         keyExtractor={row => row.id}
         ListEmptyComponent={empty}
         maintainVisibleContentPosition={KEEP_NO_ANCHOR}

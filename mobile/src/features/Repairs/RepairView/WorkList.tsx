@@ -1,7 +1,6 @@
 import { PositionPrompt } from '@components/PositionPrompt'
 import { Header } from '@components/Screen/Header'
 import { SearchField } from '@components/SearchField'
-import { SyncBanner } from '@components/SyncBanner'
 import { Tile } from '@components/Tile'
 import { colors, sizes } from '@constants/theme'
 import { useAction } from '@hooks/useAction'
@@ -29,6 +28,7 @@ import { MoreSheet } from './MoreSheet'
 import { QueueTabs } from './QueueTabs'
 import { RepairList } from './RepairList'
 import { RepairsMap } from './RepairsMap'
+import { SteadyBanner } from './SteadyBanner'
 
 type WorkListProps = {
   filter: RepairFilter
@@ -91,7 +91,7 @@ export function WorkList({ filter, onChange, onOpen, openId }: WorkListProps) {
   return (
     <>
       <Header actions={tiles} title="Repairs" />
-      <SyncBanner />
+      <SteadyBanner key={key} />
       {hasSearch && (
         <SearchField
           autoFocus={isSearching}

@@ -1,0 +1,157 @@
+import { DAY } from '@pli/domain/time'
+import Papa from 'papaparse'
+
+import { startRepairServer } from '../../../../jest/repairs'
+import { DEFAULT_FILTER, filterFromParams, filterToParams } from '../query/filter'
+import { openRepairQuery } from '../query/repairQuery'
+import { backlogOf } from '../utils/backlog'
+import { likenessOf, workNearby } from '../utils/relatedWork'
+import { repairsCsv } from '../utils/repairsCsv'
+
+function ask(server, filter = {}, { as = server.members.tlc, position = null } = {}) {
+  const feed = { announce: null, revision: 0 }
+  const all = jest.fn(server.records.all)
+  const source = { ...server.records, all, revision: () => feed.revision, subscribe: to => (feed.announce = to) }
+  const viewer = { ...as, now: Date.now() }
+  const query = openRepairQuery(source, {
+    filter: { ...DEFAULT_FILTER, queue: 'history', ...filter },
+    position,
+    viewer
+  })
+  query.subscribe(() => undefined)
+
+  function announce(id) {
+    feed.revision++
+    feed.announce(new Map([['repairs', new Set([id])]]))
+  }
+
+  return { all, announce, poles: () => query.read().repairs.map(repair => repair.assetName), read: query.read }
+}
+
+it('counts each queue of the role, and the red badges', () => {
+  const server = startRepairServer()
+  server.report('1', { madeAt: Date.now() - 2 * DAY, severity: 'critical' })
+  server.assign(server.report('2'))
+  server.finish(server.report('3'))
+  server.close(server.report('4'))
+
+  expect(ask(server).read().counts).toEqual({
+    alerts: 1,
+    all: 3,
+    assign: 1,
+    closed: 1,
+    field: 1,
+    history: 4,
+    overdue: 1,
+    verify: 1
+  })
+  expect(ask(server, { queue: 'verify' }, { as: server.members.lineman }).poles()).toEqual(['2', '3'])
+})
+
+it.each([
+  ['41', ['41', '041A']],
+  ['POLE 41', ['41']],
+  ['r-2', ['141']],
+  ['cote-nord érodé', ['410']],
+  ['(', []]
+])('searches for %s', (search, poles) => {
+  const numbers = ['41', '141', '410', '041A']
+  const server = startRepairServer(numbers)
+  for (const number of numbers) server.report(number, { description: number === '410' ? 'Erode' : '' })
+
+  expect(ask(server, { search, sort: 'line' }).poles()).toEqual(poles)
+})
+
+it('sorts four ways, and filters by distance only with a position', () => {
+  const server = startRepairServer()
+  server.report('3', { madeAt: Date.now() - 3 * DAY })
+  server.report('1', { madeAt: Date.now() - 2 * DAY })
+  server.report('2', { madeAt: Date.now() - DAY, severity: 'critical' })
+  const here = { position: { lat: 50.006, lon: 11 } }
+
+  expect(ask(server).poles()).toEqual(['2', '3', '1'])
+  expect(ask(server, { sort: 'oldest' }).poles()).toEqual(['3', '1', '2'])
+  expect(ask(server, { sort: 'line' }).poles()).toEqual(['1', '2', '3'])
+  expect(ask(server, { sort: 'nearest' }, here).poles()).toEqual(['3', '2', '1'])
+  expect(ask(server, { withinM: 400 }, here).poles()).toEqual(['2', '3'])
+  expect(ask(server, { withinM: 400 }).poles()).toHaveLength(3)
+})
+
+it('lists a substation’s repair under the line that ends there', () => {
+  const server = startRepairServer()
+  server.put('lines', { ...server.records.get('lines', server.lineId), endSubstationId: 'north' })
+  for (const site of ['north', 'south']) {
+    server.put('repairs', {
+      ...server.get(server.report('1')),
+      assetId: site,
+      assetName: site,
+      assetType: 'substation',
+      lineId: null
+    })
+  }
+  server.report('4')
+
+  expect(ask(server, { lines: [server.lineId], sort: 'line' }).poles()).toEqual(['4', 'north'])
+})
+
+it('takes in a changed repair without reading the rest, and agrees with a fresh answer', () => {
+  const server = startRepairServer()
+  const ids = ['1', '2', '3'].map(number => server.report(number))
+  const live = ask(server, { queue: 'all' })
+  live.read()
+  live.all.mockClear()
+
+  for (const change of [
+    () => server.finish(ids[0]),
+    () => server.close(ids[1]),
+    () => server.report('4', { severity: 'critical' })
+  ]) {
+    live.announce(change())
+    expect(live.read()).toEqual(ask(server, { queue: 'all' }).read())
+  }
+  expect(live.all).not.toHaveBeenCalled()
+})
+
+it('carries a filter through the address, and drops what it cannot use', () => {
+  const filter = { ...DEFAULT_FILTER, age: 'week', lines: ['a', 'b'], queue: 'verify', search: 'a,b', withinM: 5000 }
+
+  expect(filterFromParams(filterToParams(filter))).toEqual(filter)
+  expect(filterFromParams({ queue: 'constructor', sort: 'x', status: 'lost', within: '-1' })).toEqual(DEFAULT_FILTER)
+})
+
+it('tells a repeat from a defect that came back, and finds work nearby', () => {
+  const server = startRepairServer()
+  const closed = server.get(server.close(server.report('1')))
+  const [back, again] = [1, 2].map(days => server.get(server.report('1', { madeAt: Date.now() + days * DAY })))
+  const other = server.get(server.report('1', { type: 'vegetation' }))
+  server.report('2')
+  server.report('4')
+
+  expect([closed, again, other].map(each => likenessOf(back, each))).toEqual(['recurrence', 'repeat', null])
+  expect(workNearby(server.records, back).map(near => near.repair.assetName)).toEqual(['2'])
+})
+
+it('gives the backlog by age and the median time to close', () => {
+  const repair = (age, verifiedAt = null) => ({ createdAt: (100 - age) * DAY, severity: 'major', verifiedAt })
+  const repairs = [repair(0), repair(7), repair(95), repair(2, 100 * DAY), repair(6, 100 * DAY)]
+
+  expect(backlogOf(repairs, 100 * DAY)).toMatchObject({
+    critical: { medianToClose: null },
+    major: { byAge: { month: 1, older: 1, quarter: 0, week: 1 }, medianToClose: 4 * DAY }
+  })
+})
+
+it('exports people and dates, and keeps a formula of several lines as text', () => {
+  const server = startRepairServer(['007'])
+  const repair = server.get(server.close(server.report('007', { description: '=1+1\n"two", three' })))
+  const [row] = Papa.parse(repairsCsv(server.records, [repair]), { header: true }).data
+
+  expect(row).toMatchObject({
+    Asset: 'Pole 007',
+    'Done by': 'Lineman A',
+    'Finding note': `'=1+1\n"two", three`,
+    'Found by': 'Inspector A',
+    Verified: expect.stringMatching(/^\d{4}-\d\d-\d\d \d\d:\d\d$/),
+    'Verified by': 'Coordinator A'
+  })
+})

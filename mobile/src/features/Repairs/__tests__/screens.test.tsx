@@ -1,0 +1,117 @@
+import { DAY } from '@pli/domain/time'
+import { fireEvent, screen } from '@testing-library/react-native'
+import { openURL } from 'expo-linking'
+
+import { happen, openApp, press, syncNow, typeInto, wait, workspace } from '../../../../jest/openApp'
+import { startRepairServer } from '../../../../jest/repairs'
+
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn(async () => true) }))
+
+const REPAIRS = { url: '/repairs' }
+
+function listed() {
+  return screen.queryAllByTestId('repair-row').map(row => row.props['aria-label'].split(' ')[1])
+}
+
+it('holds the rows through a sync, until the user updates the list', async () => {
+  const server = startRepairServer()
+  const first = server.assign(server.report('1', { madeAt: Date.now() - DAY }))
+  server.assign(server.report('2'))
+  await openApp(server, { ...REPAIRS, as: 'lineman' })
+  server.assign(first, server.members.contractor)
+  server.assign(server.report('3', { severity: 'critical' }))
+  await syncNow()
+
+  expect(listed()).toEqual(['1', '2', '3'])
+  expect(screen.getByText(/^Contractor A/)).toBeOnTheScreen()
+  await press('Update list')
+  expect(listed().sort()).toEqual(['2', '3'])
+})
+
+it('says whether a change has reached the office, and keeps a typed note through a kill', async () => {
+  const server = startRepairServer()
+  const id = server.assign(server.report('1'))
+  await openApp(server, { ...REPAIRS, as: 'lineman' })
+  server.isOffline = true
+  await press('Start')
+  expect(screen.getByText('Not sent')).toBeOnTheScreen()
+  server.isOffline = false
+  await syncNow()
+  expect(screen.getByText('Sent')).toBeOnTheScreen()
+
+  await press('Mark done')
+  await typeInto('What was done', 'Backfilled')
+  await openApp(server, { as: 'lineman', url: `/repair/${id}/done` })
+  await press('Mark done')
+  await syncNow()
+  expect(server.get(id)).toMatchObject({ doneNote: 'Backfilled', status: 'done' })
+})
+
+it('offers a call when a critical finding has not left the phone', async () => {
+  const server = startRepairServer()
+  await openApp(server, { ...REPAIRS, as: 'inspector' })
+  server.isOffline = true
+  await happen(() => workspace().issue('reportHazard', server.hazardAt('1', { severity: 'critical' })))
+  await wait()
+
+  expect(screen.getByText('This critical finding has not left this device')).toBeOnTheScreen()
+  await press('Call a coordinator')
+  expect(openURL).toHaveBeenCalledWith('tel:+18145550101')
+})
+
+it('assigns a selection, from a picker that shows crew and load', async () => {
+  const server = startRepairServer()
+  const mate = server.addMember('lineman', { crew: 'Crew 2', name: 'Lineman B' })
+  server.assign(server.report('4'), mate)
+  const ids = ['1', '2', '3'].map(number => server.report(number))
+  await openApp(server, { ...REPAIRS, as: 'tlc' })
+  await press('Select')
+  await press(/^Select Pole 1/, 'checkbox')
+  await press(/^Select Pole 3/, 'checkbox')
+  await press('Assign 2 selected')
+  expect(screen.getByRole('button', { name: 'Lineman B' })).toHaveTextContent(/Crew 2 · never synced1 open job/)
+  await press('Lineman B')
+  await press('Assign 2 repairs')
+  await syncNow()
+
+  expect(ids.map(id => server.get(id).assigneeId)).toEqual([mate.id, null, mate.id])
+  expect(listed()).toEqual(['2'])
+})
+
+it('puts a job on hold, and moves its due date only with a reason', async () => {
+  const server = startRepairServer()
+  const id = server.report('1')
+  await openApp(server, { as: 'tlc', url: `/repair/${id}` })
+  await press('Put on hold')
+  await press('Parts', 'radio')
+  fireEvent.press(screen.getAllByRole('button', { name: 'Put on hold' }).at(-1))
+  await wait()
+  expect(screen.getByText('On hold: parts')).toBeOnTheScreen()
+
+  await press(/^Due date/)
+  await typeInto('Due by the end of', '2031-05-04')
+  await press('Change due date')
+  expect(screen.getByText('Give a reason.')).toBeOnTheScreen()
+  await typeInto('Why it changes', 'Outage window')
+  await press('Change due date')
+  await syncNow()
+  expect(server.get(id)).toMatchObject({ dueAt: new Date(2031, 4, 5).getTime() - 1, holdReason: 'parts' })
+})
+
+it('filters the list from a bar of the backlog, and sets the days to repair', async () => {
+  const server = startRepairServer()
+  server.report('1')
+  server.assign(server.report('2', { madeAt: Date.now() - 40 * DAY }))
+  await openApp(server, { ...REPAIRS, as: 'tlc' })
+  await press('More')
+  await press(/^Backlog/)
+  await press('Major, 30 to 89 days: 1 repair')
+  expect(listed()).toEqual(['2'])
+
+  await press('More')
+  await press(/^Days to repair/)
+  await typeInto('Days for a major repair', '14')
+  await press('Save')
+  await syncNow()
+  expect(server.records.all('companies')).toMatchObject([{ criticalDays: 1, majorDays: 14 }])
+})
