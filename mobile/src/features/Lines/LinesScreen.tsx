@@ -3,6 +3,7 @@ import { Button } from '@components/Button'
 import { ButtonRow } from '@components/ButtonRow'
 import { CountTabs, type CountTab } from '@components/CountTabs'
 import { EmptyState } from '@components/EmptyState'
+import { LongList } from '@components/LongList'
 import { Screen } from '@components/Screen'
 import { SearchField } from '@components/SearchField'
 import { SyncBanner } from '@components/SyncBanner'
@@ -11,7 +12,6 @@ import { useAllRecords, useIsLoaded } from '@hooks/useRecords'
 import { useCan, useMe } from '@hooks/useWorkspace'
 import { LIMITS } from '@pli/domain/limits'
 import type { Line, Substation } from '@pli/domain/records'
-import { FlashList } from '@shopify/flash-list'
 import { showToast } from '@stores/overlays'
 import { formatCount } from '@utils/formatCount'
 import { router } from 'expo-router'
@@ -134,11 +134,10 @@ export function LinesScreen() {
       {shown.length === 0 ? (
         renderEmpty()
       ) : (
-        <FlashList
+        <LongList
           data={shown}
           extraData={selected}
           key={shelf}
-          keyboardShouldPersistTaps="handled"
           keyExtractor={asset => asset.id}
           maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) =>

@@ -3,6 +3,7 @@ import { ButtonRow } from '@components/ButtonRow'
 import { CountTabs } from '@components/CountTabs'
 import { EmptyState } from '@components/EmptyState'
 import { InspectionRow } from '@components/InspectionRow'
+import { LongList } from '@components/LongList'
 import { Notice } from '@components/Notice'
 import { RefusalNotice } from '@components/RefusalNotice'
 import { Screen } from '@components/Screen'
@@ -11,7 +12,6 @@ import { Tile } from '@components/Tile'
 import { useIsLoaded, useRecord, useRecordsWhere } from '@hooks/useRecords'
 import { useCan } from '@hooks/useWorkspace'
 import { isLive, type Hazard, type Inspection, type Pole } from '@pli/domain/records'
-import { FlashList } from '@shopify/flash-list'
 import { formatCount } from '@utils/formatCount'
 import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
@@ -130,7 +130,7 @@ export function LineDetailScreen({ documents, lineId }: LineDetailScreenProps) {
       subtitle={isCurrent ? `${line.voltageKv} kV · ${formatCount(poles.length, 'pole')}` : undefined}
       title={line?.name ?? inspections[0]?.lineName ?? 'Line'}
     >
-      <FlashList
+      <LongList
         data={isReordering ? poles : rows}
         extraData={isReordering}
         getItemType={row => ('position' in row ? 'pole' : 'worst' in row ? 'inspection' : 'hazard')}

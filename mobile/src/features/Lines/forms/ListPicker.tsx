@@ -1,9 +1,9 @@
 import { Block } from '@components/Block'
 import { ChoiceRow } from '@components/ChoiceRow'
+import { LongList } from '@components/LongList'
 import { PickerField } from '@components/PickerField'
 import { SearchField } from '@components/SearchField'
 import { Sheet } from '@components/Sheet'
-import { FlashList } from '@shopify/flash-list'
 import { useState } from 'react'
 
 import { matching } from '../useCases/findByName'
@@ -37,9 +37,8 @@ export function ListPicker({ hint, label, onChange, options, value }: ListPicker
           <Block>
             <SearchField label="Search" onChangeText={setSearch} value={search} />
           </Block>
-          <FlashList
+          <LongList
             data={matching(options, search, option => option.name)}
-            keyboardShouldPersistTaps="handled"
             keyExtractor={option => String(option.id)}
             maintainVisibleContentPosition={{ disabled: true }}
             renderItem={({ item }) => (
