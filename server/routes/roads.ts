@@ -6,7 +6,6 @@ import * as z from 'zod'
 import type { App } from '../http/types'
 import { openRoads } from '../roads/openRoads'
 import type { Services } from '../services'
-import { isDeployed } from '../settings'
 import { requireMember } from '../useCases/requireMember'
 
 const MAX_ZOOM = 24
@@ -28,12 +27,8 @@ const tileAddressSchema = z
   .refine(tile => Math.max(tile.x, tile.y) < 2 ** tile.z, 'This tile lies outside the world.')
 
 export async function roadRoutes(app: App, services: Services): Promise<void> {
-  const { log, settings } = services
-  const roads = await openRoads(settings)
+  const roads = await openRoads(services)
   app.addHook('onClose', () => roads.close())
-  if (isDeployed(settings) && (settings.ROADS_FILE ?? settings.TILES_FILE) && !settings.ROADS_COMPANIES) {
-    log.warn('Anyone who creates a company here can see the roads and tiles. ROADS_COMPANIES keeps them to yours.')
-  }
 
   // An operator's access tracks are private, so even tiles are only for members.
   async function roadsFor({ caller }: Pick<FastifyRequest, 'caller'>) {

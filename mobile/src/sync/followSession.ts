@@ -58,6 +58,7 @@ async function open(owner: WorkspaceOwner): Promise<void> {
   }
 
   const loop = startSyncLoop(workspace, transport, {
+    isOnScreen: () => AppState.currentState !== 'background',
     onActivity: activity => useSyncStatus.setState(activity),
     onRefused: refusal => onRefused(refusal, owner)
   })

@@ -5,6 +5,7 @@ import { Refusal } from '@pli/domain/errors'
 import { SECOND } from '@pli/domain/time'
 import type { SyncActivity } from '@stores/syncStatus'
 
+import { countBacklog } from './countBacklog'
 import { createFileSync } from './fileSync'
 import { createRecordSync } from './recordSync'
 import { tidyStores } from './tidyStores'
@@ -14,7 +15,12 @@ export const LAST_SYNC_KEY = 'last-sync'
 
 export type SyncLoop = { stop(): Promise<void>; syncNow: () => void }
 
-type Listeners = { onActivity(activity: Partial<SyncActivity>): void; onRefused(refusal: Refusal): void }
+type Listeners = {
+  /** Background location keeps the app awake all shift, which must not also keep the radio busy. */
+  isOnScreen?(): boolean
+  onActivity(activity: Partial<SyncActivity>): void
+  onRefused(refusal: Refusal): void
+}
 
 /** Runs a task on request, never twice at once. A request during a run brings one more run. */
 function createRunner(task: () => Promise<void>) {
@@ -101,7 +107,10 @@ export function startSyncLoop(workspace: Workspace, transport: Transport, listen
     }
   })
 
-  const interval = setInterval(records.request, SYNC_INTERVAL)
+  const interval = setInterval(() => {
+    const { waitingChanges, waitingFiles } = countBacklog(workspace)
+    if (listeners.isOnScreen?.() !== false || waitingChanges + waitingFiles > 0) records.request()
+  }, SYNC_INTERVAL)
   const unsubscribe = workspace.workAdded.subscribe(records.request)
   records.request()
 

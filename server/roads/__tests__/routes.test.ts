@@ -141,6 +141,15 @@ describe('by its settings', () => {
     expect((await theirs.send('GET', TILE)).status).toBe(204)
   })
 
+  it('keeps them to the first company when deployed, since anyone can create another', async () => {
+    const [ours, theirs] = [await start({ ROADS_FILE }), await server.createCompany('Other Power')]
+    await server.restart({ env: { PUBLIC_URL: 'https://lines.example.com', SMTP_URL: 'smtp://127.0.0.1:1' } })
+
+    expect(await theirs.call('GET', REVERSE)).toEqual({ address: null })
+    expect((await theirs.send('GET', TILE)).status).toBe(204)
+    expect(await ours.call('GET', REVERSE)).toEqual({ address: 'Mill Road' })
+  })
+
   it('gives the fixed route and address as the stand-in, or is unavailable', async () => {
     const tlc = await start({ DIRECTIONS: 'stand-in', ROADS_FILE })
     expect(await tlc.call('GET', ROUTE)).toEqual(await tlc.call('GET', '/route?from=1,2&to=3,4'))
