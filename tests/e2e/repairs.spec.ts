@@ -1,0 +1,208 @@
+import { readFile } from 'node:fs/promises'
+
+import AxeBuilder from '@axe-core/playwright'
+import { HOUR } from '@pli/domain/time'
+
+import { DESK, expect, test } from './support/fixtures'
+import { expectPinRating } from './support/map'
+import { companyWithRepairs, countTaps, rowOf, rows, takePhoto } from './support/repairs'
+import { button, field, openTab, shown } from './support/screen'
+
+const REPAIRS = { path: '/repairs' }
+
+test('check 7: a repair is assigned, started, and done only with evidence', async ({ openApp, server }) => {
+  const { expectStatuses, lineman, tlc } = await companyWithRepairs(server, 1)
+  const office = await openApp(tlc, REPAIRS)
+  await button(office, 'Assign').click()
+  await button(office, /^Lineman A/).click()
+  await expectStatuses(['assigned'])
+
+  const truck = await openApp(lineman, REPAIRS)
+  await button(truck, 'Start').click()
+  await expect(rowOf(truck, 1)).toContainText('In progress')
+  await button(truck, 'Mark done').click()
+  await field(truck, 'What was done').fill('   ')
+  await button(truck, 'Mark done').click()
+  await expect(shown(truck, 'Add a note or a photo of the repair.')).toBeVisible()
+  await expectStatuses(['in_progress'])
+  await field(truck, 'What was done').fill('Reset and backfilled')
+  await button(truck, 'Mark done').click()
+  await expect(rowOf(truck, 1)).toContainText('Done')
+  await expectStatuses(['done'])
+})
+
+test('check 8: verifying a repair closes it and turns its pin green', async ({ openApp, server }) => {
+  const { expectStatuses, finishAll, poleIds, tlc } = await companyWithRepairs(server, 2)
+  await finishAll()
+  const page = await openApp(tlc, { path: '/map' })
+  await expectPinRating(page, poleIds[0], 'critical')
+  await openTab(page, 'Repairs')
+  await page.getByRole('tab', { name: 'To verify' }).click()
+  await rowOf(page, 1).getByRole('button', { name: 'Review' }).click()
+  await expect(shown(page, 'Reset pole 1')).toBeVisible()
+
+  const taps = await countTaps(page)
+  await button(page, 'Verify and next').click()
+  await expect(shown(page, 'Reset pole 2')).toBeVisible()
+  await button(page, 'Verify').click()
+  await expect(page.getByRole('img', { name: 'Status: Verified' })).toBeVisible()
+  await expectStatuses(['verified', 'verified'])
+  expect(await taps(), 'one tap for each repair').toBe(2)
+
+  await button(page, 'Back').click()
+  await openTab(page, 'Map')
+  await expectPinRating(page, poleIds[0], 'ok')
+})
+
+test('from the list, starting takes 1 tap, done with a photo 4 and directions 1', async ({ openApp, server }) => {
+  const { assignAll, expectStatuses, lineman, repairs } = await companyWithRepairs(server, 2)
+  await assignAll()
+  const page = await openApp(lineman, REPAIRS)
+  await expect(rows(page)).toHaveCount(2)
+  const taps = await countTaps(page)
+  const SHUTTER = 1
+
+  await rowOf(page, 1).getByRole('button', { name: 'Start' }).click()
+  await expectStatuses(['in_progress', 'assigned'])
+  expect(await taps()).toBe(1)
+
+  await button(page, 'Mark done').click()
+  await takePhoto(page, button(page, 'Take photo'))
+  await expect(button(page, /^Repaired photo 1/)).toBeVisible()
+  await button(page, 'Mark done').click()
+  await expectStatuses(['done', 'assigned'])
+  expect((await repairs())[0].donePhotoIds).toHaveLength(1)
+  expect((await taps()) + SHUTTER).toBe(4)
+
+  await rowOf(page, 2).getByRole('button', { name: 'Directions' }).click()
+  await expect(page).toHaveURL(/\/directions\?/)
+  expect(await taps()).toBe(1)
+})
+
+test('a long filter mounts few rows, is kept, exported, and assigned in 3 taps', async ({ openApp, server }) => {
+  const { repairs, tlc } = await companyWithRepairs(server, 300)
+  const page = await openApp(tlc, { ...DESK, ...REPAIRS })
+  await button(page, 'Filter and sort').click()
+  await page.getByRole('checkbox', { name: 'Major' }).click()
+  await page.getByRole('checkbox', { name: 'Along the line' }).click()
+  await button(page, 'Show 299 repairs').click()
+  await expect(page).toHaveURL(/severity=major/)
+  await page.goto('/repairs')
+  await expect(button(page, 'Remove Major')).toBeVisible()
+
+  await rowOf(page, 2).hover()
+  await expect(async () => {
+    await page.mouse.wheel(0, 9000)
+    await expect(rowOf(page, 300)).toBeInViewport({ timeout: 500 })
+  }).toPass()
+  expect(await page.getByTestId('repair-row').count()).toBeLessThan(40)
+
+  const taps = await countTaps(page)
+  await button(page, 'Assign all 299').click()
+  await button(page, /^Lineman A/).click()
+  await button(page, 'Assign 299 repairs').click()
+  await expect.poll(async () => (await repairs()).filter(repair => repair.status === 'assigned').length).toBe(299)
+  expect(await taps()).toBe(3)
+
+  await page.goto('/repairs?severity=critical')
+  await expect(rowOf(page, 1)).toBeVisible()
+  const download = page.waitForEvent('download')
+  await button(page, 'Export as CSV').click()
+  const lines = (await readFile(await (await download).path(), 'utf8')).split('\r\n')
+  expect(lines).toEqual([
+    expect.stringMatching(/^\ufeffRepair,Status/),
+    expect.stringContaining(`"'=Split at the bolt"`)
+  ])
+})
+
+test('the red badge appears after 24 hours without a reload', async ({ openApp, server }) => {
+  const { tlc } = await companyWithRepairs(server, 2)
+  const page = await openApp(tlc, REPAIRS)
+  await page.clock.install({ time: Date.now() + 23 * HOUR })
+  await page.reload()
+  await expect(rowOf(page, 1)).toContainText('Open')
+
+  await page.clock.fastForward(HOUR + 60_000)
+  await expect(rowOf(page, 1)).toContainText('Unassigned 1 day')
+  await expect(rowOf(page, 2)).not.toContainText('Unassigned')
+  await expect(page.getByRole('img', { name: '1 over 24 h' })).toBeVisible()
+})
+
+test('the desk is worked by keyboard', async ({ openApp, server }) => {
+  const { expectStatuses, finishAll, tlc } = await companyWithRepairs(server, 3)
+  await finishAll()
+  const page = await openApp(tlc, { ...DESK, path: '/repairs?queue=verify&sort=line' })
+  const pane = page.getByRole('region', { name: 'Repair' })
+  await expect(rows(page)).toHaveCount(3)
+
+  for (const pole of [1, 2]) {
+    await page.keyboard.press('ArrowDown')
+    await expect(pane).toContainText(`Reset pole ${pole}`)
+  }
+  await expect(button(page, 'Verify and next')).toBeEnabled()
+  await page.keyboard.press('Control+Enter')
+  await expect(pane).toContainText('Reset pole 3')
+  await expectStatuses(['done', 'verified', 'done'])
+
+  await page.keyboard.press('/')
+  await expect(field(page, 'Search repairs')).toBeFocused()
+  await page.keyboard.type('POLE 1')
+  await expect(rows(page)).toHaveText([/Pole 1 ·/])
+})
+
+/** Doubles the type as a system setting does, leaving boxes and icons as they are. */
+function doubleText() {
+  const texts = [
+    ...document.querySelectorAll<HTMLElement>('[dir=auto]:not([data-doubled]), textarea:not([data-doubled])')
+  ]
+  const sizes = texts.map(text => [getComputedStyle(text).fontSize, getComputedStyle(text).lineHeight])
+  texts.forEach((text, at) => {
+    // Screen titles stop at one and a half times.
+    const scale = text.tagName === 'H1' ? 1.5 : 2
+    const [fontSize, lineHeight] = sizes[at].map(size => `${parseFloat(size) * scale}px`)
+    Object.assign(text.style, { fontSize, lineHeight })
+    text.dataset.doubled = ''
+  })
+}
+
+/** Text that runs off the side of the screen, outside the strips that scroll sideways. */
+function cutOffText() {
+  return [...document.querySelectorAll('[dir=auto]')]
+    .filter(text => text.checkVisibility() && !text.closest('[role=tablist], [aria-hidden=true]'))
+    .filter(text => text.getBoundingClientRect().right > innerWidth + 1)
+    .map(text => text.textContent)
+}
+
+test('the screens pass axe, and hold at 320 px with text at 200%', async ({ openApp, server }) => {
+  async function check(page, landmark) {
+    await expect(landmark).toBeInViewport()
+    const { violations } = await new AxeBuilder({ page }).analyze()
+    const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    expect.soft(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([])
+    await page.evaluate(doubleText)
+    expect.soft(await page.evaluate(cutOffText)).toEqual([])
+    await expect(landmark).toBeInViewport()
+  }
+  const small = { ...REPAIRS, viewport: { height: 640, width: 320 } }
+
+  const truck = await openApp(await server.enterSample('lineman'), small)
+  await check(truck, rows(truck).first())
+  await button(truck, 'Filter and sort').click()
+  await check(truck, button(truck, /^Show \d+ repair/))
+  await button(truck, 'Close').click()
+  await rows(truck).filter({ hasText: 'In progress' }).first().getByRole('button').first().click()
+  await check(truck, truck.getByRole('img', { name: /^Status/ }))
+  await button(truck, 'Mark done').click()
+  await check(truck, button(truck, 'Take photo'))
+
+  const office = await openApp(await server.enterSample('tlc'), small)
+  await check(office, rows(office).first())
+  await button(office, /^Assign all/).click()
+  await check(office, button(office, /^Contractor A/))
+
+  const desk = await openApp(await server.enterSample('tlc'), { ...DESK, path: '/repairs?queue=verify' })
+  await check(desk, shown(desk, 'Backlog'))
+  await desk.keyboard.press('ArrowDown')
+  await expect(button(desk, 'Verify and next')).toBeEnabled()
+  await check(desk, button(desk, 'Send back'))
+})
