@@ -1,6 +1,7 @@
 import { Block } from '@components/Block'
 import { EmptyState } from '@components/EmptyState'
 import { ListRow } from '@components/ListRow'
+import { LongList } from '@components/LongList'
 import { Screen } from '@components/Screen'
 import { SearchField } from '@components/SearchField'
 import { Section } from '@components/Section'
@@ -13,7 +14,6 @@ import { describeRole } from '@utils/describeRole'
 import { formatCount } from '@utils/formatCount'
 import { router } from 'expo-router'
 import { useEffect, useState } from 'react'
-import { FlatList } from 'react-native'
 
 import { CoordinatorsOnly } from './CoordinatorsOnly'
 import { describeLastSync } from './describeMember'
@@ -39,11 +39,9 @@ export function MembersScreen() {
 
   return (
     <Screen isScrollable={false} title="Members">
-      {/* In a browser, FlashList throws when a row goes just as it is measured, which is what a removal does here. */}
-      <FlatList
+      <LongList
         data={members.filter(member => foldText(`${member.name} ${describeRole(member)}`).includes(wanted))}
         extraData={now}
-        keyboardShouldPersistTaps="handled"
         keyExtractor={member => member.id}
         ListEmptyComponent={<EmptyState message="Search by name, role or crew." title="No member matches" />}
         ListHeaderComponent={
@@ -58,6 +56,7 @@ export function MembersScreen() {
             </Section>
           </>
         }
+        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
           <ListRow
             isStrong

@@ -1,9 +1,9 @@
 import { Block } from '@components/Block'
 import { EmptyState } from '@components/EmptyState'
 import { ListRow } from '@components/ListRow'
+import { LongList } from '@components/LongList'
 import { SearchField } from '@components/SearchField'
 import { Sheet } from '@components/Sheet'
-import { FlashList } from '@shopify/flash-list'
 import { useState } from 'react'
 
 import { searchCountries } from './countries'
@@ -24,10 +24,9 @@ export function CountrySheet({ chosen, onChoose, onClose }: CountrySheetProps) {
           value={search}
         />
       </Block>
-      <FlashList
+      <LongList
         data={searchCountries(search, chosen)}
         key={search}
-        keyboardShouldPersistTaps="handled"
         keyExtractor={country => country.code}
         ListEmptyComponent={
           <EmptyState message="Try its English name, or a code such as +49." title="No such country" />
