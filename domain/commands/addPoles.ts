@@ -1,9 +1,8 @@
 import * as z from 'zod'
 
-import { polesOfLine } from '../assets'
 import { childId } from '../ids'
 import { LIMITS } from '../limits'
-import { checkUniqueNumbers, positionsAfter } from '../poleRules'
+import { checkUniqueNumbers, livePoles, positionsAfter } from '../poleRules'
 import { defineCommand, findLive } from '../rules'
 import { addressSchema, idSchema, listSchema, placeSchema, poleNumberSchema } from '../schemas'
 
@@ -14,7 +13,7 @@ export const addPoles = defineCommand({
   right: 'editAssets',
   run(context, { afterPoleId, lineId, poles }) {
     findLive(context, 'lines', lineId)
-    const existing = polesOfLine(context.records, lineId)
+    const existing = livePoles(context, lineId)
     const positions = positionsAfter(context, existing, afterPoleId, poles.length)
     const added = poles.map(({ address, number, place }, index) => ({
       address: address || null,

@@ -1,8 +1,7 @@
 import * as z from 'zod'
 
-import { polesOfLine } from '../assets'
 import { LIMITS } from '../limits'
-import { checkUniqueNumbers } from '../poleRules'
+import { checkUniqueNumbers, livePoles } from '../poleRules'
 import { followAsset } from '../repairs/followAsset'
 import { defineCommand, findLive, withEdits } from '../rules'
 import { areDistinct, idSchema, listSchema } from '../schemas'
@@ -18,7 +17,7 @@ export const editPoles = defineCommand({
     const renumbered = poles.filter((_, index) => edits[index]!.changes.number !== undefined)
     const renumberedIds = new Set(renumbered.map(pole => pole.id))
     for (const lineId of new Set(renumbered.map(pole => pole.lineId))) {
-      const others = polesOfLine(context.records, lineId).filter(pole => !renumberedIds.has(pole.id))
+      const others = livePoles(context, lineId).filter(pole => !renumberedIds.has(pole.id))
       checkUniqueNumbers(
         context,
         others,

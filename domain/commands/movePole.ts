@@ -1,7 +1,6 @@
 import * as z from 'zod'
 
-import { polesOfLine } from '../assets'
-import { positionsAfter } from '../poleRules'
+import { livePoles, positionsAfter } from '../poleRules'
 import { defineCommand, findLive, withEdits } from '../rules'
 import { idSchema } from '../schemas'
 
@@ -9,7 +8,7 @@ export const movePole = defineCommand({
   right: 'editAssets',
   run(context, { afterPoleId, poleId }) {
     const pole = findLive(context, 'poles', poleId)
-    const others = polesOfLine(context.records, pole.lineId).filter(other => other.id !== poleId)
+    const others = livePoles(context, pole.lineId).filter(other => other.id !== poleId)
     const [position] = positionsAfter(context, others, afterPoleId, 1)
     context.put('poles', withEdits(context, pole, { position }))
   },
