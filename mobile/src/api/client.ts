@@ -14,10 +14,6 @@ export function connect(next: Connection): void {
   connection = next
 }
 
-export function currentConnection(): Connection {
-  return connection
-}
-
 export function serverUrl(): string {
   return connection.serverUrl
 }
