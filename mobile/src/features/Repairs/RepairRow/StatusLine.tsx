@@ -12,18 +12,14 @@ import { RepairDistance } from './RepairDistance'
 
 type StatusLineProps = { now: number; repair: Repair }
 
-/** Severity, status and distance. The red badge takes the place of "Open", so that it adds no line. */
+/** Severity, status and distance. The red badge takes the status’s place and stays short, so that it adds no line. */
 export function StatusLine({ now, repair }: StatusLineProps) {
   return (
     <View style={styles.line}>
       <SeverityTag rating={repair.severity} />
       <View style={styles.status}>
         {isUnassignedTooLong(repair, now) ? (
-          <Tag
-            fill={colors.critical}
-            label={`Unassigned ${formatDuration(now - repair.openedAt)}`}
-            text={colors.white}
-          />
+          <Tag fill={colors.critical} label={`Open ${formatDuration(now - repair.openedAt)}`} text={colors.white} />
         ) : (
           <Text color="muted" variant="caption">
             {STATUS_LABELS[repair.status]}

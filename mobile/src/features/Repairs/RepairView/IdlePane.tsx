@@ -27,7 +27,7 @@ export function IdlePane({ filter, onChange }: IdlePaneProps) {
       <BacklogChart filter={charted} onChange={onChange} />
       <Block>
         <Text color="muted" variant="caption">
-          Keys: up and down open a repair, Ctrl+Enter assigns or verifies it, X selects it, / searches.
+          The arrow keys open a repair, Ctrl+Enter assigns or verifies it, X selects it, and the slash key searches.
         </Text>
       </Block>
     </ScrollView>

@@ -7,6 +7,7 @@ import { useState } from 'react'
 import { holdRows, wouldShift } from '../query/steadyRows'
 import { nextActionOf } from '../utils/nextAction'
 import { flagOf } from '../utils/wording'
+import { useIsOwnChange } from './useIsOwnChange'
 
 export type SteadyRows = ReturnType<typeof useSteadyRows>
 
@@ -14,12 +15,13 @@ export type SteadyRows = ReturnType<typeof useSteadyRows>
 export function useSteadyRows(answer: readonly Repair[], key: string, position: Point | null) {
   const { records } = useWorkspace()
   const me = useMe()
+  const isOwn = useIsOwnChange()
   const isFocused = useIsFocused()
   const fresh = { answer, key, position, rows: answer }
   const [stored, setStored] = useState(fresh)
   let held = stored
   if (held.key !== key || held.answer !== answer || (!isFocused && held.rows !== answer)) {
-    const rows = held.key === key && isFocused ? holdRows(records, held.rows, answer) : answer
+    const rows = held.key === key && isFocused ? holdRows(records, held.rows, answer, isOwn) : answer
     held = rows === answer ? fresh : { ...held, answer, rows }
     setStored(held)
   }

@@ -7,7 +7,7 @@ import { criteriaOf } from './criteria'
 import type { RepairFilter } from './filter'
 import { createRuler } from './places'
 import { queueFor, queuesOf, queueTests, type Queue, type Viewer } from './queues'
-import { byRank, positionAmong, rankerOf, type Ranked } from './sorting'
+import { positionAmong, rankerOf, sortRanked } from './sorting'
 
 export type Question = { filter: RepairFilter; position: Point | null; viewer: Viewer }
 
@@ -36,8 +36,8 @@ function answerAfresh(records: Source, { filter, position, viewer }: Question) {
 
   const passing = criteria.reduce((left, test) => left.filter(test), records.all('repairs'))
   const counts = Object.fromEntries(tallies.map(tally => [tally, passing.filter(tests[tally]).length]))
-  const rows: Ranked[] = passing.filter(isListed).map(repair => ({ rank: rankOf(repair), repair }))
-  const repairs = rows.sort(byRank).map(row => row.repair)
+  const rows = sortRanked(passing.filter(isListed).map(repair => ({ rank: rankOf(repair), repair })))
+  const repairs = rows.map(row => row.repair)
   const passed = new Map<string, Repair>()
   for (const repair of passing) passed.set(repair.id, repair)
 

@@ -9,6 +9,9 @@ export type Ranked = { rank: number | string; repair: Repair }
 /** Larger than any time, so that a band and a time fit in one number. */
 const BAND = 2 ** 48
 
+/** A rank along the line starts with this many digits for the line. */
+const PREFIX_LENGTH = 6
+
 /** Work that remains, critical first, held jobs after the others, by due date; then done; then the latest closed. */
 function priorityOf(repair: Repair): number {
   if (repair.status === 'verified') return 9 * BAND - repair.verifiedAt!
@@ -23,7 +26,7 @@ function alongLines(records: Records, lines: readonly Line[]): (repair: Repair) 
   const prefixes = new Map<string | null, string>()
   const sorted = [...lines].sort((a, b) => collator.compare(a.name, b.name))
   sorted.forEach(({ endSubstationId, id, startSubstationId }, index) => {
-    const prefix = String(index).padStart(6, '0')
+    const prefix = String(index).padStart(PREFIX_LENGTH, '0')
     prefixes.set(id, prefix)
     if (!prefixes.has(startSubstationId)) prefixes.set(startSubstationId, `${prefix}!`)
     if (!prefixes.has(endSubstationId)) prefixes.set(endSubstationId, `${prefix}~`)
@@ -54,6 +57,20 @@ export function byRank(a: Ranked, b: Ranked): number {
   if (a.rank !== b.rank) return a.rank < b.rank ? -1 : 1
 
   return a.repair.id < b.repair.id ? -1 : 1
+}
+
+/** Ranks that are text are sorted line by line, which takes under half the comparisons. */
+export function sortRanked(rows: Ranked[]): Ranked[] {
+  if (typeof rows[0]?.rank !== 'string') return rows.sort(byRank)
+  const groups = new Map<string, Ranked[]>()
+  for (const row of rows) {
+    const prefix = (row.rank as string).slice(0, PREFIX_LENGTH)
+    const group = groups.get(prefix)
+    if (group) group.push(row)
+    else groups.set(prefix, [row])
+  }
+
+  return [...groups.keys()].sort().flatMap(prefix => groups.get(prefix)!.sort(byRank))
 }
 
 /** Where a row stands, or would stand, among sorted rows. */

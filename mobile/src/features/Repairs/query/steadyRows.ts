@@ -1,11 +1,20 @@
 import type { Records, Repair } from '@pli/domain/records'
 
+export function isUnconfirmed(repair: Repair): boolean {
+  return repair.version === 0
+}
+
 /**
  * The rows on screen after the answer changed under them. No row moves or goes, and new ones join at the end.
  * Each stays the record that it was laid out for, so that its height holds too; its content is read live.
- * Only this device's own changes, whose version is still 0, take effect at once: the user expects those.
+ * Only this device's own changes take effect at once: the user expects those.
  */
-export function holdRows(records: Records, shown: readonly Repair[], answer: readonly Repair[]): readonly Repair[] {
+export function holdRows(
+  records: Records,
+  shown: readonly Repair[],
+  answer: readonly Repair[],
+  isOwn = isUnconfirmed
+): readonly Repair[] {
   if (shown.length === 0) return answer
   // Records keep their identity until they change, so this leaves only the few that did.
   const [wasShown, isAnswered] = [new Set(shown), new Set(answer)]
@@ -18,7 +27,7 @@ export function holdRows(records: Records, shown: readonly Repair[], answer: rea
     }
     const current = records.get('repairs', row.id)
     const belongs = unplaced.delete(row.id)
-    if (current?.version === 0) {
+    if (current && isOwn(current)) {
       if (belongs) rows.push(current)
     } else if (current) {
       rows.push(row)
