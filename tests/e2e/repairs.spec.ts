@@ -128,6 +128,20 @@ test('the red badge appears after 24 hours without a reload', async ({ openApp, 
   await expect(page.getByRole('img', { name: '1 over 24 h' })).toBeVisible()
 })
 
+test('photos of own jobs are fetched ahead, and open with no signal', async ({ openApp, server }) => {
+  const page = await openApp(await server.enterSample('lineman'), { path: '/profile' })
+  const fetched = () =>
+    page.evaluate(() => performance.getEntriesByType('resource').filter(({ name }) => name.includes('/photos/')).length)
+  await expect.poll(fetched).toBeGreaterThan(4)
+  await page.context().setOffline(true)
+
+  await openTab(page, 'Repairs')
+  await rows(page).first().getByRole('button').first().click()
+  await button(page, /^Found photo 1/).click()
+  await expect(page.getByRole('dialog').locator('img').last()).toHaveJSProperty('complete', true)
+  await expect(shown(page, /^Taken /)).toBeVisible()
+})
+
 test('the desk is worked by keyboard', async ({ openApp, server }) => {
   const { expectStatuses, finishAll, tlc } = await companyWithRepairs(server, 3)
   await finishAll()
