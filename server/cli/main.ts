@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { program } from 'commander'
 
 import { description, name, version } from '../../package.json'
