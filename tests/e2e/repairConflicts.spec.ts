@@ -49,6 +49,7 @@ test('finished offline while reassigned: the reassignment stands and the evidenc
   await assignAll()
   const [office, truck] = [await openApp(tlc, job), await openApp(lineman, job)]
   await expect(shown(truck, /^Assigned to Lineman A/)).toBeVisible()
+  await truck.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated')
   await truck.context().setOffline(true)
   await finishWithPhoto(truck, 'Done with no signal')
   await button(office, 'Reassign').click()

@@ -148,6 +148,7 @@ test('the desk is worked by keyboard', async ({ openApp, server }) => {
   const page = await openApp(tlc, { ...DESK, path: '/repairs?queue=verify&sort=line' })
   const pane = page.getByRole('region', { name: 'Repair' })
   await expect(rows(page)).toHaveCount(3)
+  await expect(shown(page, 'Getting your company')).toBeHidden()
 
   for (const pole of [1, 2]) {
     await page.keyboard.press('ArrowDown')

@@ -5,6 +5,7 @@ import { Tile } from '@components/Tile'
 import { colors, sizes } from '@constants/theme'
 import { useAction } from '@hooks/useAction'
 import { useIsWide } from '@hooks/useIsWide'
+import { useIsLoaded } from '@hooks/useRecords'
 import { useCan, useMe, useWorkspace } from '@hooks/useWorkspace'
 import type { Repair } from '@pli/domain/records'
 import { useState } from 'react'
@@ -46,7 +47,9 @@ export function WorkList({ filter, onChange, onOpen, openId }: WorkListProps) {
   const answer = useRepairAnswer(filter)
   const { counts, now, position, repairs } = answer
   const key = filterKey(filter) + queue
-  const steady = useSteadyRows(repairs, key, position)
+  // A first sync brings the poles after the repairs, and an order made without them is not one to hold.
+  const lacksPoles = !useIsLoaded('poles') && filter.sort === 'line'
+  const steady = useSteadyRows(repairs, `${key} ${lacksPoles}`, position)
   const selection = useSelection(key)
   const [isMap, setIsMap] = useState(false)
   const [isSearching, setIsSearching] = useState(false)
