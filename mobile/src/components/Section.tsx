@@ -27,7 +27,7 @@ export function Section({ action, children, empty, title }: SectionProps) {
         {action}
       </View>
       {!!empty && (
-        <Text color="muted" style={styles.empty} variant="caption">
+        <Text color="muted" style={[styles.empty, { borderColor: tone.hairline }]} variant="caption">
           {empty}
         </Text>
       )}
@@ -37,7 +37,7 @@ export function Section({ action, children, empty, title }: SectionProps) {
 }
 
 const styles = StyleSheet.create({
-  empty: { paddingHorizontal: space.lg, paddingTop: space.md },
+  empty: { borderBottomWidth: sizes.hairline, paddingHorizontal: space.lg, paddingVertical: space.md },
   header: {
     alignItems: 'center',
     borderBottomWidth: sizes.hairline,

@@ -44,7 +44,7 @@ export function Segments<Value>({ isTall = false, label, onChange, options, valu
               isChosen ? { backgroundColor: fill, borderColor: fill } : { borderColor: tone.hairline }
             ]}
           >
-            <Text style={isChosen && { color: text }}>{option.label}</Text>
+            <Text style={[styles.label, isChosen && { color: text }]}>{option.label}</Text>
           </Touchable>
         )
       })}
@@ -54,13 +54,14 @@ export function Segments<Value>({ isTall = false, label, onChange, options, valu
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xxs },
+  // Short labels all claim the same room, so their segments come out equal and still grow with large text.
+  label: { minWidth: 58, textAlign: 'center' },
   segment: {
     alignItems: 'center',
     borderWidth: sizes.hairline,
     flexGrow: 1,
     justifyContent: 'center',
     minHeight: sizes.target,
-    minWidth: 68,
     paddingHorizontal: space.xs
   },
   tall: { minHeight: sizes.rating }

@@ -20,10 +20,14 @@ function countOf(changes: number, files: number): string {
 function summarise(status: SyncStatus): SyncSummary {
   const stuck = countOf(status.refusedChanges, status.failedFiles)
   const waiting = countOf(status.waitingChanges, status.waitingFiles)
-  const saved = waiting && ` ${waiting} pending, saved on this device.`
+  const saved = waiting && ` ${waiting} pending on this device.`
   if (stuck) return { icon: 'alert', isNotable: true, kind: 'danger', message: `${stuck} could not be sent.${saved}` }
   if (status.failure) return { icon: 'alert', isNotable: true, kind: 'danger', message: `Sync failed.${saved}` }
-  if (status.isOffline) return { icon: 'cloudOff', isNotable: true, kind: 'warning', message: `Offline.${saved}` }
+  if (status.isOffline) {
+    const message = `Offline.${saved || ' You can keep working.'}`
+
+    return { icon: 'cloudOff', isNotable: true, kind: 'warning', message }
+  }
   if (status.copyProgress !== null) {
     const message = `Getting your company’s data: ${Math.round(status.copyProgress * 100)}%`
 

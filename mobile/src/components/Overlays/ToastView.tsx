@@ -44,6 +44,9 @@ const styles = StyleSheet.create({
   toast: {
     alignItems: 'center',
     backgroundColor: colors.ink,
+    // Sets it apart from the dark screens and the filled buttons that it may lie over.
+    borderColor: colors.white,
+    borderWidth: sizes.hairline,
     flexDirection: 'row',
     gap: space.sm,
     maxWidth: '100%',

@@ -13,11 +13,12 @@ type HandOffProps = { to: Point }
 /** Needs neither a connection nor our permission to locate. */
 export function HandOff({ to }: HandOffProps) {
   const { run: navigate } = useAction(() =>
-    openNavigationApp(to).catch(() => showToast('No navigation app was found. Copy the coordinates instead.'))
+    openNavigationApp(to).catch(() => showToast('No navigation app was found. Copy the coordinates instead.', 'danger'))
   )
   const { run: copy } = useAction(async () => {
     const pair = coordinatePair(to)
-    showToast((await setStringAsync(pair)) ? `Copied ${pair}` : `Could not copy ${pair}`)
+    if (await setStringAsync(pair)) showToast(`Copied ${pair}`)
+    else showToast(`Could not copy ${pair}`, 'danger')
   })
 
   return (

@@ -52,7 +52,7 @@ export function LinesScreen() {
     const current = selected ?? []
     if (current.includes(id)) setTicked(current.filter(each => each !== id))
     else if (current.length < LIMITS.linesPerHazard) setTicked([...current, id])
-    else showToast(`One hazard covers up to ${LIMITS.linesPerHazard} lines.`)
+    else showToast(`One hazard covers up to ${LIMITS.linesPerHazard} lines.`, 'danger')
   }
 
   function addHazard(): void {

@@ -12,7 +12,7 @@ type EmptyMapProps = { isLoading: boolean }
 export function EmptyMap({ isLoading }: EmptyMapProps) {
   const canEdit = useCan('editAssets')
   const advice = canEdit
-    ? 'Add a line with its poles, or import a tower list.'
+    ? 'Add a line with its poles, or import them from a file.'
     : 'Poles and substations show here once a coordinator adds them.'
 
   return (
@@ -26,8 +26,8 @@ export function EmptyMap({ isLoading }: EmptyMapProps) {
         </View>
         {canEdit && !isLoading && (
           <ButtonRow>
-            <Button icon="add" isWide label="Add a line" onPress={() => router.push('/line/new')} />
             <Button label="Import" onPress={() => router.push('/import-assets')} variant="secondary" />
+            <Button icon="add" isWide label="Add line" onPress={() => router.push('/line/new')} />
           </ButtonRow>
         )}
       </Block>

@@ -10,10 +10,10 @@ type LocateTileProps = { onFound: (position: Point) => void; position: Point | n
 export function LocateTile({ onFound, position }: LocateTileProps) {
   const { isBusy, run } = useAction(async () => {
     if (position) return onFound(position)
-    if (!(await askForPosition())) return showToast('Allow location to see where you are.')
+    if (!(await askForPosition())) return showToast('Allow location to see where you are.', 'danger')
     const fix = await takeFreshFix()
 
-    return fix ? onFound(fix) : showToast('No position yet. Try again under open sky.')
+    return fix ? onFound(fix) : showToast('No position yet. Try again under open sky.', 'danger')
   })
 
   return <Tile icon={position ? 'locate' : 'locateOff'} isActive={isBusy} label="Show my position" onPress={run} />

@@ -9,12 +9,17 @@ import { RefusalNotice } from '@components/RefusalNotice'
 import { Screen } from '@components/Screen'
 import { SyncBanner } from '@components/SyncBanner'
 import { Tile } from '@components/Tile'
-import { useIsLoaded, useRecord, useRecordsWhere } from '@hooks/useRecords'
+import type { LiveRecords } from '@database/liveRecords'
+import { pathOfLine } from '@database/queries/places'
+import { distanceUnit } from '@device/region'
+import { useDerived, useIsLoaded, useRecord, useRecordsWhere } from '@hooks/useRecords'
 import { useCan } from '@hooks/useWorkspace'
-import { isLive, type Hazard, type Inspection, type Pole } from '@pli/domain/records'
+import { distanceM, type Point } from '@pli/domain/geo'
+import { isLive, type Hazard, type Inspection, type Line, type Pole } from '@pli/domain/records'
 import { formatCount } from '@utils/formatCount'
+import { formatDistance } from '@utils/formatDistance'
 import { router } from 'expo-router'
-import { useState, type ReactNode } from 'react'
+import { useCallback, useState, type ReactNode } from 'react'
 
 import { usePolesOfLine } from '../usePolesOfLine'
 import { HazardRow, placeOn } from './HazardRow'
@@ -25,9 +30,20 @@ type LineDetailScreenProps = { documents?: ReactNode; lineId: string }
 
 const EMPTY = { hazards: 'No open hazards', inspections: 'No inspections yet', poles: 'No poles yet' }
 
+function describeSize(line: Line, poleCount: number, path: readonly Point[]): string {
+  const size = `${line.voltageKv} kV · ${formatCount(poleCount, 'pole')}`
+  const length = path.slice(1).reduce((sum, point, index) => sum + distanceM(path[index]!, point), 0)
+
+  return length > 0 ? `${size} · ${formatDistance(length, distanceUnit())}` : size
+}
+
 export function LineDetailScreen({ documents, lineId }: LineDetailScreenProps) {
   const line = useRecord('lines', lineId)
   const poles = usePolesOfLine(lineId)
+  const path = useDerived(
+    ['lines', 'poles', 'substations'],
+    useCallback((records: LiveRecords) => pathOfLine(records, lineId), [lineId])
+  )
   const inspections = [...useRecordsWhere('inspections', 'lineId', lineId)].sort(
     (a, b) => b.completedAt - a.completedAt
   )
@@ -88,7 +104,7 @@ export function LineDetailScreen({ documents, lineId }: LineDetailScreenProps) {
 
   const header = (
     <>
-      {isCurrent && <LineOverview line={line} poles={poles} />}
+      {isCurrent && <LineOverview line={line} path={path} poles={poles} />}
       {isCurrent && documents}
       <CountTabs
         onChange={setTab}
@@ -127,7 +143,7 @@ export function LineDetailScreen({ documents, lineId }: LineDetailScreenProps) {
       }
       footer={isCurrent && renderFooter()}
       isScrollable={false}
-      subtitle={isCurrent ? `${line.voltageKv} kV · ${formatCount(poles.length, 'pole')}` : undefined}
+      subtitle={isCurrent ? describeSize(line, poles.length, path) : undefined}
       title={line?.name ?? inspections[0]?.lineName ?? 'Line'}
     >
       <LongList

@@ -86,10 +86,10 @@ it('says what to do with an empty map, by role', async () => {
   const server = startFakeServer()
   await openApp(server, { as: 'lineman', url: '/map' })
   expect(screen.getByText('Nothing on the map yet')).toBeTruthy()
-  expect(screen.queryByText('Add a line')).toBeNull()
+  expect(screen.queryByText('Add line')).toBeNull()
 
   const app = await openApp(server, { as: 'tlc', url: '/map' })
-  await press('Add a line')
+  await press('Add line')
   expect(app.getPathname()).toBe('/line/new')
 })
 
