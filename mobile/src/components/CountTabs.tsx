@@ -1,6 +1,6 @@
 import { colors, sizes, space } from '@constants/theme'
 import type { ReactNode } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Text } from './Text'
 import { Touchable } from './Touchable'
@@ -9,8 +9,13 @@ export type CountTab<Value> = { count: number; label: string; note?: ReactNode; 
 
 type CountTabsProps<Value> = { onChange: (value: Value) => void; tabs: readonly CountTab<Value>[]; value: Value }
 
+/** With less of the window than this for each tab, the tabs close up so that the last is not cut off. */
+const ROOMY_TAB = 96
+
 /** Views of one list, each under its count. */
 export function CountTabs<Value extends string>({ onChange, tabs, value }: CountTabsProps<Value>) {
+  const isTight = useWindowDimensions().width < tabs.length * ROOMY_TAB
+
   return (
     <View style={styles.bar}>
       <ScrollView contentContainerStyle={styles.content} horizontal showsHorizontalScrollIndicator={false}>
@@ -21,7 +26,7 @@ export function CountTabs<Value extends string>({ onChange, tabs, value }: Count
               key={tab.value}
               onPress={() => onChange(tab.value)}
               role="tab"
-              style={[styles.tab, tab.value === value && styles.current]}
+              style={[styles.tab, isTight && styles.tight, tab.value === value && styles.current]}
             >
               <View style={styles.count}>
                 <Text variant="heading">{tab.count.toLocaleString('en-US')}</Text>
@@ -51,5 +56,6 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
     paddingVertical: space.sm
   },
-  tabs: { flexDirection: 'row', flexGrow: 1 }
+  tabs: { flexDirection: 'row', flexGrow: 1 },
+  tight: { paddingLeft: space.sm, paddingRight: 0 }
 })

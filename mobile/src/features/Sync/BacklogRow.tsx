@@ -3,6 +3,7 @@ import { RefusedChange } from '@components/RefusedChange'
 import { useNow } from '@hooks/useNow'
 import { useSyncStatus } from '@stores/syncStatus'
 import { formatMoment } from '@utils/formatTime'
+import { router } from 'expo-router'
 import { View } from 'react-native'
 
 import { FailedFile } from './FailedFile'
@@ -16,6 +17,9 @@ export function BacklogRow({ item: { entry, file, title } }: BacklogRowProps) {
   const refusal = file ? undefined : entry.refusal
   const state = refusal ? 'Refused' : file?.hasFailed ? 'Failed' : 'Pending'
   const isPhoto = file?.kind === 'photos'
+  // Sent again as it is, a taken number would only be refused again.
+  const poleId = refusal?.code === 'duplicate_pole_number' ? refusal.recordId : undefined
+  const correct = poleId ? () => router.push(`/pole/${poleId}`) : undefined
 
   return (
     <View>
@@ -25,7 +29,7 @@ export function BacklogRow({ item: { entry, file, title } }: BacklogRowProps) {
         title={title}
         value={progress === null ? state : `${Math.round(progress * 100)}%`}
       />
-      {refusal && <RefusedChange commandId={entry.command.id} message={refusal.message} />}
+      {refusal && <RefusedChange commandId={entry.command.id} message={refusal.message} onCorrect={correct} />}
       {file?.hasFailed && <FailedFile file={file} />}
     </View>
   )

@@ -13,6 +13,7 @@ export function AssignBar({ onAssign, repairs, selection }: AssignBarProps) {
   const assignable = repairs.filter(isUnfinished)
   if (assignable.length < 2 && !selection.isBegun) return null
   const chosen = selection.isBegun ? assignable.filter(repair => selection.ids.has(repair.id)) : assignable
+  const verb = chosen.length > 0 && chosen.every(repair => repair.assigneeId) ? 'Reassign' : 'Assign'
   const count = chosen.length.toLocaleString('en-US')
 
   return (
@@ -24,7 +25,7 @@ export function AssignBar({ onAssign, repairs, selection }: AssignBarProps) {
           icon="users"
           isDisabled={chosen.length === 0}
           isWide
-          label={selection.isBegun ? `Assign ${count} selected` : `Assign all ${count}`}
+          label={selection.isBegun ? `${verb} ${count} selected` : `${verb} all ${count}`}
           onPress={() => onAssign(chosen)}
           variant={selection.isBegun ? 'primary' : 'secondary'}
         />

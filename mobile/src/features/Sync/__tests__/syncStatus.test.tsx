@@ -1,0 +1,32 @@
+import { polesOfLine } from '@pli/domain/assets'
+import { screen } from '@testing-library/react-native'
+
+import { happen, openApp, press, startFakeServer, syncNow, typeInto, workspace } from '../../../../jest/openApp'
+
+test('a pole saved offline waits, is refused for its number, and is corrected from the list', async () => {
+  const server = startFakeServer()
+  const { tlc } = server.members
+  const ends = { endSubstationId: null, startSubstationId: null }
+  const lineId = server.run(tlc, 'createLine', { ...ends, inspectorIds: [], name: 'Quarry', voltageKv: 138 })
+  const input = { lineId, poles: [{ number: '1', place: { lat: 40, lon: -77 } }] }
+  await openApp(server, { as: 'tlc', url: '/sync-status' })
+  expect(screen.getByText('Nothing is waiting')).toBeOnTheScreen()
+
+  server.isOffline = true
+  await happen(() => workspace().issue('addPoles', input))
+  await syncNow()
+  expect(screen.getByText('Offline. 1 change pending on this device.')).toBeOnTheScreen()
+  expect(screen.getByText('Add pole 1 to Quarry')).toBeOnTheScreen()
+
+  server.run(tlc, 'addPoles', input)
+  server.isOffline = false
+  await syncNow()
+  expect(screen.getByText(/already has a pole numbered 1/)).toBeOnTheScreen()
+
+  await press('Correct it')
+  await typeInto('Pole number', '2')
+  await press('Save pole')
+  await syncNow()
+  expect(screen.getByText('Nothing is waiting')).toBeOnTheScreen()
+  expect(new Set(polesOfLine(server.records, lineId).map(pole => pole.number))).toEqual(new Set(['1', '2']))
+})
