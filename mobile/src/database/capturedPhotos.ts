@@ -2,9 +2,11 @@ import { keepAttachment } from '@device/attachments'
 import { HAS_OWN_CAMERA, tagsOf, toJpeg } from '@device/photoFile'
 import { takeInterruptedPhotos, type PhotoSource, type PickedPhoto } from '@device/photoPicker'
 import { newId } from '@device/randomId'
+import { readFileBytes } from '@device/readFileBytes'
 import { Refusal } from '@pli/domain/errors'
 import type { PhotoInput } from '@pli/domain/schemas'
 import { readExif, type PhotoOrigin } from '@utils/readExif'
+import { readThermalTime } from '@utils/readThermalTime'
 
 import type { LocalValues } from './localValues'
 
@@ -27,7 +29,9 @@ export function recoveredKey(slot: string): string {
 /** A camera photo is from here and now. A library photo keeps its own time and position, or none. */
 async function originOf(picked: PickedPhoto, { here, source }: CaptureTarget): Promise<PhotoOrigin> {
   const own = readExif(await tagsOf(picked))
-  if (source === 'library') return own
+  if (source === 'library') {
+    return { ...own, takenAt: own.takenAt ?? (await readFileBytes(picked.uri).then(readThermalTime, () => null)) }
+  }
   if (HAS_OWN_CAMERA) return { place: here.place ?? own.place, takenAt: here.takenAt }
 
   return own.place === null && own.takenAt === null ? here : own

@@ -1,5 +1,7 @@
 import { Refusal } from '@pli/domain/errors'
 import type { ExifTags } from '@utils/readExif'
+// Not loaded on demand: the first photo may be taken with no signal.
+import { parse } from 'exifr/dist/lite.esm.js'
 import type { ImagePickerAsset } from 'expo-image-picker'
 
 import { fitPhoto, PHOTO_QUALITY, type TemporaryJpeg } from './photoFormat'
@@ -11,7 +13,6 @@ const HEIC_REFUSAL = 'This browser cannot read HEIC photos. Add it from the phon
 
 /** The tags in the form that the phone's picker gives them. */
 export async function tagsOf(asset: ImagePickerAsset): Promise<ExifTags> {
-  const { parse } = await import('exifr/dist/lite.esm.js')
   // exifr throws on formats that hold no tags.
   const tags: ExifTags | undefined = await parse(asset.file!, { reviveValues: false }).catch(() => undefined)
   const clock = Array.isArray(tags?.GPSTimeStamp) ? tags.GPSTimeStamp : []

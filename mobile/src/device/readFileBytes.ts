@@ -1,5 +1,5 @@
 import { File } from 'expo-file-system'
 
-export function readFileBytes(uri: string): Promise<Uint8Array> {
+export async function readFileBytes(uri: string): Promise<Uint8Array> {
   return new File(uri).bytes()
 }
