@@ -1,9 +1,14 @@
+import { useRowRef } from '@device/rowRef'
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
 import { useLayoutEffect, useRef, type Ref } from 'react'
 import { View, type ViewProps } from 'react-native'
 
+/** The phones' default. A browser's is twice that, and each row out of sight slows a change of filter. */
+const DRAW_DISTANCE = 250
+
 /** A browser reports a row's size late, and FlashList throws if the row has left the list by then. */
 function Cell({ children, onLayout, ref, style }: ViewProps & { ref?: Ref<View> }) {
+  const rowRef = useRowRef(ref)
   const current = useRef(onLayout)
   useLayoutEffect(() => {
     current.current = onLayout
@@ -12,7 +17,7 @@ function Cell({ children, onLayout, ref, style }: ViewProps & { ref?: Ref<View> 
   }, [onLayout])
 
   return (
-    <View onLayout={event => current.current?.(event)} ref={ref} style={style}>
+    <View onLayout={event => current.current?.(event)} ref={rowRef} style={style}>
       {children}
     </View>
   )
@@ -20,5 +25,12 @@ function Cell({ children, onLayout, ref, style }: ViewProps & { ref?: Ref<View> 
 
 /** A list that mounts only the rows in view. */
 export function LongList<T>(props: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> }) {
-  return <FlashList CellRendererComponent={Cell} keyboardShouldPersistTaps="handled" {...props} />
+  return (
+    <FlashList
+      CellRendererComponent={Cell}
+      drawDistance={DRAW_DISTANCE}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  )
 }

@@ -1,6 +1,7 @@
 import { Chip } from '@components/Chip'
 import { EmptyState } from '@components/EmptyState'
 import { ListRow } from '@components/ListRow'
+import { LongList } from '@components/LongList'
 import { PositionPrompt } from '@components/PositionPrompt'
 import { Screen } from '@components/Screen'
 import { SearchField } from '@components/SearchField'
@@ -14,7 +15,6 @@ import { useSteadyPosition } from '@hooks/usePosition'
 import { useAllRecords, useDerived, useIsLoaded } from '@hooks/useRecords'
 import { useMe } from '@hooks/useWorkspace'
 import { isLive } from '@pli/domain/records'
-import { FlashList } from '@shopify/flash-list'
 import { useCallback, useDeferredValue, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -105,11 +105,10 @@ export function InspectScreen() {
       {items.length === 0 ? (
         empty
       ) : (
-        <FlashList
+        <LongList
           data={items}
           getItemType={item => item.type}
           key={openLine?.id}
-          keyboardShouldPersistTaps="handled"
           keyExtractor={item => item.id}
           maintainVisibleContentPosition={{ disabled: true }}
           renderItem={renderItem}
