@@ -1,3 +1,4 @@
+import { SPACE_KEY_PROPS } from '@device/spaceKey'
 import { useTone } from '@hooks/useTone'
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
 
@@ -14,6 +15,7 @@ export function Touchable({ disabled, isFilled = false, role = 'button', style, 
 
   return (
     <Pressable
+      {...SPACE_KEY_PROPS}
       {...rest}
       disabled={disabled}
       role={role}

@@ -12,19 +12,16 @@ import calendar from 'lucide-react-native/icons/calendar'
 import camera from 'lucide-react-native/icons/camera'
 import chart from 'lucide-react-native/icons/chart-column'
 import check from 'lucide-react-native/icons/check'
-import checkAll from 'lucide-react-native/icons/check-check'
 import checkCircle from 'lucide-react-native/icons/circle-check'
 import chevronDown from 'lucide-react-native/icons/chevron-down'
 import chevronLeft from 'lucide-react-native/icons/chevron-left'
 import chevronRight from 'lucide-react-native/icons/chevron-right'
-import chevronUp from 'lucide-react-native/icons/chevron-up'
 import clock from 'lucide-react-native/icons/clock'
 import close from 'lucide-react-native/icons/x'
 import cloudCheck from 'lucide-react-native/icons/cloud-check'
 import cloudOff from 'lucide-react-native/icons/cloud-off'
 import cloudUpload from 'lucide-react-native/icons/cloud-upload'
 import company from 'lucide-react-native/icons/building'
-import compass from 'lucide-react-native/icons/compass'
 import copy from 'lucide-react-native/icons/copy'
 import download from 'lucide-react-native/icons/download'
 import external from 'lucide-react-native/icons/external-link'
@@ -33,7 +30,6 @@ import filter from 'lucide-react-native/icons/list-filter'
 import flag from 'lucide-react-native/icons/flag'
 import frame from 'lucide-react-native/icons/maximize'
 import image from 'lucide-react-native/icons/image'
-import imageOff from 'lucide-react-native/icons/image-off'
 import info from 'lucide-react-native/icons/info'
 import inspect from 'lucide-react-native/icons/clipboard-check'
 import key from 'lucide-react-native/icons/key-round'
@@ -45,7 +41,6 @@ import locateOff from 'lucide-react-native/icons/locate-off'
 import lock from 'lucide-react-native/icons/lock'
 import mail from 'lucide-react-native/icons/mail'
 import map from 'lucide-react-native/icons/map'
-import message from 'lucide-react-native/icons/message-square'
 import minus from 'lucide-react-native/icons/minus'
 import more from 'lucide-react-native/icons/ellipsis'
 import navigation from 'lucide-react-native/icons/navigation'
@@ -62,7 +57,6 @@ import select from 'lucide-react-native/icons/list-checks'
 import send from 'lucide-react-native/icons/send'
 import server from 'lucide-react-native/icons/server'
 import settings from 'lucide-react-native/icons/settings'
-import share from 'lucide-react-native/icons/share'
 import shield from 'lucide-react-native/icons/shield-check'
 import signOut from 'lucide-react-native/icons/log-out'
 import sort from 'lucide-react-native/icons/arrow-up-down'
@@ -93,19 +87,16 @@ export const ICONS = {
   camera,
   chart,
   check,
-  checkAll,
   checkCircle,
   chevronDown,
   chevronLeft,
   chevronRight,
-  chevronUp,
   clock,
   close,
   cloudCheck,
   cloudOff,
   cloudUpload,
   company,
-  compass,
   copy,
   download,
   external,
@@ -114,7 +105,6 @@ export const ICONS = {
   flag,
   frame,
   image,
-  imageOff,
   info,
   inspect,
   key,
@@ -126,7 +116,6 @@ export const ICONS = {
   lock,
   mail,
   map,
-  message,
   minus,
   more,
   navigation,
@@ -143,7 +132,6 @@ export const ICONS = {
   send,
   server,
   settings,
-  share,
   shield,
   signOut,
   sort,

@@ -1,10 +1,11 @@
 import { colors, sizes, space } from '@constants/theme'
 import { useOverlays } from '@stores/overlays'
-import { Modal, ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { Block } from '../Block'
 import { Button } from '../Button'
 import { ButtonRow } from '../ButtonRow'
+import { ModalLayer } from '../ModalLayer'
 import { Text } from '../Text'
 
 export function ConfirmDialog() {
@@ -13,13 +14,7 @@ export function ConfirmDialog() {
   const { answer, cancelLabel = 'Cancel', confirmLabel, isDestructive, message, title } = question
 
   return (
-    <Modal
-      aria-label={title}
-      navigationBarTranslucent
-      onRequestClose={() => answer(false)}
-      statusBarTranslucent
-      transparent
-    >
+    <ModalLayer aria-label={title} onRequestClose={() => answer(false)} transparent>
       <View style={styles.scrim}>
         <ScrollView style={styles.dialog}>
           <Block>
@@ -39,7 +34,7 @@ export function ConfirmDialog() {
           </Block>
         </ScrollView>
       </View>
-    </Modal>
+    </ModalLayer>
   )
 }
 

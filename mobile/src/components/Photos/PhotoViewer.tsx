@@ -5,9 +5,10 @@ import type { PhotoInput } from '@pli/domain/schemas'
 import { askToConfirm } from '@stores/overlays'
 import { formatMoment } from '@utils/formatTime'
 import { useState } from 'react'
-import { Modal, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 
+import { ModalLayer } from '../ModalLayer'
 import { Overlays } from '../Overlays'
 import { Screen } from '../Screen'
 import { Text } from '../Text'
@@ -53,7 +54,7 @@ export function PhotoViewer({ drafts, onClose, onRemove, photoIds, startId, titl
   )
 
   return (
-    <Modal aria-label={title} navigationBarTranslucent onRequestClose={onClose} statusBarTranslucent>
+    <ModalLayer aria-label={title} onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.fill}>
         <Screen
           actions={
@@ -74,7 +75,7 @@ export function PhotoViewer({ drafts, onClose, onRemove, photoIds, startId, titl
         </Screen>
         <Overlays />
       </GestureHandlerRootView>
-    </Modal>
+    </ModalLayer>
   )
 }
 

@@ -1,9 +1,10 @@
 import { colors } from '@constants/theme'
 import { confirmDiscard } from '@stores/overlays'
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { ModalLayer } from '../ModalLayer'
 import { Overlays } from '../Overlays'
 import { Panel, type PanelProps } from './Panel'
 
@@ -20,7 +21,7 @@ export function Sheet({ isOpen = true, onClose, ...panel }: SheetProps) {
   }
 
   return (
-    <Modal aria-label={panel.title} navigationBarTranslucent onRequestClose={close} statusBarTranslucent transparent>
+    <ModalLayer aria-label={panel.title} onRequestClose={close} transparent>
       <GestureHandlerRootView style={styles.fill}>
         <KeyboardAvoidingView
           behavior="padding"
@@ -34,7 +35,7 @@ export function Sheet({ isOpen = true, onClose, ...panel }: SheetProps) {
         </KeyboardAvoidingView>
         <Overlays />
       </GestureHandlerRootView>
-    </Modal>
+    </ModalLayer>
   )
 }
 

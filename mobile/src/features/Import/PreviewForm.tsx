@@ -9,10 +9,11 @@ import { TextField } from '@components/TextField'
 import type { LiveRecords } from '@database/liveRecords'
 import { useDerived, useIsLoaded } from '@hooks/useRecords'
 import type { Preview } from '@pli/domain/imports'
-import { nameSchema, voltageSchema } from '@pli/domain/schemas'
+import { nameSchema } from '@pli/domain/schemas'
 import { askToConfirm } from '@stores/overlays'
 import { formatCount } from '@utils/formatCount'
 import { parseDecimal } from '@utils/parseDecimal'
+import { typedVoltageSchema } from '@utils/typedVoltage'
 import { useCallback, useState, type ReactNode } from 'react'
 
 import { PlanSummary } from './PlanSummary'
@@ -65,8 +66,7 @@ export function PreviewForm({
   const needsName = lines[0]?.name === null
   const unratedCount = plan.lines.filter(line => line.voltageKv === null).length
   const nameError = needsName ? nameSchema.safeParse(name).error?.issues[0]?.message : undefined
-  const voltageError =
-    unratedCount > 0 ? voltageSchema.safeParse(parseDecimal(voltage)).error?.issues[0]?.message : undefined
+  const voltageError = unratedCount > 0 ? typedVoltageSchema.safeParse(voltage).error?.issues[0]?.message : undefined
   const count = lines.reduce((sum, line) => sum + line.poles.length, substations.length)
   const things = formatCount(count, kind === 'poles' ? 'pole' : 'substation')
   const badRows = formatCount(problemCount, rowWord.toLowerCase())

@@ -2,6 +2,7 @@ import { colors } from '@constants/theme'
 import { useIsWide } from '@hooks/useIsWide'
 import { ToneContext } from '@hooks/useTone'
 import { useCan } from '@hooks/useWorkspace'
+import { Redirect } from 'expo-router'
 import { Tabs } from 'expo-router/js-tabs'
 import { StyleSheet, View } from 'react-native'
 
@@ -21,9 +22,12 @@ type HomeTabsProps = { waitingRepairs: number }
 export function HomeTabs({ waitingRepairs }: HomeTabsProps) {
   const isWide = useIsWide()
   const canInspect = useCan('inspect')
+  const isOffered = (name: string) => canInspect || name !== 'inspect'
 
   return (
     <Tabs
+      // A role can change while its tab is open.
+      screenLayout={({ children, route }) => (isOffered(route.name) ? children : <Redirect href="/repairs" />)}
       screenOptions={{ headerShown: false, sceneStyle: styles.scene, tabBarPosition: isWide ? 'left' : 'bottom' }}
       tabBar={({ insets, navigation, state }) => (
         <ToneContext value="dark">
@@ -36,7 +40,7 @@ export function HomeTabs({ waitingRepairs }: HomeTabsProps) {
               isWide ? { paddingTop: insets.top } : { flexDirection: 'row', paddingRight: insets.right }
             ]}
           >
-            {TABS.filter(({ name }) => canInspect || name !== 'inspect').map(({ icon, label, name }) => (
+            {TABS.filter(({ name }) => isOffered(name)).map(({ icon, label, name }) => (
               <TabButton
                 count={name === 'repairs' ? waitingRepairs : 0}
                 icon={icon}

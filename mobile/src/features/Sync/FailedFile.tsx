@@ -22,7 +22,7 @@ export function FailedFile({ file }: FailedFileProps) {
   })
 
   return (
-    <Notice icon="alert" kind="danger" message={`Upload failed. ${file.message}`}>
+    <Notice icon="alert" kind="danger" message={`Not sent after several tries. ${file.message}`}>
       <ButtonRow>
         <Button icon="refresh" isWide label="Retry" onPress={retry.run} />
         <Button label="Give up" onPress={giveUp.run} variant="danger" />

@@ -12,18 +12,17 @@ import { useWorkspace } from '@hooks/useWorkspace'
 import { lineSchema } from '@pli/domain/commands/createLine'
 import type { Line } from '@pli/domain/records'
 import { can } from '@pli/domain/rights'
-import { voltageSchema } from '@pli/domain/schemas'
 import { goBack } from '@utils/goBack'
+import { typedVoltageSchema } from '@utils/typedVoltage'
 import { router } from 'expo-router'
 
 import { liveByName } from '../useCases/findByName'
 import { DeleteButton } from './DeleteButton'
-import { typedNumber } from './fields'
 import { ListPicker } from './ListPicker'
 
 type LineFormProps = { line: Line | undefined }
 
-const formSchema = lineSchema.extend({ voltageKv: typedNumber(voltageSchema) })
+const formSchema = lineSchema.extend({ voltageKv: typedVoltageSchema })
 
 export function LineForm({ line }: LineFormProps) {
   const { issue } = useWorkspace()

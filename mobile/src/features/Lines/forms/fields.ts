@@ -4,7 +4,7 @@ import * as z from 'zod'
 
 export type PlaceValues = { address: string; lat: string; lon: string }
 
-export function typedNumber(schema: z.ZodType<number, number>) {
+function typedNumber(schema: z.ZodType<number, number>) {
   return z.string().transform(parseDecimal).pipe(schema)
 }
 

@@ -38,3 +38,11 @@ it('starts offline from what it holds, and sends its work on reconnection', asyn
   expect(server.records.all('lines')).toMatchObject([{ name: 'Ridge' }])
   expect(workspace().outbox.waiting()).toEqual([])
 })
+
+test('an inspector who is made a lineman leaves the Inspect tab for their repairs', async () => {
+  const server = startFakeServer()
+  await openApp(server, { as: 'inspector', url: '/inspect' })
+  server.put('members', { ...server.members.inspector, role: 'lineman' })
+  await syncNow()
+  expect(screen.getByText('No jobs for you')).toBeOnTheScreen()
+})
