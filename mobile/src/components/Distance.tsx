@@ -4,7 +4,7 @@ import { useReceiver } from '@hooks/usePosition'
 import { bearingDeg, compassPoint, distanceM, type Fix, type Point } from '@pli/domain/geo'
 import { accuracyOf, ageOf, FRESH_MS, isPrecise } from '@pli/domain/tracking/fixes'
 import { usePositionStore } from '@stores/position'
-import { formatDistance } from '@utils/formatDistance'
+import { formatDistance, type DistanceUnit } from '@utils/formatDistance'
 import { formatDuration } from '@utils/formatTime'
 import type { ComponentProps } from 'react'
 
@@ -17,8 +17,8 @@ type DistanceProps = ComponentProps<typeof Text> & {
   to: Point | ((from: Point) => Point | null | undefined) | null | undefined
 }
 
-function describe(fix: Fix, place: Point, now: number): string {
-  const [metres, unit] = [distanceM(fix, place), distanceUnit()]
+function describe(fix: Fix, place: Point, now: number, unit: DistanceUnit): string {
+  const metres = distanceM(fix, place)
   // Inside the fix's own circle of doubt, a bearing would be a guess.
   const reach =
     metres < accuracyOf(fix)
@@ -32,10 +32,11 @@ function describe(fix: Fix, place: Point, now: number): string {
 export function Distance({ prefix = '', to, ...textProps }: DistanceProps) {
   useReceiver()
   const now = useNow()
+  const unit = distanceUnit()
   const words = usePositionStore(({ fix }) => {
     const place = fix && (typeof to === 'function' ? to(fix) : to)
 
-    return fix && place ? describe(fix, place, now) : null
+    return fix && place ? describe(fix, place, now, unit) : null
   })
 
   return words === null ? null : (

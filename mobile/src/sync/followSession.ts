@@ -1,4 +1,5 @@
 import { createTransport } from '@api/transport'
+import { readAhead } from '@database/readAhead'
 import { eraseWorkspace, openWorkspace, workspaceName, type WorkspaceOwner } from '@database/workspace'
 import { eraseAttachments, removeAttachment, selectAttachments, uploadAttachment } from '@device/attachments'
 import { watchConnectivity } from '@device/connectivity'
@@ -65,6 +66,7 @@ async function open(owner: WorkspaceOwner): Promise<void> {
   const foreground = AppState.addEventListener('change', state => state === 'active' && loop.syncNow())
   const releases = [
     () => foreground.remove(),
+    readAhead(workspace.records),
     watchConnectivity(owner.serverUrl, loop.syncNow),
     workspace.deliveryChanged.subscribe(publish),
     claimStores(workspace.name, () => void inTurn(() => closeActive('elsewhere')))

@@ -38,15 +38,15 @@ function answerAfresh(records: Source, { filter, position, viewer }: Question) {
   const counts = Object.fromEntries(tallies.map(tally => [tally, passing.filter(tests[tally]).length]))
   const rows = sortRanked(passing.filter(isListed).map(repair => ({ rank: rankOf(repair), repair })))
   const repairs = rows.map(row => row.repair)
-  const passed = new Map<string, Repair>()
-  for (const repair of passing) passed.set(repair.id, repair)
+  // Made at the first change, since most answers give way to the next question before any comes.
+  let passed: Map<string, Repair> | undefined
 
   function count(repair: Repair, step: number): void {
     for (const tally of tallies) if (tests[tally](repair)) counts[tally]! += step
   }
 
   function remove(repair: Repair): void {
-    passed.delete(repair.id)
+    passed!.delete(repair.id)
     count(repair, -1)
     if (!isListed(repair)) return
     const at = repairs.indexOf(repair)
@@ -55,7 +55,7 @@ function answerAfresh(records: Source, { filter, position, viewer }: Question) {
   }
 
   function add(repair: Repair): void {
-    passed.set(repair.id, repair)
+    passed!.set(repair.id, repair)
     count(repair, 1)
     if (!isListed(repair)) return
     const row = { rank: rankOf(repair), repair }
@@ -67,6 +67,7 @@ function answerAfresh(records: Source, { filter, position, viewer }: Question) {
   return {
     snapshot: (): Answer => ({ counts: { ...counts }, repairs: [...repairs] }),
     takeIn(id: string): void {
+      passed ??= new Map(passing.map(repair => [repair.id, repair]))
       const [before, after] = [passed.get(id), records.get('repairs', id)]
       if (before) remove(before)
       if (after && criteria.every(test => test(after))) add(after)
