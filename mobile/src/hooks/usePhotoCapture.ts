@@ -8,7 +8,7 @@ import { positionForEvidence } from '@stores/position'
 import { formatCount } from '@utils/formatCount'
 import { messageOf } from '@utils/messageOf'
 import type { PhotoOrigin } from '@utils/readExif'
-import { useLocalSearchParams, usePathname } from 'expo-router'
+import { useLocalSearchParams, useSegments } from 'expo-router'
 import { useEffect, useRef, useState } from 'react'
 
 import { useAction } from './useAction'
@@ -57,7 +57,7 @@ async function pickFor(local: LocalValues, target: CaptureTarget) {
 /** Adds photos to a form: camera first, the library if that is denied, and what was taken before a kill. */
 export function usePhotoCapture({ onAdd, room, slot }: CaptureOptions) {
   const { local } = useWorkspace()
-  const route = { params: useLocalSearchParams(), pathname: usePathname() }
+  const route = { params: useLocalSearchParams(), pathname: `/${useSegments().join('/')}` }
   const [problem, setProblem] = useState<CaptureProblem | null>(null)
   const [recovered] = useLocalValue(recoveredKey(slot), NONE)
   // The form may have changed by the time that the picker closes.

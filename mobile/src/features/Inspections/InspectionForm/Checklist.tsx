@@ -18,6 +18,7 @@ import { showToast } from '@stores/overlays'
 import { goBack } from '@utils/goBack'
 import { router } from 'expo-router'
 import { useState } from 'react'
+import { useWindowDimensions } from 'react-native'
 
 import { gapIn, saveInspection, unratedItems } from '../useCases/saveInspection'
 import { FarNotice } from './FarNotice'
@@ -28,6 +29,8 @@ import { useNextPole } from './useNextPole'
 
 const HEALTHY: FindingEntry = { note: '', photos: [], rating: 'ok' }
 const KINDS = { line: 'Whole line', pole: 'Pole', substation: 'Substation' }
+/** Below this width, the two buttons share a row only without the icon. */
+const ICON_FITS_FROM = 360
 
 type ChecklistProps = { asset: AssetRef }
 
@@ -40,6 +43,7 @@ export function Checklist({ asset }: ChecklistProps) {
   const { behind, lastSavedId, next, remember, turn } = useNextPole(asset)
   const [showsErrors, setShowsErrors] = useState(false)
   const gap = gapIn(content)
+  const isNarrow = useWindowDimensions().width < ICON_FITS_FROM
 
   const changeFinding = (item: ChecklistItem, changes: Partial<FindingEntry>) =>
     change(({ findings }) => ({ findings: { ...findings, [item]: { ...HEALTHY, ...findings[item], ...changes } } }))
@@ -74,7 +78,7 @@ export function Checklist({ asset }: ChecklistProps) {
           variant="secondary"
         />
         <Button
-          icon={next ? 'arrowRight' : 'check'}
+          icon={isNarrow ? undefined : next ? 'arrowRight' : 'check'}
           isBusy={save.isBusy}
           isWide
           label={next ? 'Save and next' : 'Save'}
