@@ -51,7 +51,7 @@ test.each(Object.entries(SOURCES))(
     expect(run(program, ['preview-import', 'poles.csv'], folder)).toContain('Ridge,138,007,40.5')
 
     const serverUrl = await serve(program, folder)
-    const page = await (await fetch(`${serverUrl}/repairs`)).text()
+    const page = await (await fetch(`${serverUrl}/repairs`, { headers: { accept: 'text/html' } })).text()
     const precached = [...(await (await fetch(`${serverUrl}/service-worker.js`)).text()).matchAll(/url:"(.+?)"/g)]
     expect(page).toContain('<script')
     expect(precached.length).toBeGreaterThan(5)
