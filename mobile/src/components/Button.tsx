@@ -70,5 +70,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm
   },
   label: { flexShrink: 1, textAlign: 'center' },
-  wide: { flexGrow: 1 }
+  // It asks for less than it will get, so that a row of two still fits a small phone.
+  wide: { flexGrow: 1, paddingHorizontal: space.sm }
 })

@@ -19,7 +19,7 @@ export function CountTabs<Value extends string>({ onChange, tabs, value }: Count
   return (
     <View style={styles.bar}>
       <ScrollView contentContainerStyle={styles.content} horizontal showsHorizontalScrollIndicator={false}>
-        <View role="tablist" style={styles.tabs}>
+        <View role="tablist" style={[styles.tabs, isTight && styles.tight]}>
           {tabs.map(tab => (
             <Touchable
               aria-selected={tab.value === value}
@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm
   },
   tabs: { flexDirection: 'row', flexGrow: 1 },
-  tight: { paddingLeft: space.sm, paddingRight: 0 }
+  tight: { paddingLeft: space.xs, paddingRight: 0 }
 })
