@@ -45,7 +45,9 @@ export function HazardForm({ assets, draftKey }: HazardFormProps) {
       banner={!!draft.storageError && <Notice icon="alert" kind="danger" message={draft.storageError} />}
       footer={
         <ButtonRow>
-          {stored && <Button label="Discard draft" onPress={discard.run} variant="danger" />}
+          {stored && (
+            <Button accessibilityLabel="Discard draft" label="Discard" onPress={discard.run} variant="danger" />
+          )}
           <Button
             icon="check"
             isBusy={save.isBusy}
