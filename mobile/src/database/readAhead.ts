@@ -13,7 +13,8 @@ const KINDS_AHEAD = ['poles', 'inspections', 'hazards'] as const
 export function readAhead(records: LiveRecords): () => void {
   const steps = KINDS_AHEAD.filter(kind => records.isLoaded(kind)).flatMap(kind => [
     ...Array.from(ID_ALPHABET, bucket => () => records.get(kind, bucket)),
-    () => records.where(kind, 'lineId', '')
+    () => records.where(kind, 'lineId', ''),
+    () => kind !== 'poles' && records.where(kind, 'assetId', '')
   ])
   let timer = setTimeout(step, START_AFTER_MS)
 
