@@ -59,18 +59,13 @@ export function byRank(a: Ranked, b: Ranked): number {
   return a.repair.id < b.repair.id ? -1 : 1
 }
 
-/** Ranks that are text are sorted line by line, which takes under half the comparisons. */
+/** In the order of `byRank`. Text is left to the engine's own comparison, which an interpreter runs far faster. */
 export function sortRanked(rows: Ranked[]): Ranked[] {
   if (typeof rows[0]?.rank !== 'string') return rows.sort(byRank)
-  const groups = new Map<string, Ranked[]>()
-  for (const row of rows) {
-    const prefix = (row.rank as string).slice(0, PREFIX_LENGTH)
-    const group = groups.get(prefix)
-    if (group) group.push(row)
-    else groups.set(prefix, [row])
-  }
+  // A space sorts before every character of a rank or an id.
+  const keys = rows.map((row, index) => `${row.rank} ${row.repair.id} ${index}`)
 
-  return [...groups.keys()].sort().flatMap(prefix => groups.get(prefix)!.sort(byRank))
+  return keys.sort().map(key => rows[Number(key.slice(key.lastIndexOf(' ') + 1))]!)
 }
 
 /** Where a row stands, or would stand, among sorted rows. */
