@@ -1,10 +1,10 @@
 import { distanceUnit } from '@device/region'
 import { useNow } from '@hooks/useNow'
 import { useReceiver } from '@hooks/usePosition'
-import { bearingDeg, compassPoint, distanceM, type Fix, type Point } from '@pli/domain/geo'
+import { distanceM, type Fix, type Point } from '@pli/domain/geo'
 import { accuracyOf, ageOf, FRESH_MS, isPrecise } from '@pli/domain/tracking/fixes'
 import { usePositionStore } from '@stores/position'
-import { formatDistance, type DistanceUnit } from '@utils/formatDistance'
+import { formatDistance, formatOffset, type DistanceUnit } from '@utils/formatDistance'
 import { formatDuration } from '@utils/formatTime'
 import type { ComponentProps } from 'react'
 
@@ -18,12 +18,11 @@ type DistanceProps = ComponentProps<typeof Text> & {
 }
 
 function describe(fix: Fix, place: Point, now: number, unit: DistanceUnit): string {
-  const metres = distanceM(fix, place)
   // Inside the fix's own circle of doubt, a bearing would be a guess.
   const reach =
-    metres < accuracyOf(fix)
+    distanceM(fix, place) < accuracyOf(fix)
       ? `within ${formatDistance(accuracyOf(fix), unit)}`
-      : `${isPrecise(fix) ? '' : 'about '}${formatDistance(metres, unit)} ${compassPoint(bearingDeg(fix, place))}`
+      : `${isPrecise(fix) ? '' : 'about '}${formatOffset(fix, place, unit)}`
 
   return ageOf(fix, now) > FRESH_MS ? `${reach}, ${formatDuration(ageOf(fix, now))} ago` : reach
 }

@@ -14,19 +14,27 @@ export type FieldProps = {
   style?: StyleProp<ViewStyle>
 }
 
-/** A label above any input, and its error or hint below. */
-export function Field({ children, error, hint, isLabelHidden = false, label, style }: FieldProps) {
+/** A label above any input, and its error or hint below, which the input can point to by `messageId`. */
+export function Field({
+  children,
+  error,
+  hint,
+  isLabelHidden = false,
+  label,
+  messageId,
+  style
+}: FieldProps & { messageId?: string }) {
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && <Text variant="captionStrong">{label}</Text>}
       {children}
       {!!error && (
-        <Text color="danger" role="alert" variant="caption">
+        <Text color="danger" id={messageId} role="alert" variant="caption">
           {error}
         </Text>
       )}
       {!error && !!hint && (
-        <Text color="muted" variant="caption">
+        <Text color="muted" id={messageId} variant="caption">
           {hint}
         </Text>
       )}

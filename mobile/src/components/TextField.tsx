@@ -1,6 +1,6 @@
 import { sizes, space, typography } from '@constants/theme'
 import { useTone } from '@hooks/useTone'
-import { useState, type ReactNode, type Ref } from 'react'
+import { useId, useState, type ReactNode, type Ref } from 'react'
 import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type TextStyle } from 'react-native'
 
 import { Field, type FieldProps } from './Field'
@@ -28,13 +28,18 @@ export function TextField({
 }: TextFieldProps) {
   const tone = useTone()
   const [isFocused, setIsFocused] = useState(false)
+  const messageId = useId()
+  const message = error || hint
   const restingRule = error ? tone.danger : tone.muted
 
   return (
-    <Field error={error} hint={hint} isLabelHidden={isLabelHidden} label={label} style={style}>
+    <Field error={error} hint={hint} isLabelHidden={isLabelHidden} label={label} messageId={messageId} style={style}>
       <View style={[styles.box, { backgroundColor: tone.field, borderColor: restingRule }]}>
         {leading}
         <TextInput
+          accessibilityHint={message}
+          aria-describedby={message && messageId}
+          aria-invalid={!!error}
           aria-label={label}
           placeholderTextColor={tone.muted}
           {...input}

@@ -1,7 +1,10 @@
 import type { Point } from '@pli/domain/geo'
 import { navigationLink } from '@utils/navigationLinks'
 
-/** In a new window, since expo-linking would leave this page. A browser does not tell whether an app took the link. */
+/** Rejects where no navigation app comes with the system, since a browser does not tell whether an app took a link. */
 export async function openNavigationApp(to: Point): Promise<void> {
-  window.open(navigationLink(to, /iPhone|iPad|Macintosh/.test(navigator.userAgent)), '_blank', 'noopener')
+  const isApple = /iPhone|iPad|Macintosh/.test(navigator.userAgent)
+  if (!isApple && !navigator.userAgent.includes('Android')) throw new Error('No navigation app')
+  // In a new window, since expo-linking would leave this page.
+  window.open(navigationLink(to, isApple), '_blank', 'noopener')
 }

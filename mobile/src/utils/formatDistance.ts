@@ -1,3 +1,5 @@
+import { bearingDeg, compassPoint, distanceM, type Point } from '@pli/domain/geo'
+
 export type DistanceUnit = 'km' | 'mi'
 
 export const METRES_PER: Record<DistanceUnit, number> = { km: 1000, mi: 1609.344 }
@@ -16,4 +18,9 @@ export function formatDistance(metres: number, unit: DistanceUnit): string {
   if (length < 0.1) return `${Math.round(metres / METRES_PER_FOOT)} ft`
 
   return `${length < 9.95 ? length.toFixed(1) : Math.round(length)} ${unit}`
+}
+
+/** "1.2 km NE". */
+export function formatOffset(from: Point, to: Point, unit: DistanceUnit): string {
+  return `${formatDistance(distanceM(from, to), unit)} ${compassPoint(bearingDeg(from, to))}`
 }

@@ -51,7 +51,7 @@ function NativeTiles({ tileSet, url }: BaseTiles) {
   )
 }
 
-export function Surface({ drawings, onMoved, onPress, target, tiles }: SurfaceProps) {
+export function Surface({ drawings, isInPage, onMoved, onPress, target, tiles }: SurfaceProps) {
   const camera = useRef<CameraRef>(null)
   const [mapStyle] = useState(() => JSON.stringify(baseStyle()))
   const [firstTarget] = useState(target)
@@ -68,6 +68,7 @@ export function Surface({ drawings, onMoved, onPress, target, tiles }: SurfacePr
       androidView="texture"
       attribution={false}
       compass={false}
+      dragPan={!isInPage}
       logo={false}
       mapStyle={mapStyle}
       onDidFinishLoadingStyle={() => setIsLoaded(true)}

@@ -4,7 +4,12 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import type { SurfaceProps } from './types'
 import type { WebMap } from './webMap'
 
-export function Surface({ drawings, onMoved, onPress, target, tiles }: SurfaceProps) {
+/** Starting WebGL blocks the page, so the screen around the map is shown first. */
+function nextPaint(): Promise<void> {
+  return new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)))
+}
+
+export function Surface({ drawings, isInPage, onMoved, onPress, target, tiles }: SurfaceProps) {
   const container = useRef<HTMLDivElement>(null)
   const [map, setMap] = useState<WebMap | null>(null)
   const [hasFailed, setHasFailed] = useState(false)
@@ -15,10 +20,11 @@ export function Surface({ drawings, onMoved, onPress, target, tiles }: SurfacePr
   useEffect(() => {
     let opened: WebMap | undefined
     let isGone = false
-    import('./webMap')
-      .then(({ openWebMap }) => {
+    Promise.all([import('./webMap'), nextPaint()])
+      .then(([{ openWebMap }]) => {
         if (isGone) return
         opened = openWebMap(container.current!, currentTarget(), {
+          isInPage,
           onMoved: viewpoint => moved(viewpoint),
           onPress: point => pressed(point),
           onReady: () => setMap(opened!)
@@ -30,7 +36,7 @@ export function Surface({ drawings, onMoved, onPress, target, tiles }: SurfacePr
       isGone = true
       opened?.close()
     }
-  }, [])
+  }, [isInPage])
 
   useEffect(() => map?.goTo(target), [map, target])
   useEffect(() => drawings.forEach(drawing => map?.draw(drawing)), [drawings, map])

@@ -3,7 +3,7 @@ import { Tile } from '@components/Tile'
 import { space } from '@constants/theme'
 import type { Point } from '@pli/domain/geo'
 import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react'
-import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { describePins } from './describePins'
 import { MAP_COLORS } from './mapColors'
@@ -26,19 +26,20 @@ type MapCanvasProps = MapContent & {
   fit?: readonly Point[]
   /** The map frames its content again when this changes. */
   fitKey?: unknown
-  /** Keeps the buttons clear of the status bar on a full-bleed map. */
-  insetTop?: number
+  /** Makes it a band in a scrolling page, to which it leaves the wheel and one-finger drags. Else it fills its parent. */
+  height?: number
+  /** Keeps the buttons and the children clear of the system's bars on a full-bleed map. */
+  insets?: { left: number; right: number; top: number }
   label: string
   /** A tap that hits no pin, or any tap if pins cannot be pressed. */
   onPick?: (point: Point) => void
   onPinPress?: (id: string) => void
   ref?: Ref<MapHandle>
-  style?: StyleProp<ViewStyle>
 }
 
 /** The one map of the app. It works with no connection, and without gestures. */
 export function MapCanvas(props: MapCanvasProps) {
-  const { children, controls, insetTop = 0, label, onPick, onPinPress, pins = NONE, ref, style } = props
+  const { children, controls, height, insets, label, onPick, onPinPress, pins = NONE, ref } = props
   const windowSize = useWindowDimensions()
   const [measured, setMeasured] = useState<Size>()
   const size = measured ?? windowSize
@@ -58,10 +59,17 @@ export function MapCanvas(props: MapCanvasProps) {
     <View
       // A tab that is not in front has no size.
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && layout.width > 0 && setMeasured(layout)}
-      style={[styles.frame, style]}
+      style={[styles.frame, height ? { height } : styles.fill]}
       testID="map"
     >
-      <Surface drawings={drawings} onMoved={setViewpoint} onPress={press} target={target} tiles={tiles} />
+      <Surface
+        drawings={drawings}
+        isInPage={!!height}
+        onMoved={setViewpoint}
+        onPress={press}
+        target={target}
+        tiles={tiles}
+      />
       <View
         accessible
         aria-label={pins.length > 0 ? `${label}. ${describePins(toDraw.inView)}` : label}
@@ -73,14 +81,16 @@ export function MapCanvas(props: MapCanvasProps) {
           {tiles.tileSet.attribution}
         </Text>
       )}
-      <View style={[styles.controls, { top: insetTop + space.md }]}>
-        {controls}
-        <View style={styles.zoom}>
-          <Tile icon="add" isDisabled={viewpoint.zoom >= MAX_ZOOM} label="Zoom in" onPress={() => zoomBy(1)} />
-          <Tile icon="minus" isDisabled={viewpoint.zoom <= MIN_ZOOM} label="Zoom out" onPress={() => zoomBy(-1)} />
+      <View style={[styles.clearArea, insets && { left: insets.left, right: insets.right, top: insets.top }]}>
+        <View style={styles.controls}>
+          {controls}
+          <View style={styles.zoom}>
+            <Tile icon="add" isDisabled={viewpoint.zoom >= MAX_ZOOM} label="Zoom in" onPress={() => zoomBy(1)} />
+            <Tile icon="minus" isDisabled={viewpoint.zoom <= MIN_ZOOM} label="Zoom out" onPress={() => zoomBy(-1)} />
+          </View>
         </View>
+        {children}
       </View>
-      {children}
     </View>
   )
 }
@@ -95,8 +105,10 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: 0
   },
-  controls: { gap: space.sm, pointerEvents: 'box-none', position: 'absolute', right: space.md },
-  frame: { backgroundColor: MAP_COLORS.land, flex: 1, overflow: 'hidden' },
+  clearArea: { bottom: 0, left: 0, pointerEvents: 'box-none', position: 'absolute', right: 0, top: 0 },
+  controls: { gap: space.sm, pointerEvents: 'box-none', position: 'absolute', right: space.md, top: space.md },
+  fill: { flex: 1 },
+  frame: { backgroundColor: MAP_COLORS.land, overflow: 'hidden' },
   summary: { inset: 0, pointerEvents: 'none', position: 'absolute' },
   zoom: { gap: space.xxs }
 })

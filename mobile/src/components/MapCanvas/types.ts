@@ -43,6 +43,8 @@ export type BaseTiles = { tileSet: TileSet; url: string }
 export type SurfaceProps = {
   /** From the bottom up. Always the same ids. */
   drawings: Drawing[]
+  /** The page around it scrolls, so it takes two fingers or Ctrl and the wheel to move the map. */
+  isInPage: boolean
   onMoved: (viewpoint: Viewpoint) => void
   onPress: (point: Point) => void
   /** The renderer goes there whenever this is a new object. */

@@ -24,18 +24,27 @@ setWorkerUrl('/maplibre-gl-worker.mjs')
 setWorkerCount(2)
 prewarm()
 
+/** The library's hints would cover the map each time that the page scrolls past it. */
+const WORDING = {
+  'CooperativeGesturesHandler.MacHelpText': '',
+  'CooperativeGesturesHandler.MobileHelpText': '',
+  'CooperativeGesturesHandler.WindowsHelpText': '',
+  'Map.Title': 'Map. The arrow keys move it.'
+}
+
 export type WebMap = ReturnType<typeof openWebMap>
-type Listeners = Pick<SurfaceProps, 'onMoved' | 'onPress'> & { onReady: () => void }
+type Options = Pick<SurfaceProps, 'isInPage' | 'onMoved' | 'onPress'> & { onReady: () => void }
 
 /** Throws where the browser has no WebGL. */
-export function openWebMap(container: HTMLElement, start: SurfaceProps['target'], listeners: Listeners) {
+export function openWebMap(container: HTMLElement, start: SurfaceProps['target'], options: Options) {
   const map = new GlMap({
     attributionControl: false,
     center: toLonLat(start.centre),
     container,
+    cooperativeGestures: options.isInPage,
     dragRotate: false,
     fadeDuration: 0,
-    locale: { 'Map.Title': 'Map. The arrow keys move it.' },
+    locale: WORDING,
     maxZoom: MAX_ZOOM,
     minZoom: MIN_ZOOM,
     style: baseStyle() as StyleSpecification,
@@ -48,12 +57,16 @@ export function openWebMap(container: HTMLElement, start: SurfaceProps['target']
   map.touchZoomRotate.disableRotation()
   map.keyboard.disableRotation()
   // These few rules stand in for the library's style sheet, which is mostly for controls that are not used.
-  Object.assign(map.getCanvas().style, { cursor: 'pointer', position: 'absolute', touchAction: 'none' })
-  map.on('style.load', listeners.onReady)
-  map.on('click', ({ lngLat }) => listeners.onPress({ lat: lngLat.lat, lon: lngLat.wrap().lng }))
+  Object.assign(map.getCanvas().style, {
+    cursor: 'pointer',
+    position: 'absolute',
+    touchAction: options.isInPage ? 'pan-x pan-y' : 'none'
+  })
+  map.on('style.load', options.onReady)
+  map.on('click', ({ lngLat }) => options.onPress({ lat: lngLat.lat, lon: lngLat.wrap().lng }))
   map.on('moveend', () => {
     const { lat, lng } = map.getCenter().wrap()
-    listeners.onMoved({ centre: { lat, lon: lng }, zoom: map.getZoom() })
+    options.onMoved({ centre: { lat, lon: lng }, zoom: map.getZoom() })
   })
   map.on('error', ({ error }) => {
     // A tile that cannot be fetched is an everyday matter offline: the rest of the map is drawn without it.

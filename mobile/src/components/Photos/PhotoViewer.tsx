@@ -3,6 +3,7 @@ import { useNow } from '@hooks/useNow'
 import { useRecord } from '@hooks/useRecords'
 import type { PhotoInput } from '@pli/domain/schemas'
 import { askToConfirm } from '@stores/overlays'
+import { formatCoordinates } from '@utils/formatCoordinates'
 import { formatMoment } from '@utils/formatTime'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -45,7 +46,7 @@ export function PhotoViewer({ drafts, onClose, onRemove, photoIds, startId, titl
       <View style={styles.fill}>
         <Text>{takenAt ? `Taken ${formatMoment(takenAt, now)}` : 'No time recorded'}</Text>
         <Text color="muted" selectable variant="caption">
-          {typeof lat === 'number' && typeof lon === 'number' ? `${lat.toFixed(5)}, ${lon.toFixed(5)}` : 'No position'}
+          {typeof lat === 'number' && typeof lon === 'number' ? formatCoordinates({ lat, lon }) : 'No position'}
         </Text>
       </View>
       {photoIds.length > 1 && <Tile icon="chevronLeft" label="Previous photo" onPress={() => step(-1)} />}

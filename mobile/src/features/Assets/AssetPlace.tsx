@@ -1,4 +1,5 @@
 import { Distance } from '@components/Distance'
+import { LineLink } from '@components/LineLink'
 import { ListRow } from '@components/ListRow'
 import { MapCanvas } from '@components/MapCanvas'
 import type { LiveRecords } from '@database/liveRecords'
@@ -7,9 +8,9 @@ import { worstOpenRating } from '@database/queries/severity'
 import { useAddress } from '@hooks/useAddress'
 import { useDerived } from '@hooks/useRecords'
 import type { Pole, Substation } from '@pli/domain/records'
-import { router } from 'expo-router'
+import { formatCoordinates } from '@utils/formatCoordinates'
 import { useCallback } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 const MAP_HEIGHT = 160
 const NO_ADDRESS = {
@@ -35,14 +36,19 @@ export function AssetPlace({ asset }: AssetPlaceProps) {
     ['hazards', 'lines', 'poles', 'repairs', 'substations'],
     useCallback((records: LiveRecords) => readSurroundings(records, id, lineId), [id, lineId])
   )
-  const coordinates = `${lat.toFixed(6)}, ${lon.toFixed(6)}`
+  const coordinates = formatCoordinates(asset)
   const pins = [{ id, isSubstation: lineId === null, lat, lon, rating }]
 
   return (
     <>
-      <View style={styles.map}>
-        <MapCanvas fit={pins} fitKey={coordinates} label="Map of where it stands" paths={paths} pins={pins} />
-      </View>
+      <MapCanvas
+        fit={pins}
+        fitKey={coordinates}
+        height={MAP_HEIGHT}
+        label="Map of where it stands"
+        paths={paths}
+        pins={pins}
+      />
       <ListRow
         icon="pin"
         subtitle={coordinates}
@@ -50,19 +56,12 @@ export function AssetPlace({ asset }: AssetPlaceProps) {
         trailing={<Distance style={styles.distance} to={asset} />}
       />
       {lines.map(line => (
-        <ListRow
-          icon="line"
-          key={line.id}
-          onPress={() => router.push(`/line/${line.id}`)}
-          title={line.name}
-          value={`${line.voltageKv} kV`}
-        />
+        <LineLink key={line.id} line={line} />
       ))}
     </>
   )
 }
 
 const styles = StyleSheet.create({
-  distance: { maxWidth: '35%', textAlign: 'right' },
-  map: { height: MAP_HEIGHT }
+  distance: { maxWidth: '35%', textAlign: 'right' }
 })

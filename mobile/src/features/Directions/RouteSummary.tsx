@@ -4,10 +4,10 @@ import { Text } from '@components/Text'
 import { space } from '@constants/theme'
 import { distanceUnit } from '@device/region'
 import { useNow } from '@hooks/useNow'
-import { bearingDeg, compassPoint, distanceM, type Point } from '@pli/domain/geo'
+import { distanceM, type Point } from '@pli/domain/geo'
 import type { Directions } from '@pli/domain/roads'
 import { SECOND } from '@pli/domain/time'
-import { formatDistance } from '@utils/formatDistance'
+import { formatDistance, formatOffset } from '@utils/formatDistance'
 import { formatMoment } from '@utils/formatTime'
 import { StyleSheet } from 'react-native'
 
@@ -24,9 +24,6 @@ export function RouteSummary({ directions, from, to }: RouteSummaryProps) {
   const now = useNow()
   const unit = distanceUnit()
   const [roadStart = from, roadEnd = to] = [path[0], path.at(-1)]
-  const firstStretchM = distanceM(from, roadStart)
-  const stretch = (metres: number, start: Point, end: Point) =>
-    `${formatDistance(metres, unit)} ${compassPoint(bearingDeg(start, end))}`
 
   return (
     <>
@@ -37,8 +34,10 @@ export function RouteSummary({ directions, from, to }: RouteSummaryProps) {
           {formatDrive(durationS)} · {formatDistance(drivenM, unit)}
         </Text>
         <Text color="muted">ETA {formatMoment(now + durationS * SECOND, now)}</Text>
-        {firstStretchM > ON_THE_ROAD_M && <Text>The road is {stretch(firstStretchM, from, roadStart)} of you.</Text>}
-        {lastStretchM > ROADSIDE_M && <Text>Then {stretch(lastStretchM, roadEnd, to)} off the road.</Text>}
+        {distanceM(from, roadStart) > ON_THE_ROAD_M && (
+          <Text>The road is {formatOffset(from, roadStart, unit)} of you.</Text>
+        )}
+        {lastStretchM > ROADSIDE_M && <Text>Then {formatOffset(roadEnd, to, unit)} off the road.</Text>}
       </Block>
     </>
   )

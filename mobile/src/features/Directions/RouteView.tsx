@@ -4,12 +4,14 @@ import { Footer } from '@components/Screen/Footer'
 import { colors, sizes } from '@constants/theme'
 import { useIsWide } from '@hooks/useIsWide'
 import { usePosition } from '@hooks/usePosition'
-import type { Point } from '@pli/domain/geo'
+import { distanceM, type Point } from '@pli/domain/geo'
 import type { Directions } from '@pli/domain/roads'
+import { accuracyOf } from '@pli/domain/tracking/fixes'
 import { useMemo } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { HandOff } from './HandOff'
+import { Nearby } from './Nearby'
 import { NoPosition } from './NoPosition'
 import { RouteSummary } from './RouteSummary'
 import { StraightLine } from './StraightLine'
@@ -36,6 +38,7 @@ export function RouteView({ from, to }: RouteViewProps) {
   const position = usePosition()
   const { directions, isFetching, isUnavailable, retry } = useDirections(from, to)
   const route = useMemo(() => from && drawingOf(directions, from, to), [directions, from, to])
+  const isNearby = !!position && distanceM(position, to) < accuracyOf(position)
   const pins = useMemo(() => [to], [to])
 
   return (
@@ -50,8 +53,9 @@ export function RouteView({ from, to }: RouteViewProps) {
       <View style={isWide ? styles.side : styles.foot}>
         <ScrollView>
           {!from && <NoPosition />}
-          {from && directions && <RouteSummary directions={directions} from={from} to={to} />}
-          {from && !directions && (
+          {isNearby && <Nearby to={to} />}
+          {from && !isNearby && directions && <RouteSummary directions={directions} from={from} to={to} />}
+          {from && !isNearby && !directions && (
             <StraightLine
               from={position ?? from}
               isFetching={isFetching}

@@ -1,7 +1,6 @@
 import { MapCanvas } from '@components/MapCanvas'
 import type { MapPin } from '@components/MapCanvas/types'
 import type { ImportedPoint, Preview } from '@pli/domain/imports'
-import { StyleSheet, View } from 'react-native'
 
 type PreviewMapProps = { preview: Preview }
 
@@ -25,12 +24,12 @@ export function PreviewMap({ preview: { columns, lines, sheet, substations } }: 
   const pins = [...paths.flat(), ...pinsOf(substations, 'substation')]
 
   return (
-    <View style={styles.frame}>
-      <MapCanvas fitKey={[sheet, columns.lat, columns.lon].join()} label="Map of the file" paths={paths} pins={pins} />
-    </View>
+    <MapCanvas
+      fitKey={[sheet, columns.lat, columns.lon].join()}
+      height={HEIGHT}
+      label="Map of the file"
+      paths={paths}
+      pins={pins}
+    />
   )
 }
-
-const styles = StyleSheet.create({
-  frame: { height: HEIGHT }
-})

@@ -1,5 +1,6 @@
 import { ListRow } from '@components/ListRow'
 import type { Substation } from '@pli/domain/records'
+import { formatCoordinates } from '@utils/formatCoordinates'
 import { router } from 'expo-router'
 
 import { AssetStatus } from './AssetStatus'
@@ -11,7 +12,7 @@ export function SubstationRow({ substation: { address, id, lat, lon, name }, sub
     <ListRow
       icon="substation"
       onPress={() => router.push(`/asset/substation/${id}`)}
-      subtitle={subtitle ?? address ?? `${lat.toFixed(5)}, ${lon.toFixed(5)}`}
+      subtitle={subtitle ?? address ?? formatCoordinates({ lat, lon })}
       title={name}
       trailing={<AssetStatus assetId={id} />}
     />

@@ -10,6 +10,7 @@ import { useRecord, useRecordsWhere } from '@hooks/useRecords'
 import { useCan } from '@hooks/useWorkspace'
 import { assetLabel } from '@pli/domain/labels'
 import { formatDay } from '@utils/formatTime'
+import { nameWithVoltage } from '@utils/nameWithVoltage'
 import { router } from 'expo-router'
 
 type PinSheetProps = { onClose: () => void; pin: MapPin }
@@ -43,7 +44,7 @@ export function PinSheet({ onClose, pin }: PinSheetProps) {
       onClose={onClose}
       subtitle={
         <>
-          {line ? `${line.name} ${line.voltageKv} kV` : 'Substation'}
+          {line ? nameWithVoltage(line.name, line.voltageKv) : 'Substation'}
           <Distance color="muted" prefix=" · " to={pin} variant="caption" />
           {inspectedAt ? ` · inspected ${formatDay(inspectedAt, now)}` : ' · not inspected yet'}
         </>

@@ -1,5 +1,6 @@
 import { MapCanvas } from '@components/MapCanvas'
 import type { MapHandle } from '@components/MapCanvas/types'
+import { SyncBanner } from '@components/SyncBanner'
 import { Tile } from '@components/Tile'
 import { sizes, space } from '@constants/theme'
 import { usePosition } from '@hooks/usePosition'
@@ -23,7 +24,7 @@ type MapScreenProps = {
 
 export function MapScreen({ chip }: MapScreenProps) {
   const map = useRef<MapHandle>(null)
-  const { top } = useSafeAreaInsets()
+  const insets = useSafeAreaInsets()
   const isFocused = useIsFocused()
   const { paths, pins } = useNetwork()
   const isLoaded = useIsLoaded('poles')
@@ -48,7 +49,7 @@ export function MapScreen({ chip }: MapScreenProps) {
           </>
         }
         fitKey={isLoaded && pins.length > 0}
-        insetTop={top}
+        insets={insets}
         label="Map of poles and substations"
         onPick={() => setSelectedId(null)}
         onPinPress={select}
@@ -59,7 +60,10 @@ export function MapScreen({ chip }: MapScreenProps) {
         selectedId={selectedId}
         trail={trail}
       >
-        <View style={[styles.chip, { top: top + space.md }]}>{chip}</View>
+        <View style={styles.status}>
+          {chip}
+          <SyncBanner />
+        </View>
         {pins.length === 0 && <EmptyMap isLoading={!isLoaded} />}
       </MapCanvas>
       {selected && <PinSheet onClose={() => setSelectedId(null)} pin={selected} />}
@@ -68,12 +72,14 @@ export function MapScreen({ chip }: MapScreenProps) {
 }
 
 const styles = StyleSheet.create({
-  chip: {
-    alignItems: 'flex-start',
+  screen: { flex: 1 },
+  status: {
+    gap: space.sm,
     left: space.md,
+    maxWidth: sizes.dialog,
     pointerEvents: 'box-none',
     position: 'absolute',
-    right: sizes.target + space.xl
-  },
-  screen: { flex: 1 }
+    right: sizes.target + space.xl,
+    top: space.md
+  }
 })

@@ -1,6 +1,4 @@
-import { Block } from '@components/Block'
-import { Button } from '@components/Button'
-import { Sheet } from '@components/Sheet'
+import { FormSheet } from '@components/Sheet/FormSheet'
 import { Text } from '@components/Text'
 import { TextField } from '@components/TextField'
 import { useAction } from '@hooks/useAction'
@@ -32,17 +30,10 @@ export function DueDaysSheet({ onClose }: DueDaysSheetProps) {
   })
 
   return (
-    <Sheet
-      footer={<Button isBusy={save.isBusy} label="Save" onPress={save.run} />}
-      isDirty={form.isDirty}
-      onClose={onClose}
-      title="Days to repair"
-    >
-      <Block>
-        <Text color="muted">These set the due date of repairs found from now on. Existing ones keep theirs.</Text>
-        <TextField {...form.field('criticalDays')} inputMode="numeric" label="Days for a critical repair" />
-        <TextField {...form.field('majorDays')} inputMode="numeric" label="Days for a major repair" />
-      </Block>
-    </Sheet>
+    <FormSheet action={save} isDirty={form.isDirty} onClose={onClose} title="Days to repair">
+      <Text color="muted">These set the due date of repairs found from now on. Existing ones keep theirs.</Text>
+      <TextField {...form.field('criticalDays')} inputMode="numeric" label="Days for a critical repair" />
+      <TextField {...form.field('majorDays')} inputMode="numeric" label="Days for a major repair" />
+    </FormSheet>
   )
 }

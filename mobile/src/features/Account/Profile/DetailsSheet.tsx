@@ -1,6 +1,4 @@
-import { Block } from '@components/Block'
-import { Button } from '@components/Button'
-import { Sheet } from '@components/Sheet'
+import { FormSheet } from '@components/Sheet/FormSheet'
 import { TextField } from '@components/TextField'
 import { useAction } from '@hooks/useAction'
 import { useForm } from '@hooks/useForm'
@@ -22,21 +20,14 @@ export function DetailsSheet({ account: { countryCode, name, phoneE164 }, onClos
   })
 
   return (
-    <Sheet
-      footer={<Button isBusy={save.isBusy} label="Save" onPress={save.run} />}
-      isDirty={form.isDirty}
-      onClose={onClose}
-      title="Your details"
-    >
-      <Block>
-        <TextField {...form.field('name')} autoCapitalize="words" autoComplete="name" label="Full name" />
-        <PhoneField
-          {...form.field('phone')}
-          countryCode={form.values.countryCode}
-          onChangeCountry={code => form.set({ countryCode: code })}
-          onSubmitEditing={() => save.run()}
-        />
-      </Block>
-    </Sheet>
+    <FormSheet action={save} isDirty={form.isDirty} onClose={onClose} title="Your details">
+      <TextField {...form.field('name')} autoCapitalize="words" autoComplete="name" label="Full name" />
+      <PhoneField
+        {...form.field('phone')}
+        countryCode={form.values.countryCode}
+        onChangeCountry={code => form.set({ countryCode: code })}
+        onSubmitEditing={() => save.run()}
+      />
+    </FormSheet>
   )
 }

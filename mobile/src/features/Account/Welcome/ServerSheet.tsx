@@ -1,6 +1,4 @@
-import { Block } from '@components/Block'
-import { Button } from '@components/Button'
-import { Sheet } from '@components/Sheet'
+import { FormSheet } from '@components/Sheet/FormSheet'
 import { TextField } from '@components/TextField'
 import { useAction } from '@hooks/useAction'
 import { useForm } from '@hooks/useForm'
@@ -26,26 +24,19 @@ export function ServerSheet({ onClose }: ServerSheetProps) {
   )
 
   return (
-    <Sheet
-      footer={<Button isBusy={save.isBusy} label="Connect" onPress={save.run} />}
-      isDirty={form.isDirty}
-      onClose={onClose}
-      title="Server"
-    >
-      <Block>
-        <TextField
-          {...form.field('address')}
-          autoCapitalize="none"
-          autoCorrect={false}
-          autoFocus
-          error={form.errorOf('address') ?? save.error}
-          hint="Your coordinator has it. It is the address that they open in a browser."
-          inputMode="url"
-          label="Server address"
-          onSubmitEditing={() => save.run()}
-          placeholder="inspection.example.com"
-        />
-      </Block>
-    </Sheet>
+    <FormSheet action={save} actionLabel="Connect" isDirty={form.isDirty} onClose={onClose} title="Server">
+      <TextField
+        {...form.field('address')}
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        error={form.errorOf('address') ?? save.error}
+        hint="Your coordinator has it. It is the address that they open in a browser."
+        inputMode="url"
+        label="Server address"
+        onSubmitEditing={() => save.run()}
+        placeholder="inspection.example.com"
+      />
+    </FormSheet>
   )
 }

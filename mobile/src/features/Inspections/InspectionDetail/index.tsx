@@ -13,6 +13,7 @@ import { CHECKLISTS } from '@pli/domain/checklists'
 import { distanceM } from '@pli/domain/geo'
 import { assetLabel, ITEM_LABELS } from '@pli/domain/labels'
 import type { Inspection } from '@pli/domain/records'
+import { formatCoordinates } from '@utils/formatCoordinates'
 import { formatDistance } from '@utils/formatDistance'
 import { formatDuration, formatMoment } from '@utils/formatTime'
 import { router } from 'expo-router'
@@ -35,7 +36,7 @@ function describePosition(inspection: Inspection): { subtitle: string; title: st
 
   return {
     subtitle: parts.filter(Boolean).join(' · '),
-    title: `${lat.toFixed(5)}, ${lon.toFixed(5)} ${describeAccuracy(accuracyM, unit)}`.trim()
+    title: `${formatCoordinates({ lat, lon })} ${describeAccuracy(accuracyM, unit)}`.trim()
   }
 }
 

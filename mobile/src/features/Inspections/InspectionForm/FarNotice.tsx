@@ -8,11 +8,11 @@ import { usePosition } from '@hooks/usePosition'
 import { useDerived } from '@hooks/useRecords'
 import { useWorkspace } from '@hooks/useWorkspace'
 import { assetRefOf } from '@pli/domain/assets'
-import { bearingDeg, compassPoint, distanceM, type Fix, type Point } from '@pli/domain/geo'
+import { distanceM, type Fix, type Point } from '@pli/domain/geo'
 import { assetLabel } from '@pli/domain/labels'
 import type { AssetRef } from '@pli/domain/records'
 import { accuracyOf, ageOf, FRESH_MS } from '@pli/domain/tracking/fixes'
-import { formatDistance } from '@utils/formatDistance'
+import { formatOffset } from '@utils/formatDistance'
 import { router } from 'expo-router'
 import { useCallback } from 'react'
 
@@ -39,7 +39,7 @@ function Far({ asset, fix, lastSavedId, place }: FarNoticeProps & { fix: Fix; pl
     await moveDraft(workspace, asset, other)
     router.replace(`/inspect/pole/${other.assetId}`)
   })
-  const away = `${formatDistance(distanceM(fix, place), distanceUnit())} ${compassPoint(bearingDeg(fix, place))}`
+  const away = formatOffset(fix, place, distanceUnit())
   // Someone who has just saved the nearest pole is on their way from it, and has made no mistake.
   const isOffered = !!nearest && nearest.assetId !== asset.assetId && nearest.assetId !== lastSavedId
   const ofLine = nearest?.lineId === asset.lineId ? '' : ` of ${nearest?.lineName}`

@@ -7,7 +7,6 @@ import type { Point } from '@pli/domain/geo'
 import { isLive, type Line, type Pole } from '@pli/domain/records'
 import { router } from 'expo-router'
 import { useCallback } from 'react'
-import { StyleSheet, View } from 'react-native'
 
 import { SubstationRow } from '../SubstationRow'
 
@@ -38,15 +37,14 @@ export function LineOverview({ line, path, poles }: LineOverviewProps) {
   return (
     <>
       {poles.length > 0 && (
-        <View style={styles.map}>
-          <MapCanvas
-            fitKey={path.length}
-            label="Map of the line"
-            onPinPress={id => router.push(`/asset/pole/${id}`)}
-            paths={[path]}
-            pins={pins}
-          />
-        </View>
+        <MapCanvas
+          fitKey={path.length}
+          height={MAP_HEIGHT}
+          label="Map of the line"
+          onPinPress={id => router.push(`/asset/pole/${id}`)}
+          paths={[path]}
+          pins={pins}
+        />
       )}
       {start && isLive(start) && <SubstationRow substation={start} subtitle="Start" />}
       {end && isLive(end) && <SubstationRow substation={end} subtitle="End" />}
@@ -58,7 +56,3 @@ export function LineOverview({ line, path, poles }: LineOverviewProps) {
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  map: { height: MAP_HEIGHT }
-})

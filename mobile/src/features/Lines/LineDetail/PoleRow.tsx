@@ -3,6 +3,7 @@ import { Tile } from '@components/Tile'
 import { useAction } from '@hooks/useAction'
 import { useWorkspace } from '@hooks/useWorkspace'
 import type { Pole } from '@pli/domain/records'
+import { formatCoordinates } from '@utils/formatCoordinates'
 import { router } from 'expo-router'
 
 import { AssetStatus } from '../AssetStatus'
@@ -14,7 +15,7 @@ export function PoleRow({ index, isReordering, pole: { id, lat, lon, number }, p
   const moveAfter = useAction((other: Pole | undefined) =>
     issue('movePole', { afterPoleId: other?.id ?? null, poleId: id })
   )
-  const row = { subtitle: `${lat.toFixed(5)}, ${lon.toFixed(5)}`, title: `Pole ${number}` }
+  const row = { subtitle: formatCoordinates({ lat, lon }), title: `Pole ${number}` }
   if (!isReordering)
     return <ListRow {...row} onPress={() => router.push(`/asset/pole/${id}`)} trailing={<AssetStatus assetId={id} />} />
 

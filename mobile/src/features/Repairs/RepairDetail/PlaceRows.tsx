@@ -1,3 +1,4 @@
+import { LineLink } from '@components/LineLink'
 import { ListRow } from '@components/ListRow'
 import { Section } from '@components/Section'
 import type { LiveRecords } from '@database/liveRecords'
@@ -39,13 +40,7 @@ export function PlaceRows({ repair }: PlaceRowsProps) {
           />
         )}
         {lines.map(line => (
-          <ListRow
-            icon="line"
-            key={line.id}
-            onPress={() => router.push(`/line/${line.id}`)}
-            title={line.name}
-            value={`${line.voltageKv} kV`}
-          />
+          <LineLink key={line.id} line={line} />
         ))}
         <ListRow icon="navigation" onPress={() => openDirections(repair)} title="Route from here" />
       </Section>

@@ -3,6 +3,7 @@ import type { Line, Repair } from '@pli/domain/records'
 import { isUnfinished } from '@pli/domain/repairs/status'
 import { formatCount } from '@utils/formatCount'
 import { daysUntil, formatDay, formatDuration } from '@utils/formatTime'
+import { nameWithVoltage } from '@utils/nameWithVoltage'
 
 import { isUnreportedCritical } from './nextAction'
 
@@ -19,11 +20,11 @@ export function joinFacts(...facts: (false | string | null | undefined)[]): stri
   return facts.filter(Boolean).join(' · ')
 }
 
-/** "Ridge–Valley 138 kV". Many line names state their voltage already, and a whole-line repair's title has the name. */
+/** "Ridge–Valley 138 kV". A whole-line repair's title has the name already. */
 export function describeLine(repair: Repair, line: Line | undefined): string {
   const name = repair.assetType === 'line' ? 'Whole line' : (repair.lineName ?? '')
 
-  return line && !/\d\s*kV/i.test(name) ? `${name} ${line.voltageKv} kV` : name
+  return line ? nameWithVoltage(name, line.voltageKv) : name
 }
 
 /** "due today", "due in 9 days", "3 h overdue", "done 2 days late". */

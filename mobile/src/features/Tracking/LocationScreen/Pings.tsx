@@ -7,6 +7,7 @@ import { useNow } from '@hooks/useNow'
 import type { Fix } from '@pli/domain/geo'
 import { askToConfirm } from '@stores/overlays'
 import { useTracking } from '@stores/tracking'
+import { formatCoordinates } from '@utils/formatCoordinates'
 import { formatCount } from '@utils/formatCount'
 import { formatDistance } from '@utils/formatDistance'
 import { formatMoment } from '@utils/formatTime'
@@ -27,7 +28,7 @@ async function confirmErase(): Promise<void> {
 function describePlace({ accuracyM, lat, lon }: Fix): string {
   const accuracy = accuracyM === null ? '' : ` · ±${formatDistance(accuracyM, distanceUnit())}`
 
-  return `${lat.toFixed(5)}, ${lon.toFixed(5)}${accuracy}`
+  return formatCoordinates({ lat, lon }) + accuracy
 }
 
 export function Pings() {
