@@ -1,3 +1,4 @@
+import { describeLocationNeed } from '@device/describeLocationNeed'
 import { openLocationSettings } from '@device/location'
 import { useAction } from '@hooks/useAction'
 import { useLocationAccess, useReceiver } from '@hooks/usePosition'
@@ -17,8 +18,8 @@ export function PositionPrompt({ purpose }: PositionPromptProps) {
   const { run: ask } = useAction(askForPosition)
   if (!access || canLocate(access)) return null
 
-  const where = access.canAsk ? '' : openLocationSettings ? ' in Settings' : ' in this browser’s site settings'
-  const request = access.isServiceOn ? `Allow location${where}` : 'Turn on location services'
+  // A page cannot open a browser's settings.
+  const canHelp = access.canAsk || !!openLocationSettings
 
-  return <Notice icon="locateOff" message={`${request} ${purpose}.`} onPress={ask} />
+  return <Notice icon="locateOff" message={describeLocationNeed(access, purpose)} onPress={canHelp ? ask : undefined} />
 }

@@ -46,6 +46,13 @@ export function readDraft<T extends Started = Draft>(
     : draft
 }
 
+/** Newest first. */
+export function listDrafts(workspace: Workspace): Draft[] {
+  const drafts = workspace.local.keys(DRAFT_PREFIX).flatMap(key => readDraft(workspace, key) ?? [])
+
+  return drafts.sort((a, b) => b.startedAt - a.startedAt)
+}
+
 export function photosOfDraft(draft: HazardContent | InspectionContent): PhotoInput[] {
   return 'findings' in draft
     ? [...Object.values(draft.findings), ...draft.hazards].flatMap(each => each.photos)

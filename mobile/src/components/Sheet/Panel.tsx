@@ -67,6 +67,8 @@ export function Panel({
           enablePanDownToClose={!isDirty}
           handleComponent={Handle}
           onClose={onClose}
+          // Leaves no padding under the panel, into which a browser would scroll when it moves the focus.
+          overDragResistanceFactor={0}
         >
           <BottomSheetView>
             <ToneContext value="light">

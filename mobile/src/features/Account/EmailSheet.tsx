@@ -1,6 +1,4 @@
-import { Block } from '@components/Block'
-import { Button } from '@components/Button'
-import { Sheet } from '@components/Sheet'
+import { FormSheet } from '@components/Sheet/FormSheet'
 import { useAction } from '@hooks/useAction'
 import { useForm } from '@hooks/useForm'
 import { codeRequestSchema } from '@pli/domain/accounts'
@@ -19,36 +17,33 @@ type EmailSheetProps = { email: string | null; onClose: () => void; title: strin
 export function EmailSheet({ email, onClose, title }: EmailSheetProps) {
   const form = useForm(codeRequestSchema, { email: email ?? '' })
   const [sentTo, setSentTo] = useState('')
-  const send = useAction(async () => {
-    const values = form.validate()
-    if (!values) return
-    await requestCode(values.email)
-    setSentTo(values.email)
-  })
+  const send = useAction(
+    async () => {
+      const values = form.validate()
+      if (!values) return
+      await requestCode(values.email)
+      setSentTo(values.email)
+    },
+    { isInline: true }
+  )
   const entry = useCodeEntry(sentTo, async code => {
     await confirmEmail({ code, email: sentTo })
     onClose()
     showToast('Your email address is confirmed.')
   })
-  const footer = sentTo ? (
-    <Button isBusy={entry.isBusy} label="Confirm" onPress={entry.submit} />
-  ) : (
-    <Button icon="mail" isBusy={send.isBusy} label="Send me a code" onPress={send.run} />
-  )
+  const sheet = { isDirty: form.isDirty, onClose, title }
 
-  return (
-    <Sheet footer={footer} isDirty={form.isDirty} onClose={onClose} title={title}>
-      <Block>
-        {sentTo ? (
-          <CodeFields entry={entry} />
-        ) : (
-          <EmailField
-            {...form.field('email')}
-            hint="Sign-in codes go to this address."
-            onSubmitEditing={() => send.run()}
-          />
-        )}
-      </Block>
-    </Sheet>
+  return sentTo ? (
+    <FormSheet {...sheet} action={{ isBusy: entry.isBusy, run: entry.submit }} actionLabel="Confirm">
+      <CodeFields entry={entry} />
+    </FormSheet>
+  ) : (
+    <FormSheet {...sheet} action={send} actionLabel="Send me a code">
+      <EmailField
+        {...form.field('email')}
+        hint="Sign-in codes go to this address."
+        onSubmitEditing={() => send.run()}
+      />
+    </FormSheet>
   )
 }

@@ -1,11 +1,11 @@
 import { Button } from '@components/Button'
+import { Failure } from '@components/Failure'
 import { Text } from '@components/Text'
 import { TextField } from '@components/TextField'
 import { useAction } from '@hooks/useAction'
 import { useForm } from '@hooks/useForm'
 import { newCompanySchema } from '@pli/domain/accounts'
 
-import { Failure } from './Failure'
 import { Step } from './Step'
 import { createCompany } from './useCases/manageAccount'
 

@@ -1,8 +1,8 @@
 import { Button } from '@components/Button'
 import { ButtonRow } from '@components/ButtonRow'
+import { Failure } from '@components/Failure'
 import type { useAction } from '@hooks/useAction'
 
-import { Failure } from './Failure'
 import { useServerInfo } from './useServerInfo'
 
 type Action = ReturnType<typeof useAction<[]>>

@@ -1,7 +1,9 @@
+import { listDrafts } from '@database/drafts'
 import { useAction } from '@hooks/useAction'
 import { askToConfirm, showToast } from '@stores/overlays'
 import { useSession } from '@stores/session'
 import { useSyncStatus } from '@stores/syncStatus'
+import { useWorkspaceState } from '@stores/workspace'
 import { formatCount } from '@utils/formatCount'
 
 import { deleteAccount, signOut } from './useCases/manageAccount'
@@ -20,12 +22,22 @@ function describeUnsent(): string {
     .join(' and ')
 }
 
+/** "2 drafts" of inspections and hazards, or nothing. */
+function describeDrafts(): string {
+  const { workspace } = useWorkspaceState.getState()
+  const count = workspace ? listDrafts(workspace).length : 0
+
+  return count > 0 ? formatCount(count, 'draft') : ''
+}
+
 async function confirmSignOut(): Promise<void> {
   const { account } = useSession.getState()
   const unsent = describeUnsent()
+  const drafts = describeDrafts()
   const message = [
     unsent && `Not sent yet: ${unsent}. This work stays on this device, and goes out when you next sign in here.`,
-    !unsent && account?.companyId && 'All your work has been sent.',
+    !unsent && account?.companyId && 'Everything that you saved has been sent.',
+    drafts && `Not saved yet, and kept on this device: ${drafts}.`,
     account?.isEmailConfirmed
       ? 'Signing in again needs a connection.'
       : 'Your email is not confirmed, so only your passkey can sign you in again.'
@@ -36,7 +48,7 @@ async function confirmSignOut(): Promise<void> {
 }
 
 async function confirmDeletion(): Promise<void> {
-  const unsent = describeUnsent()
+  const unsent = [describeDrafts(), describeUnsent()].filter(Boolean).join(', ')
   const isConfirmed = await askToConfirm({
     confirmLabel: 'Delete account',
     isDestructive: true,

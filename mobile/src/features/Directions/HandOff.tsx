@@ -1,5 +1,6 @@
 import { Button } from '@components/Button'
 import { ButtonRow } from '@components/ButtonRow'
+import { Failure } from '@components/Failure'
 import { Tile } from '@components/Tile'
 import { openNavigationApp } from '@device/navigationApp'
 import { useAction } from '@hooks/useAction'
@@ -12,9 +13,7 @@ type HandOffProps = { to: Point }
 
 /** Needs neither a connection nor our permission to locate. */
 export function HandOff({ to }: HandOffProps) {
-  const { run: navigate } = useAction(() =>
-    openNavigationApp(to).catch(() => showToast('No navigation app was found. Copy the coordinates instead.', 'danger'))
-  )
+  const navigate = useAction(() => openNavigationApp(to), { isInline: true })
   const { run: copy } = useAction(async () => {
     const pair = coordinatePair(to)
     if (await setStringAsync(pair)) showToast(`Copied ${pair}`)
@@ -22,9 +21,12 @@ export function HandOff({ to }: HandOffProps) {
   })
 
   return (
-    <ButtonRow>
-      <Button icon="navigation" isWide label="Open in navigation app" onPress={navigate} />
-      <Tile icon="copy" label="Copy coordinates" onPress={copy} />
-    </ButtonRow>
+    <>
+      <Failure message={navigate.error && 'No navigation app was found. Copy the coordinates instead.'} />
+      <ButtonRow>
+        <Button icon="navigation" isWide label="Open in navigation app" onPress={navigate.run} />
+        <Tile icon="copy" label="Copy coordinates" onPress={copy} />
+      </ButtonRow>
+    </>
   )
 }

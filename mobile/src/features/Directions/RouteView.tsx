@@ -4,21 +4,19 @@ import { Footer } from '@components/Screen/Footer'
 import { colors, sizes } from '@constants/theme'
 import { useIsWide } from '@hooks/useIsWide'
 import { usePosition } from '@hooks/usePosition'
-import { distanceM, type Point } from '@pli/domain/geo'
+import { distanceM, type Fix, type Point } from '@pli/domain/geo'
 import type { Directions } from '@pli/domain/roads'
-import { accuracyOf } from '@pli/domain/tracking/fixes'
 import { useMemo } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { HandOff } from './HandOff'
-import { Nearby } from './Nearby'
 import { NoPosition } from './NoPosition'
 import { RouteSummary } from './RouteSummary'
 import { StraightLine } from './StraightLine'
 import type { Destination } from './useDestination'
-import { useDirections } from './useDirections'
+import { REROUTE_M, useDirections } from './useDirections'
 
-type RouteViewProps = { from: Point | null; to: Destination }
+type RouteViewProps = { from: Fix | null; to: Destination }
 
 function drawingOf(directions: Directions | undefined, from: Point, to: Point): MapRoute {
   if (!directions || directions.isEstimate) return { direct: [[from, to]], road: [] }
@@ -36,9 +34,12 @@ function drawingOf(directions: Directions | undefined, from: Point, to: Point): 
 export function RouteView({ from, to }: RouteViewProps) {
   const isWide = useIsWide()
   const position = usePosition()
-  const { directions, isFetching, isUnavailable, retry } = useDirections(from, to)
-  const route = useMemo(() => from && drawingOf(directions, from, to), [directions, from, to])
-  const isNearby = !!position && distanceM(position, to) < accuracyOf(position)
+  const request = useDirections(from, to)
+  // A route is too stale for the last steps, so they follow each fix instead.
+  const isClose = !!position && distanceM(position, to) < REROUTE_M
+  const directions = isClose ? undefined : request.directions
+  const start = isClose ? position : from
+  const route = useMemo(() => start && drawingOf(directions, start, to), [directions, start, to])
   const pins = useMemo(() => [to], [to])
 
   return (
@@ -53,17 +54,8 @@ export function RouteView({ from, to }: RouteViewProps) {
       <View style={isWide ? styles.side : styles.foot}>
         <ScrollView>
           {!from && <NoPosition />}
-          {isNearby && <Nearby to={to} />}
-          {from && !isNearby && directions && <RouteSummary directions={directions} from={from} to={to} />}
-          {from && !isNearby && !directions && (
-            <StraightLine
-              from={position ?? from}
-              isFetching={isFetching}
-              isUnavailable={isUnavailable}
-              onRetry={retry}
-              to={to}
-            />
-          )}
+          {from && directions && <RouteSummary directions={directions} from={from} to={to} />}
+          {from && !directions && <StraightLine from={position ?? from} request={request} to={to} />}
         </ScrollView>
         <Footer>
           <HandOff to={to} />

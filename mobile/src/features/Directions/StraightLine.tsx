@@ -4,26 +4,34 @@ import { Distance } from '@components/Distance'
 import { Notice } from '@components/Notice'
 import { Text } from '@components/Text'
 import { space } from '@constants/theme'
-import { bearingDeg, type Point } from '@pli/domain/geo'
+import { bearingDeg, distanceM, type Fix, type Point } from '@pli/domain/geo'
+import { accuracyOf } from '@pli/domain/tracking/fixes'
 import { StyleSheet, View } from 'react-native'
 
-type StraightLineProps = { from: Point; isFetching: boolean; isUnavailable: boolean; onRetry: () => void; to: Point }
+import type { useDirections } from './useDirections'
 
-/** What the phone can tell by itself, while it waits for a route or when there is none. */
-export function StraightLine({ from, isFetching, isUnavailable, onRetry, to }: StraightLineProps) {
+type StraightLineProps = { from: Fix; request: ReturnType<typeof useDirections>; to: Point }
+
+/** What the phone can tell by itself: while it waits for a route, when there is none, and on the last steps. */
+export function StraightLine({
+  from,
+  request: { directions, isFetching, isUnavailable, retry },
+  to
+}: StraightLineProps) {
   return (
     <>
-      {isUnavailable ? (
-        <Notice icon="cloudOff" kind="warning" message="Directions unavailable offline" />
-      ) : (
-        <Notice icon="search" message="Finding the route…" />
-      )}
+      {isUnavailable && <Notice icon="cloudOff" kind="warning" message="Directions unavailable offline" />}
+      {!isUnavailable && !directions && <Notice icon="search" message="Finding the route…" />}
       <Block style={styles.row}>
         <View style={styles.figures}>
           <Distance to={to} variant="title" />
-          <Text color="muted">Straight line, bearing {Math.round(bearingDeg(from, to)) % 360}°</Text>
+          <Text color="muted">
+            {distanceM(from, to) < accuracyOf(from)
+              ? 'Too close for GPS to tell the direction'
+              : `Straight line, bearing ${Math.round(bearingDeg(from, to)) % 360}°`}
+          </Text>
         </View>
-        {isUnavailable && <Button isBusy={isFetching} label="Try again" onPress={onRetry} variant="secondary" />}
+        {isUnavailable && <Button isBusy={isFetching} label="Try again" onPress={retry} variant="secondary" />}
       </Block>
     </>
   )

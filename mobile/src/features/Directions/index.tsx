@@ -5,9 +5,7 @@ import { useIsLoaded } from '@hooks/useRecords'
 
 import { RouteView } from './RouteView'
 import { useDestination, type Target } from './useDestination'
-
-/** How far the user moves before the route is asked for again. */
-const REROUTE_M = 150
+import { REROUTE_M } from './useDirections'
 
 export function DirectionsScreen(target: Target) {
   const from = useSteadyPosition(REROUTE_M)

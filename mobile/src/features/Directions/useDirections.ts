@@ -7,6 +7,8 @@ import { useSyncStatus } from '@stores/syncStatus'
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
 import { coordinatePair } from '@utils/navigationLinks'
 
+/** How far the user moves before the route is asked for again. */
+export const REROUTE_M = 150
 /** On one bar of signal, the straight line now is worth more than a route in a minute. */
 const PATIENCE_MS = 10 * SECOND
 

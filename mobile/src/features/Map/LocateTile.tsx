@@ -1,8 +1,9 @@
 import { Tile } from '@components/Tile'
+import { describeLocationNeed } from '@device/describeLocationNeed'
 import { useAction } from '@hooks/useAction'
 import type { Point } from '@pli/domain/geo'
 import { showToast } from '@stores/overlays'
-import { askForPosition } from '@stores/position'
+import { askForPosition, refreshAccess } from '@stores/position'
 import { takeFreshFix } from '@stores/receiver'
 
 type LocateTileProps = { onFound: (position: Point) => void; position: Point | null }
@@ -10,7 +11,8 @@ type LocateTileProps = { onFound: (position: Point) => void; position: Point | n
 export function LocateTile({ onFound, position }: LocateTileProps) {
   const { isBusy, run } = useAction(async () => {
     if (position) return onFound(position)
-    if (!(await askForPosition())) return showToast('Allow location to see where you are.', 'danger')
+    if (!(await askForPosition()))
+      return showToast(describeLocationNeed(await refreshAccess(), 'to see where you are'), 'danger')
     const fix = await takeFreshFix()
 
     return fix ? onFound(fix) : showToast('No position yet. Try again under open sky.', 'danger')

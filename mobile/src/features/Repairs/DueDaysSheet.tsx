@@ -21,13 +21,16 @@ export function DueDaysSheet({ onClose }: DueDaysSheetProps) {
   const { criticalDays, majorDays } = useRecord('companies', owner.companyId) ?? DEFAULT_DUE_DAYS
   const form = useForm(schema, { criticalDays: String(criticalDays), majorDays: String(majorDays) })
 
-  const save = useAction(async () => {
-    const days = form.validate()
-    if (!days) return
-    await issue('setDueDays', Object.fromEntries(form.changed.map(key => [key, days[key]])))
-    onClose()
-    showToast('Days to repair saved')
-  })
+  const save = useAction(
+    async () => {
+      const days = form.validate()
+      if (!days) return
+      await issue('setDueDays', Object.fromEntries(form.changed.map(key => [key, days[key]])))
+      onClose()
+      showToast('Days to repair saved')
+    },
+    { isInline: true }
+  )
 
   return (
     <FormSheet action={save} isDirty={form.isDirty} onClose={onClose} title="Days to repair">

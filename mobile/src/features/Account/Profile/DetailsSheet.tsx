@@ -12,12 +12,15 @@ type DetailsSheetProps = { account: Account; onClose: () => void }
 
 export function DetailsSheet({ account: { countryCode, name, phoneE164 }, onClose }: DetailsSheetProps) {
   const form = useForm(profileSchema, { countryCode, name, phone: formatNational(phoneE164) })
-  const save = useAction(async () => {
-    const profile = form.validate()
-    if (!profile) return
-    if (form.isDirty) await saveProfile(profile)
-    onClose()
-  })
+  const save = useAction(
+    async () => {
+      const profile = form.validate()
+      if (!profile) return
+      if (form.isDirty) await saveProfile(profile)
+      onClose()
+    },
+    { isInline: true }
+  )
 
   return (
     <FormSheet action={save} isDirty={form.isDirty} onClose={onClose} title="Your details">

@@ -30,7 +30,6 @@ export function ServerSheet({ onClose }: ServerSheetProps) {
         autoCapitalize="none"
         autoCorrect={false}
         autoFocus
-        error={form.errorOf('address') ?? save.error}
         hint="Your coordinator has it. It is the address that they open in a browser."
         inputMode="url"
         label="Server address"

@@ -1,5 +1,6 @@
-import { Notice } from '@components/Notice'
 import { View } from 'react-native'
+
+import { Notice } from './Notice'
 
 type FailureProps = { message?: string }
 
