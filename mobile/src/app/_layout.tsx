@@ -1,13 +1,19 @@
 import { CrashScreen } from '@features/Diagnostics/CrashScreen'
 import { useErrorReporting } from '@features/Diagnostics/useErrorReporting'
+import { useWaitingRepairs } from '@features/Repairs/hooks/useWaitingRepairs'
 import { AppFrame } from '@features/Shell/AppFrame'
+import { Rail } from '@features/Shell/Rail'
 import { WorkspaceWait } from '@features/Sync/WorkspaceWait'
 
 export { CrashScreen as ErrorBoundary }
 export const unstable_settings = { screenErrorBoundary: CrashScreen }
 
+function CompanyRail() {
+  return <Rail waitingRepairs={useWaitingRepairs()} />
+}
+
 export default function RootLayout() {
   useErrorReporting()
 
-  return <AppFrame waiting={<WorkspaceWait />} />
+  return <AppFrame rail={<CompanyRail />} waiting={<WorkspaceWait />} />
 }

@@ -8,11 +8,12 @@ import { useFonts } from 'expo-font'
 import { Stack } from 'expo-router'
 import * as SplashScreen from 'expo-splash-screen'
 import { useEffect, type ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 
 import { useArea } from './areas'
 import { RouteGuard } from './RouteGuard'
+import { useHasRail } from './useHasRail'
 
 void SplashScreen.preventAutoHideAsync()
 
@@ -22,16 +23,18 @@ const FONT_FILES = {
 }
 
 type AppFrameProps = {
+  rail: ReactNode
   /** Shown until the company's data is open. */
   waiting: ReactNode
 }
 
 /** Starts from what the device holds, and never waits for the network. */
-export function AppFrame({ waiting }: AppFrameProps) {
+export function AppFrame({ rail, waiting }: AppFrameProps) {
   const [hasFonts, fontError] = useFonts(FONT_FILES)
   const isRestored = useSession(session => session.isRestored)
   const isReady = useWorkspaceState(state => state.phase === 'ready')
   const area = useArea()
+  const hasRail = useHasRail()
   const canShow = isRestored && (hasFonts || fontError !== null)
 
   useEffect(() => {
@@ -52,10 +55,15 @@ export function AppFrame({ waiting }: AppFrameProps) {
       {area === 'company' && !isReady ? (
         waiting
       ) : (
-        <Stack
-          screenLayout={({ children, route }) => <RouteGuard routeName={route.name}>{children}</RouteGuard>}
-          screenOptions={{ contentStyle: styles.ground, headerShown: false }}
-        />
+        <View style={styles.columns}>
+          {area === 'company' && hasRail && rail}
+          <View style={styles.fill}>
+            <Stack
+              screenLayout={({ children, route }) => <RouteGuard routeName={route.name}>{children}</RouteGuard>}
+              screenOptions={{ contentStyle: styles.ground, headerShown: false }}
+            />
+          </View>
+        </View>
       )}
       {isReady && <PhotoRecovery />}
       <Overlays />
@@ -64,6 +72,7 @@ export function AppFrame({ waiting }: AppFrameProps) {
 }
 
 const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
   ground: { backgroundColor: colors.white }
 })

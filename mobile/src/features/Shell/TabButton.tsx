@@ -41,7 +41,7 @@ export function TabButton({ count, icon, isInRail, isSelected, label, onPress }:
 const styles = StyleSheet.create({
   dot: { left: sizes.icon + space.xxs, top: -space.sm },
   inBar: { borderTopWidth: 3, flex: 1, minHeight: 60 },
-  inRail: { borderLeftWidth: 3, minHeight: 76, width: 84 },
+  inRail: { borderLeftWidth: 3, flexShrink: 1, height: 76, width: 84 },
   selected: { backgroundColor: colors.primary, borderColor: colors.accentBright },
   tab: { alignItems: 'center', borderColor: 'transparent', gap: space.xxs, justifyContent: 'center' }
 })
