@@ -17,6 +17,8 @@ async function drawing() {
   return Buffer.from(await pdf.save())
 }
 
+const openDocuments = page => page.getByRole('tab', { name: 'Documents' }).click()
+
 async function attach(page, name, buffer) {
   const choosing = page.waitForEvent('filechooser')
   await button(page, 'Attach a document').click()
@@ -49,6 +51,7 @@ test('check 10: a 2 MB PDF is attached, opened, and opened again offline; 30 MB 
   const path = `/line/${(await addLine(tlc, 'Ridge–Valley')).lineId}`
   const bytes = await drawing()
   const office = await openApp(tlc, { path })
+  await openDocuments(office)
 
   await attach(office, 'Whole survey.pdf', Buffer.concat([bytes, Buffer.alloc(28 * MB)]))
   await expect(shown(office, 'This file is over the limit of 25 MB.')).toBeVisible()
@@ -60,6 +63,7 @@ test('check 10: a 2 MB PDF is attached, opened, and opened again offline; 30 MB 
   await expect.poll(() => serverRecords(tlc, 'documents')).toMatchObject([{ isUploaded: true, title: 'Sag chart' }])
 
   const truck = await openApp(inspector, { path })
+  await openDocuments(truck)
   await button(truck, /^Sag chart/).waitFor()
   await expect(button(truck, 'Attach a document')).toHaveCount(0)
   await button(truck, /^Sag chart/).click()
@@ -68,6 +72,7 @@ test('check 10: a 2 MB PDF is attached, opened, and opened again offline; 30 MB 
   await truck.evaluate(() => navigator.serviceWorker.ready)
   await truck.context().setOffline(true)
   await truck.goto(path)
+  await openDocuments(truck)
   await button(truck, /^Sag chart/).click()
   await expectOpened(truck, bytes)
   await truck.context().setOffline(false)

@@ -1,10 +1,10 @@
 import { byPosition } from '@pli/domain/assets'
 import { isLive } from '@pli/domain/records'
 
-import { expect, test } from './support/fixtures'
+import { DESK, expect, test } from './support/fixtures'
 import { expectPinsJoined, renderedPins } from './support/map'
 import { addLine, issue, serverRecords } from './support/records'
-import { button, field, openTab, shown } from './support/screen'
+import { button, field, openTab, shown, syncNow } from './support/screen'
 
 const poleAt = (number, step) => ({ number, place: { lat: (40_900 + 2 * step) / 1000, lon: -77.6 } })
 
@@ -114,4 +114,53 @@ test('a pole that the server refuses is corrected, and poles are reordered, swap
   await button(page, 'Delete pole').click()
   await expect(shown(page, '138 kV · 2 poles')).toBeVisible()
   await expect.poll(() => numbersOnServer(tlc)).toEqual(['2', '1'])
+})
+
+test('a line shows its first pole at once on a small phone', async ({ openApp, server }) => {
+  const page = await openApp(await server.enterSample('tlc'), { path: '/lines', viewport: { height: 640, width: 320 } })
+  await button(page, /^Quarry–Ridge/).click()
+
+  await expect(page.getByRole('button', { name: /^Pole / }).first()).toBeInViewport({ ratio: 0.99 })
+})
+
+test('a list behind another screen mounts few rows, however many arrive', async ({ openApp, server }) => {
+  const tlc = await server.createCompany()
+  const poles = Array.from({ length: 400 }, (_, at) => poleAt(String(at + 1), at))
+  const { lineId } = await addLine(tlc, 'Ridge–Valley', poles.slice(0, 200))
+  const page = await openApp(tlc, { path: '/lines' })
+  await button(page, /^Ridge–Valley/).click()
+  await button(page, /^Pole 1 /).click()
+  await expect(button(page, 'Edit pole')).toBeVisible()
+
+  await issue(tlc, 'addPoles', { lineId, poles: poles.slice(200) })
+  for (let at = 0; at < 60; at++) await addLine(tlc, `Spur ${at}`)
+  await syncNow(page)
+  // Text locators also find what is hidden.
+  await expect(page.getByText(/^138 kV · 400 poles · [\d.]+ mi$/)).toBeAttached()
+  await expect(page.getByText('61', { exact: true })).toBeAttached()
+  expect(await page.getByText(/^Pole \d+$/).count()).toBeLessThan(40)
+  expect(await page.getByText(/^Spur \d+$/).count()).toBeLessThan(40)
+})
+
+test('the rail stays beside every screen at a desk, and asks before it drops typed text', async ({
+  openApp,
+  server
+}) => {
+  const tlc = await server.createCompany()
+  const { lineId } = await addLine(tlc, 'Ridge–Valley', [poleAt('1', 0)])
+  const page = await openApp(tlc, { ...DESK, path: `/line/${lineId}` })
+  await openTab(page, 'Lines')
+  await button(page, /^Ridge–Valley/).click()
+  await button(page, 'Edit line').click()
+  await field(page, 'Name').fill('Ridge East')
+  await expect(page.getByRole('tab', { exact: true, name: 'Lines' })).toHaveAttribute('aria-selected', 'true')
+
+  await openTab(page, 'Repairs')
+  await button(page, 'Keep editing').click()
+  await expect(field(page, 'Name')).toHaveValue('Ridge East')
+  await openTab(page, 'Repairs')
+  await button(page, 'Discard').click()
+  await expect(shown(page, 'Nothing to assign')).toBeVisible()
+  await expect(page).toHaveURL('/repairs')
+  await expect(page.getByText('Edit line')).toHaveCount(0)
 })

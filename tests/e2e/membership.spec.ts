@@ -158,3 +158,14 @@ test('deleting an account erases the company from the device', async ({ openApp,
     expect.objectContaining({ email: null, name: 'Lineman A', phoneE164: null })
   )
 })
+
+test('Members says that it needs a connection, and shows the code when one returns', async ({ openApp, server }) => {
+  const page = await openApp(await server.createCompany(), { path: '/profile' })
+  await expect(shown(page, 'Everything is sent.')).toBeVisible()
+  await page.context().setOffline(true)
+  await button(page, /^Members/).click()
+  await expect(shown(page, 'Inviting or changing a member needs a connection.')).toBeVisible()
+
+  await page.context().setOffline(false)
+  await expect(page.getByTestId('invite-code')).toHaveText(/^\w{8}$/)
+})

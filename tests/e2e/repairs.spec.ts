@@ -142,6 +142,34 @@ test('photos of own jobs are fetched ahead, and open with no signal', async ({ o
   await expect(shown(page, /^Taken /)).toBeVisible()
 })
 
+test('at 320 px a distance stays on its line, and no row moves as the signal comes and goes', async ({
+  openApp,
+  server
+}) => {
+  const { assignAll, lineman } = await companyWithRepairs(server, 2)
+  await assignAll()
+  const page = await openApp(lineman, {
+    ...REPAIRS,
+    geolocation: { accuracy: 5, latitude: 39.8, longitude: -76.8 },
+    permissions: ['geolocation'],
+    viewport: { height: 640, width: 320 }
+  })
+  const top = async locator => (await locator.boundingBox()).y
+  const row = rowOf(page, 1)
+  await row.getByRole('button', { name: 'Start' }).click()
+  await expect(row.getByTestId('distance')).toHaveText(/mi NW$/)
+  await expect(shown(page, 'Everything is sent.')).toBeVisible()
+  expect(await top(row.getByTestId('distance'))).toBe(await top(row.getByText('In progress')))
+
+  const before = await top(rowOf(page, 2))
+  await page.context().setOffline(true)
+  await expect(shown(page, /^Offline/)).toBeVisible()
+  expect(await top(rowOf(page, 2))).toBe(before)
+  await page.context().setOffline(false)
+  await expect(shown(page, 'Everything is sent.')).toBeVisible()
+  expect(await top(rowOf(page, 2))).toBe(before)
+})
+
 test('the desk is worked by keyboard', async ({ openApp, server }) => {
   const { expectStatuses, finishAll, tlc } = await companyWithRepairs(server, 3)
   await finishAll()

@@ -6,6 +6,9 @@ import { View, type ViewProps } from 'react-native'
 /** The phones' default. A browser's is twice that, and each row out of sight slows a change of filter. */
 const DRAW_DISTANCE = 250
 
+/** Otherwise a search or a sort would scroll after the row that was on top. */
+const NO_ANCHOR = { disabled: true }
+
 /** A browser reports a row's size late, and FlashList throws if the row has left the list by then. */
 function Cell({ children, onLayout, ref, style }: ViewProps & { ref?: Ref<View> }) {
   const rowRef = useRowRef(ref)
@@ -30,6 +33,7 @@ export function LongList<T>(props: FlashListProps<T> & { ref?: Ref<FlashListRef<
       CellRendererComponent={Cell}
       drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={NO_ANCHOR}
       {...props}
     />
   )

@@ -12,6 +12,7 @@ const LOOKS = {
   danger: { fill: colors.dangerFill, text: colors.dangerText },
   info: { fill: colors.selectedStrong, text: colors.accentDeep },
   ok: { fill: colors.okFill, text: colors.ok },
+  quiet: { fill: colors.field, text: colors.muted },
   warning: { fill: colors.warningFill, text: colors.ink }
 }
 
@@ -57,5 +58,6 @@ const styles = StyleSheet.create({
   band: { gap: space.sm, justifyContent: 'center', paddingHorizontal: space.lg, paddingVertical: space.sm },
   line: { alignItems: 'center', flexDirection: 'row', gap: space.sm },
   message: { flex: 1 },
-  target: { minHeight: sizes.target }
+  // Two lines fit without making it taller.
+  target: { minHeight: sizes.target, paddingVertical: space.xs }
 })

@@ -1,6 +1,6 @@
 import { polesOfLine } from '@pli/domain/assets'
 import { nearestOf, type Point } from '@pli/domain/geo'
-import { isLive, type AssetRef, type AssetType, type Records } from '@pli/domain/records'
+import { isLive, type AssetRef, type AssetType, type Pole, type Records, type Substation } from '@pli/domain/records'
 
 /** Where an asset stands now. A whole line stands at its pole nearest to `from`, or else at its first. */
 export function placeOfAsset(
@@ -37,7 +37,7 @@ export function linesOfAsset(records: Records, { assetId, lineId }: Pick<AssetRe
 }
 
 /** A line as the map draws it: from its first substation, pole to pole, to its last. */
-export function pathOfLine(records: Records, lineId: string): Point[] {
+export function pathOfLine(records: Records, lineId: string): (Pole | Substation)[] {
   const line = records.get('lines', lineId)
   const end = (id: string | null | undefined) => {
     const substation = id ? records.get('substations', id) : undefined

@@ -8,7 +8,7 @@ import { useForm } from '@hooks/useForm'
 import { useWorkspace } from '@hooks/useWorkspace'
 import type { LineDocument } from '@pli/domain/records'
 import { nameSchema } from '@pli/domain/schemas'
-import { askToConfirm } from '@stores/overlays'
+import { askToConfirm, showToast } from '@stores/overlays'
 import { goBack } from '@utils/goBack'
 import * as z from 'zod'
 
@@ -30,6 +30,7 @@ export function EditSheet({ document: { id: documentId, title }, onClose }: Edit
     const question = { confirmLabel: 'Delete document', isDestructive: true, message, title: `Delete ${title}?` }
     if (!(await askToConfirm(question))) return
     await issue('deleteDocument', { documentId })
+    showToast(`${title} deleted.`)
     goBack()
   })
 

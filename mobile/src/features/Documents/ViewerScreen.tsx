@@ -1,5 +1,4 @@
-import { EmptyState } from '@components/EmptyState'
-import { Screen } from '@components/Screen'
+import { Unavailable } from '@components/Unavailable'
 import { useIsLoaded, useRecord } from '@hooks/useRecords'
 import { isLive } from '@pli/domain/records'
 
@@ -13,12 +12,11 @@ export function ViewerScreen({ documentId }: ViewerScreenProps) {
   if (document && isLive(document)) return <DocumentView document={document} />
 
   return (
-    <Screen title="Document">
-      {isLoaded ? (
-        <EmptyState icon="file" message="It may have been deleted." title="This document is not here" />
-      ) : (
-        <EmptyState isLoading title="Fetching the document" />
-      )}
-    </Screen>
+    <Unavailable
+      icon="file"
+      isLoading={!isLoaded}
+      message="It may have been deleted."
+      title="This document is not here"
+    />
   )
 }

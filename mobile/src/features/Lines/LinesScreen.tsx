@@ -13,22 +13,22 @@ import { useCan, useMe } from '@hooks/useWorkspace'
 import { LIMITS } from '@pli/domain/limits'
 import type { Line, Substation } from '@pli/domain/records'
 import { showToast } from '@stores/overlays'
+import { liveByName } from '@utils/byName'
 import { formatCount } from '@utils/formatCount'
+import { matching } from '@utils/matching'
 import { router } from 'expo-router'
 import { useState } from 'react'
 
 import { LineRow } from './LineRow'
 import { SubstationRow } from './SubstationRow'
-import { liveByName, matching } from './useCases/findByName'
-import { useWhileFocused } from './useWhileFocused'
 
 type Shelf = 'lines' | 'mine' | 'substations'
 
 export function LinesScreen() {
   const me = useMe()
   const [canEdit, canInspect] = [useCan('editAssets'), useCan('inspect')]
-  const lines = liveByName(useWhileFocused(useAllRecords('lines')))
-  const substations = liveByName(useWhileFocused(useAllRecords('substations')))
+  const lines = liveByName(useAllRecords('lines'))
+  const substations = liveByName(useAllRecords('substations'))
   const [chosenShelf, setShelf] = useState<Shelf>('mine')
   const [search, setSearch] = useState('')
   const [ticked, setTicked] = useState<string[]>()
@@ -139,7 +139,6 @@ export function LinesScreen() {
           extraData={selected}
           key={shelf}
           keyExtractor={asset => asset.id}
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) =>
             'voltageKv' in item ? (
               <LineRow isChecked={selected?.includes(item.id)} line={item} onToggle={canInspect ? toggle : undefined} />

@@ -26,6 +26,7 @@ import { useSyncStatus } from '@stores/syncStatus'
 import { goBack } from '@utils/goBack'
 
 import { describeConsequences, describeLastSync } from './describeMember'
+import { OfflineNotice } from './OfflineNotice'
 
 type MemberFormProps = { member: Member }
 
@@ -83,6 +84,7 @@ export function MemberForm({ member }: MemberFormProps) {
 
   return (
     <Screen
+      banner={<OfflineNotice />}
       footer={
         !isLastCoordinator && (
           <ButtonRow>

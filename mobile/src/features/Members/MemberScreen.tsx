@@ -1,6 +1,5 @@
-import { EmptyState } from '@components/EmptyState'
-import { Screen } from '@components/Screen'
-import { useRecord } from '@hooks/useRecords'
+import { Unavailable } from '@components/Unavailable'
+import { useIsLoaded, useRecord } from '@hooks/useRecords'
 import { useCan } from '@hooks/useWorkspace'
 
 import { CoordinatorsOnly } from './CoordinatorsOnly'
@@ -10,12 +9,16 @@ type MemberScreenProps = { id: string }
 
 export function MemberScreen({ id }: MemberScreenProps) {
   const member = useRecord('members', id)
+  const isLoaded = useIsLoaded('members')
   if (!useCan('manageCompany')) return <CoordinatorsOnly />
   if (member?.removedAt === null) return <MemberForm key={id} member={member} />
 
   return (
-    <Screen title={member?.name ?? 'Member'}>
-      <EmptyState icon="user" message="Their past work stays under their name." title="Not a member of this company" />
-    </Screen>
+    <Unavailable
+      icon="user"
+      isLoading={!isLoaded}
+      message="Their past work stays under their name."
+      title="Not a member of this company"
+    />
   )
 }

@@ -8,16 +8,18 @@ import { Section } from '@components/Section'
 import { useNow } from '@hooks/useNow'
 import { useAllRecords } from '@hooks/useRecords'
 import { useCan, useMe } from '@hooks/useWorkspace'
-import { foldText } from '@pli/domain/text'
 import { useSyncStatus } from '@stores/syncStatus'
+import { byName } from '@utils/byName'
 import { describeRole } from '@utils/describeRole'
 import { formatCount } from '@utils/formatCount'
+import { matching } from '@utils/matching'
 import { router } from 'expo-router'
 import { useEffect, useState } from 'react'
 
 import { CoordinatorsOnly } from './CoordinatorsOnly'
 import { describeLastSync } from './describeMember'
 import { InviteCode } from './InviteCode'
+import { OfflineNotice } from './OfflineNotice'
 
 /** Fewer than this fit on a screen. */
 const SEARCH_FROM = 8
@@ -27,26 +29,24 @@ export function MembersScreen() {
   const canManage = useCan('manageCompany')
   const everyone = useAllRecords('members')
   const now = useNow()
+  const isOffline = useSyncStatus(status => status.isOffline)
   const [search, setSearch] = useState('')
   // Someone may have joined a moment ago.
   useEffect(() => useSyncStatus.getState().syncNow(), [])
   if (!canManage) return <CoordinatorsOnly />
 
-  const members = everyone
-    .filter(member => member.removedAt === null)
-    .sort((one, other) => one.name.localeCompare(other.name))
-  const wanted = foldText(search.trim())
+  const members = everyone.filter(member => member.removedAt === null).sort(byName)
 
   return (
-    <Screen isScrollable={false} title="Members">
+    <Screen banner={<OfflineNotice />} isScrollable={false} title="Members">
       <LongList
-        data={members.filter(member => foldText(`${member.name} ${describeRole(member)}`).includes(wanted))}
+        data={matching(members, search, member => `${member.name} ${describeRole(member)}`)}
         extraData={now}
         keyExtractor={member => member.id}
         ListEmptyComponent={<EmptyState message="Search by name, role or crew." title="No member matches" />}
         ListHeaderComponent={
           <>
-            <InviteCode removals={everyone.length - members.length} />
+            {!isOffline && <InviteCode removals={everyone.length - members.length} />}
             <Section title={formatCount(members.length, 'member')}>
               {(members.length >= SEARCH_FROM || search !== '') && (
                 <Block>
@@ -56,7 +56,6 @@ export function MembersScreen() {
             </Section>
           </>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
           <ListRow
             isStrong

@@ -1,4 +1,5 @@
 import { Block } from '@components/Block'
+import { Button } from '@components/Button'
 import { EmptyState } from '@components/EmptyState'
 import { ListRow } from '@components/ListRow'
 import { LongList } from '@components/LongList'
@@ -12,10 +13,12 @@ import { useWorkspace } from '@hooks/useWorkspace'
 import { ROLE_LABELS } from '@pli/domain/labels'
 import type { Member, Repair } from '@pli/domain/records'
 import { isInField, takesRepairs } from '@pli/domain/repairs/status'
-import { foldText } from '@pli/domain/text'
 import { askToConfirm, showToast } from '@stores/overlays'
+import { byName } from '@utils/byName'
 import { formatCount } from '@utils/formatCount'
 import { formatAgo } from '@utils/formatTime'
+import { matching } from '@utils/matching'
+import { router } from 'expo-router'
 import { Fragment, useState } from 'react'
 
 import { assignRepairs } from './useCases/assignRepairs'
@@ -29,7 +32,7 @@ function candidatesOf(records: LiveRecords): Candidate[] {
   return records
     .all('members')
     .filter(takesRepairs)
-    .sort((a, b) => a.name.localeCompare(b.name))
+    .sort(byName)
     .map(member => ({ load: records.where('repairs', 'assigneeId', member.id).filter(isInField).length, member }))
 }
 
@@ -59,8 +62,13 @@ export function AssignSheet({ onAssigned, onClose, repairs }: AssignSheetProps) 
     await assignRepairs(workspace, repairs, member.id)
     onClose()
     onAssigned?.()
-    showToast(`${subject} assigned to ${member.name}`)
+    showToast(`${subject} assigned to ${member.name}.`)
   })
+
+  function openMembers(): void {
+    onClose()
+    router.push('/team')
+  }
 
   function rowOf({ load, member }: Candidate) {
     const lastSync = member.lastSyncAt === null ? 'never synced' : `synced ${formatAgo(member.lastSyncAt, now)}`
@@ -83,9 +91,11 @@ export function AssignSheet({ onAssigned, onClose, repairs }: AssignSheetProps) 
       {candidates.length === 0 && (
         <EmptyState
           icon="users"
-          message="Under Profile, Members, invite someone and make them a lineman or contractor."
+          message="Invite someone, and make them a lineman or contractor."
           title="Nobody takes repairs yet"
-        />
+        >
+          <Button label="Go to Members" onPress={openMembers} />
+        </EmptyState>
       )}
       {isLong ? (
         <>
@@ -93,9 +103,7 @@ export function AssignSheet({ onAssigned, onClose, repairs }: AssignSheetProps) 
             <SearchField label="Search by name or crew" onChangeText={setSearch} value={search} />
           </Block>
           <LongList
-            data={candidates.filter(({ member }) =>
-              foldText(joinFacts(member.name, member.crew)).includes(foldText(search.trim()))
-            )}
+            data={matching(candidates, search, ({ member }) => joinFacts(member.name, member.crew))}
             keyExtractor={({ member }) => member.id}
             ListEmptyComponent={<EmptyState title="Nobody matches" />}
             renderItem={({ item }) => rowOf(item)}

@@ -27,7 +27,7 @@ export function DueDaysSheet({ onClose }: DueDaysSheetProps) {
       if (!days) return
       await issue('setDueDays', Object.fromEntries(form.changed.map(key => [key, days[key]])))
       onClose()
-      showToast('Days to repair saved')
+      showToast('Days to repair saved.')
     },
     { isInline: true }
   )

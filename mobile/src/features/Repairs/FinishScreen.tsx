@@ -12,7 +12,7 @@ import { useAction } from '@hooks/useAction'
 import { usePhotoCapture } from '@hooks/usePhotoCapture'
 import { useRecord } from '@hooks/useRecords'
 import { useMe, useWorkspace } from '@hooks/useWorkspace'
-import { Refusal } from '@pli/domain/errors'
+import { ERRORS } from '@pli/domain/errors'
 import { LIMITS } from '@pli/domain/limits'
 import type { Repair } from '@pli/domain/records'
 import { showToast } from '@stores/overlays'
@@ -33,6 +33,7 @@ function FinishForm({ repair }: FinishFormProps) {
   const me = useMe()
   const { draft, hasDraft, setDraft } = useFinishDraft(repair.id)
   const [turnAtOpening] = useState(repair.turnId)
+  const [isChecked, setIsChecked] = useState(false)
   const isCurrent = repair.status === 'in_progress' && repair.assigneeId === me.id
   const turnId = isCurrent ? repair.turnId : (draft.turnId ?? turnAtOpening)
   const earlierPhotoIds = isCurrent ? repair.donePhotoIds : []
@@ -48,18 +49,20 @@ function FinishForm({ repair }: FinishFormProps) {
 
   const save = useAction(
     async () => {
-      if (!isReady) throw new Refusal('evidence_required')
+      setIsChecked(!isReady)
+      if (!isReady) return
       await issue('completeRepair', { note: draft.note, photos: draft.photos, repairId: repair.id, turnId })
       goBack('/repairs')
-      showToast(isCurrent ? 'Marked done' : 'Kept for the coordinator')
+      showToast(isCurrent ? 'Marked done.' : 'Kept for the coordinator.')
       await setDraft(undefined)
     },
     { isInline: true }
   )
 
+  const error = isChecked && !isReady ? ERRORS.evidence_required[1] : save.error
   const footer = (
     <>
-      {!!save.error && <Notice icon="alert" kind="danger" message={save.error} />}
+      {!!error && <Notice icon="alert" kind="danger" message={error} />}
       <ButtonRow>
         <Button
           icon="camera"

@@ -1,9 +1,16 @@
-import { DocumentsSection } from '@features/Documents/DocumentsSection'
+import { AttachButton } from '@features/Documents/AttachButton'
+import { DocumentList } from '@features/Documents/DocumentList'
 import { LineDetailScreen } from '@features/Lines/LineDetail'
 import { useLocalSearchParams } from 'expo-router'
 
 export default function LineRoute() {
   const { id } = useLocalSearchParams<{ id: string }>()
 
-  return <LineDetailScreen documents={<DocumentsSection lineId={id} />} lineId={id} />
+  return (
+    <LineDetailScreen
+      attachButton={<AttachButton lineId={id} />}
+      documents={<DocumentList lineId={id} />}
+      lineId={id}
+    />
+  )
 }

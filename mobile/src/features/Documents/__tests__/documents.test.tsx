@@ -81,6 +81,7 @@ const previewed = () => screen.UNSAFE_getByType('Pdf').props.source.uri
 it('attaches a file of 25 MB offline and opens it at once, and refuses what is over or of another kind', async () => {
   const { lineId, server } = setUp()
   await openApp(server, { as: 'tlc', url: `/line/${lineId}` })
+  await press(/Documents/, 'tab')
   server.isOffline = true
 
   await attach('Survey.pdf', 'application/pdf', 25 * MB + 1)
@@ -134,6 +135,7 @@ it('says that another device has yet to upload a document', async () => {
 it('renames a document, but not to nothing, and deletes it after asking', async () => {
   const { id, lineId, server } = setUp()
   const app = await openApp(server, { as: 'tlc', url: `/line/${lineId}` })
+  await press(/Documents/, 'tab')
   await press(/^Plan/)
   await press('Edit document')
   await typeInto('Title', '  ')

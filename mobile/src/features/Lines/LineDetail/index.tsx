@@ -9,6 +9,7 @@ import { RefusalNotice } from '@components/RefusalNotice'
 import { Screen } from '@components/Screen'
 import { SyncBanner } from '@components/SyncBanner'
 import { Tile } from '@components/Tile'
+import { Unavailable } from '@components/Unavailable'
 import type { LiveRecords } from '@database/liveRecords'
 import { pathOfLine } from '@database/queries/places'
 import { distanceUnit } from '@device/region'
@@ -22,11 +23,14 @@ import { router } from 'expo-router'
 import { useCallback, useState, type ReactNode } from 'react'
 
 import { usePolesOfLine } from '../usePolesOfLine'
+import { EndRow } from './EndRow'
 import { HazardRow, placeOn } from './HazardRow'
-import { LineOverview } from './LineOverview'
+import { InspectorsRow } from './InspectorsRow'
+import { LineMap } from './LineMap'
 import { PoleRow } from './PoleRow'
 
-type LineDetailScreenProps = { documents?: ReactNode; lineId: string }
+type LineDetailScreenProps = { attachButton: ReactNode; documents: ReactNode; lineId: string }
+type Tab = 'documents' | keyof typeof EMPTY
 
 const EMPTY = { hazards: 'No open hazards', inspections: 'No inspections yet', poles: 'No poles yet' }
 
@@ -37,7 +41,7 @@ function describeSize(line: Line, poleCount: number, path: readonly Point[]): st
   return length > 0 ? `${size} · ${formatDistance(length, distanceUnit())}` : size
 }
 
-export function LineDetailScreen({ documents, lineId }: LineDetailScreenProps) {
+export function LineDetailScreen({ attachButton, documents, lineId }: LineDetailScreenProps) {
   const line = useRecord('lines', lineId)
   const poles = usePolesOfLine(lineId)
   const path = useDerived(
@@ -50,32 +54,33 @@ export function LineDetailScreen({ documents, lineId }: LineDetailScreenProps) {
   const hazards = useRecordsWhere('hazards', 'lineId', lineId)
     .filter(hazard => hazard.status === 'open')
     .sort((a, b) => b.createdAt - a.createdAt)
+  const documentCount = useRecordsWhere('documents', 'lineId', lineId).filter(isLive).length
   const isCurrent = !!line && isLive(line)
-  const [chosenTab, setTab] = useState<keyof typeof EMPTY>('poles')
+  const [chosenTab, setTab] = useState<Tab>('poles')
   const [isReordering, setIsReordering] = useState(false)
-  const tab = chosenTab === 'poles' && !isCurrent ? 'inspections' : chosenTab
+  const tab = isCurrent || chosenTab === 'hazards' ? chosenTab : 'inspections'
   const [areLinesLoaded, isTabLoaded] = [useIsLoaded('lines'), useIsLoaded(tab)]
   const [canEdit, canInspect] = [useCan('editAssets'), useCan('inspect')]
-  const rows: readonly (Hazard | Inspection | Pole)[] = { hazards, inspections, poles }[tab]
+  const rows: readonly (Hazard | Inspection | Pole)[] = { documents: [], hazards, inspections, poles }[tab]
 
   if (!line && inspections.length === 0) {
     return (
-      <Screen title="Line">
-        {areLinesLoaded ? (
-          <EmptyState icon="line" message="It may have been deleted." title="This line is not here" />
-        ) : (
-          <EmptyState isLoading title="Fetching the line" />
-        )}
-      </Screen>
+      <Unavailable
+        icon="line"
+        isLoading={!areLinesLoaded}
+        message="It may have been deleted."
+        title="This line is not here"
+      />
     )
   }
 
   function renderFooter() {
     if (isReordering) return <Button isWide label="Finish reordering" onPress={() => setIsReordering(false)} />
+    if (canEdit && tab === 'documents') return attachButton
     if (canEdit) {
       return (
         <ButtonRow>
-          {poles.length > 1 && (
+          {tab === 'poles' && poles.length > 1 && (
             <Button icon="sort" label="Reorder" onPress={() => setIsReordering(true)} variant="secondary" />
           )}
           <Button
@@ -104,17 +109,24 @@ export function LineDetailScreen({ documents, lineId }: LineDetailScreenProps) {
 
   const header = (
     <>
-      {isCurrent && <LineOverview line={line} path={path} poles={poles} />}
-      {isCurrent && documents}
+      {isCurrent && poles.length > 0 && <LineMap path={path} />}
       <CountTabs
         onChange={setTab}
         tabs={[
-          ...(isCurrent ? [{ count: poles.length, label: 'Poles', value: 'poles' as const }] : []),
+          ...(isCurrent
+            ? [
+                { count: poles.length, label: 'Poles', value: 'poles' as const },
+                { count: documentCount, label: 'Documents', value: 'documents' as const }
+              ]
+            : []),
           { count: inspections.length, label: 'Inspections', value: 'inspections' },
-          { count: hazards.length, label: 'Open hazards', value: 'hazards' }
+          { count: hazards.length, label: 'Hazards', value: 'hazards' }
         ]}
         value={tab}
       />
+      {isCurrent && tab === 'poles' && <EndRow end="Start" substationId={line.startSubstationId} />}
+      {isCurrent && tab === 'inspections' && <InspectorsRow line={line} />}
+      {tab === 'documents' && documents}
     </>
   )
 
@@ -151,9 +163,17 @@ export function LineDetailScreen({ documents, lineId }: LineDetailScreenProps) {
         extraData={isReordering}
         getItemType={row => ('position' in row ? 'pole' : 'worst' in row ? 'inspection' : 'hazard')}
         keyExtractor={row => row.id}
-        ListEmptyComponent={<EmptyState isLoading={!isTabLoaded} title={isTabLoaded ? EMPTY[tab] : 'Still arriving'} />}
+        ListEmptyComponent={
+          tab === 'documents' ? null : (
+            <EmptyState isLoading={!isTabLoaded} title={isTabLoaded ? EMPTY[tab] : 'Still syncing'} />
+          )
+        }
+        ListFooterComponent={
+          isCurrent && tab === 'poles' && !isReordering ? (
+            <EndRow end="End" substationId={line.endSubstationId} />
+          ) : null
+        }
         ListHeaderComponent={isReordering ? null : header}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ index, item }) => {
           if ('position' in item) return <PoleRow index={index} isReordering={isReordering} pole={item} poles={poles} />
 

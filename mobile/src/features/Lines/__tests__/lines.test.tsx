@@ -126,7 +126,7 @@ test('deleting a line names its unclosed repairs, and its history can still be r
 
   await openApp(server, { as: 'tlc', url: `/line/${lineId}` })
   expect(screen.getByText(/This line was deleted/)).toBeOnTheScreen()
-  await press(/Open hazards/, 'tab')
+  await press(/Hazards/, 'tab')
   expect(screen.getByText('Pole 1 · Washout')).toBeOnTheScreen()
 })
 

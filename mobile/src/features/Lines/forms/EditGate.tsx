@@ -1,5 +1,4 @@
-import { EmptyState } from '@components/EmptyState'
-import { Screen } from '@components/Screen'
+import { Unavailable } from '@components/Unavailable'
 import { useIsLoaded, useRecord } from '@hooks/useRecords'
 import { useCan } from '@hooks/useWorkspace'
 import { isLive, type RecordOf } from '@pli/domain/records'
@@ -23,15 +22,14 @@ export function EditGate<K extends AssetKind>({ children, id, kind }: EditGatePr
   if (mayOpen && !isOpen) setIsOpen(true)
   if (mayOpen || (isOpen && (id === undefined || record))) return children(record)
 
-  return (
-    <Screen title="Edit">
-      {!canEdit && (
-        <EmptyState icon="lock" message="Ask a coordinator to make the change." title="Only coordinators edit assets" />
-      )}
-      {canEdit && !isLoaded && <EmptyState isLoading title="Still arriving" />}
-      {canEdit && isLoaded && (
-        <EmptyState icon="trash" message="It may have been deleted." title="This is no longer here" />
-      )}
-    </Screen>
+  return canEdit ? (
+    <Unavailable
+      icon="trash"
+      isLoading={!isLoaded}
+      message="It may have been deleted."
+      title="This is no longer here"
+    />
+  ) : (
+    <Unavailable icon="lock" message="Ask a coordinator to make the change." title="Only coordinators edit assets" />
   )
 }

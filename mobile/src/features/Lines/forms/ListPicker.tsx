@@ -1,12 +1,12 @@
 import { Block } from '@components/Block'
 import { ChoiceRow } from '@components/ChoiceRow'
+import { EmptyState } from '@components/EmptyState'
 import { LongList } from '@components/LongList'
 import { PickerField } from '@components/PickerField'
 import { SearchField } from '@components/SearchField'
 import { Sheet } from '@components/Sheet'
+import { matching } from '@utils/matching'
 import { useState } from 'react'
-
-import { matching } from '../useCases/findByName'
 
 /** The null id stands for none. */
 export type Option = { id: string | null; name: string }
@@ -40,7 +40,7 @@ export function ListPicker({ hint, label, onChange, options, value }: ListPicker
           <LongList
             data={matching(options, search, option => option.name)}
             keyExtractor={option => String(option.id)}
-            maintainVisibleContentPosition={{ disabled: true }}
+            ListEmptyComponent={<EmptyState title="Nothing matches" />}
             renderItem={({ item }) => (
               <ChoiceRow
                 isChecked={item.id === chosen.id}

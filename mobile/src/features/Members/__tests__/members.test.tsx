@@ -46,7 +46,7 @@ describe('Members', () => {
     await openApp(server, { as: 'tlc', url: '/profile' })
     server.isOffline = true
     await press(/Members/)
-    expect(screen.getByText(/Check your connection/)).toBeOnTheScreen()
+    expect(screen.getByText(/Inviting or changing a member needs a connection/)).toBeOnTheScreen()
     expect(screen.getByText('Lineman, Crew 2 · Last synced 3 h ago')).toBeOnTheScreen()
   })
 

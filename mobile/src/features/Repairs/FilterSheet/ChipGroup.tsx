@@ -2,7 +2,7 @@ import { Chip } from '@components/Chip'
 import { SearchField } from '@components/SearchField'
 import { Text } from '@components/Text'
 import { space } from '@constants/theme'
-import { foldText } from '@pli/domain/text'
+import { matching } from '@utils/matching'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -18,8 +18,7 @@ type ChipGroupProps<Value> = {
 /** Choices as chips. A long list shows its first few and whatever is chosen, and a search finds the rest. */
 export function ChipGroup<Value extends number | string>({ chosen, onToggle, options, title }: ChipGroupProps<Value>) {
   const [search, setSearch] = useState('')
-  const term = foldText(search.trim())
-  const matches = term ? options.filter(option => foldText(option.label).includes(term)) : options
+  const matches = matching(options, search, option => option.label)
   const first = new Set(matches.slice(0, MOST_SHOWN))
   const isLong = options.length > MOST_SHOWN
 
@@ -36,7 +35,7 @@ export function ChipGroup<Value extends number | string>({ chosen, onToggle, opt
       </View>
       {matches.length === 0 && (
         <Text color="muted" variant="caption">
-          {term ? 'Nothing matches.' : 'None yet.'}
+          {options.length > 0 ? 'Nothing matches.' : 'None yet.'}
         </Text>
       )}
     </View>

@@ -8,6 +8,7 @@ import { useAllRecords } from '@hooks/useRecords'
 import { RATING_LABELS, STATUS_LABELS } from '@pli/domain/labels'
 import { isLive, REPAIR_STATUSES } from '@pli/domain/records'
 import { takesRepairs } from '@pli/domain/repairs/status'
+import { byName } from '@utils/byName'
 import { formatCount } from '@utils/formatCount'
 import { METRES_PER } from '@utils/formatDistance'
 
@@ -28,10 +29,8 @@ import { ChipGroup } from './ChipGroup'
 const RADII = [1, 5, 10, 25, 50]
 const SORTS: Sort[] = ['priority', 'nearest', 'oldest', 'line']
 
-function byName(records: readonly { id: string; name: string }[]) {
-  const collator = new Intl.Collator(undefined, { numeric: true })
-
-  return records.map(({ id, name }) => ({ label: name, value: id })).sort((a, b) => collator.compare(a.label, b.label))
+function named(records: readonly { id: string; name: string }[]) {
+  return [...records].sort(byName).map(({ id, name }) => ({ label: name, value: id }))
 }
 
 function labelled<Value extends string>(values: readonly Value[], labels: Record<Value, string>) {
@@ -102,13 +101,13 @@ export function FilterSheet({ count, elsewhere, filter, onChange, onClose }: Fil
         <ChipGroup
           chosen={filter.lines}
           onToggle={value => onChange({ lines: toggled(filter.lines, value) })}
-          options={byName(lines.filter(isLive))}
+          options={named(lines.filter(isLive))}
           title="Line"
         />
         <ChipGroup
           chosen={filter.assignees}
           onToggle={value => onChange({ assignees: toggled(filter.assignees, value) })}
-          options={[{ label: 'Unassigned', value: UNASSIGNED }, ...byName(members.filter(takesRepairs))]}
+          options={[{ label: 'Unassigned', value: UNASSIGNED }, ...named(members.filter(takesRepairs))]}
           title="Assignee"
         />
       </Block>

@@ -39,7 +39,7 @@ export function Notices({ repair }: NoticesProps) {
           ))}
         </Notice>
       ) : (
-        state === 'waiting' && <Notice icon="cloudUpload" message="Your change has not reached the office yet." />
+        state === 'waiting' && <Notice icon="cloudUpload" message="Your change is saved here, and not sent yet." />
       )}
       {hold && <Notice {...hold} icon="pause" />}
       {repair.hasLateEvidence && (

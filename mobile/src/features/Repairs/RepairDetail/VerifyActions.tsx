@@ -1,11 +1,13 @@
 import { Button } from '@components/Button'
 import { ButtonRow } from '@components/ButtonRow'
+import { space } from '@constants/theme'
 import { useAction } from '@hooks/useAction'
 import { useWorkspace } from '@hooks/useWorkspace'
 import type { Repair } from '@pli/domain/records'
 import { moveOn } from '@pli/domain/repairs/moves'
 import { showToast } from '@stores/overlays'
 import { useEffect, useMemo, useState } from 'react'
+import { StyleSheet } from 'react-native'
 
 import { useRepairAnswer } from '../hooks/useRepairAnswer'
 import { useRepairFilter } from '../hooks/useRepairFilter'
@@ -35,7 +37,7 @@ export function VerifyActions({ onNext, repair }: VerifyActionsProps) {
   }, [])
 
   function moveOnWith(outcome: string): void {
-    showToast(`${repairTitle(repair)} ${outcome}`)
+    showToast(`${repairTitle(repair)} ${outcome}.`)
     if (next) onNext(next.id)
   }
 
@@ -54,7 +56,13 @@ export function VerifyActions({ onNext, repair }: VerifyActionsProps) {
   return (
     <>
       <ButtonRow>
-        <Button icon="undo" label="Send back" onPress={() => setIsSendingBack(true)} variant="secondary" />
+        <Button
+          icon="undo"
+          label="Send back"
+          onPress={() => setIsSendingBack(true)}
+          style={styles.tight}
+          variant="secondary"
+        />
         <Button
           icon="check"
           isDisabled={!isArmed}
@@ -75,3 +83,8 @@ export function VerifyActions({ onNext, repair }: VerifyActionsProps) {
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  // So that both buttons share a line on a small phone.
+  tight: { paddingHorizontal: space.md }
+})

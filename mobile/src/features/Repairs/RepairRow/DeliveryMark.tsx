@@ -6,6 +6,7 @@ import type { Repair } from '@pli/domain/records'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { stageOf } from '../query/steadyRows'
 import { repairNumber } from '../utils/wording'
 
 const MARKS = {
@@ -19,10 +20,11 @@ type DeliveryMarkProps = { repair: Repair }
 /** Whether this device's change has reached the office. A repair that it has not changed shows its number. */
 export function DeliveryMark({ repair }: DeliveryMarkProps) {
   const { state } = useDelivery(repair.id)
-  // An id and not a flag, since the list reuses this component for other repairs.
-  const [changedId, setChangedId] = useState<string>()
-  if (state !== 'sent' && changedId !== repair.id) setChangedId(repair.id)
-  if (changedId !== repair.id) {
+  // The mark ends when someone else moves the repair on, or the list reuses this component for another.
+  const stage = stageOf(repair)
+  const [ownStage, setOwnStage] = useState<string>()
+  if (state !== 'sent' && ownStage !== stage) setOwnStage(stage)
+  if (ownStage !== stage) {
     return (
       <Text color="muted" variant="caption">
         {repairNumber(repair)}

@@ -14,6 +14,9 @@ type StatusLineProps = { now: number; repair: Repair }
 
 /** Severity, status and distance. The red badge takes the status’s place and stays short, so that it adds no line. */
 export function StatusLine({ now, repair }: StatusLineProps) {
+  // A row that is held still has no room for the reason, and must not pass for an ordinary job meanwhile.
+  const isSentBack = repair.status === 'assigned' && !!repair.sentBackReason
+
   return (
     <View style={styles.line}>
       <SeverityTag rating={repair.severity} />
@@ -21,8 +24,8 @@ export function StatusLine({ now, repair }: StatusLineProps) {
         {isUnassignedTooLong(repair, now) ? (
           <Tag fill={colors.critical} label={`Open ${formatDuration(now - repair.openedAt)}`} text={colors.white} />
         ) : (
-          <Text color="muted" variant="caption">
-            {STATUS_LABELS[repair.status]}
+          <Text color={isSentBack ? 'danger' : 'muted'} variant="caption">
+            {isSentBack ? 'Sent back' : STATUS_LABELS[repair.status]}
           </Text>
         )}
       </View>

@@ -12,43 +12,52 @@ import { describeDue, describeLine, joinFacts, repairTitle } from '../utils/word
 import { DeliveryMark } from './DeliveryMark'
 import { StatusLine } from './StatusLine'
 
-type SummaryProps = { now: number; repair: Repair }
+type SummaryProps = {
+  /** The status line then runs above the photo too, since beside it the distance would wrap. */
+  isNarrow: boolean
+  now: number
+  repair: Repair
+}
 
-export function Summary({ now, repair }: SummaryProps) {
+export function Summary({ isNarrow, now, repair }: SummaryProps) {
   const me = useMe()
   const line = useRecord('lines', repair.lineId)
   const assignee = useRecord('members', repair.assigneeId)
   const [photoId] = repair.photoIds
+  const status = <StatusLine now={now} repair={repair} />
 
   return (
     <>
-      {photoId ? (
-        <PhotoThumbnail photoId={photoId} />
-      ) : (
-        <View style={styles.blank}>
-          <Icon color={colors.muted} name={repair.assetType} size={sizes.iconLarge} />
-        </View>
-      )}
-      <View style={styles.facts}>
-        <StatusLine now={now} repair={repair} />
-        <Text style={styles.title} variant="strong">
-          {repairTitle(repair)}
-        </Text>
-        {repair.note !== '' && (
-          <Text numberOfLines={1} variant="caption">
-            {repair.note}
-          </Text>
+      {isNarrow && status}
+      <View style={styles.body}>
+        {photoId ? (
+          <PhotoThumbnail photoId={photoId} />
+        ) : (
+          <View style={styles.blank}>
+            <Icon color={colors.muted} name={repair.assetType} size={sizes.iconLarge} />
+          </View>
         )}
-        {repair.lineName !== null && (
-          <Text color="muted" numberOfLines={1} variant="caption">
-            {describeLine(repair, line)}
+        <View style={styles.facts}>
+          {!isNarrow && status}
+          <Text style={!isNarrow && styles.title} variant="strong">
+            {repairTitle(repair)}
           </Text>
-        )}
-        <View style={styles.last}>
-          <Text color={isOverdue(repair, now) ? 'danger' : 'muted'} style={styles.due} variant="caption">
-            {joinFacts(assignee?.id === me.id ? 'You' : assignee?.name, describeDue(repair, now))}
-          </Text>
-          <DeliveryMark repair={repair} />
+          {repair.note !== '' && (
+            <Text numberOfLines={1} variant="caption">
+              {repair.note}
+            </Text>
+          )}
+          {repair.lineName !== null && (
+            <Text color="muted" numberOfLines={1} variant="caption">
+              {describeLine(repair, line)}
+            </Text>
+          )}
+          <View style={styles.last}>
+            <Text color={isOverdue(repair, now) ? 'danger' : 'muted'} style={styles.due} variant="caption">
+              {joinFacts(assignee?.id === me.id ? 'You' : assignee?.name, describeDue(repair, now))}
+            </Text>
+            <DeliveryMark repair={repair} />
+          </View>
         </View>
       </View>
     </>
@@ -63,8 +72,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     width: sizes.thumbnail
   },
-  due: { flexGrow: 1, maxWidth: '100%' },
+  body: { flexDirection: 'row', gap: space.md },
+  due: { flex: 1, minWidth: '50%' },
   facts: { flex: 1 },
-  last: { columnGap: space.sm, flexDirection: 'row', flexWrap: 'wrap' },
+  last: { alignItems: 'flex-end', columnGap: space.sm, flexDirection: 'row', flexWrap: 'wrap' },
   title: { marginTop: space.xs }
 })

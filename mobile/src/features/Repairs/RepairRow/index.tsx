@@ -10,7 +10,7 @@ import { useCan, useMe } from '@hooks/useWorkspace'
 import type { Repair } from '@pli/domain/records'
 import { isUnfinished } from '@pli/domain/repairs/status'
 import { memo } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { openDirections } from '../utils/links'
 import { nextActionOf } from '../utils/nextAction'
@@ -20,6 +20,9 @@ import { Summary } from './Summary'
 
 /** Fills the band of a held row whose flag has been lifted. */
 const LIFTED = { kind: 'info', message: 'Changed just now' } as const
+
+/** The window widths under which a row is narrow: by itself, and beside a pane. */
+const NARROW = { desk: 1240, phone: 375 }
 
 type RepairRowProps = {
   /** Undefined where rows cannot be selected. */
@@ -38,9 +41,12 @@ export const RepairRow = memo(function RepairRow(props: RepairRowProps) {
   const me = useMe()
   const isWide = useIsWide()
   const isDesk = useCan('coordinateRepairs') && isWide
+  const isNarrow = useWindowDimensions().width < (isWide ? NARROW.desk : NARROW.phone)
+  // On a phone the whole row is then the target, which a glove cannot miss.
+  const isTicking = !isWide && isChecked !== undefined
   const repair = useRecord('repairs', placed.id) ?? placed
   const action = nextActionOf(repair, me)
-  const hasButtons = !isDesk && nextActionOf(placed, me) !== null
+  const hasButtons = !isDesk && !isTicking && nextActionOf(placed, me) !== null
   const flag = flagOf(placed) && (flagOf(repair) ?? LIFTED)
   const next = { onAssign, onOpen, repair }
 
@@ -65,12 +71,13 @@ export const RepairRow = memo(function RepairRow(props: RepairRowProps) {
           </Touchable>
         )}
         <Touchable
-          onPress={() => onOpen(repair.id)}
+          disabled={isTicking && !isUnfinished(repair)}
+          onPress={() => (isTicking ? onCheck?.(repair.id) : onOpen(repair.id))}
           style={[styles.summary, isChecked !== undefined && styles.afterCheck]}
         >
-          <Summary now={now} repair={repair} />
+          <Summary isNarrow={isNarrow || isTicking} now={now} repair={repair} />
         </Touchable>
-        {isDesk && nextActionOf(placed, me) === 'assign' && (
+        {isDesk && !isNarrow && nextActionOf(placed, me) === 'assign' && (
           <View style={styles.side}>
             <NextButton {...next} action={action ?? (isUnfinished(repair) ? 'assign' : 'review')} isQuiet />
           </View>
@@ -106,6 +113,6 @@ const styles = StyleSheet.create({
   part: { paddingBottom: space.md, paddingHorizontal: space.lg },
   row: { borderBottomWidth: sizes.hairline, borderColor: colors.hairline },
   side: { justifyContent: 'center', paddingRight: space.lg },
-  summary: { flex: 1, flexDirection: 'row', gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  summary: { flex: 1, gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
   top: { flexDirection: 'row' }
 })

@@ -12,12 +12,11 @@ import { useShortcuts } from '../hooks/useShortcuts'
 import type { SteadyRows } from '../hooks/useSteadyRows'
 import { RepairRow } from '../RepairRow'
 
-const KEEP_NO_ANCHOR = { disabled: true }
-
 type RepairListProps = {
   empty: ReactElement
   /** The list goes back to its top when this changes. */
   filterKey: string
+  footer: ReactElement | null
   now: number
   onAssign: (repairs: Repair[]) => void
   onOpen: (id: string) => void
@@ -27,7 +26,17 @@ type RepairListProps = {
   steady: SteadyRows
 }
 
-export function RepairList({ empty, filterKey, now, onAssign, onOpen, openId, selection, steady }: RepairListProps) {
+export function RepairList({
+  empty,
+  filterKey,
+  footer,
+  now,
+  onAssign,
+  onOpen,
+  openId,
+  selection,
+  steady
+}: RepairListProps) {
   const { catchUp, hasMoved, isBehind, rows } = steady
   const list = useRef<FlashListRef<Repair>>(null)
   const { onScroll, touchProps } = useHandsOff(isBehind && hasMoved && selection.ids.size === 0, catchUp)
@@ -54,7 +63,7 @@ export function RepairList({ empty, filterKey, now, onAssign, onOpen, openId, se
         data={rows}
         keyExtractor={row => row.id}
         ListEmptyComponent={empty}
-        maintainVisibleContentPosition={KEEP_NO_ANCHOR}
+        ListFooterComponent={footer}
         onScroll={onScroll}
         ref={list}
         renderItem={({ item }) => (

@@ -1,30 +1,17 @@
 import { MapCanvas } from '@components/MapCanvas'
-import type { MapPin } from '@components/MapCanvas/types'
 import { Panel } from '@components/Sheet/Panel'
 import type { LiveRecords } from '@database/liveRecords'
 import { pathOfLine } from '@database/queries/places'
-import { usePosition } from '@hooks/usePosition'
+import { usePosition, useSteadyPosition } from '@hooks/usePosition'
 import { useDerived } from '@hooks/useRecords'
 import { assetLabel } from '@pli/domain/labels'
-import { worstOf } from '@pli/domain/ratings'
 import { isLive, type Repair } from '@pli/domain/records'
 import { formatCount } from '@utils/formatCount'
-import { useState } from 'react'
+import { useCallback, useState } from 'react'
 
+import { POSITION_STEP_M } from '../query/places'
+import { spotsOf } from '../query/spots'
 import { RepairRow } from '../RepairRow'
-
-/** One pin for each asset, in the colour of its worst unclosed repair among these. */
-function pinsOf(repairs: readonly Repair[]): MapPin[] {
-  const pins = new Map<string, MapPin>()
-  for (const repair of repairs) {
-    const { assetId: id, assetLat: lat, assetLon: lon, assetName: label, assetType } = repair
-    if (lat === null || lon === null) continue
-    const rating = worstOf([pins.get(id)?.rating ?? 'ok', repair.status === 'verified' ? 'ok' : repair.severity])
-    pins.set(id, { id, isSubstation: assetType === 'substation', label, lat, lon, rating })
-  }
-
-  return [...pins.values()]
-}
 
 function allPaths(records: LiveRecords) {
   return records
@@ -45,8 +32,13 @@ export function RepairsMap({ filterKey, repairs, ...row }: RepairsMapProps) {
   const position = usePosition()
   const paths = useDerived(['lines', 'poles', 'substations'], allPaths)
   const [assetId, setAssetId] = useState<string | null>(null)
-  const pins = pinsOf(repairs)
-  const here = repairs.filter(repair => repair.assetId === assetId)
+  const from = useSteadyPosition(POSITION_STEP_M)
+  const pins = useDerived(
+    ['poles'],
+    useCallback((records: LiveRecords) => spotsOf(records, repairs, from), [from, repairs])
+  )
+  const chosen = pins.find(pin => pin.repairs.some(repair => repair.assetId === assetId))
+  const here = chosen?.repairs ?? []
 
   return (
     <MapCanvas
@@ -57,7 +49,7 @@ export function RepairsMap({ filterKey, repairs, ...row }: RepairsMapProps) {
       paths={paths}
       pins={pins}
       position={position}
-      selectedId={assetId}
+      selectedId={chosen?.id}
     >
       {here[0] && (
         <Panel

@@ -25,11 +25,12 @@ import { exportRepairs } from '../useCases/exportRepairs'
 import { AssignBar } from './AssignBar'
 import { EmptyQueue } from './EmptyQueue'
 import { FilterChips } from './FilterChips'
+import { LateWork } from './LateWork'
 import { MoreSheet } from './MoreSheet'
 import { QueueTabs } from './QueueTabs'
 import { RepairList } from './RepairList'
 import { RepairsMap } from './RepairsMap'
-import { SteadyBanner } from './SteadyBanner'
+import { SyncBand } from './SyncBand'
 
 type WorkListProps = {
   filter: RepairFilter
@@ -94,7 +95,7 @@ export function WorkList({ filter, onChange, onOpen, openId }: WorkListProps) {
   return (
     <>
       <Header actions={tiles} title="Repairs" />
-      <SteadyBanner key={key} />
+      <SyncBand />
       {hasSearch && (
         <SearchField
           autoFocus={isSearching}
@@ -122,6 +123,7 @@ export function WorkList({ filter, onChange, onOpen, openId }: WorkListProps) {
         <RepairList
           {...shared}
           empty={<EmptyQueue elsewhere={elsewhere} filter={filter} onChange={onChange} queue={queue} />}
+          footer={queue === 'mine' ? <LateWork onOpen={onOpen} /> : null}
           openId={openId}
           selection={selection}
           steady={steady}

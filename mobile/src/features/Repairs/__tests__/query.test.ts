@@ -1,9 +1,11 @@
+import { assetRefOf } from '@pli/domain/assets'
 import { DAY } from '@pli/domain/time'
 import Papa from 'papaparse'
 
 import { startRepairServer } from '../../../../jest/repairs'
 import { DEFAULT_FILTER, filterFromParams, filterToParams } from '../query/filter'
 import { openRepairQuery } from '../query/repairQuery'
+import { spotsOf } from '../query/spots'
 import { backlogOf } from '../utils/backlog'
 import { likenessOf, workNearby } from '../utils/relatedWork'
 import { repairsCsv } from '../utils/repairsCsv'
@@ -46,6 +48,24 @@ it('counts each queue of the role, and the red badges', () => {
     verify: 1
   })
   expect(ask(server, { queue: 'verify' }, { as: server.members.lineman }).poles()).toEqual(['2', '3'])
+})
+
+it('pins a whole line’s repair at the nearest pole, together with that pole’s own', () => {
+  const server = startRepairServer()
+  server.report('4')
+  server.report('1', { assets: [assetRefOf(server.records, 'line', server.lineId)], severity: 'critical' })
+  const spotsFrom = position =>
+    spotsOf(server.records, server.records.all('repairs'), position).map(spot => [
+      spot.lat,
+      spot.rating,
+      spot.repairs.length
+    ])
+
+  expect(spotsFrom({ lat: 51, lon: 11 })).toEqual([[50.009, 'critical', 2]])
+  expect(spotsFrom(null)).toEqual([
+    [50.009, 'major', 1],
+    [50, 'critical', 1]
+  ])
 })
 
 it.each([

@@ -1,3 +1,4 @@
+import { moveOn } from '@pli/domain/repairs/moves'
 import { DAY } from '@pli/domain/time'
 import { fireEvent, screen } from '@testing-library/react-native'
 import { openURL } from 'expo-linking'
@@ -47,6 +48,57 @@ it('says whether a change has reached the office, and keeps a typed note through
   expect(server.get(id)).toMatchObject({ doneNote: 'Backfilled', status: 'done' })
 })
 
+it('says on a held row that a job was sent back, and no longer that it was sent', async () => {
+  const server = startRepairServer()
+  const id = server.assign(server.report('1'))
+  await openApp(server, { ...REPAIRS, as: 'lineman' })
+  server.isOffline = true
+  await press('Start')
+  await press('Mark done')
+  await press('Mark done')
+  expect(screen.getByText('Add a note or a photo of the repair.')).toBeOnTheScreen()
+  await typeInto('What was done', 'Backfilled')
+  expect(screen.queryByText('Add a note or a photo of the repair.')).toBeNull()
+  await press('Mark done')
+  server.isOffline = false
+  await syncNow()
+  expect(screen.getByText('Sent')).toBeOnTheScreen()
+
+  server.run(server.members.tlc, 'sendBackRepair', { ...moveOn(server.get(id)), reason: 'Still leaning' })
+  await syncNow()
+  expect(screen.getByText('Sent back')).toBeOnTheScreen()
+  expect(screen.queryByText('Sent')).toBeNull()
+})
+
+it('tells a lineman what became of a job that was taken from them, and counts it for the coordinator', async () => {
+  const server = startRepairServer()
+  const id = server.assign(server.report('1'))
+  const move = moveOn(server.get(id))
+  server.assign(id, server.members.contractor)
+  server.run(server.members.lineman, 'completeRepair', { ...move, note: 'Done with no signal', photos: [] })
+  await openApp(server, { ...REPAIRS, as: 'lineman' })
+  await press(/^Pole 1 · Washout is no longer your job/)
+  expect(screen.getByText(/Done with no signal/)).toBeOnTheScreen()
+
+  await openApp(server, { ...REPAIRS, as: 'tlc' })
+  expect(screen.getByRole('tab', { name: 'Repairs, 1 waiting' })).toBeOnTheScreen()
+  await press(/To verify/, 'tab')
+  await press('Review')
+  await press('Mark as reviewed')
+  await press('Back')
+  expect(screen.getByRole('tab', { name: 'Repairs' })).toBeOnTheScreen()
+})
+
+it('leads to Members when nobody takes repairs', async () => {
+  const server = startRepairServer()
+  for (const role of ['contractor', 'lineman']) server.put('members', { ...server.members[role], role: 'inspector' })
+  server.report('1')
+  const app = await openApp(server, { ...REPAIRS, as: 'tlc' })
+  await press('Assign')
+  await press('Go to Members')
+  expect(app.getPathname()).toBe('/team')
+})
+
 it('offers a call when a critical finding has not left the phone', async () => {
   const server = startRepairServer()
   await openApp(server, { ...REPAIRS, as: 'inspector' })
@@ -67,7 +119,8 @@ it('assigns a selection, from a picker that shows crew and load', async () => {
   await openApp(server, { ...REPAIRS, as: 'tlc' })
   await press('Select')
   await press(/^Select Pole 1/, 'checkbox')
-  await press(/^Select Pole 3/, 'checkbox')
+  // While selecting, the whole row ticks.
+  await press(/Pole 3/)
   await press('Assign 2 selected')
   expect(screen.getByRole('button', { name: 'Lineman B' })).toHaveTextContent(/Crew 2 · never synced1 open job/)
   await press('Lineman B')

@@ -2,11 +2,7 @@ import { useWorkspace } from '@hooks/useWorkspace'
 import type { Repair } from '@pli/domain/records'
 import { useEffect, useState } from 'react'
 
-import { isUnconfirmed } from '../query/steadyRows'
-
-function stageOf({ holdReason, status, turnId }: Repair): string {
-  return `${status} ${turnId} ${holdReason}`
-}
+import { isUnconfirmed, stageOf } from '../query/steadyRows'
 
 /** Tells whether a repair stands as this device left it, even if the server confirmed that before the next render. */
 export function useIsOwnChange(): (repair: Repair) => boolean {

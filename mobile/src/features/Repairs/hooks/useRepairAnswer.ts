@@ -5,10 +5,8 @@ import type { Point } from '@pli/domain/geo'
 import { useMemo, useSyncExternalStore } from 'react'
 
 import type { RepairFilter } from '../query/filter'
+import { POSITION_STEP_M } from '../query/places'
 import { needsPosition, openRepairQuery, type Answer } from '../query/repairQuery'
-
-/** Less than the span between two poles. */
-const POSITION_STEP_M = 100
 
 /** The repairs that pass a filter, kept up to date as records, time and the user's position change. */
 export function useRepairAnswer(filter: RepairFilter): Answer & { now: number; position: Point | null } {

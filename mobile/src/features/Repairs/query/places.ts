@@ -2,6 +2,9 @@ import { placeOfRepair } from '@database/queries/places'
 import { distanceM, type Point } from '@pli/domain/geo'
 import type { Records, Repair } from '@pli/domain/records'
 
+/** How far the user moves before repairs are placed anew: less than the span between two poles. */
+export const POSITION_STEP_M = 100
+
 /** A repair keeps its asset's position up to date, so only a whole line needs its poles read. */
 export function placeOf(records: Records, repair: Repair, from: Point | null): Point | undefined {
   if (repair.assetType === 'line') return placeOfRepair(records, repair, from)
@@ -9,20 +12,25 @@ export function placeOf(records: Records, repair: Repair, from: Point | null): P
   return repair.assetLat === null ? undefined : { lat: repair.assetLat, lon: repair.assetLon! }
 }
 
-/** Measures from one position, and walks each line only once. A repair with no place is infinitely far. */
-export function createRuler(records: Records, from: Point): (repair: Repair) => number {
-  const lineDistances = new Map<string, number>()
-
-  function measure(repair: Repair): number {
-    const place = placeOf(records, repair, from)
-
-    return place ? distanceM(from, place) : Infinity
-  }
+/** Places many repairs from one position, and walks each line only once. */
+export function createLocator(records: Records, from: Point | null): (repair: Repair) => Point | undefined {
+  const linePlaces = new Map<string, Point | undefined>()
 
   return repair => {
-    if (repair.assetType !== 'line') return measure(repair)
-    if (!lineDistances.has(repair.assetId)) lineDistances.set(repair.assetId, measure(repair))
+    if (repair.assetType !== 'line') return placeOf(records, repair, from)
+    if (!linePlaces.has(repair.assetId)) linePlaces.set(repair.assetId, placeOf(records, repair, from))
 
-    return lineDistances.get(repair.assetId)!
+    return linePlaces.get(repair.assetId)
+  }
+}
+
+/** A repair with no place is infinitely far. */
+export function createRuler(records: Records, from: Point): (repair: Repair) => number {
+  const locate = createLocator(records, from)
+
+  return repair => {
+    const place = locate(repair)
+
+    return place ? distanceM(from, place) : Infinity
   }
 }

@@ -1,3 +1,4 @@
+import type { LiveRecords } from '@database/liveRecords'
 import type { Member, Records, Repair } from '@pli/domain/records'
 import { isInField, isOverdue } from '@pli/domain/repairs/status'
 import { can, type Role } from '@pli/domain/rights'
@@ -59,9 +60,12 @@ export function queueTests(records: Records, { crew, id, now }: Viewer): Record<
   }
 }
 
-/** What waits for this user. It reads the store's indexes, since the tab bar asks after every change. */
-export function countWaiting(records: Records, { id, role }: Pick<Member, 'id' | 'role'>): number {
-  if (!can(role, 'coordinateRepairs')) return records.where('repairs', 'assigneeId', id).filter(isInField).length
-
-  return records.where('repairs', 'status', 'open').length + records.where('repairs', 'status', 'done').length
+/** What waits for this user: their own jobs, or for a coordinator whatever is to assign or to verify. */
+export function countWaiting(
+  records: Pick<LiveRecords, 'all' | 'where'>,
+  { id, role }: Pick<Member, 'id' | 'role'>
+): number {
+  return can(role, 'coordinateRepairs')
+    ? records.all('repairs').filter(repair => repair.status === 'open' || needsReview(repair)).length
+    : records.where('repairs', 'assigneeId', id).filter(isInField).length
 }

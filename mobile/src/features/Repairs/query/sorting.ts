@@ -1,4 +1,5 @@
 import type { Line, Records, Repair } from '@pli/domain/records'
+import { byName } from '@utils/byName'
 
 import type { Ruler } from './criteria'
 import type { Sort } from './filter'
@@ -22,9 +23,8 @@ function priorityOf(repair: Repair): number {
 
 /** Line by line: whole-line work, the first substation, the poles in order, the last substation. */
 function alongLines(records: Records, lines: readonly Line[]): (repair: Repair) => string {
-  const collator = new Intl.Collator(undefined, { numeric: true })
   const prefixes = new Map<string | null, string>()
-  const sorted = [...lines].sort((a, b) => collator.compare(a.name, b.name))
+  const sorted = [...lines].sort(byName)
   sorted.forEach(({ endSubstationId, id, startSubstationId }, index) => {
     const prefix = String(index).padStart(PREFIX_LENGTH, '0')
     prefixes.set(id, prefix)

@@ -4,6 +4,11 @@ export function isUnconfirmed(repair: Repair): boolean {
   return repair.version === 0
 }
 
+/** Changes with each move of a repair, but not with a comment or the server's confirmation. */
+export function stageOf({ holdReason, id, status, turnId }: Repair): string {
+  return `${id} ${status} ${turnId} ${holdReason}`
+}
+
 /**
  * The rows on screen after the answer changed under them. No row moves or goes, and new ones join at the end.
  * Each stays the record that it was laid out for, so that its height holds too; its content is read live.

@@ -58,6 +58,6 @@ export function flagOf(repair: Repair): Flag | null {
   return (
     holdFlag(repair) ??
     sentBackFlag(repair) ??
-    (repair.hasLateEvidence ? { kind: 'info', message: 'Late evidence to review' } : null)
+    (repair.hasLateEvidence ? { kind: 'info', message: 'Late evidence, for a coordinator to review' } : null)
   )
 }

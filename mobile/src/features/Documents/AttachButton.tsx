@@ -1,0 +1,20 @@
+import { Button } from '@components/Button'
+import { Notice } from '@components/Notice'
+import { useAction } from '@hooks/useAction'
+import { useWorkspace } from '@hooks/useWorkspace'
+
+import { attachPickedFile } from './useCases/attachPickedFile'
+
+type AttachButtonProps = { lineId: string }
+
+export function AttachButton({ lineId }: AttachButtonProps) {
+  const workspace = useWorkspace()
+  const attach = useAction(() => attachPickedFile(workspace, lineId), { isInline: true })
+
+  return (
+    <>
+      {!!attach.error && <Notice icon="alert" kind="danger" message={attach.error} />}
+      <Button icon="add" isBusy={attach.isBusy} label="Attach a document" onPress={attach.run} />
+    </>
+  )
+}
