@@ -74,6 +74,10 @@ describe('files as people save them', () => {
       `${HEADER}\nMühle–Süd,138 kV,007,40°30'00"N,77°15'00"W\nmühle - süd,,12A,N 40 45,W 077 30`
     ],
     ['XLSX behind a cover sheet', workbook({ Cover: [['Survey']], Poles: [['Survey 2026'], [], ...GRID] })],
+    [
+      'XLSX whose number format adds the zeros and hides the decimals',
+      workbook({ Poles: [GRID[0], ['Mühle–Süd', 138, { padded: 7 }, { padded: 40.5 }, -77.25], GRID[2]] })
+    ],
     ['GeoJSON', GEOJSON],
     ['KML', KML]
   ])('%s', async (_, file) => {
@@ -252,6 +256,7 @@ test.each<[string, () => string | Uint8Array, RegExp]>([
   ['a header alone', () => HEADER, /no rows/],
   ['an open quotation', () => `${HEADER}\n"A,138,1,1,2\nA,138,2,1,2`, /Row 2 has a quotation mark/],
   ['cut JSON', () => GEOJSON.slice(0, 90), /not valid JSON/],
+  ['JSON in a code fence', () => `\`\`\`json\n${GEOJSON}\n\`\`\``, /starts with ```/],
   ['cut KML', () => KML.slice(0, 200), /not valid KML/],
   ['paths alone', () => '{"features":[{"geometry":{"type":"LineString"}}]}', /no points/],
   ['KMZ', () => zipSync({ 'doc.kml': strToU8(KML) }), /KMZ/],
@@ -260,6 +265,19 @@ test.each<[string, () => string | Uint8Array, RegExp]>([
   ['too many bytes', () => new Uint8Array(IMPORT_LIMITS.bytes + 1), /limit of 25 MB/],
   ['too many rows', () => `lat,lon\n${'1,2\n'.repeat(IMPORT_LIMITS.rows + 1)}`, /more than 200,000 rows/],
   ['too many columns', () => 'a,'.repeat(600), /more than 500 columns/],
+  [
+    'a cell in the far corner',
+    () =>
+      workbook(
+        { Poles: [] },
+        {
+          'xl/worksheets/sheet0.xml': strToU8(
+            '<worksheet><sheetData><row r="1000000"><c r="XFD1000000"><v>1</v></c></row></sheetData></worksheet>'
+          )
+        }
+      ),
+    /limit of 20 million cells/
+  ],
   [
     'too much unzipped',
     () => workbook({ Poles: GRID }, { 'a.xml': new Uint8Array(IMPORT_LIMITS.unzippedBytes) }),

@@ -1,6 +1,6 @@
 import { strToU8, zipSync } from 'fflate'
 
-type Cell = string | number | null | { dateSerial: number } | { error: string }
+type Cell = string | number | null | { dateSerial: number } | { error: string } | { padded: number }
 
 const MAIN = 'xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main"'
 const RELATIONS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships'
@@ -9,6 +9,7 @@ function cellXml(cell: Cell, address: string) {
   if (cell === null) return ''
   if (typeof cell === 'string') return `<c r="${address}" t="inlineStr"><is><t>${cell}</t></is></c>`
   if (typeof cell === 'number') return `<c r="${address}"><v>${cell}</v></c>`
+  if ('padded' in cell) return `<c r="${address}" s="2"><v>${cell.padded}</v></c>`
 
   return 'error' in cell
     ? `<c r="${address}" t="e"><v>${cell.error}</v></c>`
@@ -19,9 +20,11 @@ function cellXml(cell: Cell, address: string) {
 export function workbook(sheets: Record<string, Cell[][]>, extraParts: Record<string, Uint8Array> = {}) {
   const names = Object.keys(sheets)
   const parts = {
+    '[Content_Types].xml': '<Types xmlns="http://schemas.openxmlformats.org/package/2006/content-types"/>',
+    '_rels/.rels': `<Relationships><Relationship Id="wb" Type="${RELATIONS}/officeDocument" Target="xl/workbook.xml"/></Relationships>`,
     'xl/workbook.xml': `<workbook ${MAIN} xmlns:r="${RELATIONS}"><sheets>${names.map((name, at) => `<sheet name="${name}" sheetId="${at + 1}" r:id="s${at}"/>`).join('')}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships><Relationship Id="st" Type="${RELATIONS}/styles" Target="styles.xml"/>${names.map((_, at) => `<Relationship Id="s${at}" Type="${RELATIONS}/worksheet" Target="worksheets/sheet${at}.xml"/>`).join('')}</Relationships>`,
-    'xl/styles.xml': `<styleSheet ${MAIN}><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>`,
+    'xl/styles.xml': `<styleSheet ${MAIN}><numFmts><numFmt numFmtId="164" formatCode="000"/></numFmts><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/><xf numFmtId="164"/></cellXfs></styleSheet>`,
     ...Object.fromEntries(
       Object.values(sheets).map((rows, at) => {
         const data = rows.map(

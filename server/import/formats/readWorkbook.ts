@@ -1,14 +1,17 @@
 import { Refusal } from '@pli/domain/errors'
 import { IMPORT_LIMITS } from '@pli/domain/imports'
 import { megabytes } from '@pli/domain/limits'
-import { unzipSync } from 'fflate'
-import readExcelFile from 'read-excel-file/universal'
+import { unzipSync, zipSync } from 'fflate'
+import { formatValue, readXlsx, type CellValue, type Sheet } from 'hucre'
 
 import { namesCoordinates } from '../headers'
 import { quote, refuseFile, type Table } from '../table'
 import { fromGrid, toRow } from './fromGrid'
 
-/** The reader inflates each part into a buffer of its declared size, so the declared sizes bound its memory. */
+const TOO_SPREAD = 'A sheet spans more than the limit of 20 million cells. Copy the table to a new workbook.'
+/** A format for whole numbers, such as 000, which shows 7 as 007. */
+const WHOLE_FORMAT = /^[^.,%#?+]*0[^.,%#?+]*$/
+
 function checkArchive(bytes: Uint8Array): void {
   const names: string[] = []
   let size = 0
@@ -32,20 +35,31 @@ function checkArchive(bytes: Uint8Array): void {
 }
 
 /** A spreadsheet turns "3-12" into a date, and the number is lost. The mark makes that a bad row. */
-function textOf(cell: unknown): string {
-  if (cell instanceof Date) return '#DATE!'
+function textOf(value: CellValue, format = ''): string {
+  if (value instanceof Date) return '#DATE!'
 
-  return typeof cell === 'string' || typeof cell === 'number' || typeof cell === 'boolean' ? String(cell) : ''
+  return Number.isInteger(value) && WHOLE_FORMAT.test(format) ? formatValue(value, format) : String(value ?? '')
+}
+
+function readSheet({ cells, name, rows }: Sheet) {
+  const grid = rows.flatMap((values, row) => {
+    const texts = values.map((value, column) => textOf(value, cells?.get(`${row},${column}`)?.style?.numFmt))
+
+    return toRow(texts, row + 1) ?? []
+  })
+
+  return { ...fromGrid(grid), sheet: name }
 }
 
 export async function readWorkbook(bytes: Uint8Array, chosenSheet: string | undefined): Promise<Table> {
   checkArchive(bytes)
-  const tables = (await readExcelFile(new Blob([Uint8Array.from(bytes)])))
-    .map(({ data, sheet }) => ({
-      ...fromGrid(data.flatMap((cells, index) => toRow(cells.map(textOf), index + 1) ?? [])),
-      sheet
-    }))
-    .filter(table => table.headers.length > 0)
+  // fflate holds each part to the size that was just checked. The reader's own unzipping would go up to 2 GB.
+  const workbook = await readXlsx(zipSync(unzipSync(bytes), { level: 0 }), { readStyles: true }).catch(
+    (error: Error) => {
+      throw /over the \d+ limit/.test(error.message) ? new Refusal('too_large', { message: TOO_SPREAD }) : error
+    }
+  )
+  const tables = workbook.sheets.map(readSheet).filter(table => table.headers.length > 0)
   const sheets = tables.map(table => table.sheet)
   if (sheets.length === 0) refuseFile('This workbook is empty.')
   const located = tables.filter(table => namesCoordinates(table.headers))
