@@ -33,6 +33,31 @@ export const FIELD_LABELS: Record<ImportField, string> = {
   number: 'Pole number'
 }
 
+/** What Excel saves a CSV file in, by the language of the computer. Only Unicode can be told from the file itself. */
+export const ENCODING_LABELS = {
+  big5: 'Chinese, traditional',
+  cp850: 'Western European (MS-DOS)',
+  cp949: 'Korean',
+  gbk: 'Chinese, simplified',
+  macintosh: 'Western European (Mac)',
+  shift_jis: 'Japanese',
+  'utf-8': 'Unicode (UTF-8)',
+  'windows-874': 'Thai',
+  'windows-1250': 'Central European',
+  'windows-1251': 'Cyrillic',
+  'windows-1252': 'Western European',
+  'windows-1253': 'Greek',
+  'windows-1254': 'Turkish',
+  'windows-1255': 'Hebrew',
+  'windows-1256': 'Arabic',
+  'windows-1257': 'Baltic',
+  'windows-1258': 'Vietnamese'
+} as const
+
+export type Encoding = keyof typeof ENCODING_LABELS
+
+export const ENCODINGS = Object.keys(ENCODING_LABELS) as Encoding[]
+
 const headerSchema = z.string().max(300).optional()
 
 /** The header of each field's column. An empty one says that the file has no such column. */
@@ -46,7 +71,11 @@ const columnsSchema = z.object({
 })
 
 /** What is left out is worked out from the file. */
-export const importChoicesSchema = columnsSchema.extend({ kind: z.enum(IMPORT_KINDS).optional(), sheet: headerSchema })
+export const importChoicesSchema = columnsSchema.extend({
+  encoding: z.enum(ENCODINGS).optional(),
+  kind: z.enum(IMPORT_KINDS).optional(),
+  sheet: headerSchema
+})
 
 /** A pole's number or a substation's name, its latitude and its longitude. */
 const pointSchema = z.tuple([z.string(), z.number(), z.number()])
@@ -56,6 +85,8 @@ export const previewSchema = z.object({
   /** The first values under each header. */
   examples: z.array(z.string()),
   headers: z.array(z.string()),
+  /** The file is text in an encoding that it does not name. */
+  isLegacyText: z.boolean(),
   kind: z.enum(IMPORT_KINDS),
   /** In file order. A name or voltage is null when the file gives none. */
   lines: z.array(

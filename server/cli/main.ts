@@ -1,5 +1,6 @@
 #!/usr/bin/env node
-import { program } from 'commander'
+import { ENCODINGS } from '@pli/domain/imports'
+import { Option, program } from 'commander'
 
 import { description, name, version } from '../../package.json'
 import { readSettings } from '../settings'
@@ -45,6 +46,7 @@ program
     'the column that holds line, kv, number, lat or lon; repeatable',
     (pair, earlier?: string[]) => [...(earlier ?? []), pair]
   )
+  .addOption(new Option('--encoding <name>', 'the encoding of text that is not Unicode').choices(ENCODINGS))
   .option('--sheet <name>', 'the sheet of a workbook')
   .action(previewImport)
 

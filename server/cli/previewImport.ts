@@ -1,14 +1,22 @@
 import { createReadStream } from 'node:fs'
 import { buffer } from 'node:stream/consumers'
 
-import { IMPORT_FIELDS, IMPORT_LIMITS, type Columns, type Preview } from '@pli/domain/imports'
+import {
+  ENCODING_LABELS,
+  ENCODINGS,
+  IMPORT_FIELDS,
+  IMPORT_LIMITS,
+  type Columns,
+  type Encoding,
+  type Preview
+} from '@pli/domain/imports'
 import Papa from 'papaparse'
 
 import { readApart } from '../import/readApart'
 import { readLabel, readVoltage, type Reading } from '../import/readCells'
 import { cleanCell, quote } from '../import/table'
 
-type Options = { column?: string[]; kv?: string; line?: string; sheet?: string }
+type Options = { column?: string[]; encoding?: Encoding; kv?: string; line?: string; sheet?: string }
 
 const LISTED_PROBLEMS = 20
 
@@ -29,7 +37,7 @@ function valueOf<T>(option: string, { problem, value }: Reading<T>): T {
   return value
 }
 
-function checkReadable({ lines, obstacle, problemCount, problems, rowWord }: Preview): void {
+function checkReadable({ isLegacyText, lines, obstacle, problemCount, problems, rowWord }: Preview): void {
   if (!obstacle && problemCount === 0) return
   const listed = problems.slice(0, LISTED_PROBLEMS).map(({ message, row }) => `${rowWord} ${row}: ${message}`)
   const rest = problemCount - listed.length
@@ -39,16 +47,17 @@ function checkReadable({ lines, obstacle, problemCount, problems, rowWord }: Pre
     ...listed.filter(problem => !obstacle?.startsWith(problem)),
     rest > 0 && `${rest} more cannot be read.`,
     isAboutColumns &&
-      `Choose a column with --column FIELD=HEADER (${IMPORT_FIELDS.poles.join(', ')}); an empty HEADER means none.`
+      `Choose a column with --column FIELD=HEADER (${IMPORT_FIELDS.poles.join(', ')}); an empty HEADER means none.`,
+    isLegacyText && `--encoding takes ${ENCODINGS.map(each => `${each} for ${ENCODING_LABELS[each]}`).join('; ')}.`
   ]
   throw new Error(causes.filter(Boolean).join('\n'))
 }
 
 /** Prints the poles that the app's preview would show. What was assumed goes to the standard error. */
-export async function previewImport(file: string, { column = [], kv, line, sheet }: Options): Promise<void> {
+export async function previewImport(file: string, { column = [], encoding, kv, line, sheet }: Options): Promise<void> {
   const givenName = line === undefined ? undefined : valueOf('--line', readLabel('line', cleanCell(line)))
   const givenKv = kv === undefined ? undefined : valueOf('--kv', readVoltage(kv))
-  const choices = { ...parseColumns(column), sheet }
+  const choices = { ...parseColumns(column), encoding, sheet }
   // One byte past the limit is enough to refuse the file.
   const preview = await readApart(await buffer(createReadStream(file, { end: IMPORT_LIMITS.bytes })), choices)
   checkReadable(preview)

@@ -2,6 +2,7 @@ import { Refusal } from '@pli/domain/errors'
 import { checkImportSize, IMPORT_LIMITS, type Columns, type ImportChoices, type Preview } from '@pli/domain/imports'
 
 import { checkCoordinates } from './checkCoordinates'
+import { checkSpelling } from './checkSpelling'
 import { cellsOf, chooseColumns } from './chooseColumns'
 import { readTable } from './formats/readTable'
 import { headersFor } from './headers'
@@ -38,13 +39,13 @@ function findObstacle(table: Table, columns: Columns, { conflicts, lines, substa
 /** Reads a file of poles or substations, and saves nothing. Throws a `Refusal` if no choice of columns could help. */
 export async function readImport(bytes: Buffer, choices: ImportChoices): Promise<Preview> {
   checkImportSize(bytes.length)
-  const table = await readTable(bytes, choices.sheet).catch((error: unknown) => {
+  const table = await readTable(bytes, choices).catch((error: unknown) => {
     // The parsers report damage with errors of their own.
     throw error instanceof Refusal
       ? error
       : new Refusal('bad_file', { message: 'This file is damaged. Save it again as CSV, XLSX, GeoJSON or KML.' })
   })
-  const { headers, isMap, notes, rows, sheet = null, sheets = [] } = table
+  const { headers, isLegacyText = false, isMap, notes, rows, sheet = null, sheets = [] } = table
   checkCount(rows.length, 'rows')
   if (rows.length === 0 && sheets.length < 2) refuseFile('This file has no rows below its header.')
 
@@ -55,6 +56,7 @@ export async function readImport(bytes: Buffer, choices: ImportChoices): Promise
     columns,
     examples,
     headers,
+    isLegacyText,
     kind,
     notes,
     rowWord: isMap ? 'Feature' : 'Row',
@@ -71,7 +73,7 @@ export async function readImport(bytes: Buffer, choices: ImportChoices): Promise
     ...outline,
     lines: assets.lines,
     notes: [...notes, ...assets.notes],
-    obstacle: findObstacle(table, columns, assets),
+    obstacle: (isLegacyText && !choices.encoding && checkSpelling(assets)) || findObstacle(table, columns, assets),
     problemCount: problems.length,
     problems: problems.slice(0, IMPORT_LIMITS.listedProblems),
     substations: assets.substations

@@ -7,6 +7,8 @@ export type Row = { cells: string[]; fault?: string; number: number }
 /** What every format is read into. */
 export type Table = {
   headers: string[]
+  /** The text is not in Unicode, or its encoding was chosen. */
+  isLegacyText?: boolean
   /** The rows are the points of a map file. */
   isMap: boolean
   notes: string[]

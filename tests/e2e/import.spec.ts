@@ -1,4 +1,5 @@
 import { byPosition } from '@pli/domain/assets'
+import iconv from 'iconv-lite'
 
 import { allowError, DESK, expect, test } from './support/fixtures'
 import { chooseImport } from './support/import'
@@ -57,4 +58,18 @@ test('a file is previewed, corrected and imported, and importing it again update
   await button(page, 'Done').click()
   await expect(button(page, /Ridge–Valley.*34.5 kV · 3 poles/)).toBeVisible()
   expect(await serverRecords(tlc, 'lines')).toHaveLength(1)
+})
+
+test('a name in an older encoding is not saved until the encoding is chosen', async ({ openApp, server }) => {
+  const tlc = await server.createCompany()
+  const page = await openApp(tlc, { path: '/import-assets' })
+  await chooseImport(page, { csv: iconv.encode('line;kv;number;lat;lon\nŁódź–Płock;220;1;51,8;19,5', 'windows-1250') })
+  await expect(shown(page, 'The file does not name its encoding')).toBeVisible()
+  await expect(button(page, 'Import')).toBeDisabled()
+
+  await button(page, /^Encoding/).click()
+  await page.getByRole('radio', { name: /^Central European/ }).click()
+  await button(page, 'Import 1 pole').click()
+  await expect(shown(page, 'Import complete')).toBeVisible()
+  expect(await serverRecords(tlc, 'lines')).toMatchObject([{ name: 'Łódź–Płock' }])
 })

@@ -4,6 +4,7 @@ import { join } from 'node:path'
 
 import { IMPORT_LIMITS } from '@pli/domain/imports'
 import fc from 'fast-check'
+import iconv from 'iconv-lite'
 import { afterAll, beforeAll, expect, test } from 'vitest'
 
 import { startTestServer, type TestServer } from '../../testing/startTestServer'
@@ -28,7 +29,7 @@ async function preview({ token }: { token: string }, body: string | Uint8Array, 
   return { status: response.status, ...(await response.json()) }
 }
 
-function previewImport(content: string, ...options: string[]) {
+function previewImport(content: string | Uint8Array, ...options: string[]) {
   const file = join(server.dataDir, 'poles.csv')
   writeFileSync(file, content)
 
@@ -67,8 +68,14 @@ test('a file over the limit is refused, naming the limit', async () => {
 })
 
 test('a small workbook that spreads over millions of cells is refused, and the server goes on', async () => {
-  const sheet = '<worksheet><sheetData><row r="1000000"><c r="XFD1000000"><v>1</v></c></row></sheetData></worksheet>'
-  const file = workbook({ Poles: [] }, { 'xl/worksheets/sheet0.xml': Buffer.from(sheet) })
+  const sheet = Buffer.from(
+    '<worksheet><sheetData><row r="40000"><c r="SF40000"><v>1</v></c></row></sheetData></worksheet>'
+  )
+  const names = Array.from({ length: 12 }, (_, at) => `sheet${at}`)
+  const file = workbook(
+    Object.fromEntries(names.map(name => [name, []])),
+    Object.fromEntries(names.map(name => [`xl/worksheets/${name}.xml`, sheet]))
+  )
   expect(await preview(tlc, file)).toMatchObject({ status: 413, message: expect.stringContaining('memory') })
   expect((await preview(tlc, CSV)).status).toBe(200)
 })
@@ -104,4 +111,15 @@ test.each([
     stdout: '',
     stderr: expect.stringMatching(cause)
   })
+})
+
+test('the command asks for an encoding that it cannot tell, and takes the answer', () => {
+  const file = iconv.encode('line,kv,number,lat,lon\nPřeštice,110,1,49.5,13.3', 'windows-1250')
+
+  expect(previewImport(file)).toMatchObject({
+    status: 1,
+    stderr: expect.stringMatching(/does not name its encoding[^]*windows-1250 for Central European/),
+    stdout: ''
+  })
+  expect(previewImport(file, '--encoding', 'windows-1250').stdout).toContain('Přeštice,110,1,49.5,13.3')
 })

@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test'
 
 import { button } from './screen'
 
-/** Answers the import screen's file picker with a path, or with a CSV's text. */
-export async function chooseImport(page: Page, file: { csv: string } | { path: string }) {
+/** Answers the import screen's file picker with a path, or with a CSV's content. */
+export async function chooseImport(page: Page, file: { csv: string | Buffer } | { path: string }) {
   const chooser = page.waitForEvent('filechooser')
   await button(page, /^(Choose|Change) file$/).click()
   await (

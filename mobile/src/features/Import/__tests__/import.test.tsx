@@ -15,6 +15,7 @@ const EMPTY = {
   columns: { lat: 'Y', lon: 'X', number: 'No' },
   examples: [],
   headers: ['No', 'Tag', 'X', 'Y'],
+  isLegacyText: false,
   kind: 'poles',
   lines: [],
   notes: [],
