@@ -1,4 +1,3 @@
-import { Refusal } from '@pli/domain/errors'
 import type { ExifTags } from '@utils/readExif'
 // Not loaded on demand: the first photo may be taken with no signal.
 import { parse } from 'exifr/dist/lite.esm.js'
@@ -8,8 +7,6 @@ import { fitPhoto, PHOTO_QUALITY, type TemporaryJpeg } from './photoFormat'
 
 /** A browser may answer a request for the camera with any file from the disk. */
 export const HAS_OWN_CAMERA: boolean = false
-
-const HEIC_REFUSAL = 'This browser cannot read HEIC photos. Add it from the phone app, or save it as JPEG first.'
 
 /** The tags in the form that the phone's picker gives them. */
 export async function tagsOf(asset: ImagePickerAsset): Promise<ExifTags> {
@@ -25,12 +22,15 @@ export async function tagsOf(asset: ImagePickerAsset): Promise<ExifTags> {
   }
 }
 
+/** Only Safari reads an iPhone's own format. The decoder is 3 MB, so it is a file apart, which the service worker holds. */
+async function decodeHeic(blob: Blob): Promise<ImageBitmap> {
+  return (await import('heic-to/csp')).heicTo({ blob, type: 'bitmap' })
+}
+
 /** Decoding turns the photo upright. */
 export async function toJpeg(asset: ImagePickerAsset): Promise<TemporaryJpeg> {
   URL.revokeObjectURL(asset.uri)
-  const upright = await createImageBitmap(asset.file!).catch((error: unknown) => {
-    throw /hei[cf]/.test(asset.mimeType ?? '') ? new Refusal('unsupported_type', { message: HEIC_REFUSAL }) : error
-  })
+  const upright = await createImageBitmap(asset.file!).catch(() => decodeHeic(asset.file!))
   const { height, width } = fitPhoto(upright)
   const canvas = new OffscreenCanvas(width, height)
   const context = canvas.getContext('2d')!
