@@ -46,7 +46,14 @@ export function PhotoThumbnail({
           style={styles.image}
         />
       ) : (
-        <Icon color={colors.muted} name={error ? 'cloudOff' : (look?.icon ?? 'image')} />
+        <>
+          <Icon color={colors.muted} name={error ? 'cloudOff' : (look?.icon ?? 'image')} />
+          {isLarge && !!error && (
+            <Text color="muted" style={styles.word} variant="caption">
+              Not on this device yet
+            </Text>
+          )}
+        </>
       )}
       {look && (
         <View style={[styles.band, { backgroundColor: look.fill }]}>

@@ -110,7 +110,6 @@ export function InspectScreen() {
           getItemType={item => item.type}
           key={openLine?.id}
           keyExtractor={item => item.id}
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={renderItem}
         />
       )}
