@@ -11,6 +11,8 @@ function freshCamera() {
     allows: { camera: true, library: true },
     /** While true, the picker never answers, and Android holds its result for the next start. */
     killsApp: false,
+    /** The app dies while it converts the photo at this place in the next pick. */
+    killsAppAt: -1,
     /** The EXIF tags of each photo that the user will pick next. */
     next: [{}],
     opened: [],
@@ -28,9 +30,15 @@ export function resetCamera() {
 
 function launch(source, { exif }) {
   camera.opened.push(source)
-  const assets = camera.next.map(({ isBroken, ...tags }) => {
+  const assets = camera.next.map(({ isBroken, ...tags }, index) => {
     const fileName = isBroken ? 'broken.heic' : `${(taken += 1)}.heic`
-    disk.set(`file://cache/${fileName}`, { format: 'heic', height: 3024, isBroken, width: 4032 })
+    disk.set(`file://cache/${fileName}`, {
+      format: 'heic',
+      height: 3024,
+      isBroken,
+      killsApp: index === camera.killsAppAt,
+      width: 4032
+    })
 
     return { exif: exif ? tags : null, fileName, uri: `file://cache/${fileName}` }
   })
@@ -59,6 +67,7 @@ function manipulate(source) {
   const context = {
     release() {},
     async renderAsync() {
+      if (image.killsApp) return new Promise(() => (image.killsApp = false))
       if (image.isBroken) throw new Error('Could not load the image')
       const { height, width } = image
       const saveAsync = async ({ format }) => {

@@ -20,6 +20,9 @@ export type CaptureTarget = {
   source: PhotoSource
 }
 
+/** A capture as far as it got. It stays stored until the form has its photos. */
+type Capture = CaptureTarget & { kept?: PhotoInput[]; waiting?: PickedPhoto[] }
+
 export const TARGET_KEY = 'capture/target'
 
 export function recoveredKey(slot: string): string {
@@ -37,42 +40,56 @@ async function originOf(picked: PickedPhoto, { here, source }: CaptureTarget): P
   return own.place === null && own.takenAt === null ? here : own
 }
 
-async function keepPhoto(picked: PickedPhoto, target: CaptureTarget): Promise<PhotoInput> {
+async function keepPhoto(picked: PickedPhoto, target: CaptureTarget) {
   const origin = await originOf(picked, target)
-  const jpeg = await toJpeg(picked).catch((error: unknown) => {
-    const message = `${picked.fileName ?? 'This file'} cannot be read as a photo.`
-    throw error instanceof Refusal ? error : new Refusal('bad_file', { message })
+  const jpeg = await toJpeg(picked).catch(() => {
+    throw new Refusal('bad_file', { message: `${picked.fileName ?? 'This file'} cannot be read as a photo.` })
   })
   const id = newId()
   await keepAttachment(id, jpeg.uri)
-  jpeg.release()
 
-  return { ...origin, id }
+  return { jpeg, photo: { ...origin, id } }
 }
 
-/** Keeps as many as there is room for. One that fails does not cost the others. */
-export async function keepPhotos(picked: readonly PickedPhoto[], target: CaptureTarget) {
-  const photos: PhotoInput[] = []
+/**
+ * Keeps as many as there is room for. One that fails does not cost the others. Converting takes seconds, so each step
+ * is stored, and a start after a kill carries on. The caller removes `TARGET_KEY` once the photos are safe.
+ */
+export async function keepPhotos(
+  local: LocalValues,
+  { kept = [], waiting = [], ...target }: Capture,
+  mayRetry: boolean
+) {
+  const photos = [...kept]
+  const queue = waiting.slice(0, target.room - kept.length)
   const failures: unknown[] = []
+  // A full disk must not stop the attempt.
+  const storeProgress = () =>
+    local.set(TARGET_KEY, { ...target, kept: [...photos], waiting: mayRetry ? [...queue] : [] }).catch(() => undefined)
+
+  await storeProgress()
   // One at a time: a decoded photo takes about 50 MB.
-  for (const each of picked.slice(0, target.room)) {
-    await keepPhoto(each, target).then(
-      photo => photos.push(photo),
-      error => failures.push(error)
-    )
+  while (queue.length > 0) {
+    const result = await keepPhoto(queue.shift()!, target).catch(error => void failures.push(error))
+    if (result) photos.push(result.photo)
+    await storeProgress()
+    result?.jpeg.release()
   }
 
   return { failures, photos }
 }
 
-/** After a kill behind the picker, stores its photos for their form. Resolves to that form's route. */
-export async function recoverCapture(local: LocalValues): Promise<CaptureTarget['route'] | undefined> {
-  const target = local.get<CaptureTarget>(TARGET_KEY)
-  if (!target) return undefined
+/** After a kill during a capture, stores its photos for their form. Resolves to that form's route, and what was lost. */
+export async function recoverCapture(local: LocalValues) {
+  const capture = local.get<Capture>(TARGET_KEY)
+  if (!capture) return undefined
+  const waiting = capture.waiting ?? (await takeInterruptedPhotos())
+  // No third try: it may be the conversion that kills the app.
+  const { failures, photos } = await keepPhotos(local, { ...capture, waiting }, false)
+  const key = recoveredKey(capture.slot)
+  const others = local.get<PhotoInput[]>(key)?.filter(({ id }) => !photos.some(photo => photo.id === id)) ?? []
+  if (photos.length > 0) await local.set(key, [...others, ...photos])
   await local.set(TARGET_KEY, undefined)
-  const { photos } = await keepPhotos(await takeInterruptedPhotos(), target)
-  const key = recoveredKey(target.slot)
-  if (photos.length > 0) await local.set(key, [...(local.get<PhotoInput[]>(key) ?? []), ...photos])
 
-  return target.route
+  return { lostCount: failures.length, route: capture.route }
 }

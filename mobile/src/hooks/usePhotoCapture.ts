@@ -19,10 +19,10 @@ import { useWorkspace } from './useWorkspace'
 export type CaptureProblem = { isForSettings?: boolean; message: string }
 
 type CaptureOptions = {
+  /** The photos that the form has. */
+  held: readonly PhotoInput[]
   /** Stores the photos durably. Their files are already kept. */
   onAdd: (photos: PhotoInput[]) => unknown
-  /** How many more may be added. */
-  room: number
   /** Names the place in the form, the same after a restart. */
   slot: string
 }
@@ -51,29 +51,38 @@ async function pickFor(local: LocalValues, target: CaptureTarget) {
   // Only a phone is killed behind its picker, and a full disk must not stop the attempt.
   if (HAS_OWN_CAMERA) await local.set(TARGET_KEY, target).catch(() => undefined)
 
-  return pickPhotos(target.source, target.room).finally(() => local.set(TARGET_KEY, undefined))
+  return pickPhotos(target.source, target.room).catch(async (error: unknown) => {
+    await local.set(TARGET_KEY, undefined)
+    throw error
+  })
 }
 
 /** Adds photos to a form: camera first, the library if that is denied, and what was taken before a kill. */
-export function usePhotoCapture({ onAdd, room, slot }: CaptureOptions) {
-  const { local } = useWorkspace()
+export function usePhotoCapture({ held, onAdd, slot }: CaptureOptions) {
+  const { local, records } = useWorkspace()
+  const room = LIMITS.photosPerFinding - held.length
   const route = { params: useLocalSearchParams(), pathname: `/${useSegments().join('/')}` }
   const [problem, setProblem] = useState<CaptureProblem | null>(null)
   const [recovered] = useLocalValue(recoveredKey(slot), NONE)
   // The form may have changed by the time that the picker closes.
-  const latestOnAdd = useRef(onAdd)
+  const latest = useRef({ held, onAdd })
   useReceiver()
 
   useEffect(() => {
-    latestOnAdd.current = onAdd
+    latest.current = { held, onAdd }
   })
 
   useEffect(() => {
     const photos = local.get<PhotoInput[]>(recoveredKey(slot))
     if (!photos) return
-    const handOver = async () => Promise.all([latestOnAdd.current(photos), local.set(recoveredKey(slot), undefined)])
+    // The kill may have come just after the form stored them.
+    const isNew = ({ id }: PhotoInput) =>
+      !latest.current.held.some(photo => photo.id === id) && !records.get('photos', id)
+    const added = photos.filter(isNew)
+    const handOver = async () =>
+      Promise.all([added.length > 0 && latest.current.onAdd(added), local.set(recoveredKey(slot), undefined)])
     handOver().catch(error => setProblem({ message: messageOf(error) }))
-  }, [local, recovered, slot])
+  }, [local, records, recovered, slot])
 
   const { error, isBusy, run } = useAction(
     async (wanted: PhotoSource) => {
@@ -83,8 +92,11 @@ export function usePhotoCapture({ onAdd, room, slot }: CaptureOptions) {
       if (!source) return
       const target = { here: hereAndNow(), room, route, slot, source }
       const picked = await pickFor(local, target)
-      const { failures, photos } = await keepPhotos(picked, { ...target, here: hereAndNow() })
-      if (photos.length > 0) await latestOnAdd.current(photos)
+      const capture = { ...target, here: hereAndNow(), waiting: picked }
+      // A browser's picked files do not outlive the page.
+      const { failures, photos } = await keepPhotos(local, capture, HAS_OWN_CAMERA)
+      if (photos.length > 0) await latest.current.onAdd(photos)
+      await local.set(TARGET_KEY, undefined)
       const messages = [...new Set(failures.map(messageOf))]
       if (picked.length > room) messages.push(`${FULL} Left out: ${formatCount(picked.length - room, 'photo')}.`)
       if (messages.length > 0) setProblem({ message: messages.join(' ') })

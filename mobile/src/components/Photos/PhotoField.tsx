@@ -27,8 +27,8 @@ export function PhotoField({ hint, label, onChange, photos, slot }: PhotoFieldPr
   const { records } = useWorkspace()
   const room = LIMITS.photosPerFinding - photos.length
   const { choosePhotos, isBusy, problem, takePhoto } = usePhotoCapture({
+    held: photos,
     onAdd: added => onChange([...photos, ...added]),
-    room,
     slot
   })
   const { run: remove } = useAction(async (photoId: string) => {

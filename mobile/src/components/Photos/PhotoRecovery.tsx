@@ -4,15 +4,16 @@ import { showToast } from '@stores/overlays'
 import { router, type Href } from 'expo-router'
 import { useEffect } from 'react'
 
-/** After Android killed the app behind the camera, goes back to the form, with the photo that was taken. */
+/** After a kill behind the camera or while its photo was being kept, goes back to the form, with that photo. */
 export function PhotoRecovery() {
   const { local } = useWorkspace()
 
   useEffect(() => {
-    recoverCapture(local).then(
-      route => route && router.push(route as Href),
-      () => showToast('The last photo could not be recovered. Take it again.', 'danger')
-    )
+    const sayLost = () => showToast('The last photo could not be recovered. Take it again.', 'danger')
+    recoverCapture(local).then(recovered => {
+      if (recovered) router.push(recovered.route as Href)
+      if (recovered?.lostCount) sayLost()
+    }, sayLost)
   }, [local])
 
   return null

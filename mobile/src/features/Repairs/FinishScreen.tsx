@@ -13,7 +13,6 @@ import { usePhotoCapture } from '@hooks/usePhotoCapture'
 import { useRecord } from '@hooks/useRecords'
 import { useMe, useWorkspace } from '@hooks/useWorkspace'
 import { ERRORS } from '@pli/domain/errors'
-import { LIMITS } from '@pli/domain/limits'
 import type { Repair } from '@pli/domain/records'
 import { showToast } from '@stores/overlays'
 import { goBack } from '@utils/goBack'
@@ -42,8 +41,8 @@ function FinishForm({ repair }: FinishFormProps) {
   const edit = (changes: Partial<FinishDraft>) => setDraft(current => ({ ...current, ...changes, turnId }))
 
   const camera = usePhotoCapture({
+    held: draft.photos,
     onAdd: added => edit({ photos: [...draft.photos, ...added] }),
-    room: LIMITS.photosPerFinding - draft.photos.length,
     slot: `done:${repair.id}`
   })
 

@@ -133,6 +133,20 @@ it('leads to Settings when both are denied, and still saves', async () => {
   expect(await save(server)).toEqual([])
 })
 
+it.each([0, 1])('carries on after a kill while photo %i of a pick was being converted', async index => {
+  const server = await openFinding()
+  camera.next = [10, 20, 30].map(GPSLatitude => ({ GPSLatitude, GPSLongitude: 5 }))
+  camera.killsAppAt = index
+  await press('Choose photos: Crossarm')
+  expect(thumbnails()).toHaveLength(0)
+  await openApp(server, { as: 'inspector' })
+  await wait()
+
+  const photos = await save(server)
+  expect(photos.map(photo => photo.lat)).toEqual([10, 20, 30])
+  expect([...disk.keys()]).toEqual(photos.map(({ id }) => expect.stringContaining(id)))
+})
+
 describe('after a kill behind the camera', () => {
   async function killBehind(button, server, as) {
     camera.killsApp = true

@@ -8,7 +8,6 @@ import { colors, sizes, space } from '@constants/theme'
 import { usePhotoCapture } from '@hooks/usePhotoCapture'
 import { useRecord } from '@hooks/useRecords'
 import { useCan, useMe, useWorkspace } from '@hooks/useWorkspace'
-import { LIMITS } from '@pli/domain/limits'
 import type { Repair } from '@pli/domain/records'
 import { moveOn } from '@pli/domain/repairs/moves'
 import { formatMoment } from '@utils/formatTime'
@@ -64,8 +63,8 @@ export function Evidence({ now, repair }: EvidenceProps) {
   const [ownTurnId, setOwnTurnId] = useState(repair.turnId)
   if (canAdd && ownTurnId !== repair.turnId) setOwnTurnId(repair.turnId)
   const camera = usePhotoCapture({
+    held: [],
     onAdd: photos => issue('addRepairPhotos', { ...move, photos, turnId: ownTurnId }),
-    room: LIMITS.photosPerFinding,
     slot: `repair:${repair.id}`
   })
 
