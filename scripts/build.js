@@ -23,7 +23,7 @@ function buildWeb() {
   return refresh(
     { folder: 'dist/web', sources, title: 'Building the web app. The first time takes a minute or two.' },
     async () => {
-      run('npx expo export --platform web --output-dir ../dist/web', { cwd: MOBILE })
+      run('npx expo export --platform web --output-dir ../dist/web', { cwd: MOBILE, isQuiet: true })
       copyFileSync(
         join(ROOT, 'node_modules/maplibre-gl/dist/maplibre-gl-worker.mjs'),
         join(ROOT, 'dist/web/maplibre-gl-worker.mjs')

@@ -10,15 +10,17 @@ export const ROOT = join(import.meta.dirname, '..')
 /** Without these, Expo's command line calls outside hosts. */
 const QUIET_EXPO = { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' }
 
-/** Runs a shell command in view of the user, and exits with its status if it fails. */
-export function run(command, { cwd = ROOT, env = {} } = {}) {
-  const { status } = spawnSync(command, {
+/** Runs a shell command, and exits with its status if it fails. A quiet one shows its output only then. */
+export function run(command, { cwd = ROOT, env = {}, isQuiet = false } = {}) {
+  const { status, stdout } = spawnSync(command, {
     cwd,
     env: { ...process.env, ...QUIET_EXPO, ...env },
     shell: true,
-    stdio: 'inherit'
+    stdio: ['inherit', isQuiet ? 'pipe' : 'inherit', 'inherit']
   })
-  if (status !== 0) process.exit(status ?? 1)
+  if (status === 0) return
+  if (isQuiet) process.stderr.write(stdout)
+  process.exit(status ?? 1)
 }
 
 function fingerprint(sources) {
