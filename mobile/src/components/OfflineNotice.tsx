@@ -1,12 +1,12 @@
-import { Notice } from '@components/Notice'
 import { useSyncStatus } from '@stores/syncStatus'
 
-export function OfflineNotice() {
+import { Notice } from './Notice'
+
+type OfflineNoticeProps = { task: string }
+
+/** For the few tasks that cannot wait in the outbox. */
+export function OfflineNotice({ task }: OfflineNoticeProps) {
   const isOffline = useSyncStatus(status => status.isOffline)
 
-  return (
-    isOffline && (
-      <Notice icon="cloudOff" kind="warning" message="Offline. Inviting or changing a member needs a connection." />
-    )
-  )
+  return isOffline && <Notice icon="cloudOff" kind="warning" message={`Offline. ${task} needs a connection.`} />
 }

@@ -1,6 +1,7 @@
 import { queryClient } from '@api/queryClient'
 import { Block } from '@components/Block'
 import { Button } from '@components/Button'
+import { ButtonRow } from '@components/ButtonRow'
 import { EmptyState } from '@components/EmptyState'
 import { Notice } from '@components/Notice'
 import { Screen } from '@components/Screen'
@@ -46,17 +47,24 @@ export function ImportReview({ answers, file, kind, kindChoice, onAnswer, onConf
   if (data && data !== preview) setPreview(data)
 
   const pickAnother = <Button label="Change file" onPress={onPick} variant="secondary" />
-  const retry = <Button label="Try again" onPress={() => void refetch()} variant="secondary" />
 
   if (!preview) {
+    const hasFailed = !!error && !isFetching
+    const isFinal = error instanceof Refusal && error.status < 500
+    const footer = isFinal ? (
+      <Button isWide label="Change file" onPress={onPick} />
+    ) : (
+      <ButtonRow>
+        {pickAnother}
+        <Button isWide label="Try again" onPress={() => void refetch()} />
+      </ButtonRow>
+    )
+
     return (
-      <Screen subtitle={file.name} title="Import">
+      <Screen footer={hasFailed && footer} subtitle={file.name} title="Import">
         <Block>{kindChoice}</Block>
-        {error && !isFetching ? (
-          <EmptyState icon="warning" message={messageOf(error)} title="This file was not read">
-            {pickAnother}
-            {!(error instanceof Refusal && error.status < 500) && retry}
-          </EmptyState>
+        {hasFailed ? (
+          <EmptyState icon="warning" message={messageOf(error)} title="This file was not read" />
         ) : (
           <EmptyState isLoading title="Reading the file" />
         )}
@@ -66,7 +74,7 @@ export function ImportReview({ answers, file, kind, kindChoice, onAnswer, onConf
 
   const failure = error && !isFetching && (
     <Notice icon="warning" kind="danger" message={messageOf(error)}>
-      {retry}
+      <Button label="Try again" onPress={() => void refetch()} variant="secondary" />
     </Notice>
   )
 

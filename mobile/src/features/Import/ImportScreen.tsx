@@ -1,6 +1,7 @@
 import { Block } from '@components/Block'
 import { Button } from '@components/Button'
 import { EmptyState } from '@components/EmptyState'
+import { OfflineNotice } from '@components/OfflineNotice'
 import { Screen } from '@components/Screen'
 import { Segments } from '@components/Segments'
 import { useAction } from '@hooks/useAction'
@@ -94,7 +95,11 @@ export function ImportScreen() {
   }
 
   return (
-    <Screen footer={<Button icon="upload" isWide label="Choose file" onPress={pick.run} />} title="Import">
+    <Screen
+      banner={<OfflineNotice task="Reading a file" />}
+      footer={<Button icon="upload" isWide label="Choose file" onPress={pick.run} />}
+      title="Import"
+    >
       <Block>{kindChoice}</Block>
       <EmptyState
         icon="spreadsheet"

@@ -5,6 +5,7 @@ import { ButtonRow } from '@components/ButtonRow'
 import { ChoiceRow } from '@components/ChoiceRow'
 import { ListRow } from '@components/ListRow'
 import { Notice } from '@components/Notice'
+import { OfflineNotice } from '@components/OfflineNotice'
 import { Screen } from '@components/Screen'
 import { Section } from '@components/Section'
 import { TextField } from '@components/TextField'
@@ -26,7 +27,6 @@ import { useSyncStatus } from '@stores/syncStatus'
 import { goBack } from '@utils/goBack'
 
 import { describeConsequences, describeLastSync } from './describeMember'
-import { OfflineNotice } from './OfflineNotice'
 
 type MemberFormProps = { member: Member }
 
@@ -84,7 +84,7 @@ export function MemberForm({ member }: MemberFormProps) {
 
   return (
     <Screen
-      banner={<OfflineNotice />}
+      banner={<OfflineNotice task="Changing a member" />}
       footer={
         !isLastCoordinator && (
           <ButtonRow>

@@ -2,6 +2,7 @@ import { Block } from '@components/Block'
 import { EmptyState } from '@components/EmptyState'
 import { ListRow } from '@components/ListRow'
 import { LongList } from '@components/LongList'
+import { OfflineNotice } from '@components/OfflineNotice'
 import { Screen } from '@components/Screen'
 import { SearchField } from '@components/SearchField'
 import { Section } from '@components/Section'
@@ -19,7 +20,6 @@ import { useEffect, useState } from 'react'
 import { CoordinatorsOnly } from './CoordinatorsOnly'
 import { describeLastSync } from './describeMember'
 import { InviteCode } from './InviteCode'
-import { OfflineNotice } from './OfflineNotice'
 
 /** Fewer than this fit on a screen. */
 const SEARCH_FROM = 8
@@ -38,7 +38,7 @@ export function MembersScreen() {
   const members = everyone.filter(member => member.removedAt === null).sort(byName)
 
   return (
-    <Screen banner={<OfflineNotice />} isScrollable={false} title="Members">
+    <Screen banner={<OfflineNotice task="Inviting or changing a member" />} isScrollable={false} title="Members">
       <LongList
         data={matching(members, search, member => `${member.name} ${describeRole(member)}`)}
         extraData={now}
