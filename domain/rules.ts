@@ -87,12 +87,14 @@ export function winsField(context: Context, record: Editable, field: string): bo
 
 /** The record with those of the changes that win, field by field. */
 export function withEdits<T extends Editable>(context: Context, record: T, changes: Partial<T>): T {
-  const edited = { ...record, stamps: { ...record.stamps } }
+  // V8 takes several times as long to add a field to a spread object.
+  const stamps = Object.assign({}, record.stamps)
+  const edited = Object.assign({}, record, { stamps })
   for (const [field, value] of Object.entries(changes)) {
     if (value === undefined || !winsField(context, record, field)) continue
     const at = Math.max(context.at, record.stamps?.[field]?.at ?? 0)
-    Object.assign(edited, { [field]: value })
-    edited.stamps[field] = { at, deviceId: context.deviceId, version: context.version }
+    Reflect.set(edited, field, value)
+    stamps[field] = { at, deviceId: context.deviceId, version: context.version }
   }
 
   return edited

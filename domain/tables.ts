@@ -152,7 +152,9 @@ export function toTable<K extends Kind>(kind: K, records: readonly RecordOf[K][]
 
 export function fromTable<K extends Kind>(kind: K, { fields, rows }: Table): RecordOf[K][] {
   // Cloning one blank gives all records the same compact shape, and a null for any field that the table lacks.
-  const blank: Record<string, unknown> = Object.fromEntries(Object.keys(FIELDS[kind]).map(field => [field, null]))
+  const blank: Record<string, unknown> = Object.fromEntries(
+    [...Object.keys(FIELDS[kind]), ...fields].map(field => [field, null])
+  )
 
   return rows.map(row => {
     const record = { ...blank }

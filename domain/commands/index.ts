@@ -72,7 +72,7 @@ export type InputOf<T extends CommandType> = z.output<(typeof COMMANDS)[T]['sche
 export function isKnownCommand<T extends { type: string; version: number }>(
   envelope: T
 ): envelope is T & { type: CommandType } {
-  return envelope.version === COMMAND_VERSION && Object.keys(COMMANDS).includes(envelope.type)
+  return envelope.version === COMMAND_VERSION && Object.hasOwn(COMMANDS, envelope.type)
 }
 
 /** The cleaned input, or a `Refusal` that names the first thing wrong with it. */
