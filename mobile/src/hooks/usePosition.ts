@@ -3,7 +3,7 @@ import { distanceM, type Fix } from '@pli/domain/geo'
 import { usePositionStore } from '@stores/position'
 import { holdReceiver } from '@stores/receiver'
 import { useFocusEffect } from 'expo-router'
-import { useEffect, useState } from 'react'
+import { useCallback, useState } from 'react'
 
 /** Runs the receiver while this screen is in front, without rendering again when a fix comes. */
 export function useReceiver(): void {
@@ -17,19 +17,24 @@ export function usePosition(): Fix | null {
   return usePositionStore(state => state.fix)
 }
 
-/** A position that changes only once the user has moved by `stepM`, for ordering a list that should hold still. */
+/**
+ * A position that changes only once the user has moved by `stepM`, for ordering a list that should hold still. It waits
+ * while the screen is behind another, so that a hidden list is not reordered all through a drive.
+ */
 export function useSteadyPosition(stepM: number): Fix | null {
   useReceiver()
   const [steady, setSteady] = useState(() => usePositionStore.getState().fix)
-  useEffect(() => {
-    const follow = () => {
-      const { fix } = usePositionStore.getState()
-      if (fix && steady ? distanceM(steady, fix) >= stepM : fix !== steady) setSteady(fix)
-    }
-    follow()
+  useFocusEffect(
+    useCallback(() => {
+      const follow = () => {
+        const { fix } = usePositionStore.getState()
+        if (fix && steady ? distanceM(steady, fix) >= stepM : fix !== steady) setSteady(fix)
+      }
+      follow()
 
-    return usePositionStore.subscribe(follow)
-  }, [steady, stepM])
+      return usePositionStore.subscribe(follow)
+    }, [steady, stepM])
+  )
 
   return steady
 }

@@ -1,6 +1,8 @@
 import { colors } from '@constants/theme'
+import { useCan } from '@hooks/useWorkspace'
 import { Redirect } from 'expo-router'
 import { Tabs } from 'expo-router/js-tabs'
+import { useEffect, useState } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { TabStrip } from './TabStrip'
@@ -9,10 +11,21 @@ import { useTabs } from './useTabs'
 
 type HomeTabsProps = { waitingRepairs: number }
 
+/** The first screen has been drawn by then, and the poles read. */
+const SETTLED_AFTER_MS = 1000
+
 /** The tabs' screens, with a bar under the thumb where there is no rail. */
 export function HomeTabs({ waitingRepairs }: HomeTabsProps) {
   const hasRail = useHasRail()
   const tabs = useTabs()
+  // An inspector's next tap is on Inspect, which is slow to draw the first time, so it is drawn ahead.
+  const canInspect = useCan('inspect')
+  const [isSettled, setIsSettled] = useState(false)
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSettled(true), SETTLED_AFTER_MS)
+
+    return () => clearTimeout(timer)
+  }, [])
 
   return (
     <Tabs
@@ -20,7 +33,11 @@ export function HomeTabs({ waitingRepairs }: HomeTabsProps) {
       screenLayout={({ children, route }) =>
         tabs.some(tab => tab.name === route.name) ? children : <Redirect href="/repairs" />
       }
-      screenOptions={{ headerShown: false, sceneStyle: styles.scene }}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        lazy: !(isSettled && canInspect && route.name === 'inspect'),
+        sceneStyle: styles.scene
+      })}
       tabBar={({ navigation, state }) =>
         !hasRail && (
           <TabStrip
