@@ -36,7 +36,7 @@ export const serverInfoSchema = z.object({
   passkeys: z.object({ host: z.string(), platforms: z.array(z.string()) })
 })
 
-export const emailSchema = z
+const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
@@ -48,7 +48,7 @@ export const codeSchema = z
   .overwrite(typed => typed.replace(/\s/g, ''))
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `Enter the ${CODE_LENGTH} digits of the code.`)
 
-export const inviteCodeSchema = z
+const inviteCodeSchema = z
   .string()
   .overwrite(typed => typed.replace(/[\s-]/g, '').toUpperCase())
   .regex(new RegExp(`^[0-9A-Z]{${INVITE_LENGTH}}$`), `An invite code has ${INVITE_LENGTH} letters and digits.`)

@@ -2,7 +2,7 @@ import type { Member, Repair } from '../records'
 import { can } from '../rights'
 import { DAY } from '../time'
 
-export const UNASSIGNED_ALERT_AFTER = DAY
+const UNASSIGNED_ALERT_AFTER = DAY
 
 /** Assigned or in progress. */
 export function isInField(repair: Repair): boolean {

@@ -2,7 +2,7 @@ import { distanceM, isNullIsland, type Fix } from '../geo'
 import { MINUTE, SECOND } from '../time'
 
 /** A coarser fix came from cell towers or an approximate permission: good for a rough distance, not for a ping. */
-export const PRECISE_M = 100
+const PRECISE_M = 100
 /** Past this age, a distance says how old it is. */
 export const FRESH_MS = 2 * MINUTE
 /** Past this age, a position is not put on evidence. */

@@ -46,7 +46,7 @@ export function accountOf(server, { countryCode, email, id, name, phoneE164 }) {
 }
 
 /** Ends the app as a kill would. What it stored stays for the next `openApp` of the same test. */
-export async function closeApp() {
+async function closeApp() {
   cleanup()
   if ('clock' in setTimeout) await jest.advanceTimersByTimeAsync(1)
   useSession.setState(useSession.getInitialState())

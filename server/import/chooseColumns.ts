@@ -19,7 +19,7 @@ export function cellsOf({ headers, rows }: Table, header: string): string[] {
   return rows.map(row => row.cells[index] ?? '')
 }
 
-export function listHeaders({ headers }: Table): string {
+function listHeaders({ headers }: Table): string {
   return headers.slice(0, LISTED_HEADERS).map(quote).join(', ') + (headers.length > LISTED_HEADERS ? '…' : '')
 }
 

@@ -3,7 +3,7 @@ import type { ErrorEntry } from '@pli/domain/diagnostics'
 import type { Store } from '../services'
 import { countAttempt } from './countAttempt'
 
-export const ERRORS_PER_USER = 200
+const ERRORS_PER_USER = 200
 
 /** Keeps a user's latest errors. Sending one twice stores it once. */
 export async function keepDiagnostics(store: Store, userId: string, entries: ErrorEntry[]): Promise<void> {

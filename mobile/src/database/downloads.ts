@@ -5,7 +5,7 @@ import type { Records } from '@pli/domain/records'
 const MB = 1024 * 1024
 
 /** Each shelf has its own cap, so that browsing photos never pushes out a drawing. */
-export const SHELF_CAPS = { documents: { bytes: 500 * MB, files: 500 }, photos: { bytes: 300 * MB, files: 2000 } }
+const SHELF_CAPS = { documents: { bytes: 500 * MB, files: 500 }, photos: { bytes: 300 * MB, files: 2000 } }
 
 export type Shelf = keyof typeof SHELF_CAPS
 export type RemoteFile = { name: string; path: string; shelf: Shelf }

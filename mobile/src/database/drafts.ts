@@ -22,7 +22,7 @@ export type HazardContent = HazardEntry & { assets: AssetRef[] }
 export type Draft = Started & (HazardContent | InspectionContent)
 
 /** The number is the stored format's version. */
-export const DRAFT_PREFIX = 'evidence-draft/1/'
+const DRAFT_PREFIX = 'evidence-draft/1/'
 
 export function inspectionDraftKey(assetType: AssetType, assetId: string): string {
   return `${DRAFT_PREFIX}inspection/${assetType}/${assetId}`

@@ -2,7 +2,7 @@ import type { KeyValue } from '@utils/keyValue'
 
 export type Stores = { local: KeyValue; outbox: KeyValue; records: KeyValue }
 
-export const FORMAT_KEY = 'format'
+const FORMAT_KEY = 'format'
 
 /**
  * Entry n takes a workspace's stores from format n to n + 1. The app may die at any point, so each must be safe to

@@ -1,5 +1,5 @@
 /** Enough to read a bolt's marking, and small enough that a week of photos leaves over one bar of signal. */
-export const PHOTO_EDGE = 2560
+const PHOTO_EDGE = 2560
 export const PHOTO_QUALITY = 0.8
 
 /** A JPEG that lasts until it is released. */

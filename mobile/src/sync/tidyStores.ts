@@ -2,7 +2,7 @@ import type { Workspace } from '@database/workspace'
 import { DAY } from '@pli/domain/time'
 
 /** Delivered commands and their files are kept this long, within these caps, in case the server is restored. */
-export const KEEP_DELIVERED = { commands: 5000, days: 7, files: 1000 }
+const KEEP_DELIVERED = { commands: 5000, days: 7, files: 1000 }
 
 function pruneOutbox(workspace: Workspace): Promise<void> {
   const { confirmed, outbox, uploads } = workspace

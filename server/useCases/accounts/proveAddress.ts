@@ -6,7 +6,7 @@ import type { Store } from '../../services'
 import { countAttempt, forgetAttempts } from '../countAttempt'
 import { hashSecret } from './hashSecret'
 
-export const TRIES_PER_CODE = 5
+const TRIES_PER_CODE = 5
 
 /** Charges a try, outside any transaction so that it stays charged, and refuses a wrong code. */
 export async function checkCode(store: Store, { code, email }: CodeProof): Promise<void> {

@@ -11,7 +11,7 @@ import { hashSecret } from './hashSecret'
 import { readAccount } from './readAccount'
 
 /** Counted from the last use. */
-export const SESSION_LIFE = 60 * DAY
+const SESSION_LIFE = 60 * DAY
 
 export async function openSession({ database, now }: Store, userId: string): Promise<Session> {
   const token = randomBytes(32).toString('base64url')

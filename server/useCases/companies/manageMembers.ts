@@ -23,7 +23,7 @@ function asCoordinator<T>(
   })
 }
 
-export async function retireInvite(database: Database, companyId: string): Promise<void> {
+async function retireInvite(database: Database, companyId: string): Promise<void> {
   await database.deleteFrom('invites').where('companyId', '=', companyId).execute()
 }
 

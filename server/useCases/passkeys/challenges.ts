@@ -13,7 +13,7 @@ import { passkeyHost } from './relyingParty'
 
 type Challenge = AccountTables['challenges']
 
-export const CHALLENGE_LIFE = 5 * MINUTE
+const CHALLENGE_LIFE = 5 * MINUTE
 
 async function remember({ database, now }: Store, challenge: Omit<Challenge, 'expiresAt'>): Promise<void> {
   await database
