@@ -42,7 +42,6 @@ export const ENCODING_LABELS = {
   macintosh: 'Western European (Mac)',
   shift_jis: 'Japanese',
   'utf-8': 'Unicode (UTF-8)',
-  'windows-874': 'Thai',
   'windows-1250': 'Central European',
   'windows-1251': 'Cyrillic',
   'windows-1252': 'Western European',
@@ -51,7 +50,8 @@ export const ENCODING_LABELS = {
   'windows-1255': 'Hebrew',
   'windows-1256': 'Arabic',
   'windows-1257': 'Baltic',
-  'windows-1258': 'Vietnamese'
+  'windows-1258': 'Vietnamese',
+  'windows-874': 'Thai'
 } as const
 
 export type Encoding = keyof typeof ENCODING_LABELS

@@ -132,6 +132,16 @@ describe('members', () => {
     await tlc.call('DELETE', `/members/${user.id}`)
 
     await expect(user.sync()).rejects.toEqual(refusal('member_removed'))
+    const request = {
+      commands: [],
+      companyId: tlc.companyId,
+      cursor: null,
+      deviceId: user.deviceId,
+      epoch: null,
+      sentAt: 0,
+      userId: user.id
+    }
+    expect((await user.send('POST', '/sync', request)).headers.get('clear-site-data')).toBe('"cache"')
     const removed = { companyId: null, removedFrom: [tlc.companyId] }
     expect(await user.call('GET', '/me')).toMatchObject(removed)
     expect((await server.signUp({ email: user.account.email })).account).toMatchObject(removed)

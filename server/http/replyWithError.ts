@@ -34,6 +34,8 @@ function toRefusal(error: FastifyError, request: FastifyRequest): Refusal {
 export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = toRefusal(error, request)
   if (refusal !== error && refusal.status >= 500) request.log.error({ err: error, req: request }, 'Request failed')
+  // The app erases all else, but cannot reach the map tiles in a browser's cache.
+  if (refusal.code === 'member_removed') void reply.header('clear-site-data', '"cache"')
   // A route may already have labelled the reply as a lasting image.
   void reply.code(refusal.status).type('application/json').header('cache-control', 'no-store').send(refusal.reason)
 }

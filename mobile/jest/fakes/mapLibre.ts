@@ -15,6 +15,7 @@ export function Camera({ ref, ...props }) {
 export const GeoJSONSource = host('GeoJSONSource')
 export const Layer = host('Layer')
 export const Map = host('Map')
+export const OfflineManager = { clearAmbientCache: jest.fn(async () => {}) }
 export const RasterSource = host('RasterSource')
 export const TransformRequestManager = { addHeader: jest.fn() }
 export const VectorSource = host('VectorSource')

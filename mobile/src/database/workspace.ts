@@ -40,8 +40,12 @@ async function openStores(owner: WorkspaceOwner, open: OpenKeyValue): Promise<St
   return { local, outbox, records }
 }
 
-export async function eraseWorkspace(owner: WorkspaceOwner, open: OpenKeyValue): Promise<void> {
-  for (const store of Object.values(await openStores(owner, open))) await store.remove(store.keys())
+/** Resolves to whether there was anything to erase. */
+export async function eraseWorkspace(owner: WorkspaceOwner, open: OpenKeyValue): Promise<boolean> {
+  const used = Object.values(await openStores(owner, open)).filter(store => store.keys().length > 0)
+  for (const store of used) await store.remove(store.keys())
+
+  return used.length > 0
 }
 
 /** All that this device holds for one user in one company on one server. */

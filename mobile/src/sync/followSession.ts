@@ -7,6 +7,7 @@ import { removeDownloads } from '@device/downloadFolder'
 import { openKeyValue } from '@device/keyValue'
 import { newId } from '@device/randomId'
 import { claimStores } from '@device/soleWindow'
+import { clearTileCache } from '@device/tileCache'
 import type { Refusal } from '@pli/domain/errors'
 import { endSession, signedInConnection, updateAccount, useSession } from '@stores/session'
 import { useSyncStatus } from '@stores/syncStatus'
@@ -84,9 +85,11 @@ async function open(owner: WorkspaceOwner): Promise<void> {
 }
 
 async function erase(owner: WorkspaceOwner): Promise<void> {
-  await eraseWorkspace(owner, openKeyValue)
+  const hadData = await eraseWorkspace(owner, openKeyValue)
   await eraseAttachments(workspaceName(owner))
   await removeDownloads(workspaceName(owner))
+  // Only the once, since the tiles of the user's next company are in the same cache.
+  if (hadData) await clearTileCache()
 }
 
 /**
