@@ -78,6 +78,7 @@ describe('files as people save them', () => {
       'XLSX whose number format adds the zeros and hides the decimals',
       workbook({ Poles: [GRID[0], ['Mühle–Süd', 138, { padded: 7 }, { padded: 40.5 }, -77.25], GRID[2]] })
     ],
+    ['XLSX with a chart sheet', workbook({ Chart: [], Poles: GRID })],
     ['GeoJSON', GEOJSON],
     ['KML', KML]
   ])('%s', async (_, file) => {

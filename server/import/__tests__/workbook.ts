@@ -16,14 +16,14 @@ function cellXml(cell: Cell, address: string) {
     : `<c r="${address}" s="1"><v>${cell.dateSerial}</v></c>`
 }
 
-/** A small XLSX file. */
+/** A small XLSX file. A sheet called Chart is a chart sheet. */
 export function workbook(sheets: Record<string, Cell[][]>, extraParts: Record<string, Uint8Array> = {}) {
   const names = Object.keys(sheets)
   const parts = {
     '[Content_Types].xml': '<Types xmlns="http://schemas.openxmlformats.org/package/2006/content-types"/>',
     '_rels/.rels': `<Relationships><Relationship Id="wb" Type="${RELATIONS}/officeDocument" Target="xl/workbook.xml"/></Relationships>`,
     'xl/workbook.xml': `<workbook ${MAIN} xmlns:r="${RELATIONS}"><sheets>${names.map((name, at) => `<sheet name="${name}" sheetId="${at + 1}" r:id="s${at}"/>`).join('')}</sheets></workbook>`,
-    'xl/_rels/workbook.xml.rels': `<Relationships><Relationship Id="st" Type="${RELATIONS}/styles" Target="styles.xml"/>${names.map((_, at) => `<Relationship Id="s${at}" Type="${RELATIONS}/worksheet" Target="worksheets/sheet${at}.xml"/>`).join('')}</Relationships>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships><Relationship Id="st" Type="${RELATIONS}/styles" Target="styles.xml"/>${names.map((name, at) => `<Relationship Id="s${at}" Type="${RELATIONS}/${name === 'Chart' ? 'chartsheet' : 'worksheet'}" Target="worksheets/sheet${at}.xml"/>`).join('')}</Relationships>`,
     'xl/styles.xml': `<styleSheet ${MAIN}><numFmts><numFmt numFmtId="164" formatCode="000"/></numFmts><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/><xf numFmtId="164"/></cellXfs></styleSheet>`,
     ...Object.fromEntries(
       Object.values(sheets).map((rows, at) => {

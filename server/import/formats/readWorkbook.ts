@@ -1,13 +1,14 @@
 import { Refusal } from '@pli/domain/errors'
 import { IMPORT_LIMITS } from '@pli/domain/imports'
 import { megabytes } from '@pli/domain/limits'
-import { unzipSync, zipSync } from 'fflate'
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
 import { formatValue, readXlsx, type CellValue, type Sheet } from 'hucre'
 
 import { namesCoordinates } from '../headers'
 import { quote, refuseFile, type Table } from '../table'
 import { fromGrid, toRow } from './fromGrid'
 
+const SHEET_LIST = 'xl/_rels/workbook.xml.rels'
 const TOO_SPREAD = 'A sheet spans more than the limit of 20 million cells. Copy the table to a new workbook.'
 /** A format for whole numbers, such as 000, which shows 7 as 007. */
 const WHOLE_FORMAT = /^[^.,%#?+]*0[^.,%#?+]*$/
@@ -34,6 +35,15 @@ function checkArchive(bytes: Uint8Array): void {
     refuseFile('This archive is not an XLSX workbook. Save the table as XLSX or CSV.')
 }
 
+/** fflate holds each part to its declared size, where the reader's own unzipping would go up to 2 GB. */
+function repack(bytes: Uint8Array): Uint8Array {
+  const parts = unzipSync(bytes)
+  // The reader throws at a sheet that is only a chart. Called a worksheet, it reads as an empty one.
+  const sheetList = strFromU8(parts[SHEET_LIST]!).replaceAll('/chartsheet"', '/worksheet"')
+
+  return zipSync({ ...parts, [SHEET_LIST]: strToU8(sheetList) }, { level: 0 })
+}
+
 /** A spreadsheet turns "3-12" into a date, and the number is lost. The mark makes that a bad row. */
 function textOf(value: CellValue, format = ''): string {
   if (value instanceof Date) return '#DATE!'
@@ -53,12 +63,9 @@ function readSheet({ cells, name, rows }: Sheet) {
 
 export async function readWorkbook(bytes: Uint8Array, chosenSheet: string | undefined): Promise<Table> {
   checkArchive(bytes)
-  // fflate holds each part to the size that was just checked. The reader's own unzipping would go up to 2 GB.
-  const workbook = await readXlsx(zipSync(unzipSync(bytes), { level: 0 }), { readStyles: true }).catch(
-    (error: Error) => {
-      throw /over the \d+ limit/.test(error.message) ? new Refusal('too_large', { message: TOO_SPREAD }) : error
-    }
-  )
+  const workbook = await readXlsx(repack(bytes), { readStyles: true }).catch((error: Error) => {
+    throw /over the \d+ limit/.test(error.message) ? new Refusal('too_large', { message: TOO_SPREAD }) : error
+  })
   const tables = workbook.sheets.map(readSheet).filter(table => table.headers.length > 0)
   const sheets = tables.map(table => table.sheet)
   if (sheets.length === 0) refuseFile('This workbook is empty.')

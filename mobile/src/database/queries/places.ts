@@ -3,12 +3,7 @@ import { nearestOf, type Point } from '@pli/domain/geo'
 import { isLive, type AssetRef, type AssetType, type Pole, type Records, type Substation } from '@pli/domain/records'
 
 /** Where an asset stands now. A whole line stands at its pole nearest to `from`, or else at its first. */
-function placeOfAsset(
-  records: Records,
-  assetType: AssetType,
-  assetId: string,
-  from?: Point | null
-): Point | undefined {
+function placeOfAsset(records: Records, assetType: AssetType, assetId: string, from?: Point | null): Point | undefined {
   if (assetType === 'pole') return records.get('poles', assetId)
   if (assetType === 'substation') return records.get('substations', assetId)
 
