@@ -1,5 +1,5 @@
 import { Button } from '@components/Button'
-import { Notice } from '@components/Notice'
+import { Failure } from '@components/Failure'
 import { useAction } from '@hooks/useAction'
 import { useWorkspace } from '@hooks/useWorkspace'
 
@@ -13,7 +13,7 @@ export function AttachButton({ lineId }: AttachButtonProps) {
 
   return (
     <>
-      {!!attach.error && <Notice icon="alert" kind="danger" message={attach.error} />}
+      <Failure message={attach.error} />
       <Button icon="add" isBusy={attach.isBusy} label="Attach a document" onPress={attach.run} />
     </>
   )

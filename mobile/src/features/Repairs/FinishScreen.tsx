@@ -1,6 +1,7 @@
 import { Block } from '@components/Block'
 import { Button } from '@components/Button'
 import { ButtonRow } from '@components/ButtonRow'
+import { Failure } from '@components/Failure'
 import { Notice } from '@components/Notice'
 import { PhotoField } from '@components/Photos/PhotoField'
 import { PhotoProblem } from '@components/Photos/PhotoProblem'
@@ -61,7 +62,7 @@ function FinishForm({ repair }: FinishFormProps) {
   const error = isChecked && !isReady ? ERRORS.evidence_required[1] : save.error
   const footer = (
     <>
-      {!!error && <Notice icon="alert" kind="danger" message={error} />}
+      <Failure message={error} />
       <ButtonRow>
         <Button
           icon="camera"
@@ -86,7 +87,7 @@ function FinishForm({ repair }: FinishFormProps) {
 
   return (
     <Screen footer={footer} onBack={() => goBack('/repairs')} subtitle={repairTitle(repair)} title="Finish the job">
-      {sentBack && <Notice {...sentBack} icon="undo" />}
+      {sentBack && <Notice {...sentBack} />}
       {!isCurrent && hasDraft && !save.isBusy && <Notice icon="info" kind="warning" message={MOVED_ON} />}
       <Block>
         <Text color="muted">Show the repair with a photo, a note or both.</Text>

@@ -19,31 +19,34 @@ export function TabStrip({ current, isRail = false, onChoose, waitingRepairs }: 
 
   return (
     <ToneContext value="dark">
-      <View
-        aria-label="Main"
-        role="tablist"
-        style={[
-          styles.strip,
-          { paddingBottom: bottom, paddingLeft: left },
-          isRail ? { paddingTop: top } : { flexDirection: 'row', paddingRight: right }
-        ]}
-      >
-        {tabs.map(({ icon, label, name }) => (
-          <TabButton
-            count={name === 'repairs' ? waitingRepairs : 0}
-            icon={icon}
-            isInRail={isRail}
-            isSelected={name === current}
-            key={name}
-            label={label}
-            onPress={() => onChoose(name)}
-          />
-        ))}
+      <View role="navigation" style={isRail && styles.rail}>
+        <View
+          aria-label="Main"
+          role="tablist"
+          style={[
+            styles.strip,
+            { paddingBottom: bottom, paddingLeft: left },
+            isRail ? { paddingTop: top } : { flexDirection: 'row', paddingRight: right }
+          ]}
+        >
+          {tabs.map(({ icon, label, name }) => (
+            <TabButton
+              count={name === 'repairs' ? waitingRepairs : 0}
+              icon={icon}
+              isInRail={isRail}
+              isSelected={name === current}
+              key={name}
+              label={label}
+              onPress={() => onChoose(name)}
+            />
+          ))}
+        </View>
       </View>
     </ToneContext>
   )
 }
 
 const styles = StyleSheet.create({
+  rail: { flexDirection: 'row' },
   strip: { backgroundColor: colors.ink }
 })

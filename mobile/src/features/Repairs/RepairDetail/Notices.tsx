@@ -30,7 +30,7 @@ export function Notices({ repair }: NoticesProps) {
 
   return (
     <>
-      {sentBack && <Notice {...sentBack} icon="undo" />}
+      {sentBack && <Notice {...sentBack} />}
       <RefusalNotice recordId={repair.id} />
       {isUnreportedCritical(repair) ? (
         <Notice icon="cloudOff" kind="danger" message={UNREPORTED}>
@@ -41,7 +41,7 @@ export function Notices({ repair }: NoticesProps) {
       ) : (
         state === 'waiting' && <Notice icon="cloudUpload" message="Your change is saved here, and not sent yet." />
       )}
-      {hold && <Notice {...hold} icon="pause" />}
+      {hold && <Notice {...hold} />}
       {repair.hasLateEvidence && (
         <Notice icon="flag" message={LATE}>
           {isCoordinator && <Button label="Mark as reviewed" onPress={review.run} variant="secondary" />}

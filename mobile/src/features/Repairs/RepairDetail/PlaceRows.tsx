@@ -42,7 +42,7 @@ export function PlaceRows({ repair }: PlaceRowsProps) {
         {lines.map(line => (
           <LineLink key={line.id} line={line} />
         ))}
-        <ListRow icon="navigation" onPress={() => openDirections(repair)} title="Route from here" />
+        <ListRow icon="navigation" onPress={() => openDirections(repair)} title="Directions from here" />
       </Section>
       {documents.length > 0 && (
         <Section title="Line documents">

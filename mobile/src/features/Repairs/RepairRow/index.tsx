@@ -19,7 +19,7 @@ import { NextButton } from './NextButton'
 import { Summary } from './Summary'
 
 /** Fills the band of a held row whose flag has been lifted. */
-const LIFTED = { kind: 'info', message: 'Changed just now' } as const
+const LIFTED = { icon: 'info', kind: 'info', message: 'Changed just now' } as const
 
 /** The window widths under which a row is narrow: by itself, and beside a pane. */
 const NARROW = { desk: 1240, phone: 375 }

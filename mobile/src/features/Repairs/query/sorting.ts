@@ -53,7 +53,7 @@ export function rankerOf(
 }
 
 /** Ties go by id, which unlike the number is there before the server has seen the repair. */
-export function byRank(a: Ranked, b: Ranked): number {
+function byRank(a: Ranked, b: Ranked): number {
   if (a.rank !== b.rank) return a.rank < b.rank ? -1 : 1
 
   return a.repair.id < b.repair.id ? -1 : 1

@@ -4,7 +4,7 @@ import type { Repair } from '@pli/domain/records'
 
 import { byPriority } from '../query/sorting'
 
-export const NEARBY_M = 1000
+const NEARBY_M = 1000
 const MOST_NEARBY = 5
 const METRES_PER_DEGREE_NORTH = 111_000
 

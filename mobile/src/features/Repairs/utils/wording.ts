@@ -1,3 +1,4 @@
+import type { IconName } from '@constants/icons'
 import { assetLabel, HOLD_LABELS, ITEM_LABELS } from '@pli/domain/labels'
 import type { Line, Repair } from '@pli/domain/records'
 import { isUnfinished } from '@pli/domain/repairs/status'
@@ -39,25 +40,26 @@ export function describeDue(repair: Repair, now: number): string {
   return days > 1 ? `due in ${formatCount(days, 'day')}` : `due ${formatDay(dueAt, now)}`
 }
 
-export type Flag = { kind: 'danger' | 'info' | 'warning'; message: string }
+export type Flag = { icon: IconName; kind: 'danger' | 'info' | 'warning'; message: string }
 
 export function sentBackFlag(repair: Repair): Flag | null {
   return repair.sentBackReason && isUnfinished(repair)
-    ? { kind: 'danger', message: `Sent back: ${repair.sentBackReason}` }
+    ? { icon: 'undo', kind: 'danger', message: `Sent back: ${repair.sentBackReason}` }
     : null
 }
 
 export function holdFlag({ holdReason }: Repair): Flag | null {
-  return holdReason && { kind: 'warning', message: `On hold: ${HOLD_LABELS[holdReason].toLowerCase()}` }
+  return holdReason && { icon: 'pause', kind: 'warning', message: `On hold: ${HOLD_LABELS[holdReason].toLowerCase()}` }
 }
 
 /** The one thing that a row says in a band of its own. */
 export function flagOf(repair: Repair): Flag | null {
-  if (isUnreportedCritical(repair)) return { kind: 'danger', message: 'This critical finding has not left this device' }
+  if (isUnreportedCritical(repair))
+    return { icon: 'cloudOff', kind: 'danger', message: 'This critical finding has not left this device' }
 
   return (
     holdFlag(repair) ??
     sentBackFlag(repair) ??
-    (repair.hasLateEvidence ? { kind: 'info', message: 'Late evidence, for a coordinator to review' } : null)
+    (repair.hasLateEvidence ? { icon: 'flag', kind: 'info', message: 'Late evidence awaits review' } : null)
   )
 }
