@@ -1,6 +1,6 @@
 import { sampleTerritory } from '../../server/sample/territory'
 import { allowError, expect, test } from './support/fixtures'
-import { expectPinsJoined, renderedOn, tapPin } from './support/map'
+import { expectPinsJoined, renderedOn, renderedPins, tapPin } from './support/map'
 import { addLine, serverRecords } from './support/records'
 import { button, shown } from './support/screen'
 
@@ -61,5 +61,25 @@ test('a server whose directions are unavailable leaves the map and the straight 
 
   await expect(shown(page, 'Directions unavailable offline')).toBeVisible()
   await expect(shown(page, '2.2 km N')).toBeVisible()
-  await expect(button(page, 'Open in navigation app')).toBeEnabled()
+  await button(page, 'Open in navigation app').click()
+  await expect(shown(page, 'No navigation app was found.')).toBeVisible()
+})
+
+test('a small map leaves the wheel to its page, and zooms with Ctrl held', async ({ openApp, server }) => {
+  const tlc = await server.createCompany()
+  const { poleIds } = await addLine(tlc, 'Hill', [{ number: '1', place: { lat: 50, lon: 11 } }])
+  const page = await openApp(tlc, { path: `/asset/pole/${poleIds[0]}`, viewport: { height: 390, width: 844 } })
+  const map = page.getByTestId('map-surface')
+  const zoom = () => map.evaluate(({ maplibre }) => maplibre.getZoom())
+  await expect.poll(() => renderedPins(page)).toHaveLength(1)
+  const framed = await zoom()
+
+  await map.hover()
+  await page.mouse.wheel(0, 60)
+  await expect.poll(async () => (await map.boundingBox()).y).toBeLessThan(20)
+  expect(await zoom()).toBe(framed)
+
+  await page.keyboard.down('Control')
+  await page.mouse.wheel(0, 200)
+  await expect.poll(zoom).toBeLessThan(framed)
 })

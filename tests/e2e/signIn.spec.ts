@@ -1,6 +1,8 @@
 import { once } from 'node:events'
 import { createServer } from 'node:net'
 
+import AxeBuilder from '@axe-core/playwright'
+
 import { startMailServer } from '../../server/testing/startMailServer'
 import { enterWithCode, fillSignUp } from './support/accounts'
 import { allowError, expect, test } from './support/fixtures'
@@ -88,4 +90,28 @@ test('one tap enters the sample company', async ({ openApp }) => {
   await openTab(page, 'Profile')
   await expect(shown(page, /^Lineman, /)).toBeVisible()
   await expect(button(page, /^Members/)).toBeHidden()
+})
+
+test('a sheet sits at the foot, ties an error to its field, and is hidden under another', async ({
+  openApp,
+  server
+}) => {
+  const page = await openApp(await server.createCompany(), { path: '/profile' })
+  await button(page, 'Edit your details').click()
+  await field(page, 'Full name').fill('')
+  await button(page, 'Save').click()
+  await expect(field(page, 'Full name')).toHaveAttribute('aria-invalid', 'true')
+  await expect(field(page, 'Full name')).toHaveAccessibleDescription('Enter a name.')
+  const gapUnder = async () => {
+    const { height, y } = await button(page, 'Save').boundingBox()
+
+    return Math.round(page.viewportSize().height - y - height)
+  }
+  await expect.poll(gapUnder).toBe(12)
+
+  await button(page, /^Country/).click()
+  await expect(page.getByRole('dialog', { name: 'Country' })).toBeVisible()
+  expect((await new AxeBuilder({ page }).include('[aria-modal]').analyze()).violations).toEqual([])
+  await page.keyboard.press('Escape')
+  await expect(button(page, /^Country/)).toBeFocused()
 })

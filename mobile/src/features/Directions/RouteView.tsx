@@ -2,12 +2,11 @@ import { MapCanvas } from '@components/MapCanvas'
 import type { MapRoute } from '@components/MapCanvas/types'
 import { Footer } from '@components/Screen/Footer'
 import { colors, sizes } from '@constants/theme'
-import { useIsWide } from '@hooks/useIsWide'
 import { usePosition } from '@hooks/usePosition'
 import { distanceM, type Fix, type Point } from '@pli/domain/geo'
 import type { Directions } from '@pli/domain/roads'
 import { useMemo } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { HandOff } from './HandOff'
 import { NoPosition } from './NoPosition'
@@ -32,7 +31,8 @@ function drawingOf(directions: Directions | undefined, from: Point, to: Point): 
 }
 
 export function RouteView({ from, to }: RouteViewProps) {
-  const isWide = useIsWide()
+  const { height, width } = useWindowDimensions()
+  const isWide = width > height
   const position = usePosition()
   const request = useDirections(from, to)
   // A route is too stale for the last steps, so they follow each fix instead.
@@ -43,7 +43,7 @@ export function RouteView({ from, to }: RouteViewProps) {
   const pins = useMemo(() => [to], [to])
 
   return (
-    <View style={[styles.fill, isWide && styles.desk]}>
+    <View style={[styles.fill, isWide && styles.beside]}>
       <MapCanvas
         fitKey={`${!!from} ${!!directions}`}
         label={`Map of the way to ${to.label}`}
@@ -66,8 +66,8 @@ export function RouteView({ from, to }: RouteViewProps) {
 }
 
 const styles = StyleSheet.create({
-  desk: { borderColor: colors.hairline, borderTopWidth: sizes.hairline, flexDirection: 'row-reverse' },
+  beside: { borderColor: colors.hairline, borderTopWidth: sizes.hairline, flexDirection: 'row-reverse' },
   fill: { flex: 1 },
   foot: { maxHeight: '60%' },
-  side: { width: sizes.dialog }
+  side: { maxWidth: '50%', width: sizes.dialog }
 })

@@ -25,7 +25,8 @@ export function PinSheet({ onClose, pin }: PinSheetProps) {
 
   return (
     <Panel
-      accessory={<SeverityTag rating={rating} />}
+      // Nobody has called it OK until it is inspected.
+      accessory={(rating !== 'ok' || inspectedAt > 0) && <SeverityTag rating={rating} />}
       footer={
         <ButtonRow>
           {canInspect ? (

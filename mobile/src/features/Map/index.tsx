@@ -5,6 +5,7 @@ import { Tile } from '@components/Tile'
 import { sizes, space } from '@constants/theme'
 import { usePosition } from '@hooks/usePosition'
 import { useIsLoaded } from '@hooks/useRecords'
+import { useSyncSummary } from '@hooks/useSyncSummary'
 import { useTrail } from '@hooks/useTrail'
 import { useIsFocused } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
@@ -25,6 +26,7 @@ type MapScreenProps = {
 export function MapScreen({ chip }: MapScreenProps) {
   const map = useRef<MapHandle>(null)
   const insets = useSafeAreaInsets()
+  const hasBanner = useSyncSummary().isNotable
   const isFocused = useIsFocused()
   const { paths, pins } = useNetwork()
   const isLoaded = useIsLoaded('poles')
@@ -41,6 +43,11 @@ export function MapScreen({ chip }: MapScreenProps) {
   return (
     <View role="main" style={styles.screen}>
       {isFocused && <StatusBar style="dark" />}
+      {hasBanner && (
+        <View style={{ paddingLeft: insets.left, paddingRight: insets.right, paddingTop: insets.top }}>
+          <SyncBanner />
+        </View>
+      )}
       <MapCanvas
         controls={
           <>
@@ -49,7 +56,7 @@ export function MapScreen({ chip }: MapScreenProps) {
           </>
         }
         fitKey={isLoaded && pins.length > 0}
-        insets={insets}
+        insets={hasBanner ? { ...insets, top: 0 } : insets}
         label="Map of poles and substations"
         onPick={() => setSelectedId(null)}
         onPinPress={select}
@@ -60,10 +67,7 @@ export function MapScreen({ chip }: MapScreenProps) {
         selectedId={selectedId}
         trail={trail}
       >
-        <View style={styles.status}>
-          {chip}
-          <SyncBanner />
-        </View>
+        <View style={styles.chip}>{chip}</View>
         {pins.length === 0 && <EmptyMap isLoading={!isLoaded} />}
       </MapCanvas>
       {selected && <PinSheet onClose={() => setSelectedId(null)} pin={selected} />}
@@ -72,14 +76,13 @@ export function MapScreen({ chip }: MapScreenProps) {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  status: {
-    gap: space.sm,
+  chip: {
+    alignItems: 'flex-start',
     left: space.md,
-    maxWidth: sizes.dialog,
     pointerEvents: 'box-none',
     position: 'absolute',
     right: sizes.target + space.xl,
     top: space.md
-  }
+  },
+  screen: { flex: 1 }
 })

@@ -3,6 +3,7 @@ import { useSession } from '@stores/session'
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import { accountOf, happen, openApp, press, startFakeServer, typeInto, wait, workspace } from '../../../../jest/openApp'
+import { seedLine } from '../../../../jest/seedLine'
 
 const LINE = { endSubstationId: null, inspectorIds: [], name: 'North', startSubstationId: null, voltageKv: 138 }
 let server
@@ -54,6 +55,19 @@ describe('Profile', () => {
     server.isOffline = false
     await openApp(server, { as: 'tlc', url: '/profile' })
     expect(server.records.all('lines')).toMatchObject([{ name: 'North' }])
+  })
+
+  it('names a draft before signing out, and before deleting it with the account', async () => {
+    const { poleIds } = seedLine(server)
+    await openApp(server, { as: 'inspector', url: `/inspect/pole/${poleIds[0]}` })
+    await press('Rest are OK')
+    await openApp(server, { as: 'inspector', url: '/profile' })
+
+    await press('Sign out')
+    expect(screen.getByText(/Not saved yet, and kept on this device: 1 draft\./)).toBeOnTheScreen()
+    await press('Cancel')
+    await press('Delete account')
+    expect(screen.getByText(/lost with the account: 1 draft\./)).toBeOnTheScreen()
   })
 
   it('keeps the account when its deletion is refused, and leaves when it goes through', async () => {

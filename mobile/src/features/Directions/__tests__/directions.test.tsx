@@ -69,6 +69,22 @@ it('gives the straight line and bearing when the call fails, and the route on tr
   expect(screen.getByText('1 h 5 min · 14 km')).toBeTruthy()
 })
 
+it('follows each fix on the last steps, and gives no bearing within the fix’s accuracy', async () => {
+  const { poleIds, server } = setUp()
+  await openDirections(server, `assetType=pole&assetId=${poleIds[0]}`)
+  const walkTo = lat => happen(() => receive({ at: Date.now() + 1, lat, lon: 11 }))
+
+  await walkTo(50.001)
+  expect(screen.getByText('111 m S')).toBeTruthy()
+  expect(screen.queryByTestId('route-figures')).toBeNull()
+  await walkTo(49.9997)
+  expect(screen.getByText('33 m N')).toBeTruthy()
+  expect(screen.getByText('Straight line, bearing 0°')).toBeTruthy()
+  await walkTo(50.00002)
+  expect(screen.getByText('within 5 m')).toBeTruthy()
+  expect(screen.queryByText(/bearing/)).toBeNull()
+})
+
 it("leads to a repair's own position once its pole is purged", async () => {
   const { asked, poleIds, server } = setUp()
   const repair = server.put('repairs', { ...seedHazard(server, 'pole', poleIds[1], 'major'), assetId: 'purged' })

@@ -67,6 +67,35 @@ it('opens a sheet on a pin, which leads to Asset Detail', async () => {
   expect(app.getPathname()).toBe(`/asset/pole/${poleIds[1]}`)
 })
 
+it('calls no pole OK before it is inspected, and states its line’s voltage once', async () => {
+  const server = startFakeServer()
+  const { lineId } = seedLine(server)
+  server.put('lines', { ...server.records.get('lines', lineId), name: 'Hill 138kV feeder' })
+  await openApp(server, { as: 'inspector', url: '/map' })
+
+  await tapAt(50.001, 11)
+  expect(screen.getByText('Hill 138kV feeder · not inspected yet')).toBeTruthy()
+  expect(screen.queryByText('OK')).toBeNull()
+})
+
+it('says when it is offline, and leads to the Sync screen', async () => {
+  const server = startFakeServer()
+  const app = await openApp(server, { as: 'lineman', url: '/map' })
+  server.isOffline = true
+  await syncNow()
+
+  await press(/^Offline/)
+  expect(app.getPathname()).toBe('/sync-status')
+})
+
+it('says where to allow a location that was refused', async () => {
+  phone.permission = 'denied'
+  await openApp(startFakeServer(), { as: 'lineman', url: '/map' })
+
+  await press('Show my position')
+  expect(screen.getByText('Allow location in Settings to see where you are.')).toBeTruthy()
+})
+
 it('shows the own position, and moves there and zooms by button', async () => {
   const server = startFakeServer()
   seedLine(server)
