@@ -1,13 +1,11 @@
 import { Button } from '@components/Button'
 import { ButtonRow } from '@components/ButtonRow'
-import { space } from '@constants/theme'
 import { useAction } from '@hooks/useAction'
 import { useWorkspace } from '@hooks/useWorkspace'
 import type { Repair } from '@pli/domain/records'
 import { moveOn } from '@pli/domain/repairs/moves'
 import { showToast } from '@stores/overlays'
 import { useEffect, useMemo, useState } from 'react'
-import { StyleSheet } from 'react-native'
 
 import { useRepairAnswer } from '../hooks/useRepairAnswer'
 import { useRepairFilter } from '../hooks/useRepairFilter'
@@ -57,10 +55,9 @@ export function VerifyActions({ onNext, repair }: VerifyActionsProps) {
     <>
       <ButtonRow>
         <Button
-          icon="undo"
           label="Send back"
           onPress={() => setIsSendingBack(true)}
-          style={styles.tight}
+
           variant="secondary"
         />
         <Button
@@ -83,8 +80,3 @@ export function VerifyActions({ onNext, repair }: VerifyActionsProps) {
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  // So that both buttons share a line on a small phone.
-  tight: { paddingHorizontal: space.md }
-})
