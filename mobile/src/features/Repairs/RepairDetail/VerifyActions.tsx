@@ -54,12 +54,7 @@ export function VerifyActions({ onNext, repair }: VerifyActionsProps) {
   return (
     <>
       <ButtonRow>
-        <Button
-          label="Send back"
-          onPress={() => setIsSendingBack(true)}
-
-          variant="secondary"
-        />
+        <Button label="Send back" onPress={() => setIsSendingBack(true)} variant="secondary" />
         <Button
           icon="check"
           isDisabled={!isArmed}
