@@ -1,4 +1,5 @@
 import { listDrafts } from '@database/drafts'
+import { countRepairDrafts } from '@database/repairDrafts'
 import { useAction } from '@hooks/useAction'
 import { askToConfirm, showToast } from '@stores/overlays'
 import { useSession } from '@stores/session'
@@ -22,10 +23,10 @@ function describeUnsent(): string {
     .join(' and ')
 }
 
-/** "2 drafts" of inspections and hazards, or nothing. */
+/** "2 drafts", or nothing. */
 function describeDrafts(): string {
   const { workspace } = useWorkspaceState.getState()
-  const count = workspace ? listDrafts(workspace).length : 0
+  const count = workspace ? listDrafts(workspace).length + countRepairDrafts(workspace.local) : 0
 
   return count > 0 ? formatCount(count, 'draft') : ''
 }

@@ -1,8 +1,10 @@
 import { Refusal } from '@pli/domain/errors'
+import { moveOn } from '@pli/domain/repairs/moves'
 import { useSession } from '@stores/session'
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import { accountOf, happen, openApp, press, startFakeServer, typeInto, wait, workspace } from '../../../../jest/openApp'
+import { startRepairServer } from '../../../../jest/repairs'
 import { seedLine } from '../../../../jest/seedLine'
 
 const LINE = { endSubstationId: null, inspectorIds: [], name: 'North', startSubstationId: null, voltageKv: 138 }
@@ -55,6 +57,17 @@ describe('Profile', () => {
     server.isOffline = false
     await openApp(server, { as: 'tlc', url: '/profile' })
     expect(server.records.all('lines')).toMatchObject([{ name: 'North' }])
+  })
+
+  it("counts a crew's unfinished Done form among the drafts", async () => {
+    const repairs = startRepairServer()
+    const id = repairs.assign(repairs.report('1'))
+    repairs.run(repairs.members.lineman, 'startRepair', moveOn(repairs.get(id)))
+    await openApp(repairs, { as: 'lineman', url: `/repair/${id}/done` })
+    await typeInto('What was done', 'Backfilled')
+    await openApp(repairs, { as: 'lineman', url: '/profile' })
+    await press('Sign out')
+    expect(screen.getByText(/Not saved yet, and kept on this device: 1 draft\./)).toBeOnTheScreen()
   })
 
   it('names a draft before signing out, and before deleting it with the account', async () => {

@@ -1,6 +1,7 @@
 import { Block } from '@components/Block'
 import { Button } from '@components/Button'
 import { TextField } from '@components/TextField'
+import { COMMENT_PREFIX } from '@database/repairDrafts'
 import { useAction } from '@hooks/useAction'
 import { useLocalValue } from '@hooks/useLocalValue'
 import { useWorkspace } from '@hooks/useWorkspace'
@@ -12,7 +13,7 @@ type CommentFieldProps = { repairId: string }
 /** What is typed is kept until it is posted, also when another repair is opened meanwhile. */
 export function CommentField({ repairId }: CommentFieldProps) {
   const { issue } = useWorkspace()
-  const [note, setNote] = useLocalValue(`repairComment:1:${repairId}`, '')
+  const [note, setNote] = useLocalValue(COMMENT_PREFIX + repairId, '')
   const post = useAction(
     async () => {
       await issue('commentOnRepair', { note, repairId })

@@ -1,16 +1,13 @@
+import { FINISH_PREFIX, isBegun, type FinishDraft } from '@database/repairDrafts'
 import { useLocalValue } from '@hooks/useLocalValue'
-import type { PhotoInput } from '@pli/domain/schemas'
-
-/** The turn is the assignment that the work was done under, which may have ended by the time it is sent. */
-export type FinishDraft = { note: string; photos: PhotoInput[]; turnId: string | null }
 
 /** What was typed and photographed on the way to Done. It survives a kill. */
 export function useFinishDraft(repairId: string) {
-  const [draft, setDraft] = useLocalValue<FinishDraft>(`repairDraft:1:${repairId}`, {
+  const [draft, setDraft] = useLocalValue<FinishDraft>(FINISH_PREFIX + repairId, {
     note: '',
     photos: [],
     turnId: null
   })
 
-  return { draft, hasDraft: draft.note.trim() !== '' || draft.photos.length > 0, setDraft }
+  return { draft, hasDraft: isBegun(draft), setDraft }
 }
