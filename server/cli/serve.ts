@@ -2,7 +2,6 @@ import type { AddressInfo } from 'node:net'
 
 import { SECOND } from '@pli/domain/time'
 
-import { createApp } from '../app'
 import { isDeployed, type Settings } from '../settings'
 
 const DRAIN_TIME = 25 * SECOND
@@ -15,6 +14,8 @@ function addressOf({ HOST }: Settings, { port }: AddressInfo): string {
 }
 
 export async function serve(settings: Settings): Promise<void> {
+  // Loading the server takes longer than the other commands take to run.
+  const { createApp } = await import('../app')
   const { app } = await createApp(settings)
   try {
     await app.listen({ host: settings.HOST, port: settings.PORT })
