@@ -8,6 +8,7 @@ import { formatMoment } from '@utils/formatTime'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
 
 import { ModalLayer } from '../ModalLayer'
 import { Overlays } from '../Overlays'
@@ -56,26 +57,29 @@ export function PhotoViewer({ drafts, onClose, onRemove, photoIds, startId, titl
 
   return (
     <ModalLayer aria-label={title} onRequestClose={onClose}>
-      <GestureHandlerRootView style={styles.fill}>
-        <Screen
-          actions={
-            <>
-              {onRemove && <Tile icon="trash" label="Remove photo" onPress={() => void remove()} />}
-              <Tile icon="close" label="Close" onPress={onClose} />
-            </>
-          }
-          footer={footer}
-          hasBack={false}
-          isFullWidth
-          isScrollable={false}
-          subtitle={`Photo ${index + 1} of ${photoIds.length}`}
-          title={title}
-          tone="dark"
-        >
-          <FullPhoto key={photoId} label={`${title} photo ${index + 1}`} photoId={photoId} />
-        </Screen>
-        <Overlays />
-      </GestureHandlerRootView>
+      {/* It covers the rail too, so it measures the system's bars for itself. */}
+      <SafeAreaProvider>
+        <GestureHandlerRootView style={styles.fill}>
+          <Screen
+            actions={
+              <>
+                {onRemove && <Tile icon="trash" label="Remove photo" onPress={() => void remove()} />}
+                <Tile icon="close" label="Close" onPress={onClose} />
+              </>
+            }
+            footer={footer}
+            hasBack={false}
+            isFullWidth
+            isScrollable={false}
+            subtitle={`Photo ${index + 1} of ${photoIds.length}`}
+            title={title}
+            tone="dark"
+          >
+            <FullPhoto key={photoId} label={`${title} photo ${index + 1}`} photoId={photoId} />
+          </Screen>
+          <Overlays />
+        </GestureHandlerRootView>
+      </SafeAreaProvider>
     </ModalLayer>
   )
 }

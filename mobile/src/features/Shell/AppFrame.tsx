@@ -8,10 +8,11 @@ import { useFonts } from 'expo-font'
 import { Stack } from 'expo-router'
 import * as SplashScreen from 'expo-splash-screen'
 import { useEffect, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 
 import { useArea } from './areas'
+import { BesideRail } from './BesideRail'
 import { RouteGuard } from './RouteGuard'
 import { useHasRail } from './useHasRail'
 
@@ -55,15 +56,12 @@ export function AppFrame({ rail, waiting }: AppFrameProps) {
       {area === 'company' && !isReady ? (
         waiting
       ) : (
-        <View style={styles.columns}>
-          {area === 'company' && hasRail && rail}
-          <View style={styles.fill}>
-            <Stack
-              screenLayout={({ children, route }) => <RouteGuard routeName={route.name}>{children}</RouteGuard>}
-              screenOptions={{ contentStyle: styles.ground, headerShown: false }}
-            />
-          </View>
-        </View>
+        <BesideRail rail={area === 'company' && hasRail && rail}>
+          <Stack
+            screenLayout={({ children, route }) => <RouteGuard routeName={route.name}>{children}</RouteGuard>}
+            screenOptions={{ contentStyle: styles.ground, headerShown: false }}
+          />
+        </BesideRail>
       )}
       {isReady && <PhotoRecovery />}
       <Overlays />
@@ -72,7 +70,6 @@ export function AppFrame({ rail, waiting }: AppFrameProps) {
 }
 
 const styles = StyleSheet.create({
-  columns: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
   ground: { backgroundColor: colors.white }
 })
