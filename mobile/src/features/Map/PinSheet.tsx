@@ -46,8 +46,8 @@ export function PinSheet({ onClose, pin }: PinSheetProps) {
       subtitle={
         <>
           {line ? nameWithVoltage(line.name, line.voltageKv) : 'Substation'}
+          {inspectedAt ? `\nInspected ${formatDay(inspectedAt, now)}` : '\nNot inspected yet'}
           <Distance color="muted" prefix=" · " to={pin} variant="caption" />
-          {inspectedAt ? ` · inspected ${formatDay(inspectedAt, now)}` : ' · not inspected yet'}
         </>
       }
       title={assetLabel({ assetName: label, assetType: type })}

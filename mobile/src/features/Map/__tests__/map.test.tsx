@@ -57,7 +57,7 @@ it('opens a sheet on a pin, which leads to Asset Detail', async () => {
 
   await tapAt(50.001, 11)
   expect(screen.getByText('Pole 2')).toBeTruthy()
-  expect(screen.getByText(/Hill 138 kV.*not inspected yet/)).toBeTruthy()
+  expect(screen.getByText(/Hill 138 kV\sNot inspected yet/)).toBeTruthy()
   expect(screen.getByRole('button', { name: /Washout/ })).toBeTruthy()
   await tapAt(50.001, 11.01)
   expect(screen.queryByText('Pole 2')).toBeNull()
@@ -74,7 +74,7 @@ it('calls no pole OK before it is inspected, and states its line’s voltage onc
   await openApp(server, { as: 'inspector', url: '/map' })
 
   await tapAt(50.001, 11)
-  expect(screen.getByText('Hill 138kV feeder · not inspected yet')).toBeTruthy()
+  expect(screen.getByText('Hill 138kV feeder Not inspected yet')).toBeTruthy()
   expect(screen.queryByText('OK')).toBeNull()
 })
 

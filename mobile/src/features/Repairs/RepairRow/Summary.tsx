@@ -23,6 +23,7 @@ export function Summary({ isNarrow, now, repair }: SummaryProps) {
   const me = useMe()
   const line = useRecord('lines', repair.lineId)
   const assignee = useRecord('members', repair.assigneeId)
+  const who = assignee?.id === me.id ? 'You' : assignee?.name
   const [photoId] = repair.photoIds
   const status = <StatusLine now={now} repair={repair} />
 
@@ -54,7 +55,7 @@ export function Summary({ isNarrow, now, repair }: SummaryProps) {
           )}
           <View style={styles.last}>
             <Text color={isOverdue(repair, now) ? 'danger' : 'muted'} style={styles.due} variant="caption">
-              {joinFacts(assignee?.id === me.id ? 'You' : assignee?.name, describeDue(repair, now))}
+              {joinFacts(repair.assigneeId === null ? 'Unassigned' : who, describeDue(repair, now))}
             </Text>
             <DeliveryMark repair={repair} />
           </View>
