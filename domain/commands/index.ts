@@ -76,8 +76,12 @@ export function isKnownCommand<T extends { type: string; version: number }>(
 }
 
 /** The cleaned input, or a `Refusal` that names the first thing wrong with it. */
-export function parseInput<T extends CommandType>(type: T, input: unknown): InputOf<T> {
-  const parsed = COMMANDS[type].schema.safeParse(input)
+export function parseInput<T extends CommandType>(
+  type: T,
+  input: unknown,
+  schema: z.ZodType = COMMANDS[type].schema
+): InputOf<T> {
+  const parsed = schema.safeParse(input)
   if (!parsed.success) throw new Refusal('invalid', { message: parsed.error.issues[0]?.message })
 
   return parsed.data as InputOf<T>

@@ -2,6 +2,7 @@ import { Refusal } from '@pli/domain/errors'
 import { LIMITS } from '@pli/domain/limits'
 import { pageRequestSchema, syncReplySchema, syncRequestSchema, tableSchema } from '@pli/domain/protocol'
 import type { FastifyReply } from 'fastify'
+import * as z from 'zod'
 
 import type { App } from '../http/types'
 import type { Services } from '../services'
@@ -20,7 +21,7 @@ export function syncRoutes(app: App, services: Services): void {
     {
       bodyLimit: LIMITS.syncBytes,
       schema: {
-        body: syncRequestSchema,
+        body: z.compile(syncRequestSchema),
         response: { 200: syncReplySchema },
         summary: 'Apply queued commands and get the changes since a cursor'
       }
