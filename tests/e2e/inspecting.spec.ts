@@ -3,7 +3,7 @@ import sharp from 'sharp'
 import { allowError, expect, test } from './support/fixtures'
 import { choosePhotos, rate, saveWithRestOk } from './support/inspecting'
 import { addLine, serverRecords } from './support/records'
-import { button, field, openTab, shown, syncNow } from './support/screen'
+import { button, field, openTab, reopenOffline, shown, syncNow } from './support/screen'
 
 const POLES = ['1', '2', '3'].map((number, index) => ({ number, place: { lat: 40.5 + index * 0.002, lon: -77.5 } }))
 const AT_POLE_1 = { geolocation: { accuracy: 5, latitude: 40.5, longitude: -77.5 }, permissions: ['geolocation'] }
@@ -38,14 +38,14 @@ test('check 5: an offline inspection makes a repair, and its photos follow on re
   await expect(button(phone, /^Crossarm photo 2/)).toBeVisible()
 
   await test.step('the draft survives the app being closed', async () => {
-    await phone.reload()
+    await reopenOffline(phone)
     await expect(field(phone, 'Crossarm note')).toHaveValue('Split at the bolt')
     await expect(button(phone, /^Crossarm photo 2/)).toBeVisible()
   })
   await saveWithRestOk(phone)
   await expect(phone.getByRole('heading', { name: 'Pole 2' })).toBeVisible()
 
-  await phone.goto('/repairs')
+  await reopenOffline(phone, '/repairs')
   await expect(shown(phone, 'Offline. 1 change and 2 files pending')).toBeVisible()
   await button(phone, /Critical Open.*Pole 1 · Crossarm/).click()
   await expect(phone.getByRole('button', { name: /^Found photo \d\. Upload pending/ })).toHaveCount(2)

@@ -22,3 +22,9 @@ export function openTab(page: Page, name: 'Inspect' | 'Lines' | 'Map' | 'Profile
 export function syncNow(page: Page) {
   return page.evaluate(() => void dispatchEvent(new Event('online')))
 }
+
+/** Starts the app again with no connection. Chromium lets a page that is being left back on line, so it is cut off first. */
+export async function reopenOffline(page: Page, address = page.url()) {
+  await page.evaluate(() => void (window.fetch = () => new Promise(() => undefined)))
+  await page.goto(address)
+}
