@@ -1,5 +1,7 @@
-import type { Assets } from './readAssets'
-import { quote } from './table'
+import type { Columns } from '@pli/domain/imports'
+
+import { cellsOf } from './chooseColumns'
+import { quote, type Table } from './table'
 
 const ACCENTED = '[ÁÄÅÉÓÖÚÜßàáäåéíóôöúü]'
 
@@ -18,11 +20,14 @@ const UNAMBIGUOUS = new RegExp(
   'g'
 )
 
+/** What the ß, õ and accented capitals of an MS-DOS file turn into: Straáe, Camäes, LÖNEA, LEàN. */
+const FROM_DOS = /[aeiou]á|äe|[A-Z]Ö|(^| |[A-Z]{2})[àåé]|[àåé][A-Z]/
+
 /** For text whose encoding is a guess: the question, if a name that would be saved depends on that guess. */
-export function checkSpelling({ lines, substations }: Assets): string | undefined {
-  const points = [...lines.flatMap(line => line.poles), ...substations]
-  const names = [...lines.map(line => line.name ?? ''), ...points.map(([label]) => label)]
-  const doubtful = names.find(name => name.replace(UNAMBIGUOUS, '') !== '')
+export function checkSpelling(table: Table, { line, name, number }: Columns): string | undefined {
+  const assets = { ...table, rows: table.rows.filter(row => !row.fault) }
+  const texts = [line, name, number].flatMap(header => (header ? cellsOf(assets, header) : []))
+  const doubtful = texts.find(text => text.replace(UNAMBIGUOUS, '') !== '' || FROM_DOS.test(text))
 
   return (
     doubtful &&

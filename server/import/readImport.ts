@@ -73,7 +73,8 @@ export async function readImport(bytes: Buffer, choices: ImportChoices): Promise
     ...outline,
     lines: assets.lines,
     notes: [...notes, ...assets.notes],
-    obstacle: (isLegacyText && !choices.encoding && checkSpelling(assets)) || findObstacle(table, columns, assets),
+    obstacle:
+      (isLegacyText && !choices.encoding && checkSpelling(table, columns)) || findObstacle(table, columns, assets),
     problemCount: problems.length,
     problems: problems.slice(0, IMPORT_LIMITS.listedProblems),
     substations: assets.substations

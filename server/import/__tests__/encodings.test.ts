@@ -6,7 +6,7 @@ import { readImport } from '../readImport'
 
 const NAMES: Record<Encoding, string[]> = {
   big5: ['台北一線', '龍潭輸電線'],
-  cp850: ['Süd', 'Málaga', 'Línea Peñón', 'Mühlhausen-Göttingen'],
+  cp850: ['Süd', 'Málaga', 'Línea Peñón', 'Mühlhausen-Göttingen', 'Großenhain', 'Camões', 'LÍNEA 1', 'LEÓN', 'Úbeda'],
   cp949: ['서울송전선', '신안성'],
   gbk: ['北京一线', '华东输电线'],
   macintosh: ['Süd', 'Línea Peñón', 'Ridge–Valley', 'Ligne Génissiat', 'Ría de Vigo', 'Mataró'],
@@ -36,7 +36,8 @@ test.each(Object.entries(NAMES))(
     for (const name of names) {
       for (const rows of [1, 5, 130]) {
         const { isLegacyText, lines, obstacle } = await read(name, savedAs, rows)
-        if (obstacle) expect(isLegacyText, `${name}: ${obstacle}`).toBe(true)
+        if (obstacle)
+          expect([isLegacyText, obstacle], name).toEqual([true, expect.stringContaining('Choose the encoding')])
         else expect(lines[0].name).toBe(name)
         expect(await read(name, savedAs, rows, savedAs)).toMatchObject({ lines: [{ name }], obstacle: null })
       }
