@@ -4,11 +4,12 @@ import { LIMITS, megabytes } from '../limits'
 import { defineCommand, findLive } from '../rules'
 import { idSchema, nameSchema } from '../schemas'
 
-/** No SVG: it can hold scripts. */
+/** No SVG: it can hold scripts. Some systems call a HEIC file HEIF. */
 export const DOCUMENT_TYPES = [
   'application/pdf',
   'image/gif',
   'image/heic',
+  'image/heif',
   'image/jpeg',
   'image/png',
   'image/tiff',

@@ -24,7 +24,7 @@ export function checkSize(kind: AttachmentKind, bytes: number): void {
 export async function acceptedTypeOf(kind: AttachmentKind, path: string): Promise<string> {
   const { types, wording } = ACCEPTED[kind]
   const found = await fileTypeFromFile(path).catch(() => undefined)
-  // HEIC files carry either of two brands.
+  // HEIC files carry either of two brands, and users know them by one name.
   const type = found?.mime.replace('image/heif', 'image/heic') ?? ''
   if (!types.includes(type)) throw new Refusal('unsupported_type', { message: `This file is not ${wording}.` })
 

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises'
 
 import { PDFDocument } from 'pdf-lib'
 
-import { expect, test } from './support/fixtures'
+import { allowError, expect, test } from './support/fixtures'
 import { addLine, serverRecords } from './support/records'
 import { button, field, shown, syncNow } from './support/screen'
 
@@ -89,4 +89,35 @@ test('check 10: a 2 MB PDF is attached, opened, and opened again offline; 30 MB 
   await expect.poll(() => serverRecords(tlc, 'documents')).toMatchObject([{ deletedAt: expect.any(Number) }])
   await syncNow(truck)
   await expect(shown(truck, 'This document is not here')).toBeVisible()
+})
+
+test('a file that is no PDF says so after one try, and leaves nothing behind when deleted or given up', async ({
+  openApp,
+  server
+}) => {
+  const tlc = await server.createCompany()
+  const page = await openApp(tlc, { path: `/line/${(await addLine(tlc, 'Ridge')).lineId}` })
+  allowError(page, /status of 415.*\/documents/)
+  const uploads = []
+  page.on('request', request => request.url().includes('/documents?') && uploads.push(request))
+  await openDocuments(page)
+  for (const title of ['Plan', 'Profile']) {
+    await attach(page, `${title}.pdf`, Buffer.from('<html>Sign in to download</html>'))
+    await expect(button(page, new RegExp(`^${title}`))).toContainText(
+      'Upload failed. This file is not a PDF or an image.'
+    )
+  }
+  expect(uploads).toHaveLength(2)
+
+  await button(page, /^Plan/).click()
+  await button(page, 'Edit document').click()
+  await button(page, 'Delete').click()
+  await button(page, 'Delete document').click()
+  await button(page, '1 file could not be sent.').click()
+  await button(page, 'Give up').click()
+  await page.getByRole('dialog').getByRole('button', { name: 'Give up' }).click()
+
+  await expect(shown(page, 'Everything is sent')).toBeVisible()
+  const deleted = { deletedAt: expect.any(Number) }
+  await expect.poll(() => serverRecords(tlc, 'documents')).toMatchObject([deleted, deleted])
 })

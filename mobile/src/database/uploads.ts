@@ -47,6 +47,11 @@ export function openUploads(store: KeyValue, outbox: Outbox, currentEpoch: () =>
     })
   }
 
+  /** A final failure uses up the retries, since they would send the same bytes to the same refusal. */
+  function fail(id: string, message: string, isFinal: boolean): Promise<void> {
+    return save(id, { failures: (isFinal ? RETRY_DELAYS.length : attemptsOf(id).failures) + 1, message })
+  }
+
   /** Undefined for a file that this device does not hold. */
   function stateOf(id: string): 'failed' | 'pending' | 'uploaded' | undefined {
     const entry = outbox.all().find(each => each.attachments.some(file => file.id === id))
@@ -62,7 +67,8 @@ export function openUploads(store: KeyValue, outbox: Outbox, currentEpoch: () =>
 
   return {
     deliveredAt,
-    fail: (id: string, message: string): Promise<void> => save(id, { failures: attemptsOf(id).failures + 1, message }),
+    fail,
+    failureOf: (id: string): string | undefined => attemptsOf(id).message,
     forget: (ids: readonly string[]): Promise<void> => store.remove(ids.map(id => PREFIX + id)),
     reset: (id: string): Promise<void> => save(id, { failures: 0 }),
     settle: (id: string, epoch: string | null, at: number): Promise<void> =>

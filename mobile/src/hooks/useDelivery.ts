@@ -21,6 +21,8 @@ export function useDelivery(recordId: string | undefined): Delivery {
 }
 
 export type UploadState = {
+  /** Why the last attempt failed. */
+  failure: string | undefined
   /** From 0 to 1 while uploading. */
   progress: number | null
   retry: () => Promise<void>
@@ -34,7 +36,10 @@ export function useUpload(kind: AttachmentKind, id: string): UploadState {
   const progress = useSyncStatus(({ transfer }) => (transfer?.id === id ? transfer.fraction : null))
   const isUploaded = !!record?.isUploaded
   const own = useSyncExternalStore(deliveryChanged.subscribe, () => (isUploaded ? 'uploaded' : uploads.stateOf(id)))
+  const failure = useSyncExternalStore(deliveryChanged.subscribe, () =>
+    isUploaded ? undefined : uploads.failureOf(id)
+  )
   const state = progress !== null ? 'uploading' : (own ?? (record ? 'elsewhere' : 'draft'))
 
-  return { progress, retry: () => retryUpload(id), state }
+  return { failure, progress, retry: () => retryUpload(id), state }
 }

@@ -22,17 +22,15 @@ export function createFileSync(
     const waited = workspace.now() - (failedAt.get(id) ?? -Infinity)
 
     // A clock that was set back must not put a retry off for days.
-    return failures === 0 || waited < 0 ? 0 : Math.max(0, RETRY_DELAYS[failures - 1]! - waited)
+    return waited < 0 ? 0 : Math.max(0, (RETRY_DELAYS[failures - 1] ?? 0) - waited)
   }
 
-  /** The server takes a file only once it has the command that names it. */
+  /** The server takes a file only once it has the command that names it. A failed one waits for the user while it is wanted. */
   function ready(): UnsentFile[] {
     return uploads
       .unsent()
-      .filter(
-        ({ entry, hasFailed }) =>
-          !hasFailed && outbox.isAcknowledged(entry) && entry.ack!.counter <= confirmed.settledCursor()
-      )
+      .filter(({ entry }) => outbox.isAcknowledged(entry) && entry.ack!.counter <= confirmed.settledCursor())
+      .filter(file => !file.hasFailed || !isWanted(file))
   }
 
   function isWanted({ id, kind }: UnsentFile): boolean {
@@ -52,7 +50,8 @@ export function createFileSync(
       const isSignedOut = isRefusal(error, 'unauthenticated') || isRefusal(error, 'member_removed')
       if (isSignedOut || (error instanceof Unreachable && !(await transport.isReachable()))) return false
       failedAt.set(id, workspace.now())
-      await uploads.fail(id, error instanceof Unreachable ? 'The upload broke off.' : (error as Error).message)
+      const message = error instanceof Unreachable ? 'The upload broke off.' : (error as Error).message
+      await uploads.fail(id, message, isRefusal(error, 'unsupported_type') || isRefusal(error, 'too_large'))
 
       return true
     }

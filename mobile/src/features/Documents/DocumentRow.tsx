@@ -14,7 +14,7 @@ import { describeFile, extensionOf } from './fileTypes'
 
 const UPLOAD_WORDS: Partial<Record<UploadState['state'], string>> = {
   elsewhere: 'Still uploading from another device',
-  failed: 'Upload failed. Sync status says why.',
+  failed: 'Upload failed',
   pending: 'Upload pending'
 }
 
@@ -22,7 +22,7 @@ type DocumentRowProps = { document: LineDocument }
 
 export function DocumentRow({ document }: DocumentRowProps) {
   const { id, title, uploadedAt } = document
-  const { progress, retry, state } = useUpload('documents', id)
+  const { failure, progress, retry, state } = useUpload('documents', id)
   const { run: retryUpload } = useAction(retry)
   const hasFailed = state === 'failed'
 
@@ -39,6 +39,7 @@ export function DocumentRow({ document }: DocumentRowProps) {
         {state in UPLOAD_WORDS && (
           <Text color={hasFailed ? 'danger' : 'accent'} variant="caption">
             {UPLOAD_WORDS[state]}
+            {hasFailed && `. ${failure}`}
           </Text>
         )}
       </ListRow>

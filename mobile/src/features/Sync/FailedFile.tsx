@@ -3,13 +3,14 @@ import { ButtonRow } from '@components/ButtonRow'
 import { Notice } from '@components/Notice'
 import type { UnsentFile } from '@database/uploads'
 import { useAction } from '@hooks/useAction'
-import { useWorkspace } from '@hooks/useWorkspace'
+import { useCan, useWorkspace } from '@hooks/useWorkspace'
 import { askToConfirm } from '@stores/overlays'
 
 type FailedFileProps = { file: UnsentFile }
 
 export function FailedFile({ file }: FailedFileProps) {
   const workspace = useWorkspace()
+  const canEdit = useCan('editAssets')
   const retry = useAction(() => workspace.retryUpload(file.id))
   const giveUp = useAction(async () => {
     const isSure = await askToConfirm({
@@ -18,11 +19,14 @@ export function FailedFile({ file }: FailedFileProps) {
       message: 'Nobody else will ever see this file, and it will be removed from this device.',
       title: 'Give up on this file?'
     })
-    if (isSure) await workspace.giveUpUpload(file.id)
+    if (!isSure) return
+    // A document with no file would show to everyone as still uploading.
+    if (file.kind === 'documents' && canEdit) await workspace.issue('deleteDocument', { documentId: file.id })
+    await workspace.giveUpUpload(file.id)
   })
 
   return (
-    <Notice icon="alert" kind="danger" message={`Not sent after several tries. ${file.message}`}>
+    <Notice icon="alert" kind="danger" message={`Upload failed. ${file.message}`}>
       <ButtonRow>
         <Button icon="refresh" isWide label="Retry" onPress={retry.run} />
         <Button label="Give up" onPress={giveUp.run} variant="danger" />

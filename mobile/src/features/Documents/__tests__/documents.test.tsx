@@ -96,6 +96,16 @@ it('attaches a file of 25 MB offline and opens it at once, and refuses what is o
   expect(mockDisk.get(previewed())).toBe(25 * MB)
 })
 
+it.each(['image/heic', 'image/heif'])('attaches a HEIC file that the system calls %s', async mimeType => {
+  const { lineId, server } = setUp()
+  await openApp(server, { as: 'tlc', url: `/line/${lineId}` })
+  await press(/Documents/, 'tab')
+  server.isOffline = true
+  await attach('Nameplate.heic', mimeType, 1000)
+
+  expect(screen.getByRole('button', { name: /^Nameplate/ })).toBeTruthy()
+})
+
 it('opens a document again offline, once it has been opened online', async () => {
   const { server, url } = setUp()
   await openApp(server, { as: 'inspector' })
