@@ -60,7 +60,7 @@ export type AssetQuery = { from: Point | null; inspectorId: string | null; text:
 
 /**
  * The lines, and the first poles and substations, that fit a search such as "ridge 41". A pole whose number was typed
- * in full comes first, then the nearest. With no search and no position there is no order, and so no poles.
+ * in full comes first, then substations, then the nearest poles. With no search and no position there are no poles.
  */
 export function findAssets(
   records: LiveRecords,
@@ -81,10 +81,13 @@ export function findAssets(
   if (!from && words.length === 0) return { lines, sites: substations.filter(isLive) }
 
   const poles = inScope.map(line => polesMatching(records.where('poles', 'lineId', line.id), unmatched(line.name)))
-  const exact =
-    words.length === 0 ? [] : poles.map(group => group.filter(pole => words.includes(poleNumberKey(pole.number))))
   const first = (groups: readonly (readonly Site[])[]) =>
     from ? nearestSites(from, groups, MOST_SITES) : groups.flat().filter(isLive).slice(0, MOST_SITES)
+  if (words.length === 0) return { lines, sites: first([substations, ...poles]) }
 
-  return { lines, sites: [...new Set([...first(exact), ...first([substations, ...poles])])].slice(0, MOST_SITES) }
+  const exact = poles.map(group => group.filter(pole => words.includes(poleNumberKey(pole.number))))
+  // Lines are named after their substations, so their poles would crowd out the one that is searched for.
+  const sites = new Set([exact, [substations], poles].flatMap(first))
+
+  return { lines, sites: [...sites].slice(0, MOST_SITES) }
 }
