@@ -1,3 +1,5 @@
+import { devices } from '@playwright/test'
+
 import { sampleTerritory } from '../../server/sample/territory'
 import { allowError, expect, test } from './support/fixtures'
 import { expectPinsJoined, renderedOn, renderedPins, tapPin } from './support/map'
@@ -61,8 +63,25 @@ test('a server whose directions are unavailable leaves the map and the straight 
 
   await expect(shown(page, 'Directions unavailable offline')).toBeVisible()
   await expect(shown(page, '2.2 km N')).toBeVisible()
-  await button(page, 'Open in navigation app').click()
-  await expect(shown(page, 'No navigation app was found.')).toBeVisible()
+})
+
+test("a phone's browser hands the pole to its navigation app, and a computer with none copies it", async ({
+  openApp,
+  server
+}) => {
+  const tlc = await server.createCompany()
+  const { poleIds } = await addLine(tlc, 'Hill', [{ number: '1', place: { lat: 50.25, lon: 11.5 } }])
+  const path = `/directions?assetType=pole&assetId=${poleIds[0]}`
+
+  const phone = await openApp(tlc, { path, userAgent: devices['Pixel 7'].userAgent })
+  await phone.evaluate(() => void (window.open = address => (window.opened = address)))
+  await button(phone, 'Open in navigation app').click()
+  await expect.poll(() => phone.evaluate(() => window.opened)).toMatch(/^geo:.*50\.250*,11\.5/)
+
+  const desk = await openApp(tlc, { path, userAgent: devices['Desktop Edge'].userAgent })
+  await button(desk, 'Copy coordinates').click()
+  await expect(shown(desk, /^Copied 50\.250*,11\.5/)).toBeVisible()
+  await expect(button(desk, 'Open in navigation app')).toHaveCount(0)
 })
 
 test('a small map leaves the wheel to its page, and zooms with Ctrl held', async ({ openApp, server }) => {

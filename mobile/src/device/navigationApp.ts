@@ -3,7 +3,9 @@ import { navigationLink } from '@utils/navigationLinks'
 import { openURL } from 'expo-linking'
 import { Platform } from 'react-native'
 
-/** Rejects if the device has no navigation app. */
+export const HAS_NAVIGATION_APP: boolean = true
+
+/** Rejects if its user has removed the navigation app. */
 export async function openNavigationApp(to: Point): Promise<void> {
   await openURL(navigationLink(to, Platform.OS === 'ios'))
 }

@@ -2,7 +2,7 @@ import { Button } from '@components/Button'
 import { ButtonRow } from '@components/ButtonRow'
 import { Failure } from '@components/Failure'
 import { Tile } from '@components/Tile'
-import { openNavigationApp } from '@device/navigationApp'
+import { HAS_NAVIGATION_APP, openNavigationApp } from '@device/navigationApp'
 import { useAction } from '@hooks/useAction'
 import type { Point } from '@pli/domain/geo'
 import { showToast } from '@stores/overlays'
@@ -19,6 +19,8 @@ export function HandOff({ to }: HandOffProps) {
     if (await setStringAsync(pair)) showToast(`Copied ${pair}`)
     else showToast(`Could not copy ${pair}`, 'danger')
   })
+
+  if (!HAS_NAVIGATION_APP) return <Button icon="copy" label="Copy coordinates" onPress={copy} />
 
   return (
     <>
