@@ -142,6 +142,25 @@ test('a list behind another screen mounts few rows, however many arrive', async 
   expect(await page.getByText(/^Spur \d+$/).count()).toBeLessThan(40)
 })
 
+test('the Tab key follows a list from top to bottom, also after a search has recycled its rows', async ({
+  openApp,
+  server
+}) => {
+  const tlc = await server.createCompany()
+  const names = ['Ash', 'Birch', 'Cedar', 'Dogwood']
+  for (const name of names) await addLine(tlc, name)
+  const page = await openApp(tlc, { ...DESK, path: '/lines' })
+  await field(page, 'Search lines').fill('Dogwood')
+  await expect(button(page, /^Ash/)).toBeHidden()
+  await field(page, 'Search lines').fill('')
+
+  await button(page, /^Ash/).focus()
+  for (const name of names.slice(1)) {
+    await page.keyboard.press('Tab')
+    await expect(button(page, new RegExp(`^${name}`))).toBeFocused()
+  }
+})
+
 test('the rail stays beside every screen at a desk, and asks before it drops typed text', async ({
   openApp,
   server

@@ -10,8 +10,8 @@ const DRAW_DISTANCE = 250
 const NO_ANCHOR = { disabled: true }
 
 /** A browser reports a row's size late, and FlashList throws if the row has left the list by then. */
-function Cell({ children, onLayout, ref, style }: ViewProps & { ref?: Ref<View> }) {
-  const rowRef = useRowRef(ref)
+function Cell({ children, index, onLayout, ref, style }: ViewProps & { index: number; ref?: Ref<View> }) {
+  const rowRef = useRowRef(ref, index)
   const current = useRef(onLayout)
   useLayoutEffect(() => {
     current.current = onLayout
