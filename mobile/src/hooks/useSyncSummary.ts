@@ -20,7 +20,7 @@ function countOf(changes: number, files: number): string {
 function summarise(status: SyncStatus): SyncSummary {
   const stuck = countOf(status.refusedChanges, status.failedFiles)
   const waiting = countOf(status.waitingChanges, status.waitingFiles)
-  const saved = waiting && ` ${waiting} pending on this device.`
+  const saved = waiting && ` ${waiting} pending.`
   if (stuck) return { icon: 'alert', isNotable: true, kind: 'danger', message: `${stuck} could not be sent.${saved}` }
   if (status.failure) return { icon: 'alert', isNotable: true, kind: 'danger', message: `Sync failed.${saved}` }
   if (status.isOffline) {

@@ -11,7 +11,7 @@ import { UPLOAD_LOOKS } from './uploadLooks'
 import { usePhotoUri } from './usePhotoUri'
 
 type PhotoThumbnailProps = {
-  /** Loads the full photo, and has room to say its upload state in full. */
+  /** Loads the full photo, and has room to say why there is none yet. */
   isLarge?: boolean
   label?: string
   onPress?: () => void
@@ -62,7 +62,7 @@ export function PhotoThumbnail({
             style={[styles.word, { color: look.text }]}
             variant="caption"
           >
-            {isLarge ? look.message : look.word}
+            {isLarge && !uri ? look.message : look.word}
           </Text>
           {progress !== null && <ProgressBar fraction={progress} label="Upload" />}
         </View>

@@ -26,7 +26,7 @@ export function EmptyMap({ isLoading }: EmptyMapProps) {
         </View>
         {canEdit && !isLoading && (
           <ButtonRow>
-            <Button label="Import" onPress={() => router.push('/import-assets')} variant="secondary" />
+            <Button icon="upload" label="Import" onPress={() => router.push('/import-assets')} variant="secondary" />
             <Button icon="add" isWide label="Add line" onPress={() => router.push('/line/new')} />
           </ButtonRow>
         )}

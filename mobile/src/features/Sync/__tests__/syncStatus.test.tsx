@@ -15,7 +15,7 @@ test('a pole saved offline waits, is refused for its number, and is corrected fr
   server.isOffline = true
   await happen(() => workspace().issue('addPoles', input))
   await syncNow()
-  expect(screen.getByText('Offline. 1 change pending on this device.')).toBeOnTheScreen()
+  expect(screen.getByText('Offline. 1 change pending.')).toBeOnTheScreen()
   expect(screen.getByText('Add pole 1 to Quarry')).toBeOnTheScreen()
 
   server.run(tlc, 'addPoles', input)
