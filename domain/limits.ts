@@ -2,7 +2,7 @@ const MB = 1024 * 1024
 
 /** Limits that the app and the server both enforce. The app splits its own work to stay under them. */
 export const LIMITS = {
-  commandsPerSync: 1000,
+  commandsPerSync: 2500,
   documentBytes: 25 * MB,
   dueDays: 3650,
   hazardsPerInspection: 20,
