@@ -142,6 +142,24 @@ test('a list behind another screen mounts few rows, however many arrive', async 
   expect(await page.getByText(/^Spur \d+$/).count()).toBeLessThan(40)
 })
 
+test('a long list in a sheet mounts few rows, also before the sheet is measured', async ({ openApp, server }) => {
+  const tlc = await server.createCompany()
+  const poles = Array.from({ length: 300 }, (_, at) => ({
+    number: `${at + 1}`,
+    place: { lat: 50 + at / 1e3, lon: 11 }
+  }))
+  const page = await openApp(tlc, { path: `/pole/new?lineId=${(await addLine(tlc, 'Ridge', poles)).lineId}` })
+  await button(page, /^Order on the line/).waitFor()
+  await page.evaluate(() => {
+    const count = () => (window.most = Math.max(window.most ?? 0, document.querySelectorAll('[role="radio"]').length))
+    new MutationObserver(count).observe(document.body, { childList: true, subtree: true })
+  })
+  await button(page, /^Order on the line/).click()
+  await page.getByRole('radio', { name: 'First' }).click()
+
+  expect(await page.evaluate(() => window.most)).toBeLessThan(40)
+})
+
 test('the Tab key follows a list from top to bottom, also after a search has recycled its rows', async ({
   openApp,
   server

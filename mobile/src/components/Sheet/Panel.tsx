@@ -2,7 +2,7 @@ import { colors, sizes, space } from '@constants/theme'
 import BottomSheet, { BottomSheetView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet'
 import { ToneContext } from '@hooks/useTone'
 import { useState, type ReactNode } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Footer } from '../Screen/Footer'
 import { Text } from '../Text'
@@ -50,8 +50,9 @@ export function Panel({
   subtitle,
   title
 }: PanelProps & { bottomInset?: number }) {
-  const [room, setRoom] = useState<number>()
-  const tallest = room && room * TALLEST
+  // With no height until it is measured, a long list within would mount every row.
+  const [room, setRoom] = useState(useWindowDimensions().height)
+  const tallest = room * TALLEST
 
   return (
     <View onLayout={event => setRoom(event.nativeEvent.layout.height)} style={styles.layer}>
