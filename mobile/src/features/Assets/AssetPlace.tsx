@@ -15,7 +15,7 @@ import { StyleSheet } from 'react-native'
 const MAP_HEIGHT = 160
 const NO_ADDRESS = {
   loading: 'Looking up the address…',
-  none: 'No named road nearby',
+  none: 'No address found',
   offline: 'Address unavailable offline'
 }
 

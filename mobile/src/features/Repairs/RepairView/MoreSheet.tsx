@@ -61,9 +61,10 @@ export function MoreSheet({ answer, filter, onChange, onClose, onExport }: MoreS
         <>
           <ListRow icon="chart" onPress={() => setPage('backlog')} subtitle="By age and severity" title="Backlog" />
           <ListRow
+            disabled={answer.repairs.length === 0}
             icon="download"
             onPress={onExport}
-            subtitle={`The ${formatCount(answer.repairs.length, 'repair')} in this list`}
+            subtitle={`${formatCount(answer.repairs.length, 'repair')} in this list`}
             title="Export as CSV"
           />
           <ListRow icon="calendar" onPress={() => setPage('days')} subtitle="Sets due dates" title="Days to repair" />
