@@ -2,7 +2,7 @@ import { Text } from '@components/Text'
 import { Tile } from '@components/Tile'
 import { space } from '@constants/theme'
 import type { Point } from '@pli/domain/geo'
-import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react'
+import { useImperativeHandle, useMemo, useState, type ReactNode, type Ref } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { describePins } from './describePins'
@@ -46,6 +46,7 @@ export function MapCanvas(props: MapCanvasProps) {
   const { centreOn, frame, reveal, setViewpoint, target, viewpoint, zoomBy } = useCamera(props, size)
   const toDraw = usePinsToDraw(pins, viewpoint, size)
   const drawings = useDrawings(props, toDraw)
+  const summary = useMemo(() => describePins(toDraw.inView), [toDraw.inView])
   const tiles = useBaseTiles()
   useImperativeHandle(ref, () => ({ centreOn, frame, reveal }))
 
@@ -72,7 +73,7 @@ export function MapCanvas(props: MapCanvasProps) {
       />
       <View
         accessible
-        aria-label={pins.length > 0 ? `${label}. ${describePins(toDraw.inView)}` : label}
+        aria-label={pins.length > 0 ? `${label}. ${summary}` : label}
         role="img"
         style={styles.summary}
       />

@@ -44,7 +44,11 @@ export function useCamera(content: Framing & MapContent, size: Size) {
   return {
     centreOn: (centre: Point) => goTo({ centre, zoom: Math.max(viewpoint.zoom, CLOSE_ZOOM) }),
     frame: (points: readonly Point[]) => goTo(viewpointOver(points, size) ?? viewpoint),
-    reveal: (point: Point) => goTo(viewpointRevealing(point, viewpoint, size)),
+    reveal: (point: Point) => {
+      const panned = viewpointRevealing(point, viewpoint, size)
+      // The viewpoint follows when the glide ends, so that a sheet does not wait for a pass over every pin.
+      if (panned) setTarget({ ...panned, durationMs: GLIDE_MS })
+    },
     setViewpoint,
     target,
     viewpoint,

@@ -62,12 +62,13 @@ export function viewpointOver(points: readonly Point[], size: Size): Viewpoint |
   }
 }
 
-/** Pans just enough to bring a point into the upper part of the map, which a sheet leaves clear. */
-export function viewpointRevealing(point: Point, { centre, zoom }: Viewpoint, size: Size): Viewpoint {
+/** Pans just enough to bring a point into the upper part of the map, which a sheet leaves clear. Undefined if it is there. */
+export function viewpointRevealing(point: Point, { centre, zoom }: Viewpoint, size: Size): Viewpoint | undefined {
   const covered = Math.min(SHEET.height, size.height * SHEET.share)
   const lowest = toY(centre.lat) + (size.height / 2 - covered) / pixelsAround(zoom)
+  const hiddenBy = toY(point.lat) - lowest
 
-  return { centre: { lat: toLat(toY(centre.lat) + Math.max(0, toY(point.lat) - lowest)), lon: centre.lon }, zoom }
+  return hiddenBy > 0 ? { centre: { lat: toLat(toY(centre.lat) + hiddenBy), lon: centre.lon }, zoom } : undefined
 }
 
 export function pointsInView<T extends Point>(points: readonly T[], { centre, zoom }: Viewpoint, size: Size): T[] {
@@ -87,8 +88,9 @@ export function pinUnderFinger(pins: readonly MapPin[], touch: Point, zoom: numb
     Math.hypot(degreesEast(touch.lon, lon) / 360, toY(lat) - toY(touch.lat)) * pixelsAround(zoom) -
     (RATINGS.indexOf(rating) + Number(!!isSubstation)) * PULL_PER_RANK
   const covered = pointsInView(pins, { centre: touch, zoom }, { height: 2 * REACH, width: 2 * REACH })
+  const gaps = covered.map(gap)
 
-  return covered.sort((a, b) => gap(a) - gap(b))[0]
+  return covered[gaps.indexOf(gaps.reduce((least, each) => Math.min(least, each), Infinity))]
 }
 
 /** How many pixels a distance spans at zoom 0. */

@@ -25,7 +25,7 @@ describe('framing', () => {
   it('pans only for a pin that a sheet would cover', () => {
     const viewpoint = { centre: { lat: 50, lon: 11 }, zoom: 14 }
 
-    expect(viewpointRevealing({ lat: 50.005, lon: 11 }, viewpoint, PHONE).centre.lat).toBeCloseTo(50, 9)
+    expect(viewpointRevealing({ lat: 50.005, lon: 11 }, viewpoint, PHONE)).toBeUndefined()
     expect(viewpointRevealing({ lat: 49.995, lon: 11 }, viewpoint, PHONE).centre.lat).toBeLessThan(49.995)
   })
 })
