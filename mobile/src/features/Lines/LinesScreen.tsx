@@ -9,6 +9,7 @@ import { SearchField } from '@components/SearchField'
 import { SyncBanner } from '@components/SyncBanner'
 import { Tile } from '@components/Tile'
 import { useAllRecords, useIsLoaded } from '@hooks/useRecords'
+import { useSystemBack } from '@hooks/useSystemBack'
 import { useCan, useMe } from '@hooks/useWorkspace'
 import { LIMITS } from '@pli/domain/limits'
 import type { Line, Substation } from '@pli/domain/records'
@@ -47,6 +48,7 @@ export function LinesScreen() {
     { count: lines.length, label: 'All lines', value: 'lines' },
     { count: substations.length, label: 'Substations', value: 'substations' }
   ]
+  useSystemBack(!!selected, () => setTicked(undefined))
 
   function toggle(id: string): void {
     const current = selected ?? []

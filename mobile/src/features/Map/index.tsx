@@ -6,6 +6,7 @@ import { sizes, space } from '@constants/theme'
 import { usePosition } from '@hooks/usePosition'
 import { useIsLoaded } from '@hooks/useRecords'
 import { useSyncSummary } from '@hooks/useSyncSummary'
+import { useSystemBack } from '@hooks/useSystemBack'
 import { useTrail } from '@hooks/useTrail'
 import { useIsFocused } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
@@ -34,6 +35,7 @@ export function MapScreen({ chip }: MapScreenProps) {
   const trail = useTrail()
   const [selectedId, setSelectedId] = useState<string | null>(null)
   const selected = useMemo(() => (selectedId ? pins.find(pin => pin.id === selectedId) : undefined), [pins, selectedId])
+  useSystemBack(!!selected, () => setSelectedId(null))
 
   function select(id: string): void {
     setSelectedId(id)

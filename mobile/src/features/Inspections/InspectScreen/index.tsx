@@ -13,6 +13,7 @@ import { useLocalValue } from '@hooks/useLocalValue'
 import { useNow } from '@hooks/useNow'
 import { useSteadyPosition } from '@hooks/usePosition'
 import { useAllRecords, useDerived, useIsLoaded } from '@hooks/useRecords'
+import { useSystemBack } from '@hooks/useSystemBack'
 import { useMe } from '@hooks/useWorkspace'
 import { isLive } from '@pli/domain/records'
 import { useCallback, useDeferredValue, useState } from 'react'
@@ -47,6 +48,7 @@ export function InspectScreen() {
   const found = useDerived(['lines', 'poles', 'substations'], select)
   const draftItems = drafts.map((draft, index): Item => ({ draft, id: `draft-${index}`, type: 'draft' }))
   const items = openLine || text ? found : [...headed('Not saved yet', draftItems), ...found]
+  useSystemBack(!!openLine, () => setLineId(undefined))
 
   function renderItem({ item }: { item: Item }) {
     if (item.type === 'heading') return <Section title={item.title} />

@@ -4,6 +4,7 @@ import type { LiveRecords } from '@database/liveRecords'
 import { pathOfLine } from '@database/queries/places'
 import { usePosition, useSteadyPosition } from '@hooks/usePosition'
 import { useDerived } from '@hooks/useRecords'
+import { useSystemBack } from '@hooks/useSystemBack'
 import { assetLabel } from '@pli/domain/labels'
 import { isLive, type Repair } from '@pli/domain/records'
 import { formatCount } from '@utils/formatCount'
@@ -39,6 +40,7 @@ export function RepairsMap({ filterKey, repairs, ...row }: RepairsMapProps) {
   )
   const chosen = pins.find(pin => pin.repairs.some(repair => repair.assetId === assetId))
   const here = chosen?.repairs ?? []
+  useSystemBack(!!chosen, () => setAssetId(null))
 
   return (
     <MapCanvas
