@@ -125,6 +125,20 @@ test.each([
   expect((await truth()).repairs.map(repair => repair.note)).toEqual([stored, stored])
 })
 
+test('work that is acknowledged as a first copy begins stays on screen until its page arrives', async () => {
+  const id = await inspect()
+  inspector.disk.store('records').clear()
+  await inspector.launch()
+  inspector.network = (deliver, name) => (name === 'fetchPage' ? Promise.reject(new Unreachable()) : deliver())
+  await expect(inspector.sync()).rejects.toThrow(Unreachable)
+
+  expect(inspector.workspace.outbox.waiting()).toEqual([])
+  expect(inspector.workspace.records.where('findings', 'inspectionId', id)).toHaveLength(6)
+  inspector.network = online
+  await inspector.sync()
+  checkAgreement(inspector, await truth())
+})
+
 describe('a photo that does not arrive', () => {
   const failUploads = error => (deliver, name) => (name === 'upload' ? Promise.reject(error) : deliver())
 

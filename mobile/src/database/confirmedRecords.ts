@@ -93,7 +93,7 @@ export function openConfirmedRecords(store: KeyValue, newId: () => string) {
     isLoaded: (kind: Kind): boolean => !!shown()?.manifest.missingPages.every(page => page.kind !== kind),
     needsCopy: (): boolean => !current || current.isDamaged(),
     /** Every record that a command up to this counter value wrote is here. */
-    settledCursor: (): number => shown()?.settledCursor() ?? 0,
+    settledCursor: (): number => current?.settledCursor() ?? 0,
     async tidy(): Promise<void> {
       const copy = current
       if (copy?.hasLongLog()) await copy.foldLog(() => save('current', copy.manifest))
