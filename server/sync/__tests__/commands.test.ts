@@ -168,7 +168,7 @@ test("a server rule is undone with its caller's transaction", async () => {
 test('a request past a limit is refused whole, naming the limit', async () => {
   const many = Array.from({ length: LIMITS.commandsPerSync + 1 }, () => newLine())
 
-  await expect(tlc.sync(many)).rejects.toThrow('1000 commands')
+  await expect(tlc.sync(many)).rejects.toThrow('2500 commands')
   await expect(tlc.sync([newLine('x'.repeat(LIMITS.syncBytes))])).rejects.toThrow('4 MB')
   expect((await takeCopy(tlc)).lines).toBeUndefined()
 })
