@@ -12,6 +12,8 @@ export default defineConfig({
   },
   test: {
     hookTimeout: 120_000,
+    // The default leaves one core idle, which is half of a small machine.
+    maxWorkers: '100%',
     projects: [
       { extends: true, test: { include: ['{domain,server,tests/sim}/**/*.test.ts'], name: 'unit' } },
       { extends: true, test: { include: ['tests/operation/**/*.test.ts'], name: 'operation' } },

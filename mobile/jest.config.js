@@ -28,4 +28,4 @@ function project(platform) {
   }
 }
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 }
+module.exports = { maxWorkers: '100%', projects: ['ios', 'android'].map(project), testTimeout: 120_000 }

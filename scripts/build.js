@@ -1,4 +1,5 @@
 import { copyFileSync, rmSync } from 'node:fs'
+import { availableParallelism } from 'node:os'
 import { join } from 'node:path'
 
 import { build } from 'esbuild'
@@ -7,6 +8,8 @@ import { refresh, ROOT, run } from './run.js'
 import { writeServiceWorker } from './serviceWorker.js'
 
 const MOBILE = join(ROOT, 'mobile')
+/** Left alone, Metro uses one core of two. */
+const EXPORT = `npx expo export --max-workers ${Math.min(availableParallelism(), 8)}`
 
 function buildWeb() {
   const sources = [
@@ -23,7 +26,7 @@ function buildWeb() {
   return refresh(
     { folder: 'dist/web', sources, title: 'Building the web app. The first time takes a minute or two.' },
     async () => {
-      run('npx expo export --platform web --output-dir ../dist/web', { cwd: MOBILE, isQuiet: true })
+      run(`${EXPORT} --platform web --output-dir ../dist/web`, { cwd: MOBILE, isQuiet: true })
       copyFileSync(
         join(ROOT, 'node_modules/maplibre-gl/dist/maplibre-gl-worker.mjs'),
         join(ROOT, 'dist/web/maplibre-gl-worker.mjs')
@@ -58,7 +61,7 @@ function buildServer() {
 
 /** Hermes bytecode for both phones. Nothing installs it: it shows that the app compiles for them. */
 function buildPhones() {
-  run('npx expo export --platform ios --platform android --output-dir ../dist/phones', { cwd: MOBILE })
+  run(`${EXPORT} --platform ios --platform android --output-dir ../dist/phones`, { cwd: MOBILE })
 }
 
 const TARGETS = { phones: buildPhones, server: buildServer, web: buildWeb }
