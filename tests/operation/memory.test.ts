@@ -30,7 +30,7 @@ async function expectRefused(user, commands) {
 }
 
 test.each([
-  ['a million commands', user => expect(user.sync([], { commands: blanks() })).rejects.toThrow('1000 commands')],
+  ['a million commands', user => expect(user.sync([], { commands: blanks() })).rejects.toThrow('2500 commands')],
   ['a million poles', (user, line) => expectRefused(user, [command('addPoles', { lineId: line.id, poles: blanks() })])],
   [
     'a million findings',
