@@ -5,7 +5,7 @@ export default defineConfig({
   resolve: {
     alias: [
       {
-        find: /^@(api|constants|database|features|sync|utils)\//,
+        find: /^@(api|constants|database|features|modules|sync|utils)\//,
         replacement: `${resolve(import.meta.dirname, 'mobile/src')}/$1/`
       }
     ]

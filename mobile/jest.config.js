@@ -13,7 +13,7 @@ function project(platform) {
     displayName: platform,
     moduleNameMapper: {
       ...Object.fromEntries(Object.entries(FAKES).map(([name, file]) => [`^${name}$`, `<rootDir>/jest/${file}.ts`])),
-      '^@(api|components|constants|database|device|features|hooks|stores|sync|utils)/(.*)$': '<rootDir>/src/$1/$2',
+      '^@(api|components|constants|database|device|features|hooks|modules|sync|utils)/(.*)$': '<rootDir>/src/$1/$2',
       '^@assets/(.*)$': '<rootDir>/assets/$1'
     },
     preset: `jest-expo/${platform}`,

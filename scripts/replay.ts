@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs'
 import { resolve } from 'node:path'
 
-import type { Fix } from '@pli/domain/geo'
-import { replayTrace } from '@pli/domain/tracking/replay'
+import type { Fix } from '@pli/domain/location/geo'
+import { replayTrace } from '@pli/domain/location/replay'
 import Papa from 'papaparse'
 
 const COLUMNS = ['t_ms', 'lat', 'lon', 'accuracy_m']

@@ -1,12 +1,12 @@
 import { expect } from 'vitest'
 
-import { assetRefOf } from '../assets'
-import { CHECKLISTS } from '../checklists'
-import { parseInput, runCommand } from '../commands/index'
-import { createOverlay } from '../overlay'
+import { assetRefOf } from '../assets/assetRef'
+import { CHECKLISTS } from '../inspections/checklists'
+import { ROLES } from '../members/rights'
 import { moveOn } from '../repairs/moves'
-import { ROLES } from '../rights'
-import { runRule } from '../rules'
+import { parseInput, runCommand } from '../sync/commands'
+import { createOverlay } from '../sync/overlay'
+import { runRule } from '../sync/rules'
 
 export const PLACE = { lat: 40, lon: -77 }
 
@@ -39,7 +39,7 @@ export function foundCompany() {
   }
 
   const run = (actorId, type, input, overrides = {}) =>
-    step(actorId, overrides, circumstances => runCommand(type, parseInput(type, input), circumstances))
+    step(actorId, overrides, setup => runCommand(type, parseInput(type, input), setup))
   const addLine = name =>
     run('tlc', 'createLine', { endSubstationId: null, inspectorIds: [], name, startSubstationId: null, voltageKv: 138 })
   const lineId = addLine('Ridge')
@@ -61,7 +61,7 @@ export function foundCompany() {
     openRepair: () => `${run('inspector', 'submitInspection', inspection({ structure: 'critical' }))}-0r`,
     poleIds,
     records,
-    rule: body => step('tlc', {}, circumstances => runRule(circumstances, body)),
+    rule: body => step('tlc', {}, setup => runRule(setup, body)),
     run
   }
 }

@@ -1,5 +1,5 @@
-import type { AssetRef } from '../records'
-import type { Context } from '../rules'
+import type { AssetRef } from '../assets/records'
+import type { Context } from '../sync/rules'
 
 /** Keeps repairs in step with an asset that was renamed or moved, since crews navigate by the repair. */
 export function followAsset(

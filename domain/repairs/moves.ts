@@ -1,10 +1,10 @@
 import * as z from 'zod'
 
-import { Refusal } from '../errors'
+import { Refusal } from '../api/errors'
 import { eventIdOf } from '../ids'
-import type { Repair, RepairEvent } from '../records'
-import { findRecord, type Context } from '../rules'
 import { idSchema, rootIdSchema } from '../schemas'
+import { findRecord, type Context } from '../sync/rules'
+import type { Repair, RepairEvent } from './records'
 
 /** A repair, and the assignment or attempt that the author saw. */
 export const moveSchema = z.object({ repairId: idSchema, turnId: rootIdSchema.nullable() })

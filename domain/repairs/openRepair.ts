@@ -1,7 +1,8 @@
+import type { AssetRef } from '../assets/records'
 import { repairIdOf } from '../ids'
-import type { AssetRef, Repair } from '../records'
-import type { Context } from '../rules'
+import type { Context } from '../sync/rules'
 import { DAY } from '../time'
+import type { Repair } from './records'
 
 export const DEFAULT_DUE_DAYS = { criticalDays: 1, majorDays: 30 }
 

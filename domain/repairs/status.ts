@@ -1,6 +1,7 @@
-import type { Member, Repair } from '../records'
-import { can } from '../rights'
+import type { Member } from '../members/records'
+import { can } from '../members/rights'
 import { DAY } from '../time'
+import type { Repair } from './records'
 
 const UNASSIGNED_ALERT_AFTER = DAY
 

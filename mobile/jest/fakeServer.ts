@@ -1,9 +1,9 @@
 import { newId } from '@device/randomId'
-import { parseInput, runCommand } from '@pli/domain/commands/index'
-import { Refusal } from '@pli/domain/errors'
+import { Refusal } from '@pli/domain/api/errors'
 import { ID_ALPHABET } from '@pli/domain/ids'
 import { DEFAULT_DUE_DAYS } from '@pli/domain/repairs/openRepair'
-import { KINDS, toTable } from '@pli/domain/tables'
+import { parseInput, runCommand } from '@pli/domain/sync/commands'
+import { KINDS, toTable } from '@pli/domain/sync/tables'
 
 const NAMES = { contractor: 'Contractor A', inspector: 'Inspector A', lineman: 'Lineman A', tlc: 'Coordinator A' }
 
@@ -38,9 +38,9 @@ export function startFakeServer() {
   /** Runs a command as a member, and gives its id. Throws the rule's refusal. */
   function run(member, type, input, { deviceId = epoch, id = newId(), madeAt = Date.now(), seen = counter } = {}) {
     const actor = records.get('members', member.id)
-    const circumstances = { actor, at: madeAt, clockOffset: 0, commandId: id, companyId, deviceId, records, seen }
+    const setup = { actor, at: madeAt, clockOffset: 0, commandId: id, companyId, deviceId, records, seen }
     const writes = runCommand(type, parseInput(type, input), {
-      ...circumstances,
+      ...setup,
       isReplay: false,
       version: counter + 1
     })

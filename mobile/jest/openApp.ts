@@ -1,11 +1,11 @@
 import { join } from 'node:path'
 
 import { queryClient } from '@api/queryClient'
-import { useOverlays } from '@stores/overlays'
-import { forgetPosition } from '@stores/position'
-import { setServerUrl, startSession, useSession } from '@stores/session'
-import { useSyncStatus } from '@stores/syncStatus'
-import { useWorkspaceState } from '@stores/workspace'
+import { useOverlays } from '@components/Overlays/overlays'
+import { forgetPosition } from '@modules/location/position'
+import { setServerUrl, startSession, useSession } from '@modules/session/session'
+import { useSyncStatus } from '@modules/workspace/syncStatus'
+import { useWorkspaceState } from '@modules/workspace/workspaceState'
 import { cleanup, fireEvent, screen } from '@testing-library/react-native'
 import { renderRouter } from 'expo-router/testing-library'
 

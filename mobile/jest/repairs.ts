@@ -1,4 +1,4 @@
-import { poleRef } from '@pli/domain/assets'
+import { poleRef } from '@pli/domain/assets/assetRef'
 import { childId, hazardIdOf, repairIdOf } from '@pli/domain/ids'
 import { moveOn } from '@pli/domain/repairs/moves'
 

@@ -1,4 +1,4 @@
-import { assetRefOf } from '@pli/domain/assets'
+import { assetRefOf } from '@pli/domain/assets/assetRef'
 import { childId } from '@pli/domain/ids'
 
 /** A 138 kV line that runs north from 50°N 11°E, with a pole each 111 m. Gives its id and its poles' ids. */

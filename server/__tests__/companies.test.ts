@@ -1,4 +1,4 @@
-import { fromTable } from '@pli/domain/tables'
+import { fromTable } from '@pli/domain/sync/tables'
 import { afterAll, beforeAll, describe, expect, it } from 'vitest'
 
 import { newId } from '../database/newId'

@@ -1,12 +1,12 @@
 #!/usr/bin/env node
-import { ENCODINGS } from '@pli/domain/imports'
+import { ENCODINGS } from '@pli/domain/api/imports'
 import { Option, program } from 'commander'
 
 import { description, name, version } from '../../package.json'
 import { readSettings } from '../settings'
 import { addBackupCommands } from './backupCommands'
-import { printDiagnostics } from './printDiagnostics'
 import { previewImport } from './previewImport'
+import { printDiagnostics } from './printDiagnostics'
 import { serve } from './serve'
 
 program

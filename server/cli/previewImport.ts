@@ -9,7 +9,7 @@ import {
   type Columns,
   type Encoding,
   type Preview
-} from '@pli/domain/imports'
+} from '@pli/domain/api/imports'
 import Papa from 'papaparse'
 
 import { readApart } from '../import/readApart'

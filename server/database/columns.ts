@@ -1,5 +1,6 @@
-import type { Kind } from '@pli/domain/records'
-import { FIELDS, type FieldType } from '@pli/domain/tables'
+import type { FieldType } from '@pli/domain/sync/fields'
+import type { Kind } from '@pli/domain/sync/records'
+import { FIELDS } from '@pli/domain/sync/tables'
 
 export type Column = readonly [name: string, type: FieldType]
 

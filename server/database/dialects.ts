@@ -1,4 +1,4 @@
-import type { FieldType } from '@pli/domain/tables'
+import type { FieldType } from '@pli/domain/sync/fields'
 import { PostgresAdapter, sql, type Kysely, type RawBuilder } from 'kysely'
 
 import { POSTGRES_TYPES, SQLITE_TYPES, type ColumnTypes } from './columnTypes'

@@ -1,5 +1,5 @@
-import type { Kind, RecordOf, TextField } from '@pli/domain/records'
-import { fromTable } from '@pli/domain/tables'
+import type { Kind, RecordOf, TextField } from '@pli/domain/sync/records'
+import { fromTable } from '@pli/domain/sync/tables'
 import { sql, type RawBuilder } from 'kysely'
 
 import { storedColumns, type Column } from './columns'

@@ -1,4 +1,4 @@
-import type { Kind, RecordOf } from '@pli/domain/records'
+import type { Kind, RecordOf } from '@pli/domain/sync/records'
 import type { Kysely } from 'kysely'
 
 import type { AccountTables } from './accountTables'

@@ -1,4 +1,4 @@
-import type { FieldType } from '@pli/domain/tables'
+import type { FieldType } from '@pli/domain/sync/fields'
 import { CompiledQuery } from 'kysely'
 
 import type { Column } from './columns'

@@ -1,5 +1,5 @@
 import fastifySwagger from '@fastify/swagger'
-import { reasonBodySchema } from '@pli/domain/protocol'
+import { reasonBodySchema } from '@pli/domain/sync/protocol'
 import { jsonSchemaTransform } from 'fastify-type-provider-zod'
 import * as z from 'zod'
 

@@ -1,5 +1,5 @@
-import { Refusal } from '@pli/domain/errors'
-import { megabytes } from '@pli/domain/limits'
+import { Refusal } from '@pli/domain/api/errors'
+import { megabytes } from '@pli/domain/api/limits'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 
 import { isDiskFull } from '../database/isDiskFull'

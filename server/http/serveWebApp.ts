@@ -3,7 +3,7 @@ import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 
 import fastifyStatic from '@fastify/static'
-import { Refusal } from '@pli/domain/errors'
+import { Refusal } from '@pli/domain/api/errors'
 
 import type { App } from './types'
 

@@ -1,4 +1,4 @@
-import { Refusal } from '@pli/domain/errors'
+import { Refusal } from '@pli/domain/api/errors'
 import type { FastifyRequest } from 'fastify'
 
 /** The reader limits the file's size, so that it can refuse at the first byte too many. */

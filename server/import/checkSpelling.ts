@@ -1,4 +1,4 @@
-import type { Columns } from '@pli/domain/imports'
+import type { Columns } from '@pli/domain/api/imports'
 
 import { cellsOf } from './chooseColumns'
 import { quote, type Table } from './table'

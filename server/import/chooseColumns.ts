@@ -6,7 +6,7 @@ import {
   type ImportChoices,
   type ImportField,
   type ImportKind
-} from '@pli/domain/imports'
+} from '@pli/domain/api/imports'
 
 import { headersFor } from './headers'
 import { quote, type Table } from './table'

@@ -1,4 +1,4 @@
-import type { ImportField } from '@pli/domain/imports'
+import type { ImportField } from '@pli/domain/api/imports'
 import { foldText } from '@pli/domain/text'
 
 const STRUCTURE = '(pole|tower|structure|struct|str|pylon|pylone|mast|support|apoyo|torre|poste)'

@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers'
 
-import { Refusal } from '@pli/domain/errors'
+import { Refusal } from '@pli/domain/api/errors'
 
 import { readImport } from './readImport'
 

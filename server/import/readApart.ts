@@ -3,8 +3,8 @@ import { createRequire } from 'node:module'
 import { extname } from 'node:path'
 import { fileURLToPath, pathToFileURL } from 'node:url'
 
-import { Refusal, type Reason } from '@pli/domain/errors'
-import { checkImportSize, type ImportChoices, type Preview } from '@pli/domain/imports'
+import { Refusal, type Reason } from '@pli/domain/api/errors'
+import { checkImportSize, type ImportChoices, type Preview } from '@pli/domain/api/imports'
 import { SECOND } from '@pli/domain/time'
 
 const HEAP_MB = 768

@@ -1,5 +1,3 @@
-import { poleNumberKey } from '@pli/domain/assets'
-import { isNullIsland } from '@pli/domain/geo'
 import {
   nameKey,
   type Columns,
@@ -7,7 +5,9 @@ import {
   type ImportedPoint,
   type ImportField,
   type Preview
-} from '@pli/domain/imports'
+} from '@pli/domain/api/imports'
+import { poleNumberKey } from '@pli/domain/assets/poleRules'
+import { isNullIsland } from '@pli/domain/location/geo'
 
 import { cellsOf } from './chooseColumns'
 import { readCoordinate, readLabel, readVoltage } from './readCells'

@@ -1,5 +1,7 @@
-import { FIELD_LABELS, type ImportField } from '@pli/domain/imports'
-import { latitudeSchema, longitudeSchema, nameSchema, poleNumberSchema, voltageSchema } from '@pli/domain/schemas'
+import { FIELD_LABELS, type ImportField } from '@pli/domain/api/imports'
+import { poleNumberSchema, voltageSchema } from '@pli/domain/assets/schemas'
+import { latitudeSchema, longitudeSchema } from '@pli/domain/location/schemas'
+import { nameSchema } from '@pli/domain/schemas'
 import type * as z from 'zod'
 
 import { parseCoordinate, parseNumber } from './parseCoordinate'

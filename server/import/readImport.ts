@@ -1,5 +1,5 @@
-import { Refusal } from '@pli/domain/errors'
-import { checkImportSize, IMPORT_LIMITS, type Columns, type ImportChoices, type Preview } from '@pli/domain/imports'
+import { Refusal } from '@pli/domain/api/errors'
+import { checkImportSize, IMPORT_LIMITS, type Columns, type ImportChoices, type Preview } from '@pli/domain/api/imports'
 
 import { checkCoordinates } from './checkCoordinates'
 import { checkSpelling } from './checkSpelling'

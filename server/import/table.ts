@@ -1,5 +1,5 @@
-import { Refusal } from '@pli/domain/errors'
-import { IMPORT_LIMITS } from '@pli/domain/imports'
+import { Refusal } from '@pli/domain/api/errors'
+import { IMPORT_LIMITS } from '@pli/domain/api/imports'
 
 /** Numbered as the user's own program shows it. A fault is what its format found wrong with it. */
 export type Row = { cells: string[]; fault?: string; number: number }

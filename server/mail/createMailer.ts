@@ -1,4 +1,4 @@
-import { CODE_MINUTES } from '@pli/domain/accounts'
+import { CODE_MINUTES } from '@pli/domain/api/accounts'
 import { SECOND } from '@pli/domain/time'
 import { createTransport } from 'nodemailer'
 

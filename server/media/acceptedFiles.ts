@@ -1,7 +1,7 @@
-import { DOCUMENT_TYPES } from '@pli/domain/commands/attachDocument'
-import { Refusal } from '@pli/domain/errors'
-import { LIMITS, megabytes } from '@pli/domain/limits'
-import type { AttachmentKind } from '@pli/domain/records'
+import { Refusal } from '@pli/domain/api/errors'
+import { LIMITS, megabytes } from '@pli/domain/api/limits'
+import { DOCUMENT_TYPES } from '@pli/domain/attachments/commands/attachDocument'
+import type { AttachmentKind } from '@pli/domain/attachments/records'
 import { fileTypeFromFile } from 'file-type/node'
 
 type Accepted = { bytes: number; types: readonly string[]; wording: string }

@@ -1,5 +1,5 @@
-import { Refusal } from '@pli/domain/errors'
-import { LIMITS } from '@pli/domain/limits'
+import { Refusal } from '@pli/domain/api/errors'
+import { LIMITS } from '@pli/domain/api/limits'
 import sharp from 'sharp'
 
 const THUMBNAIL_SIDE = 400

@@ -1,7 +1,7 @@
 import { openAsBlob } from 'node:fs'
 import { Readable } from 'node:stream'
 
-import { Refusal } from '@pli/domain/errors'
+import { Refusal } from '@pli/domain/api/errors'
 import { AwsClient } from 'aws4fetch'
 
 import type { Media } from './types'

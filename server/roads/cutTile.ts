@@ -1,4 +1,4 @@
-import { toLonLat } from '@pli/domain/roads'
+import { toLonLat } from '@pli/domain/api/roads'
 import type { Feature, LineString } from 'geojson'
 import GeoJSONVT from 'geojson-vt'
 import vtPbf from 'vt-pbf'

@@ -1,5 +1,5 @@
-import { distanceM, type Point } from '@pli/domain/geo'
-import type { Directions } from '@pli/domain/roads'
+import type { Directions } from '@pli/domain/api/roads'
+import { distanceM, type Point } from '@pli/domain/location/geo'
 
 /** How much longer than the direct line a drive usually is. */
 const DETOUR = 1.3

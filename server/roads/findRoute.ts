@@ -1,5 +1,5 @@
-import { distanceM, type Point } from '@pli/domain/geo'
-import type { Directions } from '@pli/domain/roads'
+import type { Directions } from '@pli/domain/api/roads'
+import { distanceM, type Point } from '@pli/domain/location/geo'
 
 import { estimateRoute } from './estimateRoute'
 import { nearestRoad, type RoadSpot } from './nearestRoad'

@@ -1,4 +1,4 @@
-import { distanceM, type Point } from '@pli/domain/geo'
+import { distanceM, type Point } from '@pli/domain/location/geo'
 
 import { segmentRules, vertexPoint, type Network } from './network'
 

@@ -1,5 +1,5 @@
-import { distanceM, type Point } from '@pli/domain/geo'
-import { toPoint } from '@pli/domain/roads'
+import { toPoint } from '@pli/domain/api/roads'
+import { distanceM, type Point } from '@pli/domain/location/geo'
 import Flatbush from 'flatbush'
 
 import type { Way } from './readRoads'

@@ -1,6 +1,6 @@
 import { Worker } from 'node:worker_threads'
 
-import { Refusal } from '@pli/domain/errors'
+import { Refusal } from '@pli/domain/api/errors'
 
 import type { Answers, Question } from './roadWorker'
 import type { Atlas, Closable, Guide, RoadSource } from './types'

@@ -1,6 +1,6 @@
 import { open } from 'node:fs/promises'
 
-import type { TileSet } from '@pli/domain/roads'
+import type { TileSet } from '@pli/domain/api/roads'
 import { PMTiles, TileType } from 'pmtiles'
 import * as z from 'zod'
 

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto'
 import { readFileSync, statSync } from 'node:fs'
 
-import { megabytes } from '@pli/domain/limits'
+import { megabytes } from '@pli/domain/api/limits'
 import * as z from 'zod'
 
 import { rulesOf, type RoadRules } from './roadRules'

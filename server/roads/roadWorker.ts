@@ -1,7 +1,7 @@
 import { parentPort, workerData } from 'node:worker_threads'
 
-import type { Point } from '@pli/domain/geo'
-import type { TileSet } from '@pli/domain/roads'
+import type { TileSet } from '@pli/domain/api/roads'
+import type { Point } from '@pli/domain/location/geo'
 
 import { cutTile, LAST_ROAD_ZOOM, ROAD_LAYER } from './cutTile'
 import { findRoute } from './findRoute'

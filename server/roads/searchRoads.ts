@@ -1,4 +1,4 @@
-import { distanceM, type Point } from '@pli/domain/geo'
+import { distanceM, type Point } from '@pli/domain/location/geo'
 import FlatQueue from 'flatqueue'
 
 import type { RoadSpot } from './nearestRoad'
@@ -22,7 +22,7 @@ function arcsThrough(network: Network, { segment, share }: RoadSpot) {
     { arc: 2 * segment + 1, before: 1 - share, isOpen: backward }
   ]
 
-  // Standing at a segment's very end is standing at the junction, whichever way the segment runs.
+  // SyncState at a segment's very end is standing at the junction, whichever way the segment runs.
   return both.map(each => ({
     ...each,
     canArrive: each.isOpen || each.before === 0,

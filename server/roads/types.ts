@@ -1,5 +1,5 @@
-import type { Point } from '@pli/domain/geo'
-import type { Directions, TileSet } from '@pli/domain/roads'
+import type { Directions, TileSet } from '@pli/domain/api/roads'
+import type { Point } from '@pli/domain/location/geo'
 
 export type TileAddress = { x: number; y: number; z: number }
 export type Tile = { bytes: Uint8Array; type: string }

@@ -1,5 +1,5 @@
 import fastifyMultipart from '@fastify/multipart'
-import type { AttachmentKind } from '@pli/domain/records'
+import type { AttachmentKind } from '@pli/domain/attachments/records'
 import { rootIdSchema } from '@pli/domain/schemas'
 import type { FastifyReply } from 'fastify'
 import { fileTypeStream } from 'file-type/node'
@@ -75,7 +75,7 @@ export async function attachmentRoutes(app: App, services: Services): Promise<vo
     async ({ caller, params }, reply) =>
       sendFile(
         reply,
-        await openAttachment(services, caller, { ...params, kind: 'photos', shelf: 'thumbnails' }),
+        await openAttachment(services, caller, { ...params, folder: 'thumbnails', kind: 'photos' }),
         'image/jpeg'
       )
   )

@@ -1,4 +1,4 @@
-import { codeRequestSchema, codeSignInSchema, serverInfoSchema, sessionSchema } from '@pli/domain/accounts'
+import { codeRequestSchema, codeSignInSchema, serverInfoSchema, sessionSchema } from '@pli/domain/api/accounts'
 
 import { NO_CONTENT } from '../http/describeApi'
 import type { App } from '../http/types'

@@ -4,7 +4,7 @@ import {
   memberChangesSchema,
   memberParamsSchema,
   newCompanySchema
-} from '@pli/domain/accounts'
+} from '@pli/domain/api/accounts'
 
 import { NO_CONTENT } from '../http/describeApi'
 import type { App } from '../http/types'

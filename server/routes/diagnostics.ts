@@ -1,4 +1,4 @@
-import { errorReportSchema } from '@pli/domain/diagnostics'
+import { errorReportSchema } from '@pli/domain/api/diagnostics'
 
 import { NO_CONTENT } from '../http/describeApi'
 import type { App } from '../http/types'

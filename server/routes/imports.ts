@@ -1,5 +1,5 @@
-import { Refusal } from '@pli/domain/errors'
-import { IMPORT_LIMITS, importChoicesSchema, previewSchema } from '@pli/domain/imports'
+import { Refusal } from '@pli/domain/api/errors'
+import { IMPORT_LIMITS, importChoicesSchema, previewSchema } from '@pli/domain/api/imports'
 
 import type { App } from '../http/types'
 import { readApart } from '../import/readApart'

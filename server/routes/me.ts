@@ -1,4 +1,4 @@
-import { accountChangesSchema, accountSchema, codeProofSchema } from '@pli/domain/accounts'
+import { accountChangesSchema, accountSchema, codeProofSchema } from '@pli/domain/api/accounts'
 
 import { NO_CONTENT } from '../http/describeApi'
 import type { App } from '../http/types'

@@ -1,4 +1,4 @@
-import { sessionSchema, signUpSchema } from '@pli/domain/accounts'
+import { sessionSchema, signUpSchema } from '@pli/domain/api/accounts'
 import * as z from 'zod'
 
 import { NO_CONTENT } from '../http/describeApi'

@@ -1,5 +1,5 @@
-import { directionsSchema, reverseSchema, tilesSchema } from '@pli/domain/roads'
-import { latitudeSchema, longitudeSchema } from '@pli/domain/schemas'
+import { directionsSchema, reverseSchema, tilesSchema } from '@pli/domain/api/roads'
+import { latitudeSchema, longitudeSchema } from '@pli/domain/location/schemas'
 import type { FastifyRequest } from 'fastify'
 import * as z from 'zod'
 

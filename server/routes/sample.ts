@@ -1,5 +1,5 @@
-import { sessionSchema } from '@pli/domain/accounts'
-import { ROLES } from '@pli/domain/rights'
+import { sessionSchema } from '@pli/domain/api/accounts'
+import { ROLES } from '@pli/domain/members/rights'
 import * as z from 'zod'
 
 import type { App } from '../http/types'

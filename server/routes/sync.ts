@@ -1,13 +1,13 @@
-import { Refusal } from '@pli/domain/errors'
-import { LIMITS } from '@pli/domain/limits'
-import { pageRequestSchema, syncReplySchema, syncRequestSchema, tableSchema } from '@pli/domain/protocol'
+import { Refusal } from '@pli/domain/api/errors'
+import { LIMITS } from '@pli/domain/api/limits'
+import { pageRequestSchema, syncReplySchema, syncRequestSchema, tableSchema } from '@pli/domain/sync/protocol'
 import type { FastifyReply } from 'fastify'
 import * as z from 'zod'
 
 import type { App } from '../http/types'
 import type { Services } from '../services'
 import { answerSync } from '../sync/answerSync'
-import { readStanding } from '../sync/readStanding'
+import { readSyncState } from '../sync/readSyncState'
 import { readCopyPage } from '../sync/readTables'
 
 /** Text bypasses the serializer, so the response schemas here only describe. Tests hold the replies to them. */
@@ -33,7 +33,7 @@ export function syncRoutes(app: App, services: Services): void {
     '/sync/copy',
     { schema: { body: pageRequestSchema, response: { 200: tableSchema }, summary: 'Get one page of a fresh copy' } },
     async ({ body, caller }, reply) => {
-      const { epoch } = await readStanding(services.database, caller, body)
+      const { epoch } = await readSyncState(services.database, caller, body)
       if (epoch !== body.epoch) throw new Refusal('copy_outdated')
 
       return sendJsonText(reply, await readCopyPage(services.database, body.companyId, body))

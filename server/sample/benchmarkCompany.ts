@@ -1,4 +1,4 @@
-import { CHECKLISTS } from '@pli/domain/checklists'
+import { CHECKLISTS } from '@pli/domain/inspections/checklists'
 import { DAY } from '@pli/domain/time'
 
 import { buildAssets } from './buildAssets'

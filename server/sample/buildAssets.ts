@@ -1,5 +1,5 @@
+import type { AssetRef } from '@pli/domain/assets/records'
 import { childId } from '@pli/domain/ids'
-import type { AssetRef } from '@pli/domain/records'
 import { DAY } from '@pli/domain/time'
 
 import type { Person, Script } from './script'

@@ -1,5 +1,5 @@
-import type { ChecklistItem } from '@pli/domain/checklists'
-import type { Severity } from '@pli/domain/ratings'
+import type { ChecklistItem } from '@pli/domain/inspections/checklists'
+import type { Severity } from '@pli/domain/inspections/ratings'
 
 type Wording = Record<Severity, string> & { fixed: string; redo: string }
 

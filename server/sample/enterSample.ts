@@ -1,7 +1,6 @@
-import type { Session } from '@pli/domain/accounts'
-import { Refusal } from '@pli/domain/errors'
-import { ROLE_LABELS } from '@pli/domain/labels'
-import type { Role } from '@pli/domain/rights'
+import type { Session } from '@pli/domain/api/accounts'
+import { Refusal } from '@pli/domain/api/errors'
+import { ROLE_LABELS, type Role } from '@pli/domain/members/rights'
 
 import { readRecords } from '../database/readRecords'
 import type { Store } from '../services'

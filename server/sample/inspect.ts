@@ -1,7 +1,7 @@
-import { CHECKLISTS } from '@pli/domain/checklists'
+import type { AssetRef } from '@pli/domain/assets/records'
 import { childId, repairIdOf } from '@pli/domain/ids'
-import type { Severity } from '@pli/domain/ratings'
-import type { AssetRef } from '@pli/domain/records'
+import { CHECKLISTS } from '@pli/domain/inspections/checklists'
+import type { Severity } from '@pli/domain/inspections/ratings'
 import { MINUTE } from '@pli/domain/time'
 
 import { DEFECTS, type DefectItem } from './defects'

@@ -1,6 +1,6 @@
-import { CHECKLISTS } from '@pli/domain/checklists'
 import { hazardIdOf, repairIdOf } from '@pli/domain/ids'
-import type { RepairSeverity } from '@pli/domain/ratings'
+import { CHECKLISTS } from '@pli/domain/inspections/checklists'
+import type { RepairSeverity } from '@pli/domain/inspections/ratings'
 import { DAY, HOUR, MINUTE } from '@pli/domain/time'
 
 import { buildAssets, type BuiltLine } from './buildAssets'

@@ -1,5 +1,5 @@
-import { distanceM, nearestOf, type Point } from '@pli/domain/geo'
-import { toLonLat } from '@pli/domain/roads'
+import { toLonLat } from '@pli/domain/api/roads'
+import { distanceM, nearestOf, type Point } from '@pli/domain/location/geo'
 import type { Feature, FeatureCollection } from 'geojson'
 
 import { createRandom, type Random } from './random'

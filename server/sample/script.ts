@@ -1,8 +1,8 @@
-import type { CommandType, InputOf } from '@pli/domain/commands/index'
-import type { Point } from '@pli/domain/geo'
-import type { AssetRef } from '@pli/domain/records'
-import type { Role } from '@pli/domain/rights'
-import type { PhotoInput } from '@pli/domain/schemas'
+import type { AssetRef } from '@pli/domain/assets/records'
+import type { PhotoInput } from '@pli/domain/attachments/photos'
+import type { Point } from '@pli/domain/location/geo'
+import type { Role } from '@pli/domain/members/rights'
+import type { CommandType, InputOf } from '@pli/domain/sync/commands'
 
 import type { DefectItem } from './defects'
 import { createRandom } from './random'

@@ -1,6 +1,6 @@
-import { COMMAND_VERSION } from '@pli/domain/commands/index'
-import { LIMITS } from '@pli/domain/limits'
-import { changeMember } from '@pli/domain/members'
+import { LIMITS } from '@pli/domain/api/limits'
+import { changeMember } from '@pli/domain/members/membership'
+import { COMMAND_VERSION } from '@pli/domain/sync/commands'
 
 import type { Database } from '../database/schema'
 import { executeCommands } from '../sync/executeCommands'

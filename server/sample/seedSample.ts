@@ -1,4 +1,4 @@
-import { findRecord } from '@pli/domain/rules'
+import { findRecord } from '@pli/domain/sync/rules'
 import { DAY } from '@pli/domain/time'
 import sharp from 'sharp'
 

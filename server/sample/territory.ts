@@ -1,4 +1,4 @@
-import { distanceM, type Point } from '@pli/domain/geo'
+import { distanceM, type Point } from '@pli/domain/location/geo'
 
 import { createRandom, type Random } from './random'
 

@@ -1,5 +1,5 @@
-import type { CommandType, InputOf } from '@pli/domain/commands/index'
 import type { Move } from '@pli/domain/repairs/moves'
+import type { CommandType, InputOf } from '@pli/domain/sync/commands'
 import { DAY } from '@pli/domain/time'
 
 import { DEFECTS } from './defects'

@@ -1,6 +1,5 @@
+import { distanceM } from '@pli/domain/location/geo'
 import { PDFDocument, rgb, StandardFonts } from 'pdf-lib'
-
-import { distanceM } from '@pli/domain/geo'
 
 import type { Corridor } from './territory'
 

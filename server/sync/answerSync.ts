@@ -1,4 +1,4 @@
-import type { Owner, SyncReply, SyncRequest } from '@pli/domain/protocol'
+import type { Owner, SyncReply, SyncRequest } from '@pli/domain/sync/protocol'
 import { MINUTE } from '@pli/domain/time'
 
 import { isDiskFull } from '../database/isDiskFull'
@@ -7,7 +7,7 @@ import type { Caller } from '../http/types'
 import type { Services, Store } from '../services'
 import { executeCommands } from './executeCommands'
 import { findPageEnd, planCopy } from './planPages'
-import { readStanding } from './readStanding'
+import { readSyncState } from './readSyncState'
 import { readChanges } from './readTables'
 import { runServerRule } from './runServerRule'
 
@@ -53,7 +53,7 @@ export async function answerSync(services: Services, caller: Caller, request: Sy
   const { database, log } = services
   const { commands, companyId, cursor } = request
   const now = services.now()
-  const { counter, epoch, lastSyncAt } = await readStanding(database, caller, request)
+  const { counter, epoch, lastSyncAt } = await readSyncState(database, caller, request)
   // The device knows of work that this server has lost. It must resend that before anything that builds on it.
   const isFromLostHistory = (request.epoch !== null && request.epoch !== epoch) || (cursor ?? 0) > counter
   const isPushing = commands.length > 0 && !isFromLostHistory

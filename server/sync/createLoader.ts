@@ -1,5 +1,5 @@
-import type { AnyRecord, Kind, RecordOf, Records, TextField } from '@pli/domain/records'
-import { fromTable } from '@pli/domain/tables'
+import type { AnyRecord, Kind, RecordOf, Records, TextField } from '@pli/domain/sync/records'
+import { fromTable } from '@pli/domain/sync/tables'
 
 import { readRecords } from '../database/readRecords'
 import type { Database } from '../database/schema'

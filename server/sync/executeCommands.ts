@@ -1,6 +1,6 @@
-import { isKnownCommand, runCommand } from '@pli/domain/commands/index'
-import { Refusal } from '@pli/domain/errors'
-import type { CommandResult, Envelope, Owner } from '@pli/domain/protocol'
+import { Refusal } from '@pli/domain/api/errors'
+import { isKnownCommand, runCommand } from '@pli/domain/sync/commands'
+import type { CommandResult, Envelope, Owner } from '@pli/domain/sync/protocol'
 
 import { dialectOf } from '../database/dialects'
 import type { Database } from '../database/schema'

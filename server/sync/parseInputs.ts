@@ -1,6 +1,6 @@
-import { COMMANDS, isKnownCommand, parseInput } from '@pli/domain/commands/index'
-import { Refusal } from '@pli/domain/errors'
-import type { Envelope } from '@pli/domain/protocol'
+import { Refusal } from '@pli/domain/api/errors'
+import { COMMANDS, isKnownCommand, parseInput } from '@pli/domain/sync/commands'
+import type { Envelope } from '@pli/domain/sync/protocol'
 import * as z from 'zod'
 
 /** Naming what is wrong means listing all of it, and one request has room for millions of faults. */

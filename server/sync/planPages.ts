@@ -1,7 +1,7 @@
 import { ID_ALPHABET } from '@pli/domain/ids'
-import type { CopyPage } from '@pli/domain/protocol'
-import type { Kind } from '@pli/domain/records'
-import { KINDS } from '@pli/domain/tables'
+import type { CopyPage } from '@pli/domain/sync/protocol'
+import type { Kind } from '@pli/domain/sync/records'
+import { KINDS } from '@pli/domain/sync/tables'
 import { sql } from 'kysely'
 
 import type { Database } from '../database/schema'

@@ -1,6 +1,8 @@
-import { Refusal } from '@pli/domain/errors'
-import { createOverlay } from '@pli/domain/overlay'
-import type { Member, Records, Repair, Write } from '@pli/domain/records'
+import { Refusal } from '@pli/domain/api/errors'
+import type { Member } from '@pli/domain/members/records'
+import type { Repair } from '@pli/domain/repairs/records'
+import { createOverlay } from '@pli/domain/sync/overlay'
+import type { Records, Write } from '@pli/domain/sync/records'
 
 import { storedColumns } from '../database/columns'
 import { readRecord } from '../database/readRecords'

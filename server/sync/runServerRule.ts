@@ -1,12 +1,12 @@
-import type { Member } from '@pli/domain/records'
-import { runRule, type Context } from '@pli/domain/rules'
+import type { Member } from '@pli/domain/members/records'
+import { runRule, type Context } from '@pli/domain/sync/rules'
 
 import { newId } from '../database/newId'
 import type { Database } from '../database/schema'
 import { readActor, runBatch } from './runBatch'
 import { withCompanyLock } from './withCompanyLock'
 
-type Occasion = {
+type ServerRuleSetup = {
   /** The id of a current member, or a whole member who is not in the company yet. */
   actor: Member | string
   companyId: string
@@ -19,7 +19,7 @@ type Occasion = {
  */
 export function runServerRule<T>(
   database: Database,
-  { actor: who, companyId, now }: Occasion,
+  { actor: who, companyId, now }: ServerRuleSetup,
   rule: (context: Context) => T
 ): Promise<T> {
   return withCompanyLock(database, companyId, async (transaction, counters) => {

@@ -1,5 +1,5 @@
-import type { Account, Session } from '@pli/domain/accounts'
-import type { Role } from '@pli/domain/rights'
+import type { Account, Session } from '@pli/domain/api/accounts'
+import type { Role } from '@pli/domain/members/rights'
 
 import { newId } from '../database/newId'
 import { createTestClient, createTestUser, type TestUser } from './testUser'

@@ -1,6 +1,6 @@
-import type { Session } from '@pli/domain/accounts'
-import { Refusal, type Reason } from '@pli/domain/errors'
-import type { Envelope, SyncReply, SyncRequest } from '@pli/domain/protocol'
+import type { Session } from '@pli/domain/api/accounts'
+import { Refusal, type Reason } from '@pli/domain/api/errors'
+import type { Envelope, SyncReply, SyncRequest } from '@pli/domain/sync/protocol'
 
 import { newId } from '../database/newId'
 

@@ -1,4 +1,4 @@
-import { Refusal } from '@pli/domain/errors'
+import { Refusal } from '@pli/domain/api/errors'
 import { DAY, HOUR, MINUTE } from '@pli/domain/time'
 import { sql } from 'kysely'
 

@@ -1,4 +1,4 @@
-import type { ErrorEntry } from '@pli/domain/diagnostics'
+import type { ErrorEntry } from '@pli/domain/api/diagnostics'
 
 import type { Store } from '../services'
 import { countAttempt } from './countAttempt'

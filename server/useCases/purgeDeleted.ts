@@ -1,5 +1,5 @@
-import { PURGE_AFTER_DAYS } from '@pli/domain/limits'
-import type { DeletableKind } from '@pli/domain/rules'
+import { PURGE_AFTER_DAYS } from '@pli/domain/api/limits'
+import type { DeletableKind } from '@pli/domain/sync/rules'
 import { DAY } from '@pli/domain/time'
 
 import { dialectOf } from '../database/dialects'

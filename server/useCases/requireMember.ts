@@ -1,6 +1,6 @@
-import { Refusal } from '@pli/domain/errors'
-import type { Member } from '@pli/domain/records'
-import { can, type Right } from '@pli/domain/rights'
+import { Refusal } from '@pli/domain/api/errors'
+import type { Member } from '@pli/domain/members/records'
+import { can, type Right } from '@pli/domain/members/rights'
 
 import { readRecord } from '../database/readRecords'
 import type { Caller } from '../http/types'

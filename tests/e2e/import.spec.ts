@@ -1,4 +1,4 @@
-import { byPosition } from '@pli/domain/assets'
+import { byPosition } from '@pli/domain/assets/poleRules'
 import iconv from 'iconv-lite'
 
 import { allowError, DESK, expect, test } from './support/fixtures'

@@ -1,5 +1,5 @@
-import { byPosition } from '@pli/domain/assets'
-import { isLive } from '@pli/domain/records'
+import { byPosition } from '@pli/domain/assets/poleRules'
+import { isLive } from '@pli/domain/sync/fields'
 
 import { DESK, expect, test } from './support/fixtures'
 import { expectPinsJoined, renderedPins } from './support/map'

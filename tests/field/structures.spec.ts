@@ -3,9 +3,9 @@ import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 
 import { expect, test } from '@playwright/test'
+import { distanceM } from '@pli/domain/location/geo'
 import Papa from 'papaparse'
 
-import { distanceM } from '../../domain/geo'
 import { readImport } from '../../server/import/readImport'
 
 const GIVEN = ['--line', 'Given', '--kv', '230']

@@ -2,11 +2,10 @@ import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 
 import { expect, test } from '@playwright/test'
+import { profileSchema } from '@pli/domain/api/accounts'
+import { bearingDeg, distanceM } from '@pli/domain/location/geo'
+import { formatNational, toE164 } from '@pli/domain/members/phone'
 import Papa from 'papaparse'
-
-import { profileSchema } from '../../domain/accounts'
-import { bearingDeg, distanceM } from '../../domain/geo'
-import { formatNational, toE164 } from '../../domain/phone'
 
 function readVectors(name, options = {}) {
   const csv = readFileSync(join(process.env.FIELD_DATA, 'vectors', name), 'utf8')

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises'
 
-import { LIMITS } from '@pli/domain/limits'
+import { LIMITS } from '@pli/domain/api/limits'
 import { expect, test } from 'vitest'
 
 import {

@@ -1,8 +1,9 @@
-import { assetRefOf } from '@pli/domain/assets'
-import { CHECKLISTS, HAZARD_TYPES } from '@pli/domain/checklists'
-import { HOLD_REASONS, isLive } from '@pli/domain/records'
+import { assetRefOf } from '@pli/domain/assets/assetRef'
+import { CHECKLISTS, HAZARD_TYPES } from '@pli/domain/inspections/checklists'
 import { moveOn } from '@pli/domain/repairs/moves'
+import { HOLD_REASONS } from '@pli/domain/repairs/records'
 import { isInField, isUnfinished, takesRepairs } from '@pli/domain/repairs/status'
+import { isLive } from '@pli/domain/sync/fields'
 import { DAY } from '@pli/domain/time'
 
 import { PDF_BYTES } from './device'

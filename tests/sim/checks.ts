@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 
 import { ID_ALPHABET } from '@pli/domain/ids'
-import { fromTable, KINDS } from '@pli/domain/tables'
+import { fromTable, KINDS } from '@pli/domain/sync/tables'
 
 import { readCopyPage } from '../../server/sync/readTables'
 

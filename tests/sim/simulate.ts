@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict'
 
 import { Unreachable } from '@api/http'
-import { isRefusal, Refusal } from '@pli/domain/errors'
-import { ROLES } from '@pli/domain/rights'
-import { KINDS } from '@pli/domain/tables'
+import { isRefusal, Refusal } from '@pli/domain/api/errors'
+import { ROLES } from '@pli/domain/members/rights'
+import { KINDS } from '@pli/domain/sync/tables'
 import { DAY, MINUTE } from '@pli/domain/time'
 
 import { chooseAction } from './actions'

@@ -1,4 +1,4 @@
-import { isRefusal } from '@pli/domain/errors'
+import { isRefusal } from '@pli/domain/api/errors'
 import { createSignal } from '@utils/createSignal'
 
 import { bearerHeaders, send, type Connection, type RequestOptions } from './http'

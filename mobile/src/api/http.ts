@@ -1,5 +1,5 @@
-import { Refusal } from '@pli/domain/errors'
-import { reasonBodySchema } from '@pli/domain/protocol'
+import { Refusal } from '@pli/domain/api/errors'
+import { reasonBodySchema } from '@pli/domain/sync/protocol'
 import { SECOND } from '@pli/domain/time'
 
 export type RawReply = { body: string; status: number }

@@ -1,6 +1,6 @@
-import type { PageRequest, SyncReply, SyncRequest } from '@pli/domain/protocol'
-import type { AttachmentKind } from '@pli/domain/records'
-import type { Table } from '@pli/domain/tables'
+import type { AttachmentKind } from '@pli/domain/attachments/records'
+import type { PageRequest, SyncReply, SyncRequest } from '@pli/domain/sync/protocol'
+import type { Table } from '@pli/domain/sync/tables'
 import { MINUTE } from '@pli/domain/time'
 
 import { bearerHeaders, readReply, send, Unreachable, type Connection, type RawReply, type Upload } from './http'

@@ -1,4 +1,4 @@
-import type { Rating } from '@pli/domain/ratings'
+import type { Rating } from '@pli/domain/inspections/ratings'
 
 export const colors = {
   /** Holds 4.5:1 as text on white, and behind white text. */

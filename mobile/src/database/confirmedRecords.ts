@@ -1,10 +1,10 @@
-import type { CopyPage, SyncReply } from '@pli/domain/protocol'
-import type { Kind, RecordOf, Records } from '@pli/domain/records'
-import { KINDS, type Table } from '@pli/domain/tables'
+import type { CopyPage, SyncReply } from '@pli/domain/sync/protocol'
+import type { Kind, RecordOf, Records } from '@pli/domain/sync/records'
+import { KINDS, type Table } from '@pli/domain/sync/tables'
 import type { KeyValue } from '@utils/keyValue'
 
-import { openCopy, type Copy, type Manifest } from './copy'
 import { readJson } from './readJson'
+import { openCopy, type Copy, type Manifest } from './recordBuckets'
 
 /** The ids that changed, by kind; 'all' when any may have. */
 export type Changes = ReadonlyMap<Kind, ReadonlySet<string> | 'all'>

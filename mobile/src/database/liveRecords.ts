@@ -1,5 +1,5 @@
-import type { AnyRecord, Kind, RecordOf, Records } from '@pli/domain/records'
-import { KINDS } from '@pli/domain/tables'
+import type { AnyRecord, Kind, RecordOf, Records } from '@pli/domain/sync/records'
+import { KINDS } from '@pli/domain/sync/tables'
 import { createSignal } from '@utils/createSignal'
 
 import type { Changes, ConfirmedRecords } from './confirmedRecords'

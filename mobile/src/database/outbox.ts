@@ -1,7 +1,7 @@
-import type { CommandType } from '@pli/domain/commands/index'
-import type { Reason } from '@pli/domain/errors'
-import type { Envelope } from '@pli/domain/protocol'
-import type { AttachmentKind } from '@pli/domain/records'
+import type { Reason } from '@pli/domain/api/errors'
+import type { AttachmentKind } from '@pli/domain/attachments/records'
+import type { CommandType } from '@pli/domain/sync/commands'
+import type { Envelope } from '@pli/domain/sync/protocol'
 import type { KeyValue } from '@utils/keyValue'
 
 import { readJson } from './readJson'

@@ -1,6 +1,6 @@
-import { COMMAND_VERSION, parseInput, type CommandType, type InputOf } from '@pli/domain/commands/index'
-import type { Owner } from '@pli/domain/protocol'
-import type { Records } from '@pli/domain/records'
+import { COMMAND_VERSION, parseInput, type CommandType, type InputOf } from '@pli/domain/sync/commands'
+import type { Owner } from '@pli/domain/sync/protocol'
+import type { Records } from '@pli/domain/sync/records'
 import { createQueue } from '@utils/createQueue'
 import { createSignal } from '@utils/createSignal'
 import type { OpenKeyValue } from '@utils/keyValue'
@@ -72,7 +72,7 @@ export async function openWorkspace(owner: WorkspaceOwner, platform: Platform) {
   }
 
   /** Runs the rule as the server will, which throws its refusal, and gives the files that the command names. */
-  function rehearse(command: OutboxEntry['command'], records: Records): AttachmentRef[] {
+  function dryRun(command: OutboxEntry['command'], records: Records): AttachmentRef[] {
     return replayer
       .run(command, records, false)
       .flatMap(({ kind, record }) =>
@@ -92,7 +92,7 @@ export async function openWorkspace(owner: WorkspaceOwner, platform: Platform) {
         type,
         version: COMMAND_VERSION
       }
-      const attachments = rehearse(command, live.records)
+      const attachments = dryRun(command, live.records)
       const entry = { attachments, command, epoch: confirmed.epoch(), order: outbox.nextOrder() }
       await outbox.save([entry])
       live.show(entry)
@@ -111,7 +111,7 @@ export async function openWorkspace(owner: WorkspaceOwner, platform: Platform) {
       const entry = { ...parked }
       if (correctedInput !== undefined) {
         entry.command = { ...parked.command, input: parseInput(parked.command.type, correctedInput) }
-        entry.attachments = rehearse(entry.command, replayer.replayAll(id).overlay)
+        entry.attachments = dryRun(entry.command, replayer.replayAll(id).overlay)
       }
       const dependants = outbox
         .parked()

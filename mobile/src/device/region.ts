@@ -1,11 +1,6 @@
-import { unitOfRegion, type DistanceUnit } from '@utils/formatDistance'
 import { getLocales } from 'expo-localization'
 
 /** The device's two-letter region, such as US. */
 export function deviceRegion(): string | null {
   return getLocales()[0].regionCode
-}
-
-export function distanceUnit(): DistanceUnit {
-  return unitOfRegion(deviceRegion())
 }

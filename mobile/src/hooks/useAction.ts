@@ -1,4 +1,4 @@
-import { showToast } from '@stores/overlays'
+import { showToast } from '@components/Overlays/overlays'
 import { messageOf } from '@utils/messageOf'
 import { useRef, useState } from 'react'
 

@@ -1,5 +1,5 @@
+import { confirmDiscard } from '@components/Overlays/overlays'
 import { warnBeforeUnload } from '@device/warnBeforeUnload'
-import { confirmDiscard } from '@stores/overlays'
 import { useNavigation } from 'expo-router'
 import { usePreventRemove } from 'expo-router/react-navigation'
 import { useEffect, useRef } from 'react'

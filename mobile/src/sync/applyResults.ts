@@ -1,7 +1,7 @@
 import type { OutboxEntry } from '@database/outbox'
 import type { Workspace } from '@database/workspace'
-import type { ErrorCode } from '@pli/domain/errors'
-import type { CommandResult, SyncReply } from '@pli/domain/protocol'
+import type { ErrorCode } from '@pli/domain/api/errors'
+import type { CommandResult, SyncReply } from '@pli/domain/sync/protocol'
 import { DAY } from '@pli/domain/time'
 
 /** After a restore these mean that another phone has yet to send its part again. */

@@ -1,5 +1,14 @@
 import type { Workspace } from '@database/workspace'
-import type { SyncBacklog } from '@stores/syncStatus'
+
+/** What has yet to reach the server. It is counted from the outbox, so no failure can make it read as nothing. */
+export type SyncBacklog = {
+  /** From 0 to 1 while a fresh copy is being fetched. */
+  copyProgress: number | null
+  failedFiles: number
+  refusedChanges: number
+  waitingChanges: number
+  waitingFiles: number
+}
 
 export function countBacklog({ confirmed, outbox, uploads }: Workspace): SyncBacklog {
   const files = uploads.unsent()

@@ -1,6 +1,6 @@
 import type { Transport } from '@api/transport'
 import type { Workspace } from '@database/workspace'
-import { isRefusal } from '@pli/domain/errors'
+import { isRefusal } from '@pli/domain/api/errors'
 
 const PAGES_IN_FLIGHT = 4
 

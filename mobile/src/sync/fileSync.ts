@@ -2,7 +2,7 @@ import { Unreachable } from '@api/http'
 import type { Transport } from '@api/transport'
 import { RETRY_DELAYS, type UnsentFile } from '@database/uploads'
 import type { Workspace } from '@database/workspace'
-import { isRefusal } from '@pli/domain/errors'
+import { isRefusal } from '@pli/domain/api/errors'
 
 export type Transfer = { fraction: number; id: string }
 

@@ -1,8 +1,8 @@
 import type { Transport } from '@api/transport'
 import type { Changes } from '@database/confirmedRecords'
 import type { Workspace } from '@database/workspace'
-import { LIMITS } from '@pli/domain/limits'
-import type { Envelope, SyncReply } from '@pli/domain/protocol'
+import { LIMITS } from '@pli/domain/api/limits'
+import type { Envelope, SyncReply } from '@pli/domain/sync/protocol'
 
 import { applyResults, withdrawAcknowledgements } from './applyResults'
 import { fetchCopy } from './fetchCopy'
@@ -47,7 +47,7 @@ export function createRecordSync(workspace: Workspace, transport: Transport): ()
   }
 
   /** Results first, then records with their cursor: at each step between, the screens show the same thing. */
-  async function takeIn(reply: SyncReply): Promise<string[]> {
+  async function storeReply(reply: SyncReply): Promise<string[]> {
     let changes: Changes | undefined
     try {
       const stillQueued = await applyResults(workspace, reply)
@@ -72,7 +72,7 @@ export function createRecordSync(workspace: Workspace, transport: Transport): ()
     while (hasMore || outbox.waiting().some(entry => !passedOver.has(entry.command.id))) {
       if (confirmed.incoming()) await fetchCopy(workspace, transport)
       const reply = await exchange(nextBatch(passedOver))
-      for (const id of await takeIn(reply)) passedOver.add(id)
+      for (const id of await storeReply(reply)) passedOver.add(id)
       hasMore = reply.hasMore || !!reply.copy
     }
   }

@@ -1,9 +1,8 @@
 import { Unreachable } from '@api/http'
 import type { Transport } from '@api/transport'
 import type { Workspace } from '@database/workspace'
-import { Refusal } from '@pli/domain/errors'
+import { Refusal } from '@pli/domain/api/errors'
 import { SECOND } from '@pli/domain/time'
-import type { SyncActivity } from '@stores/syncStatus'
 
 import { countBacklog } from './countBacklog'
 import { createFileSync } from './fileSync'
@@ -12,6 +11,16 @@ import { tidyStores } from './tidyStores'
 
 export const SYNC_INTERVAL = 30 * SECOND
 export const LAST_SYNC_KEY = 'last-sync'
+
+/** What the sync loop is doing. */
+export type SyncActivity = {
+  /** Why the last sync failed, when it was not for lack of a connection. */
+  failure: string | null
+  isOffline: boolean
+  isSyncing: boolean
+  lastSyncAt: number | null
+  transfer: { fraction: number; id: string } | null
+}
 
 export type SyncLoop = { stop(): Promise<void>; syncNow: () => void }
 

@@ -1,4 +1,4 @@
-import { CHECKLISTS } from '@pli/domain/checklists'
+import { CHECKLISTS } from '@pli/domain/inspections/checklists'
 
 import { assetOf } from './world'
 

@@ -1,5 +1,5 @@
-import { COMMANDS } from '@pli/domain/commands/index'
-import { ROLES } from '@pli/domain/rights'
+import { ROLES } from '@pli/domain/members/rights'
+import { COMMANDS } from '@pli/domain/sync/commands'
 import { afterAll, beforeAll, expect, test } from 'vitest'
 
 import { command, download, outcomesOf, takeCopy } from '../../sync/__tests__/field'

@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises'
 
-import { COMMANDS } from '@pli/domain/commands/index'
-import { ERRORS } from '@pli/domain/errors'
+import { ERRORS } from '@pli/domain/api/errors'
+import { IMPORT_LIMITS } from '@pli/domain/api/imports'
+import { LIMITS } from '@pli/domain/api/limits'
 import { childId } from '@pli/domain/ids'
-import { IMPORT_LIMITS } from '@pli/domain/imports'
-import { LIMITS } from '@pli/domain/limits'
+import { COMMANDS } from '@pli/domain/sync/commands'
 import { afterAll, beforeAll, describe, expect, test } from 'vitest'
 
 import { newId } from '../../database/newId'

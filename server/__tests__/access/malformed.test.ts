@@ -1,4 +1,4 @@
-import { ERRORS } from '@pli/domain/errors'
+import { ERRORS } from '@pli/domain/api/errors'
 import { HOUR } from '@pli/domain/time'
 import fc from 'fast-check'
 import { afterAll, beforeAll, expect, test } from 'vitest'

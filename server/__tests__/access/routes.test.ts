@@ -1,4 +1,4 @@
-import { ROLES } from '@pli/domain/rights'
+import { ROLES } from '@pli/domain/members/rights'
 import { afterAll, beforeAll, expect, test } from 'vitest'
 
 import { takeCopy } from '../../sync/__tests__/field'

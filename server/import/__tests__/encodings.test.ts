@@ -1,4 +1,4 @@
-import type { Encoding } from '@pli/domain/imports'
+import type { Encoding } from '@pli/domain/api/imports'
 import iconv from 'iconv-lite'
 import { expect, test } from 'vitest'
 

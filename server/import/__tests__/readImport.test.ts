@@ -1,5 +1,5 @@
-import { Refusal } from '@pli/domain/errors'
-import { IMPORT_LIMITS, previewSchema, type ImportChoices } from '@pli/domain/imports'
+import { Refusal } from '@pli/domain/api/errors'
+import { IMPORT_LIMITS, previewSchema, type ImportChoices } from '@pli/domain/api/imports'
 import fc from 'fast-check'
 import { strToU8, zipSync } from 'fflate'
 import iconv from 'iconv-lite'

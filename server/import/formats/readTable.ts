@@ -1,7 +1,7 @@
 import { isAscii } from 'node:buffer'
 
-import { Refusal } from '@pli/domain/errors'
-import type { ImportChoices } from '@pli/domain/imports'
+import { Refusal } from '@pli/domain/api/errors'
+import type { ImportChoices } from '@pli/domain/api/imports'
 import chardet from 'chardet'
 import { fileTypeFromBuffer } from 'file-type'
 import iconv from 'iconv-lite'

@@ -1,6 +1,6 @@
-import { Refusal } from '@pli/domain/errors'
-import { IMPORT_LIMITS } from '@pli/domain/imports'
-import { megabytes } from '@pli/domain/limits'
+import { Refusal } from '@pli/domain/api/errors'
+import { IMPORT_LIMITS } from '@pli/domain/api/imports'
+import { megabytes } from '@pli/domain/api/limits'
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
 import { formatValue, readXlsx, type CellValue, type Sheet } from 'hucre'
 

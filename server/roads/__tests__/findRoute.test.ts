@@ -1,4 +1,4 @@
-import { distanceM } from '@pli/domain/geo'
+import { distanceM } from '@pli/domain/location/geo'
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 

@@ -1,6 +1,6 @@
-import { COMMANDS } from '@pli/domain/commands/index'
+import { LIMITS } from '@pli/domain/api/limits'
 import { childId } from '@pli/domain/ids'
-import { LIMITS } from '@pli/domain/limits'
+import { COMMANDS } from '@pli/domain/sync/commands'
 import { DAY, HOUR, MINUTE } from '@pli/domain/time'
 import { afterAll, afterEach, beforeAll, beforeEach, expect, test, vi } from 'vitest'
 

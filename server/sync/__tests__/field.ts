@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto'
 
-import { CHECKLISTS } from '@pli/domain/checklists'
 import { childId, repairIdOf } from '@pli/domain/ids'
-import { syncReplySchema, tableSchema } from '@pli/domain/protocol'
-import { fromTable } from '@pli/domain/tables'
+import { CHECKLISTS } from '@pli/domain/inspections/checklists'
+import { syncReplySchema, tableSchema } from '@pli/domain/sync/protocol'
+import { fromTable } from '@pli/domain/sync/tables'
 import sharp from 'sharp'
 
 import { newId } from '../../database/newId'

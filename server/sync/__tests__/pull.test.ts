@@ -1,5 +1,5 @@
 import { ID_ALPHABET } from '@pli/domain/ids'
-import { syncReplySchema } from '@pli/domain/protocol'
+import { syncReplySchema } from '@pli/domain/sync/protocol'
 import { MINUTE } from '@pli/domain/time'
 import { afterAll, beforeAll, expect, test } from 'vitest'
 

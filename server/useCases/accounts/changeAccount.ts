@@ -1,5 +1,5 @@
-import type { Account, AccountChanges, CodeProof } from '@pli/domain/accounts'
-import { Refusal } from '@pli/domain/errors'
+import type { Account, AccountChanges, CodeProof } from '@pli/domain/api/accounts'
+import { Refusal } from '@pli/domain/api/errors'
 
 import type { UserRow } from '../../database/accountTables'
 import type { Database } from '../../database/schema'

@@ -1,4 +1,4 @@
-import type { SignUp } from '@pli/domain/accounts'
+import type { SignUp } from '@pli/domain/api/accounts'
 
 import { newId } from '../../database/newId'
 import type { Store } from '../../services'

@@ -1,6 +1,6 @@
-import { removeMember } from '@pli/domain/members'
-import { ROLES } from '@pli/domain/rights'
-import type { Context } from '@pli/domain/rules'
+import { removeMember } from '@pli/domain/members/membership'
+import { ROLES } from '@pli/domain/members/rights'
+import type { Context } from '@pli/domain/sync/rules'
 
 import { readRecord } from '../../database/readRecords'
 import type { Caller } from '../../http/types'

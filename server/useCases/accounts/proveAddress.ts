@@ -1,5 +1,5 @@
-import type { CodeProof } from '@pli/domain/accounts'
-import { Refusal } from '@pli/domain/errors'
+import type { CodeProof } from '@pli/domain/api/accounts'
+import { Refusal } from '@pli/domain/api/errors'
 
 import type { Database } from '../../database/schema'
 import type { Store } from '../../services'

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto'
 
-import { CODE_LENGTH, CODE_MINUTES } from '@pli/domain/accounts'
-import { Refusal } from '@pli/domain/errors'
+import { CODE_LENGTH, CODE_MINUTES } from '@pli/domain/api/accounts'
+import { Refusal } from '@pli/domain/api/errors'
 import { MINUTE } from '@pli/domain/time'
 
 import type { Services } from '../../services'

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto'
 
-import type { Session } from '@pli/domain/accounts'
-import { Refusal } from '@pli/domain/errors'
+import type { Session } from '@pli/domain/api/accounts'
+import { Refusal } from '@pli/domain/api/errors'
 import { DAY } from '@pli/domain/time'
 
 import { isDiskFull } from '../../database/isDiskFull'

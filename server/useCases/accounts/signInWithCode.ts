@@ -1,5 +1,5 @@
-import type { CodeProof, Profile, Session } from '@pli/domain/accounts'
-import { Refusal } from '@pli/domain/errors'
+import type { CodeProof, Profile, Session } from '@pli/domain/api/accounts'
+import { Refusal } from '@pli/domain/api/errors'
 
 import type { Store } from '../../services'
 import { createUser } from './createUser'

@@ -1,9 +1,9 @@
 import { stat, writeFile } from 'node:fs/promises'
 
-import { Refusal } from '@pli/domain/errors'
-import type { Owner } from '@pli/domain/protocol'
-import type { AttachmentKind } from '@pli/domain/records'
-import { findRecord } from '@pli/domain/rules'
+import { Refusal } from '@pli/domain/api/errors'
+import type { AttachmentKind } from '@pli/domain/attachments/records'
+import type { Owner } from '@pli/domain/sync/protocol'
+import { findRecord } from '@pli/domain/sync/rules'
 
 import { readRecord } from '../../database/readRecords'
 import { acceptedTypeOf, checkSize } from '../../media/acceptedFiles'

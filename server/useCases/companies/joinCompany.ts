@@ -1,4 +1,4 @@
-import { Refusal } from '@pli/domain/errors'
+import { Refusal } from '@pli/domain/api/errors'
 
 import type { Database } from '../../database/schema'
 import type { Caller } from '../../http/types'

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto'
 
-import { INVITE_ALPHABET, INVITE_LENGTH, type MemberChanges } from '@pli/domain/accounts'
-import { changeMember, removeMember } from '@pli/domain/members'
+import { INVITE_ALPHABET, INVITE_LENGTH, type MemberChanges } from '@pli/domain/api/accounts'
+import { changeMember, removeMember } from '@pli/domain/members/membership'
 
 import type { Database } from '../../database/schema'
 import type { Caller } from '../../http/types'

@@ -1,5 +1,5 @@
-import type { SignUp } from '@pli/domain/accounts'
-import { Refusal } from '@pli/domain/errors'
+import type { SignUp } from '@pli/domain/api/accounts'
+import { Refusal } from '@pli/domain/api/errors'
 import { MINUTE } from '@pli/domain/time'
 import { generateAuthenticationOptions, generateRegistrationOptions } from '@simplewebauthn/server'
 import { decodeClientDataJSON } from '@simplewebauthn/server/helpers'

@@ -1,5 +1,5 @@
-import type { Session, SignUp } from '@pli/domain/accounts'
-import { Refusal } from '@pli/domain/errors'
+import type { Session, SignUp } from '@pli/domain/api/accounts'
+import { Refusal } from '@pli/domain/api/errors'
 import { verifyRegistrationResponse } from '@simplewebauthn/server'
 import { decodeAttestationObject } from '@simplewebauthn/server/helpers'
 

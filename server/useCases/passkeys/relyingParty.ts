@@ -1,4 +1,4 @@
-import type { ServerInfo } from '@pli/domain/accounts'
+import type { ServerInfo } from '@pli/domain/api/accounts'
 
 import type { Settings } from '../../settings'
 

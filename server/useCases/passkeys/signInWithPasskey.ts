@@ -1,5 +1,5 @@
-import type { Session } from '@pli/domain/accounts'
-import { Refusal } from '@pli/domain/errors'
+import type { Session } from '@pli/domain/api/accounts'
+import { Refusal } from '@pli/domain/api/errors'
 import { verifyAuthenticationResponse } from '@simplewebauthn/server'
 
 import type { Store } from '../../services'

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test'
 import { childId } from '@pli/domain/ids'
-import { fromTable } from '@pli/domain/tables'
+import { fromTable } from '@pli/domain/sync/tables'
 
 import { newId } from '../../../server/database/newId'
 import type { TestUser } from '../../../server/testing/testUser'

@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test'
-import { poleRef } from '@pli/domain/assets'
+import { poleRef } from '@pli/domain/assets/assetRef'
 import { moveOn } from '@pli/domain/repairs/moves'
 import sharp from 'sharp'
 

@@ -1,5 +1,5 @@
 import { NewHazard } from '@features/Hazards/NewHazard'
-import type { AssetType } from '@pli/domain/records'
+import type { AssetType } from '@pli/domain/assets/records'
 import { useLocalSearchParams } from 'expo-router'
 
 export default function NewHazardRoute() {

@@ -1,5 +1,4 @@
 import { colors, sizes, space } from '@constants/theme'
-import { useOverlays } from '@stores/overlays'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { Block } from '../Block'
@@ -7,6 +6,7 @@ import { Button } from '../Button'
 import { ButtonRow } from '../ButtonRow'
 import { ModalLayer } from '../ModalLayer'
 import { Text } from '../Text'
+import { useOverlays } from './overlays'
 
 export function ConfirmDialog() {
   const question = useOverlays(state => state.question)

@@ -1,12 +1,12 @@
 import { colors, sizes, space } from '@constants/theme'
 import { SECOND } from '@pli/domain/time'
-import { useOverlays } from '@stores/overlays'
 import { useEffect } from 'react'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Icon } from '../Icon'
 import { Text } from '../Text'
+import { useOverlays } from './overlays'
 
 const SHOWN_MS = { danger: 8 * SECOND, info: 3 * SECOND }
 /** Above a tab bar and a footer. */

@@ -1,8 +1,8 @@
 import { ToneContext } from '@hooks/useTone'
-import { useOverlays } from '@stores/overlays'
 import { useEffect, useId } from 'react'
 
 import { ConfirmDialog } from './ConfirmDialog'
+import { useOverlays } from './overlays'
 import { ToastView } from './ToastView'
 
 /** Draws the dialog and the toast. The root has one, and so does each modal; only the topmost draws. */

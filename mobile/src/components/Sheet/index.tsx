@@ -1,11 +1,11 @@
 import { colors } from '@constants/theme'
-import { confirmDiscard } from '@stores/overlays'
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { ModalLayer } from '../ModalLayer'
 import { Overlays } from '../Overlays'
+import { confirmDiscard } from '../Overlays/overlays'
 import { Panel, type PanelProps } from './Panel'
 
 type SheetProps = PanelProps & { isOpen?: boolean }

@@ -2,7 +2,7 @@ import { Button } from '@components/Button'
 import { Notice } from '@components/Notice'
 import { Text } from '@components/Text'
 import { TextField } from '@components/TextField'
-import { CODE_LENGTH, CODE_MINUTES } from '@pli/domain/accounts'
+import { CODE_LENGTH, CODE_MINUTES } from '@pli/domain/api/accounts'
 
 import { codeStyles } from './codeStyles'
 import type { CodeEntry } from './useCodeEntry'

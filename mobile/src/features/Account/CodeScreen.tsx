@@ -1,5 +1,5 @@
 import { Button } from '@components/Button'
-import { isRefusal } from '@pli/domain/errors'
+import { isRefusal } from '@pli/domain/api/errors'
 import { Redirect, router } from 'expo-router'
 import { useState } from 'react'
 

@@ -1,5 +1,5 @@
 import { Notice } from '@components/Notice'
-import type { Account } from '@pli/domain/accounts'
+import type { Account } from '@pli/domain/api/accounts'
 import { useState } from 'react'
 
 import { EmailSheet } from './EmailSheet'

@@ -1,8 +1,8 @@
+import { showToast } from '@components/Overlays/overlays'
 import { FormSheet } from '@components/Sheet/FormSheet'
 import { useAction } from '@hooks/useAction'
 import { useForm } from '@hooks/useForm'
-import { codeRequestSchema } from '@pli/domain/accounts'
-import { showToast } from '@stores/overlays'
+import { codeRequestSchema } from '@pli/domain/api/accounts'
 import { useState } from 'react'
 
 import { CodeFields } from './CodeFields'

@@ -5,7 +5,7 @@ import { Text } from '@components/Text'
 import { TextField } from '@components/TextField'
 import { useAction } from '@hooks/useAction'
 import { useForm } from '@hooks/useForm'
-import { INVITE_LENGTH, inviteSchema } from '@pli/domain/accounts'
+import { INVITE_LENGTH, inviteSchema } from '@pli/domain/api/accounts'
 import { router } from 'expo-router'
 import { StyleSheet, View } from 'react-native'
 

@@ -4,7 +4,7 @@ import { Text } from '@components/Text'
 import { TextField } from '@components/TextField'
 import { useAction } from '@hooks/useAction'
 import { useForm } from '@hooks/useForm'
-import { newCompanySchema } from '@pli/domain/accounts'
+import { newCompanySchema } from '@pli/domain/api/accounts'
 
 import { Step } from './Step'
 import { createCompany } from './useCases/manageAccount'

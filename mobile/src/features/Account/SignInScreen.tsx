@@ -1,8 +1,8 @@
 import { Notice } from '@components/Notice'
 import { useAction } from '@hooks/useAction'
 import { useForm } from '@hooks/useForm'
-import { codeRequestSchema } from '@pli/domain/accounts'
-import { useSession } from '@stores/session'
+import { useSession } from '@modules/session/session'
+import { codeRequestSchema } from '@pli/domain/api/accounts'
 import { router } from 'expo-router'
 
 import { EmailField } from './EmailField'

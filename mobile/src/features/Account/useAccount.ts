@@ -1,5 +1,5 @@
-import type { Account } from '@pli/domain/accounts'
-import { useSession } from '@stores/session'
+import { useSession } from '@modules/session/session'
+import type { Account } from '@pli/domain/api/accounts'
 import { useEffect } from 'react'
 
 import { refreshAccount } from './useCases/manageAccount'

@@ -1,6 +1,6 @@
+import { showToast } from '@components/Overlays/overlays'
 import { useAction } from '@hooks/useAction'
-import { codeSchema } from '@pli/domain/accounts'
-import { showToast } from '@stores/overlays'
+import { codeSchema } from '@pli/domain/api/accounts'
 import { useState } from 'react'
 
 import { requestCode } from './useCases/signIn'

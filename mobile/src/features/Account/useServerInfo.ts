@@ -1,10 +1,11 @@
 import { request } from '@api/client'
 import { queryClient } from '@api/queryClient'
-import { canUsePasskeys } from '@device/passkeys'
-import type { ServerInfo } from '@pli/domain/accounts'
+import { useSession } from '@modules/session/session'
+import type { ServerInfo } from '@pli/domain/api/accounts'
 import { SECOND } from '@pli/domain/time'
-import { useSession } from '@stores/session'
 import { useQuery } from '@tanstack/react-query'
+
+import { canUsePasskeys } from './passkeys'
 
 /** What the chosen server offers. It is asked again until it answers. */
 export function useServerInfo() {

@@ -1,7 +1,7 @@
 import { Button } from '@components/Button'
 import { ButtonRow } from '@components/ButtonRow'
-import { useCan } from '@hooks/useWorkspace'
-import type { AssetType } from '@pli/domain/records'
+import { useCan } from '@modules/workspace/useWorkspace'
+import type { AssetType } from '@pli/domain/assets/records'
 import { router } from 'expo-router'
 
 type AssetActionsProps = { assetId: string; assetType: AssetType; isCurrent: boolean }

@@ -1,7 +1,7 @@
 import { Button } from '@components/Button'
-import { InspectionRow } from '@components/InspectionRow'
 import { Section } from '@components/Section'
-import { useIsLoaded, useRecordsWhere } from '@hooks/useRecords'
+import { InspectionRow } from '@modules/evidence/InspectionRow'
+import { useIsLoaded, useRecordsWhere } from '@modules/workspace/useRecords'
 import { useState } from 'react'
 
 const PAGE = 20

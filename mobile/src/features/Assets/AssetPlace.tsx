@@ -1,16 +1,17 @@
-import { Distance } from '@components/Distance'
-import { LineLink } from '@components/LineLink'
 import { ListRow } from '@components/ListRow'
-import { MapCanvas } from '@components/MapCanvas'
 import type { LiveRecords } from '@database/liveRecords'
-import { linesOfAsset, pathOfLine } from '@database/queries/places'
-import { worstOpenRating } from '@database/queries/severity'
-import { useAddress } from '@hooks/useAddress'
-import { useDerived } from '@hooks/useRecords'
-import type { Pole, Substation } from '@pli/domain/records'
-import { formatCoordinates } from '@utils/formatCoordinates'
+import { LineLink } from '@modules/assets/LineLink'
+import { linesOfAsset, pathOfLine } from '@modules/assets/places'
+import { worstOpenRating } from '@modules/evidence/severity'
+import { Distance } from '@modules/location/Distance'
+import { formatCoordinates } from '@modules/location/formatCoordinates'
+import { MapCanvas } from '@modules/map/MapCanvas'
+import { useDerived } from '@modules/workspace/useRecords'
+import type { Pole, Substation } from '@pli/domain/assets/records'
 import { useCallback } from 'react'
 import { StyleSheet } from 'react-native'
+
+import { useAddress } from './useAddress'
 
 const MAP_HEIGHT = 160
 const NO_ADDRESS = {

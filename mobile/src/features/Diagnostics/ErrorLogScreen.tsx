@@ -6,7 +6,7 @@ import { Screen } from '@components/Screen'
 import { Text } from '@components/Text'
 import { useAction } from '@hooks/useAction'
 import { useNow } from '@hooks/useNow'
-import { ERROR_LOG_LENGTH } from '@pli/domain/diagnostics'
+import { ERROR_LOG_LENGTH } from '@pli/domain/api/diagnostics'
 import { formatMoment } from '@utils/formatTime'
 import { useEffect } from 'react'
 

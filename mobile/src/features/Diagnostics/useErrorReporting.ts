@@ -1,8 +1,8 @@
-import { watchUncaughtErrors } from '@device/uncaughtErrors'
-import { useSyncStatus } from '@stores/syncStatus'
+import { useSyncStatus } from '@modules/workspace/syncStatus'
 import { useEffect } from 'react'
 
 import { recordError, sendErrors } from './errorLog'
+import { watchUncaughtErrors } from './uncaughtErrors'
 
 /** Logs uncaught errors and failed syncs, and sends the log whenever a sync has shown that the server answers. */
 export function useErrorReporting(): void {

@@ -1,13 +1,14 @@
 import { Button } from '@components/Button'
 import { ButtonRow } from '@components/ButtonRow'
 import { Failure } from '@components/Failure'
+import { showToast } from '@components/Overlays/overlays'
 import { Tile } from '@components/Tile'
-import { HAS_NAVIGATION_APP, openNavigationApp } from '@device/navigationApp'
 import { useAction } from '@hooks/useAction'
-import type { Point } from '@pli/domain/geo'
-import { showToast } from '@stores/overlays'
-import { coordinatePair } from '@utils/navigationLinks'
+import type { Point } from '@pli/domain/location/geo'
 import { setStringAsync } from 'expo-clipboard'
+
+import { HAS_NAVIGATION_APP, openNavigationApp } from './navigationApp'
+import { coordinatePair } from './utils/navigationLinks'
 
 type HandOffProps = { to: Point }
 

@@ -1,7 +1,7 @@
 import { Notice } from '@components/Notice'
-import { PositionPrompt } from '@components/PositionPrompt'
-import { useLocationAccess } from '@hooks/usePosition'
-import { canLocate } from '@stores/position'
+import { canLocate } from '@modules/location/position'
+import { PositionPrompt } from '@modules/location/PositionPrompt'
+import { useLocationAccess } from '@modules/location/usePosition'
 
 export function NoPosition() {
   const access = useLocationAccess()

@@ -1,7 +1,7 @@
 import { EmptyState } from '@components/EmptyState'
 import { Screen } from '@components/Screen'
-import { useSteadyPosition } from '@hooks/usePosition'
-import { useIsLoaded } from '@hooks/useRecords'
+import { useSteadyPosition } from '@modules/location/usePosition'
+import { useIsLoaded } from '@modules/workspace/useRecords'
 
 import { RouteView } from './RouteView'
 import { useDestination, type Target } from './useDestination'

@@ -1,11 +1,12 @@
 import { request } from '@api/client'
 import { queryClient } from '@api/queryClient'
-import type { Point } from '@pli/domain/geo'
-import type { Directions } from '@pli/domain/roads'
+import { useSyncStatus } from '@modules/workspace/syncStatus'
+import type { Directions } from '@pli/domain/api/roads'
+import type { Point } from '@pli/domain/location/geo'
 import { SECOND } from '@pli/domain/time'
-import { useSyncStatus } from '@stores/syncStatus'
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
-import { coordinatePair } from '@utils/navigationLinks'
+
+import { coordinatePair } from './utils/navigationLinks'
 
 /** How far the user moves before the route is asked for again. */
 export const REROUTE_M = 150

@@ -1,7 +1,7 @@
 import { Button } from '@components/Button'
 import { Failure } from '@components/Failure'
 import { useAction } from '@hooks/useAction'
-import { useWorkspace } from '@hooks/useWorkspace'
+import { useWorkspace } from '@modules/workspace/useWorkspace'
 
 import { attachPickedFile } from './useCases/attachPickedFile'
 

@@ -1,8 +1,8 @@
 import { EmptyState } from '@components/EmptyState'
-import { useIsLoaded, useRecordsWhere } from '@hooks/useRecords'
-import { useCan } from '@hooks/useWorkspace'
-import { LIMITS, megabytes } from '@pli/domain/limits'
-import { isLive } from '@pli/domain/records'
+import { useIsLoaded, useRecordsWhere } from '@modules/workspace/useRecords'
+import { useCan } from '@modules/workspace/useWorkspace'
+import { LIMITS, megabytes } from '@pli/domain/api/limits'
+import { isLive } from '@pli/domain/sync/fields'
 
 import { DocumentRow } from './DocumentRow'
 

@@ -1,6 +1,6 @@
 import { Unavailable } from '@components/Unavailable'
-import { useIsLoaded, useRecord } from '@hooks/useRecords'
-import { isLive } from '@pli/domain/records'
+import { useIsLoaded, useRecord } from '@modules/workspace/useRecords'
+import { isLive } from '@pli/domain/sync/fields'
 
 import { DocumentView } from './DocumentView'
 

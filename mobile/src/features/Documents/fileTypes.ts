@@ -1,5 +1,5 @@
-import { megabytes } from '@pli/domain/limits'
-import type { LineDocument } from '@pli/domain/records'
+import { megabytes } from '@pli/domain/api/limits'
+import type { LineDocument } from '@pli/domain/attachments/records'
 
 const KB = 1024
 /** A file's name may be 255 bytes long, and a character takes up to four. */

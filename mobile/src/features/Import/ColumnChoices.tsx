@@ -10,7 +10,7 @@ import {
   type ImportChoices,
   type ImportField,
   type Preview
-} from '@pli/domain/imports'
+} from '@pli/domain/api/imports'
 import { useState } from 'react'
 
 type ColumnChoicesProps = { choices: ImportChoices; onChange: (choices: ImportChoices) => void; preview: Preview }

@@ -1,9 +1,9 @@
 import { Button } from '@components/Button'
 import { ListRow } from '@components/ListRow'
 import { Section } from '@components/Section'
-import { distanceUnit } from '@device/region'
+import { distanceUnit } from '@modules/location/distanceUnit'
+import { formatDistance } from '@modules/location/formatDistance'
 import { formatCount } from '@utils/formatCount'
-import { formatDistance } from '@utils/formatDistance'
 import { useState } from 'react'
 
 import { changesVoltage, type Changes, type ImportPlan, type LinePlan } from './useCases/planImport'

@@ -1,6 +1,6 @@
-import { MapCanvas } from '@components/MapCanvas'
-import type { MapPin } from '@components/MapCanvas/types'
-import type { ImportedPoint, Preview } from '@pli/domain/imports'
+import { MapCanvas } from '@modules/map/MapCanvas'
+import type { MapPin } from '@modules/map/types'
+import type { ImportedPoint, Preview } from '@pli/domain/api/imports'
 
 type PreviewMapProps = { preview: Preview }
 

@@ -1,11 +1,11 @@
-import { SeverityTag } from '@components/SeverityTag'
 import { Tag } from '@components/Tag'
 import { colors } from '@constants/theme'
 import type { LiveRecords } from '@database/liveRecords'
-import { worstOpenRating } from '@database/queries/severity'
-import { useDelivery } from '@hooks/useDelivery'
-import { useDerived } from '@hooks/useRecords'
-import { worstOf, type Rating } from '@pli/domain/ratings'
+import { worstOpenRating } from '@modules/evidence/severity'
+import { SeverityTag } from '@modules/evidence/SeverityTag'
+import { useDelivery } from '@modules/workspace/useDelivery'
+import { useDerived } from '@modules/workspace/useRecords'
+import { worstOf, type Rating } from '@pli/domain/inspections/ratings'
 import { useCallback } from 'react'
 
 type AssetStatusProps = { assetId: string; isLine?: boolean }

@@ -1,7 +1,8 @@
 import { ChoiceRow } from '@components/ChoiceRow'
 import { ListRow } from '@components/ListRow'
-import { useRecordsWhere } from '@hooks/useRecords'
-import { isLive, type Line } from '@pli/domain/records'
+import { useRecordsWhere } from '@modules/workspace/useRecords'
+import type { Line } from '@pli/domain/assets/records'
+import { isLive } from '@pli/domain/sync/fields'
 import { formatCount } from '@utils/formatCount'
 import { router } from 'expo-router'
 

@@ -1,6 +1,6 @@
 import { ListRow } from '@components/ListRow'
-import type { Substation } from '@pli/domain/records'
-import { formatCoordinates } from '@utils/formatCoordinates'
+import { formatCoordinates } from '@modules/location/formatCoordinates'
+import type { Substation } from '@pli/domain/assets/records'
 import { router } from 'expo-router'
 
 import { AssetStatus } from './AssetStatus'

@@ -1,7 +1,7 @@
 import type { LiveRecords } from '@database/liveRecords'
-import { useDerived } from '@hooks/useRecords'
-import { polesOfLine } from '@pli/domain/assets'
-import type { Pole } from '@pli/domain/records'
+import { useDerived } from '@modules/workspace/useRecords'
+import { polesOfLine } from '@pli/domain/assets/poleRules'
+import type { Pole } from '@pli/domain/assets/records'
 import { useCallback } from 'react'
 
 export function usePolesOfLine(lineId: string): Pole[] {

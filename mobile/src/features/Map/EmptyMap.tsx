@@ -3,7 +3,7 @@ import { Button } from '@components/Button'
 import { ButtonRow } from '@components/ButtonRow'
 import { Text } from '@components/Text'
 import { colors, sizes, space } from '@constants/theme'
-import { useCan } from '@hooks/useWorkspace'
+import { useCan } from '@modules/workspace/useWorkspace'
 import { router } from 'expo-router'
 import { StyleSheet, View } from 'react-native'
 

@@ -1,10 +1,10 @@
+import { showToast } from '@components/Overlays/overlays'
 import { Tile } from '@components/Tile'
-import { describeLocationNeed } from '@device/describeLocationNeed'
 import { useAction } from '@hooks/useAction'
-import type { Point } from '@pli/domain/geo'
-import { showToast } from '@stores/overlays'
-import { askForPosition, refreshAccess } from '@stores/position'
-import { takeFreshFix } from '@stores/receiver'
+import { describeLocationNeed } from '@modules/location/describeLocationNeed'
+import { askForPosition, refreshAccess } from '@modules/location/position'
+import { takeFreshFix } from '@modules/location/receiver'
+import type { Point } from '@pli/domain/location/geo'
 
 type LocateTileProps = { onFound: (position: Point) => void; position: Point | null }
 

@@ -1,6 +1,6 @@
 import type { LiveRecords } from '@database/liveRecords'
-import { useWorkspace } from '@hooks/useWorkspace'
-import type { Kind } from '@pli/domain/records'
+import { useWorkspace } from '@modules/workspace/useWorkspace'
+import type { Kind } from '@pli/domain/sync/records'
 import { useIsFocused } from 'expo-router'
 import { useMemo, useSyncExternalStore } from 'react'
 

@@ -1,6 +1,6 @@
 import { Unavailable } from '@components/Unavailable'
-import { useIsLoaded, useRecord } from '@hooks/useRecords'
-import { useCan } from '@hooks/useWorkspace'
+import { useIsLoaded, useRecord } from '@modules/workspace/useRecords'
+import { useCan } from '@modules/workspace/useWorkspace'
 
 import { CoordinatorsOnly } from './CoordinatorsOnly'
 import { MemberForm } from './MemberForm'

@@ -1,4 +1,4 @@
-import type { Member } from '@pli/domain/records'
+import type { Member } from '@pli/domain/members/records'
 import { formatCount } from '@utils/formatCount'
 import { formatAgo } from '@utils/formatTime'
 

@@ -1,5 +1,5 @@
 import { EmptyState } from '@components/EmptyState'
-import { useIsLoaded } from '@hooks/useRecords'
+import { useIsLoaded } from '@modules/workspace/useRecords'
 
 export function MissingRepair() {
   return useIsLoaded('repairs') ? (

@@ -1,6 +1,6 @@
-import { useAllRecords, useIsLoaded } from '@hooks/useRecords'
-import { useCan } from '@hooks/useWorkspace'
-import { isLive } from '@pli/domain/records'
+import { useAllRecords, useIsLoaded } from '@modules/workspace/useRecords'
+import { useCan } from '@modules/workspace/useWorkspace'
+import { isLive } from '@pli/domain/sync/fields'
 import { Redirect } from 'expo-router'
 import type { ReactNode } from 'react'
 

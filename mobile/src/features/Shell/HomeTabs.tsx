@@ -1,5 +1,5 @@
 import { colors } from '@constants/theme'
-import { useCan } from '@hooks/useWorkspace'
+import { useCan } from '@modules/workspace/useWorkspace'
 import { Redirect } from 'expo-router'
 import { Tabs } from 'expo-router/js-tabs'
 import { useEffect, useState } from 'react'

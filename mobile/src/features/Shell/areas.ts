@@ -1,4 +1,4 @@
-import { useSession } from '@stores/session'
+import { useSession } from '@modules/session/session'
 
 export type Area = 'company' | 'join' | 'welcome'
 

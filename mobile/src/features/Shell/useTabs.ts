@@ -1,4 +1,4 @@
-import { useCan } from '@hooks/useWorkspace'
+import { useCan } from '@modules/workspace/useWorkspace'
 
 const TABS = [
   { icon: 'map', label: 'Map', name: 'map' },

@@ -1,10 +1,10 @@
 import { Button } from '@components/Button'
 import { ButtonRow } from '@components/ButtonRow'
 import { Notice } from '@components/Notice'
+import { askToConfirm } from '@components/Overlays/overlays'
 import type { UnsentFile } from '@database/uploads'
 import { useAction } from '@hooks/useAction'
-import { useCan, useWorkspace } from '@hooks/useWorkspace'
-import { askToConfirm } from '@stores/overlays'
+import { useCan, useWorkspace } from '@modules/workspace/useWorkspace'
 
 type FailedFileProps = { file: UnsentFile }
 

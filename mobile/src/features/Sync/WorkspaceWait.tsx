@@ -2,10 +2,10 @@ import { Button } from '@components/Button'
 import { EmptyState } from '@components/EmptyState'
 import { Screen } from '@components/Screen'
 import { useAction } from '@hooks/useAction'
-import { endSession } from '@stores/session'
-import { useSyncStatus } from '@stores/syncStatus'
-import { useWorkspaceState } from '@stores/workspace'
-import { openSessionWorkspace } from '@sync/followSession'
+import { endSession } from '@modules/session/session'
+import { openSessionWorkspace } from '@modules/workspace/followSession'
+import { useSyncStatus } from '@modules/workspace/syncStatus'
+import { useWorkspaceState } from '@modules/workspace/workspaceState'
 
 /** Stands in for the company's screens until its data is open on this device. */
 export function WorkspaceWait() {

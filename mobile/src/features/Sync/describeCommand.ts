@@ -1,7 +1,8 @@
 import type { OutboxEntry } from '@database/outbox'
-import type { CommandType, InputOf } from '@pli/domain/commands/index'
-import { assetLabel, ITEM_LABELS } from '@pli/domain/labels'
-import type { Records } from '@pli/domain/records'
+import { assetLabel } from '@pli/domain/assets/assetRef'
+import { ITEM_LABELS } from '@pli/domain/inspections/checklists'
+import type { CommandType, InputOf } from '@pli/domain/sync/commands'
+import type { Records } from '@pli/domain/sync/records'
 import { formatCount } from '@utils/formatCount'
 
 type Wording = { [T in CommandType]: (input: InputOf<T>, records: Records) => string }

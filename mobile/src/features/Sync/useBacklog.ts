@@ -1,7 +1,7 @@
 import type { OutboxEntry } from '@database/outbox'
 import type { UnsentFile } from '@database/uploads'
 import type { Workspace } from '@database/workspace'
-import { useWorkspace } from '@hooks/useWorkspace'
+import { useWorkspace } from '@modules/workspace/useWorkspace'
 import { useEffect, useState } from 'react'
 
 import { describeCommand } from './describeCommand'

@@ -1,6 +1,6 @@
 import { ListRow } from '@components/ListRow'
 
-import { DEVICE } from './utils/describeTracking'
+import { DEVICE } from './describeTracking'
 
 /** What is recorded, why, and who sees it: said before consent, and kept on the Location screen. */
 export function Promises() {

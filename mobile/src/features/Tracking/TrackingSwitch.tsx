@@ -1,11 +1,11 @@
+import { askToConfirm } from '@components/Overlays/overlays'
 import { SwitchRow } from '@components/SwitchRow'
 import { useAction } from '@hooks/useAction'
-import { askToConfirm } from '@stores/overlays'
-import { useTracking } from '@stores/tracking'
+import { turnTrackingOff } from '@modules/location/tracking/switchTracking'
+import { useTracking } from '@modules/location/tracking/tracking'
 import { router } from 'expo-router'
 
-import { turnTrackingOff } from './useCases/switchTracking'
-import { DEVICE } from './utils/describeTracking'
+import { DEVICE } from './describeTracking'
 
 type TrackingSwitchProps = { subtitle?: string }
 

@@ -1,10 +1,10 @@
 import { useNow } from '@hooks/useNow'
-import { useLocationAccess } from '@hooks/usePosition'
+import { useTaskHealth } from '@modules/location/tracking/taskHealth'
+import { useTracking } from '@modules/location/tracking/tracking'
+import { useLocationAccess } from '@modules/location/usePosition'
 import { SECOND } from '@pli/domain/time'
-import { useTracking } from '@stores/tracking'
 
-import { useTaskHealth } from './taskHealth'
-import { describeTracking } from './utils/describeTracking'
+import { describeTracking } from './describeTracking'
 
 export function useTrackingStatus(): ReturnType<typeof describeTracking> {
   return describeTracking({

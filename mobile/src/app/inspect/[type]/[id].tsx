@@ -1,5 +1,5 @@
 import { InspectionForm } from '@features/Inspections/InspectionForm'
-import type { AssetType } from '@pli/domain/records'
+import type { AssetType } from '@pli/domain/assets/records'
 import { useLocalSearchParams } from 'expo-router'
 
 export default function InspectRoute() {

@@ -1,5 +1,5 @@
 import { ListRow } from '@components/ListRow'
-import { useSyncSummary } from '@hooks/useSyncSummary'
+import { useSyncSummary } from '@modules/workspace/useSyncSummary'
 import { router } from 'expo-router'
 
 export function SyncRow() {

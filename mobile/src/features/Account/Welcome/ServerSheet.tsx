@@ -2,7 +2,7 @@ import { FormSheet } from '@components/Sheet/FormSheet'
 import { TextField } from '@components/TextField'
 import { useAction } from '@hooks/useAction'
 import { useForm } from '@hooks/useForm'
-import { useSession } from '@stores/session'
+import { useSession } from '@modules/session/session'
 import * as z from 'zod'
 
 import { chooseServer, serverAddressSchema } from '../useCases/chooseServer'

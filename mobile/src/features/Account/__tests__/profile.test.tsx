@@ -1,6 +1,6 @@
-import { Refusal } from '@pli/domain/errors'
+import { useSession } from '@modules/session/session'
+import { Refusal } from '@pli/domain/api/errors'
 import { moveOn } from '@pli/domain/repairs/moves'
-import { useSession } from '@stores/session'
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import { accountOf, happen, openApp, press, startFakeServer, typeInto, wait, workspace } from '../../../../jest/openApp'

@@ -1,5 +1,5 @@
-import { Refusal } from '@pli/domain/errors'
-import { setServerUrl, useSession } from '@stores/session'
+import { setServerUrl, useSession } from '@modules/session/session'
+import { Refusal } from '@pli/domain/api/errors'
 import { screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 import * as passkeys from 'react-native-passkeys'

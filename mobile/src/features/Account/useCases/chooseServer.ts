@@ -1,7 +1,7 @@
 import { send } from '@api/http'
-import { serverInfoSchema } from '@pli/domain/accounts'
+import { setServerUrl } from '@modules/session/session'
+import { serverInfoSchema } from '@pli/domain/api/accounts'
 import { SECOND } from '@pli/domain/time'
-import { setServerUrl } from '@stores/session'
 import * as z from 'zod'
 
 export const serverAddressSchema = z

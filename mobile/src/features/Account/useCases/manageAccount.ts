@@ -1,9 +1,10 @@
 import { request } from '@api/client'
-import { makePasskey, type CreationOptions } from '@device/passkeys'
-import type { Account, CodeProof, Profile } from '@pli/domain/accounts'
-import { endSession, updateAccount, useSession } from '@stores/session'
-import { useSyncStatus } from '@stores/syncStatus'
-import { eraseCompanyData } from '@sync/followSession'
+import { endSession, updateAccount, useSession } from '@modules/session/session'
+import { eraseCompanyData } from '@modules/workspace/followSession'
+import { useSyncStatus } from '@modules/workspace/syncStatus'
+import type { Account, CodeProof, Profile } from '@pli/domain/api/accounts'
+
+import { makePasskey, type CreationOptions } from '../passkeys'
 
 async function changeAccount(path: string, body: object, method: 'PATCH' | 'POST' = 'POST'): Promise<void> {
   const account = await request<Account>(path, { body, method })

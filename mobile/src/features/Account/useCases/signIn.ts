@@ -1,9 +1,10 @@
 import { request } from '@api/client'
-import { makePasskey, presentPasskey, type CreationOptions, type RequestOptions } from '@device/passkeys'
-import type { Profile, Session, SignUp } from '@pli/domain/accounts'
-import type { Role } from '@pli/domain/rights'
-import { startSession } from '@stores/session'
+import { startSession } from '@modules/session/session'
+import type { Profile, Session, SignUp } from '@pli/domain/api/accounts'
+import type { Role } from '@pli/domain/members/rights'
 import { create } from 'zustand'
+
+import { makePasskey, presentPasskey, type CreationOptions, type RequestOptions } from '../passkeys'
 
 export type PendingSignIn = {
   email: string

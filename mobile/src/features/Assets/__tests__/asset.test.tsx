@@ -1,5 +1,5 @@
-import { assetRefOf } from '@pli/domain/assets'
-import { CHECKLISTS } from '@pli/domain/checklists'
+import { assetRefOf } from '@pli/domain/assets/assetRef'
+import { CHECKLISTS } from '@pli/domain/inspections/checklists'
 import { screen } from '@testing-library/react-native'
 
 import { openApp, press, startFakeServer } from '../../../../jest/openApp'

@@ -1,10 +1,13 @@
-import { formatPhone } from '@pli/domain/phone'
+import { formatPhone } from '@pli/domain/members/phone'
 import { screen } from '@testing-library/react-native'
 
 import { happen, openApp, press, startFakeServer, syncNow, wait, workspace } from '../../../../jest/openApp'
 import { recordError, useErrorLog } from '../errorLog'
 
-jest.mock('@pli/domain/phone', () => ({ ...jest.requireActual('@pli/domain/phone'), formatPhone: jest.fn(String) }))
+jest.mock('@pli/domain/members/phone', () => ({
+  ...jest.requireActual('@pli/domain/members/phone'),
+  formatPhone: jest.fn(String)
+}))
 
 let server
 

@@ -1,11 +1,12 @@
 import type { Workspace } from '@database/workspace'
-import { keepAttachment, removeAttachment } from '@device/attachments'
-import { sizeOfPicked } from '@device/documentFile'
 import { newId } from '@device/randomId'
-import { DOCUMENT_TYPES } from '@pli/domain/commands/attachDocument'
-import { parseInput } from '@pli/domain/commands/index'
-import { LIMITS } from '@pli/domain/limits'
+import { keepAttachment, removeAttachment } from '@modules/attachments/ownFiles'
+import { LIMITS } from '@pli/domain/api/limits'
+import { DOCUMENT_TYPES } from '@pli/domain/attachments/commands/attachDocument'
+import { parseInput } from '@pli/domain/sync/commands'
 import { getDocumentAsync } from 'expo-document-picker'
+
+import { sizeOfPicked } from '../documentFile'
 
 /** Lets the user choose a file, and keeps it on this device until it is uploaded. */
 export async function attachPickedFile({ issue }: Workspace, lineId: string): Promise<void> {

@@ -1,6 +1,6 @@
-import { polesOfLine } from '@pli/domain/assets'
-import { Refusal } from '@pli/domain/errors'
-import { IMPORT_LIMITS } from '@pli/domain/imports'
+import { Refusal } from '@pli/domain/api/errors'
+import { IMPORT_LIMITS } from '@pli/domain/api/imports'
+import { polesOfLine } from '@pli/domain/assets/poleRules'
 import { screen } from '@testing-library/react-native'
 import { getDocumentAsync } from 'expo-document-picker'
 

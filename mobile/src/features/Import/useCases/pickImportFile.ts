@@ -1,6 +1,6 @@
 import { newId } from '@device/randomId'
 import { readFileBytes } from '@device/readFileBytes'
-import { checkImportSize } from '@pli/domain/imports'
+import { checkImportSize } from '@pli/domain/api/imports'
 import { getDocumentAsync } from 'expo-document-picker'
 
 export type ImportFile = { bytes: Uint8Array; id: string; name: string }

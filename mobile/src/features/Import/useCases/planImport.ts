@@ -1,8 +1,9 @@
 import type { LiveRecords } from '@database/liveRecords'
-import { poleNumberKey, polesOfLine } from '@pli/domain/assets'
-import { distanceM, type Point } from '@pli/domain/geo'
-import { nameKey, type ImportedLine, type ImportedPoint, type Preview } from '@pli/domain/imports'
-import { isLive, type Line, type Pole } from '@pli/domain/records'
+import { nameKey, type ImportedLine, type ImportedPoint, type Preview } from '@pli/domain/api/imports'
+import { poleNumberKey, polesOfLine } from '@pli/domain/assets/poleRules'
+import type { Line, Pole } from '@pli/domain/assets/records'
+import { distanceM, type Point } from '@pli/domain/location/geo'
+import { isLive } from '@pli/domain/sync/fields'
 
 export type NewPoint = { label: string; place: Point }
 export type MovedPoint = { distanceM: number; id: string; place: Point }

@@ -1,5 +1,5 @@
 import { request } from '@api/client'
-import type { ImportChoices, Preview } from '@pli/domain/imports'
+import type { ImportChoices, Preview } from '@pli/domain/api/imports'
 import { MINUTE } from '@pli/domain/time'
 
 /** Long enough to send the largest file over a weak signal. */

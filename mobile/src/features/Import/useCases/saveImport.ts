@@ -1,6 +1,6 @@
 import type { Workspace } from '@database/workspace'
+import { LIMITS } from '@pli/domain/api/limits'
 import { childId } from '@pli/domain/ids'
-import { LIMITS } from '@pli/domain/limits'
 
 import { changesVoltage, type ImportPlan, type LinePlan } from './planImport'
 

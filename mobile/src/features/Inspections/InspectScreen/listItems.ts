@@ -1,7 +1,7 @@
-import type { Draft } from '@database/drafts'
 import type { LiveRecords } from '@database/liveRecords'
-import { polesOfLine } from '@pli/domain/assets'
-import type { Line } from '@pli/domain/records'
+import type { Draft } from '@modules/evidence/drafts'
+import { polesOfLine } from '@pli/domain/assets/poleRules'
+import type { Line } from '@pli/domain/assets/records'
 
 import { findAssets, MOST_SITES, type AssetQuery, type Site } from '../useCases/findAssets'
 

@@ -1,5 +1,5 @@
-import { listDrafts, type Draft } from '@database/drafts'
-import { useWorkspace } from '@hooks/useWorkspace'
+import { listDrafts, type Draft } from '@modules/evidence/drafts'
+import { useWorkspace } from '@modules/workspace/useWorkspace'
 import { useFocusEffect } from 'expo-router'
 import { useCallback, useState } from 'react'
 

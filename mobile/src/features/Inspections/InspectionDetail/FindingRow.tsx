@@ -1,11 +1,11 @@
-import { RepairLink } from '@components/EvidenceLinks'
 import { ListRow } from '@components/ListRow'
-import { PhotoStrip } from '@components/Photos/PhotoStrip'
-import { SeverityTag } from '@components/SeverityTag'
 import { Text } from '@components/Text'
 import { space } from '@constants/theme'
-import { ITEM_LABELS } from '@pli/domain/labels'
-import type { Finding } from '@pli/domain/records'
+import { PhotoStrip } from '@modules/attachments/photos/PhotoStrip'
+import { RepairLink } from '@modules/evidence/EvidenceLinks'
+import { SeverityTag } from '@modules/evidence/SeverityTag'
+import { ITEM_LABELS } from '@pli/domain/inspections/checklists'
+import type { Finding } from '@pli/domain/inspections/records'
 import { StyleSheet, View } from 'react-native'
 
 type FindingRowProps = { finding: Finding }

@@ -1,14 +1,14 @@
 import { Button } from '@components/Button'
-import { HazardFields } from '@components/HazardFields'
 import { ListRow } from '@components/ListRow'
+import { askToConfirm } from '@components/Overlays/overlays'
 import { Section } from '@components/Section'
-import { freePhotos } from '@database/draftPhotos'
-import type { InspectionContent } from '@database/drafts'
 import { newId } from '@device/randomId'
 import { useAction } from '@hooks/useAction'
-import { useWorkspace } from '@hooks/useWorkspace'
-import { LIMITS } from '@pli/domain/limits'
-import { askToConfirm } from '@stores/overlays'
+import { freePhotos } from '@modules/attachments/capture/draftPhotos'
+import type { InspectionContent } from '@modules/evidence/drafts'
+import { HazardFields } from '@modules/evidence/HazardFields'
+import { useWorkspace } from '@modules/workspace/useWorkspace'
+import { LIMITS } from '@pli/domain/api/limits'
 
 type Hazards = InspectionContent['hazards']
 

@@ -1,9 +1,9 @@
 import { Text } from '@components/Text'
-import { distanceUnit } from '@device/region'
 import { useNow } from '@hooks/useNow'
-import { usePosition } from '@hooks/usePosition'
+import { distanceUnit } from '@modules/location/distanceUnit'
+import { usePosition } from '@modules/location/usePosition'
+import { ageOf, RECENT_MS } from '@pli/domain/location/fixes'
 import { SECOND } from '@pli/domain/time'
-import { ageOf, RECENT_MS } from '@pli/domain/tracking/fixes'
 import { formatDuration } from '@utils/formatTime'
 import { StyleSheet } from 'react-native'
 

@@ -1,7 +1,8 @@
-import { useLocalValue } from '@hooks/useLocalValue'
-import { useDerived } from '@hooks/useRecords'
-import { polesOfLine } from '@pli/domain/assets'
-import type { AssetRef, Records } from '@pli/domain/records'
+import { useLocalValue } from '@modules/workspace/useLocalValue'
+import { useDerived } from '@modules/workspace/useRecords'
+import { polesOfLine } from '@pli/domain/assets/poleRules'
+import type { AssetRef } from '@pli/domain/assets/records'
+import type { Records } from '@pli/domain/sync/records'
 import { useCallback, useState } from 'react'
 
 import { directionAt, poleAfter, WALK_KEY, type Direction, type Walk } from '../useCases/followLine'

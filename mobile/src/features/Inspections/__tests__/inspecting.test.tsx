@@ -12,8 +12,8 @@ jest.mock('expo-image-manipulator', () => {
 
   return { ImageManipulator: { manipulate: () => context }, SaveFormat: { JPEG: 'jpeg' } }
 })
-jest.mock('@device/attachments', () => ({
-  ...jest.requireActual('@device/attachments'),
+jest.mock('@modules/attachments/ownFiles', () => ({
+  ...jest.requireActual('@modules/attachments/ownFiles'),
   attachmentUri: async id => mockFiles.get(id) ?? null,
   keepAttachment: async (id, uri) => void mockFiles.set(id, uri),
   removeAttachment: async id => void mockFiles.delete(id),

@@ -1,7 +1,8 @@
 import type { LiveRecords } from '@database/liveRecords'
-import { poleNumberKey } from '@pli/domain/assets'
-import type { Point } from '@pli/domain/geo'
-import { isLive, type Line, type Pole, type Substation } from '@pli/domain/records'
+import { poleNumberKey } from '@pli/domain/assets/poleRules'
+import type { Line, Pole, Substation } from '@pli/domain/assets/records'
+import type { Point } from '@pli/domain/location/geo'
+import { isLive } from '@pli/domain/sync/fields'
 import { foldText } from '@pli/domain/text'
 
 export type Site = Pole | Substation

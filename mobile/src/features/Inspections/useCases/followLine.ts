@@ -1,4 +1,4 @@
-import type { Pole } from '@pli/domain/records'
+import type { Pole } from '@pli/domain/assets/records'
 import { HOUR } from '@pli/domain/time'
 
 /** The last pole saved, and which way along its line the inspector was going. */

@@ -1,6 +1,6 @@
-import { inspectionDraftKey, readDraft, type InspectionContent, type Started } from '@database/drafts'
 import type { Workspace } from '@database/workspace'
-import type { AssetRef } from '@pli/domain/records'
+import { inspectionDraftKey, readDraft, type InspectionContent, type Started } from '@modules/evidence/drafts'
+import type { AssetRef } from '@pli/domain/assets/records'
 
 /** Carries what was entered for the wrong pole over to the right one, unless that has a draft of its own. */
 export async function moveDraft(workspace: Workspace, from: AssetRef, to: AssetRef): Promise<void> {

@@ -1,10 +1,10 @@
-import { isCompleteHazard, type InspectionContent, type Started } from '@database/drafts'
 import type { Workspace } from '@database/workspace'
-import { CHECKLISTS, type ChecklistItem } from '@pli/domain/checklists'
-import { Refusal } from '@pli/domain/errors'
-import { assetLabel, ITEM_LABELS } from '@pli/domain/labels'
-import { needsRepair } from '@pli/domain/ratings'
-import { positionForEvidence } from '@stores/position'
+import { isCompleteHazard, type InspectionContent, type Started } from '@modules/evidence/drafts'
+import { positionForEvidence } from '@modules/location/position'
+import { Refusal } from '@pli/domain/api/errors'
+import { assetLabel } from '@pli/domain/assets/assetRef'
+import { CHECKLISTS, ITEM_LABELS, type ChecklistItem } from '@pli/domain/inspections/checklists'
+import { needsRepair } from '@pli/domain/inspections/ratings'
 import { formatCount } from '@utils/formatCount'
 
 export function unratedItems({ asset, findings }: InspectionContent): ChecklistItem[] {

@@ -1,5 +1,5 @@
-import { useRecord } from '@hooks/useRecords'
-import { isLive } from '@pli/domain/records'
+import { useRecord } from '@modules/workspace/useRecords'
+import { isLive } from '@pli/domain/sync/fields'
 
 import { SubstationRow } from '../SubstationRow'
 

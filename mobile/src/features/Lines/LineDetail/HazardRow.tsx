@@ -1,8 +1,10 @@
 import { ListRow } from '@components/ListRow'
-import { SeverityTag } from '@components/SeverityTag'
 import { useNow } from '@hooks/useNow'
-import { assetLabel, ITEM_LABELS } from '@pli/domain/labels'
-import type { AssetRef, Hazard } from '@pli/domain/records'
+import { SeverityTag } from '@modules/evidence/SeverityTag'
+import { assetLabel } from '@pli/domain/assets/assetRef'
+import type { AssetRef } from '@pli/domain/assets/records'
+import { ITEM_LABELS } from '@pli/domain/inspections/checklists'
+import type { Hazard } from '@pli/domain/inspections/records'
 import { formatMoment } from '@utils/formatTime'
 import { router } from 'expo-router'
 

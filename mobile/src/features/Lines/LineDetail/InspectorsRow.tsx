@@ -1,6 +1,6 @@
 import { ListRow } from '@components/ListRow'
-import { useAllRecords } from '@hooks/useRecords'
-import type { Line } from '@pli/domain/records'
+import { useAllRecords } from '@modules/workspace/useRecords'
+import type { Line } from '@pli/domain/assets/records'
 
 type InspectorsRowProps = { line: Line }
 

@@ -1,9 +1,9 @@
 import { ListRow } from '@components/ListRow'
 import { Tile } from '@components/Tile'
 import { useAction } from '@hooks/useAction'
-import { useWorkspace } from '@hooks/useWorkspace'
-import type { Pole } from '@pli/domain/records'
-import { formatCoordinates } from '@utils/formatCoordinates'
+import { formatCoordinates } from '@modules/location/formatCoordinates'
+import { useWorkspace } from '@modules/workspace/useWorkspace'
+import type { Pole } from '@pli/domain/assets/records'
 import { router } from 'expo-router'
 
 import { AssetStatus } from '../AssetStatus'

@@ -1,4 +1,5 @@
-import { assetRefOf, polesOfLine } from '@pli/domain/assets'
+import { assetRefOf } from '@pli/domain/assets/assetRef'
+import { polesOfLine } from '@pli/domain/assets/poleRules'
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import { openApp, press, startFakeServer, syncNow, typeInto, wait } from '../../../../jest/openApp'

@@ -1,9 +1,9 @@
 import { Block } from '@components/Block'
 import { Button } from '@components/Button'
+import { showToast } from '@components/Overlays/overlays'
 import { useAction } from '@hooks/useAction'
-import { useWorkspace } from '@hooks/useWorkspace'
-import type { AssetType } from '@pli/domain/records'
-import { showToast } from '@stores/overlays'
+import { useWorkspace } from '@modules/workspace/useWorkspace'
+import type { AssetType } from '@pli/domain/assets/records'
 
 import { confirmDeletion } from '../useCases/confirmDeletion'
 

@@ -1,7 +1,8 @@
 import { Unavailable } from '@components/Unavailable'
-import { useIsLoaded, useRecord } from '@hooks/useRecords'
-import { useCan } from '@hooks/useWorkspace'
-import { isLive, type RecordOf } from '@pli/domain/records'
+import { useIsLoaded, useRecord } from '@modules/workspace/useRecords'
+import { useCan } from '@modules/workspace/useWorkspace'
+import { isLive } from '@pli/domain/sync/fields'
+import type { RecordOf } from '@pli/domain/sync/records'
 import { useState, type ReactNode } from 'react'
 
 type AssetKind = 'lines' | 'poles' | 'substations'

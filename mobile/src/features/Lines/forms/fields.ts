@@ -1,4 +1,5 @@
-import { addressSchema, latitudeSchema, longitudeSchema, placeSchema } from '@pli/domain/schemas'
+import { addressSchema } from '@pli/domain/assets/schemas'
+import { latitudeSchema, longitudeSchema, placeSchema } from '@pli/domain/location/schemas'
 import { parseDecimal } from '@utils/parseDecimal'
 import * as z from 'zod'
 

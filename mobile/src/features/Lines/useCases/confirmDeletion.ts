@@ -1,5 +1,6 @@
-import type { AssetType, Records } from '@pli/domain/records'
-import { askToConfirm } from '@stores/overlays'
+import { askToConfirm } from '@components/Overlays/overlays'
+import type { AssetType } from '@pli/domain/assets/records'
+import type { Records } from '@pli/domain/sync/records'
 import { formatCount } from '@utils/formatCount'
 
 const CONSEQUENCES: Record<AssetType, string> = {

@@ -1,9 +1,9 @@
+import { askToConfirm } from '@components/Overlays/overlays'
 import type { Workspace } from '@database/workspace'
-import { poleNumberKey, polesOfLine } from '@pli/domain/assets'
-import type { InputOf } from '@pli/domain/commands/index'
+import { poleNumberKey, polesOfLine } from '@pli/domain/assets/poleRules'
+import type { Pole } from '@pli/domain/assets/records'
 import { childId } from '@pli/domain/ids'
-import type { Pole } from '@pli/domain/records'
-import { askToConfirm } from '@stores/overlays'
+import type { InputOf } from '@pli/domain/sync/commands'
 
 export type PoleChanges = InputOf<'editPoles'>['edits'][number]['changes']
 

@@ -1,9 +1,9 @@
-import type { MapPath, MapPin } from '@components/MapCanvas/types'
 import type { LiveRecords } from '@database/liveRecords'
-import { pathOfLine } from '@database/queries/places'
-import { worstOpenRating } from '@database/queries/severity'
-import type { Rating } from '@pli/domain/ratings'
-import { isLive } from '@pli/domain/records'
+import { pathOfLine } from '@modules/assets/places'
+import { worstOpenRating } from '@modules/evidence/severity'
+import type { MapPath, MapPin } from '@modules/map/types'
+import type { Rating } from '@pli/domain/inspections/ratings'
+import { isLive } from '@pli/domain/sync/fields'
 
 export function readPaths(records: LiveRecords): MapPath[] {
   return records

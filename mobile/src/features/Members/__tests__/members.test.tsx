@@ -1,4 +1,4 @@
-import { assetRefOf } from '@pli/domain/assets'
+import { assetRefOf } from '@pli/domain/assets/assetRef'
 import { moveOn } from '@pli/domain/repairs/moves'
 import { HOUR } from '@pli/domain/time'
 import { screen } from '@testing-library/react-native'

@@ -1,11 +1,11 @@
 import { Block } from '@components/Block'
 import { Button } from '@components/Button'
+import { showToast } from '@components/Overlays/overlays'
 import { TextField } from '@components/TextField'
-import { COMMENT_PREFIX } from '@database/repairDrafts'
 import { useAction } from '@hooks/useAction'
-import { useLocalValue } from '@hooks/useLocalValue'
-import { useWorkspace } from '@hooks/useWorkspace'
-import { showToast } from '@stores/overlays'
+import { COMMENT_PREFIX } from '@modules/evidence/repairDrafts'
+import { useLocalValue } from '@modules/workspace/useLocalValue'
+import { useWorkspace } from '@modules/workspace/useWorkspace'
 import { messageOf } from '@utils/messageOf'
 
 type CommentFieldProps = { repairId: string }

@@ -1,8 +1,7 @@
 import { Segments } from '@components/Segments'
-import { useWorkspace } from '@hooks/useWorkspace'
-import { HOLD_LABELS } from '@pli/domain/labels'
-import { HOLD_REASONS, type HoldReason, type Repair } from '@pli/domain/records'
+import { useWorkspace } from '@modules/workspace/useWorkspace'
 import { moveOn } from '@pli/domain/repairs/moves'
+import { HOLD_LABELS, HOLD_REASONS, type HoldReason, type Repair } from '@pli/domain/repairs/records'
 import { useState } from 'react'
 
 import { ReasonSheet } from './ReasonSheet'

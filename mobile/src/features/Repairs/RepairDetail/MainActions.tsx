@@ -1,7 +1,7 @@
 import { Button } from '@components/Button'
 import { ButtonRow } from '@components/ButtonRow'
-import { useCan, useMe } from '@hooks/useWorkspace'
-import type { Repair } from '@pli/domain/records'
+import { useCan, useMe } from '@modules/workspace/useWorkspace'
+import type { Repair } from '@pli/domain/repairs/records'
 import { isUnfinished } from '@pli/domain/repairs/status'
 import { useState } from 'react'
 

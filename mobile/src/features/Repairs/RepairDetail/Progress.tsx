@@ -1,7 +1,6 @@
 import { Text } from '@components/Text'
 import { colors, space } from '@constants/theme'
-import { STATUS_LABELS } from '@pli/domain/labels'
-import { REPAIR_STATUSES, type RepairStatus } from '@pli/domain/records'
+import { REPAIR_STATUSES, STATUS_LABELS, type RepairStatus } from '@pli/domain/repairs/records'
 import { StyleSheet, View } from 'react-native'
 
 type ProgressProps = { status: RepairStatus }

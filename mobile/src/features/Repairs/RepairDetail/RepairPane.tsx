@@ -1,7 +1,7 @@
 import { Footer } from '@components/Screen/Footer'
 import { Header } from '@components/Screen/Header'
 import { Tile } from '@components/Tile'
-import { useRecord } from '@hooks/useRecords'
+import { useRecord } from '@modules/workspace/useRecords'
 import { ScrollView } from 'react-native'
 
 import { useShortcuts } from '../hooks/useShortcuts'

@@ -1,6 +1,6 @@
 import { Screen } from '@components/Screen'
-import { SyncBanner } from '@components/SyncBanner'
-import { useRecord } from '@hooks/useRecords'
+import { SyncBanner } from '@modules/workspace/SyncBanner'
+import { useRecord } from '@modules/workspace/useRecords'
 import { goBack } from '@utils/goBack'
 import { router } from 'expo-router'
 

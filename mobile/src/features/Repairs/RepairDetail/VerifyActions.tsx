@@ -1,10 +1,10 @@
 import { Button } from '@components/Button'
 import { ButtonRow } from '@components/ButtonRow'
+import { showToast } from '@components/Overlays/overlays'
 import { useAction } from '@hooks/useAction'
-import { useWorkspace } from '@hooks/useWorkspace'
-import type { Repair } from '@pli/domain/records'
+import { useWorkspace } from '@modules/workspace/useWorkspace'
 import { moveOn } from '@pli/domain/repairs/moves'
-import { showToast } from '@stores/overlays'
+import type { Repair } from '@pli/domain/repairs/records'
 import { useEffect, useMemo, useState } from 'react'
 
 import { useRepairAnswer } from '../hooks/useRepairAnswer'

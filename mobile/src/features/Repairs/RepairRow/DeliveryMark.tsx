@@ -1,8 +1,8 @@
 import { Icon } from '@components/Icon'
 import { Text } from '@components/Text'
 import { sizes, space, tones } from '@constants/theme'
-import { useDelivery } from '@hooks/useDelivery'
-import type { Repair } from '@pli/domain/records'
+import { useDelivery } from '@modules/workspace/useDelivery'
+import type { Repair } from '@pli/domain/repairs/records'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 

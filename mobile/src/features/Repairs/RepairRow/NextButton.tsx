@@ -1,8 +1,8 @@
 import { Button } from '@components/Button'
 import { useAction } from '@hooks/useAction'
-import { useWorkspace } from '@hooks/useWorkspace'
-import type { Repair } from '@pli/domain/records'
+import { useWorkspace } from '@modules/workspace/useWorkspace'
 import { moveOn } from '@pli/domain/repairs/moves'
+import type { Repair } from '@pli/domain/repairs/records'
 
 import { callableCoordinators, callMember } from '../useCases/callMember'
 import { openFinishScreen } from '../utils/links'

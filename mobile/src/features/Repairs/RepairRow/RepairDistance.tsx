@@ -1,6 +1,6 @@
-import { Distance } from '@components/Distance'
-import { useWorkspace } from '@hooks/useWorkspace'
-import type { Repair } from '@pli/domain/records'
+import { Distance } from '@modules/location/Distance'
+import { useWorkspace } from '@modules/workspace/useWorkspace'
+import type { Repair } from '@pli/domain/repairs/records'
 
 import { placeOf } from '../query/places'
 

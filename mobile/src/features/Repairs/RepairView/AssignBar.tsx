@@ -1,7 +1,7 @@
 import { Button } from '@components/Button'
 import { ButtonRow } from '@components/ButtonRow'
 import { Footer } from '@components/Screen/Footer'
-import type { Repair } from '@pli/domain/records'
+import type { Repair } from '@pli/domain/repairs/records'
 import { isUnfinished } from '@pli/domain/repairs/status'
 
 import type { Selection } from '../hooks/useSelection'

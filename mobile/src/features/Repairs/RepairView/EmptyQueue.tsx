@@ -1,6 +1,6 @@
 import { Button } from '@components/Button'
 import { EmptyState } from '@components/EmptyState'
-import { useIsLoaded } from '@hooks/useRecords'
+import { useIsLoaded } from '@modules/workspace/useRecords'
 import { formatCount } from '@utils/formatCount'
 
 import type { ChangeFilter } from '../hooks/useRepairFilter'

@@ -2,7 +2,7 @@ import { Block } from '@components/Block'
 import { EmptyState } from '@components/EmptyState'
 import { Header } from '@components/Screen/Header'
 import { Text } from '@components/Text'
-import { useCan } from '@hooks/useWorkspace'
+import { useCan } from '@modules/workspace/useWorkspace'
 import { useDeferredValue } from 'react'
 import { ScrollView } from 'react-native'
 

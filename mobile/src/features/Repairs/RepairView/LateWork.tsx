@@ -1,8 +1,8 @@
 import { Notice } from '@components/Notice'
 import type { LiveRecords } from '@database/liveRecords'
-import { useDerived } from '@hooks/useRecords'
-import { useMe } from '@hooks/useWorkspace'
-import type { Repair } from '@pli/domain/records'
+import { useDerived } from '@modules/workspace/useRecords'
+import { useMe } from '@modules/workspace/useWorkspace'
+import type { Repair } from '@pli/domain/repairs/records'
 import { useCallback } from 'react'
 
 import { repairTitle } from '../utils/wording'

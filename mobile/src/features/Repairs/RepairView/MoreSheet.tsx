@@ -1,6 +1,6 @@
 import { ListRow } from '@components/ListRow'
 import { Sheet } from '@components/Sheet'
-import { useCan, useMe } from '@hooks/useWorkspace'
+import { useCan, useMe } from '@modules/workspace/useWorkspace'
 import { formatCount } from '@utils/formatCount'
 import { useState } from 'react'
 

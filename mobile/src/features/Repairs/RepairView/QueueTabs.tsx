@@ -2,7 +2,7 @@ import { CountTabs } from '@components/CountTabs'
 import { Tag } from '@components/Tag'
 import { colors } from '@constants/theme'
 import { useIsWide } from '@hooks/useIsWide'
-import { useMe } from '@hooks/useWorkspace'
+import { useMe } from '@modules/workspace/useWorkspace'
 import { View } from 'react-native'
 
 import { QUEUE_LABELS, queuesOf, type Queue } from '../query/queues'

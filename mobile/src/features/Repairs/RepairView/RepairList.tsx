@@ -1,7 +1,7 @@
 import { Button } from '@components/Button'
 import { LongList } from '@components/LongList'
 import { colors, sizes, space } from '@constants/theme'
-import type { Repair } from '@pli/domain/records'
+import type { Repair } from '@pli/domain/repairs/records'
 import type { FlashListRef } from '@shopify/flash-list'
 import { useEffect, useRef, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'

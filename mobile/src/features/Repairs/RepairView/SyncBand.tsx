@@ -1,5 +1,5 @@
 import { Notice } from '@components/Notice'
-import { useSyncSummary } from '@hooks/useSyncSummary'
+import { useSyncSummary } from '@modules/workspace/useSyncSummary'
 import { router } from 'expo-router'
 
 /** Always there, since a band that came and went with the signal would move the rows under a finger. */

@@ -1,4 +1,4 @@
-import { assetRefOf } from '@pli/domain/assets'
+import { assetRefOf } from '@pli/domain/assets/assetRef'
 import { DAY } from '@pli/domain/time'
 import Papa from 'papaparse'
 

@@ -1,5 +1,5 @@
-import { FINISH_PREFIX, isBegun, type FinishDraft } from '@database/repairDrafts'
-import { useLocalValue } from '@hooks/useLocalValue'
+import { FINISH_PREFIX, isBegun, type FinishDraft } from '@modules/evidence/repairDrafts'
+import { useLocalValue } from '@modules/workspace/useLocalValue'
 
 /** What was typed and photographed on the way to Done. It survives a kill. */
 export function useFinishDraft(repairId: string) {

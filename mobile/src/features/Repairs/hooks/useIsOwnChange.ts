@@ -1,5 +1,5 @@
-import { useWorkspace } from '@hooks/useWorkspace'
-import type { Repair } from '@pli/domain/records'
+import { useWorkspace } from '@modules/workspace/useWorkspace'
+import type { Repair } from '@pli/domain/repairs/records'
 import { useEffect, useState } from 'react'
 
 import { isUnconfirmed, stageOf } from '../query/steadyRows'

@@ -1,7 +1,7 @@
-import { useDownloads } from '@hooks/useDownloads'
-import { useWorkspace } from '@hooks/useWorkspace'
+import { useDownloads } from '@modules/attachments/downloads/useDownloads'
+import { useSyncStatus } from '@modules/workspace/syncStatus'
+import { useWorkspace } from '@modules/workspace/useWorkspace'
 import { isInField } from '@pli/domain/repairs/status'
-import { useSyncStatus } from '@stores/syncStatus'
 import { useEffect } from 'react'
 
 import { byPriority } from '../query/sorting'

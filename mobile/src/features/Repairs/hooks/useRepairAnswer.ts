@@ -1,7 +1,7 @@
 import { useNow } from '@hooks/useNow'
-import { useSteadyPosition } from '@hooks/usePosition'
-import { useMe, useWorkspace } from '@hooks/useWorkspace'
-import type { Point } from '@pli/domain/geo'
+import { useSteadyPosition } from '@modules/location/usePosition'
+import { useMe, useWorkspace } from '@modules/workspace/useWorkspace'
+import type { Point } from '@pli/domain/location/geo'
 import { useMemo, useSyncExternalStore } from 'react'
 
 import type { RepairFilter } from '../query/filter'

@@ -1,4 +1,4 @@
-import { useLocalValue } from '@hooks/useLocalValue'
+import { useLocalValue } from '@modules/workspace/useLocalValue'
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router'
 import { useEffect, useEffectEvent, useMemo, useRef } from 'react'
 

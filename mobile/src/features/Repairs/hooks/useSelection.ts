@@ -1,5 +1,5 @@
 import { useIsWide } from '@hooks/useIsWide'
-import { useCan } from '@hooks/useWorkspace'
+import { useCan } from '@modules/workspace/useWorkspace'
 import { useState } from 'react'
 
 const NONE: ReadonlySet<string> = new Set()

@@ -1,6 +1,6 @@
-import { useMe, useWorkspace } from '@hooks/useWorkspace'
-import type { Point } from '@pli/domain/geo'
-import type { Repair } from '@pli/domain/records'
+import { useMe, useWorkspace } from '@modules/workspace/useWorkspace'
+import type { Point } from '@pli/domain/location/geo'
+import type { Repair } from '@pli/domain/repairs/records'
 import { useIsFocused } from 'expo-router'
 import { useState } from 'react'
 

@@ -1,6 +1,6 @@
 import type { LiveRecords } from '@database/liveRecords'
-import { useDerived } from '@hooks/useRecords'
-import { useMe } from '@hooks/useWorkspace'
+import { useDerived } from '@modules/workspace/useRecords'
+import { useMe } from '@modules/workspace/useWorkspace'
 import { useCallback } from 'react'
 
 import { countWaiting } from '../query/queues'

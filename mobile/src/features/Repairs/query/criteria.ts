@@ -1,10 +1,11 @@
-import type { Records, Repair } from '@pli/domain/records'
+import type { Repair } from '@pli/domain/repairs/records'
+import type { Records } from '@pli/domain/sync/records'
 
 import { ageBandOf, UNASSIGNED, type RepairFilter } from './filter'
 import type { RepairTest } from './queues'
 import { searchTests } from './search'
 
-export type Ruler = (repair: Repair) => number
+export type DistanceOf = (repair: Repair) => number
 
 /** A substation's repairs are listed under the lines that end there. */
 function onLines(records: Records, lineIds: readonly string[]): RepairTest {
@@ -19,8 +20,13 @@ function onLines(records: Records, lineIds: readonly string[]): RepairTest {
   return repair => ids.has(repair.lineId ?? repair.assetId)
 }
 
-/** What a repair must pass, the cheapest first. Without a position there is no ruler, and the radius is left out. */
-export function criteriaOf(records: Records, filter: RepairFilter, now: number, ruler: Ruler | null): RepairTest[] {
+/** What a repair must pass, the cheapest first. Without a position there is no distanceOf, and the radius is left out. */
+export function criteriaOf(
+  records: Records,
+  filter: RepairFilter,
+  now: number,
+  distanceOf: DistanceOf | null
+): RepairTest[] {
   const { age, assignees, lines, search, severities, statuses, withinM } = filter
   const tests: RepairTest[] = []
   if (statuses.length > 0) tests.push(repair => statuses.includes(repair.status))
@@ -29,7 +35,7 @@ export function criteriaOf(records: Records, filter: RepairFilter, now: number, 
   if (lines.length > 0) tests.push(onLines(records, lines))
   if (age) tests.push(repair => ageBandOf(now - repair.createdAt) === age)
   tests.push(...searchTests(search))
-  if (withinM && ruler) tests.push(repair => ruler(repair) <= withinM)
+  if (withinM && distanceOf) tests.push(repair => distanceOf(repair) <= withinM)
 
   return tests
 }

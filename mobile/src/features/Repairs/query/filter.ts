@@ -1,5 +1,5 @@
-import type { RepairSeverity } from '@pli/domain/ratings'
-import { REPAIR_STATUSES, type RepairStatus } from '@pli/domain/records'
+import type { RepairSeverity } from '@pli/domain/inspections/ratings'
+import { REPAIR_STATUSES, type RepairStatus } from '@pli/domain/repairs/records'
 import { DAY } from '@pli/domain/time'
 
 import { QUEUE_LABELS, type Queue } from './queues'

@@ -1,6 +1,7 @@
-import { placeOfRepair } from '@database/queries/places'
-import { distanceM, type Point } from '@pli/domain/geo'
-import type { Records, Repair } from '@pli/domain/records'
+import { placeOfRepair } from '@modules/assets/places'
+import { distanceM, type Point } from '@pli/domain/location/geo'
+import type { Repair } from '@pli/domain/repairs/records'
+import type { Records } from '@pli/domain/sync/records'
 
 /** How far the user moves before repairs are placed anew: less than the span between two poles. */
 export const POSITION_STEP_M = 100

@@ -1,7 +1,9 @@
 import type { LiveRecords } from '@database/liveRecords'
-import type { Member, Records, Repair } from '@pli/domain/records'
+import type { Member } from '@pli/domain/members/records'
+import { can, type Role } from '@pli/domain/members/rights'
+import type { Repair } from '@pli/domain/repairs/records'
 import { isInField, isOverdue } from '@pli/domain/repairs/status'
-import { can, type Role } from '@pli/domain/rights'
+import type { Records } from '@pli/domain/sync/records'
 
 /** Who is looking, and when. */
 export type Viewer = Pick<Member, 'crew' | 'id' | 'role'> & { now: number }

@@ -1,7 +1,8 @@
 import type { Changes, LiveRecords } from '@database/liveRecords'
-import type { Point } from '@pli/domain/geo'
-import type { Kind, Repair } from '@pli/domain/records'
+import type { Point } from '@pli/domain/location/geo'
+import type { Repair } from '@pli/domain/repairs/records'
 import { isUnassignedTooLong } from '@pli/domain/repairs/status'
+import type { Kind } from '@pli/domain/sync/records'
 
 import { criteriaOf } from './criteria'
 import type { RepairFilter } from './filter'
@@ -25,10 +26,10 @@ const MOST_PATCHED = 200
 
 /** Answers a question, and keeps what it needs to take in a changed repair without looking at the others. */
 function answerAfresh(records: Source, { filter, position, viewer }: Question) {
-  const ruler = position && createRuler(records, position)
-  const criteria = criteriaOf(records, filter, viewer.now, ruler)
+  const distanceOf = position && createRuler(records, position)
+  const criteria = criteriaOf(records, filter, viewer.now, distanceOf)
   const chosenLines = filter.lines.flatMap(id => records.get('lines', id) ?? [])
-  const rankOf = rankerOf(records, filter.sort, chosenLines.length > 0 ? chosenLines : records.all('lines'), ruler)
+  const rankOf = rankerOf(records, filter.sort, chosenLines.length > 0 ? chosenLines : records.all('lines'), distanceOf)
   const tests = { ...queueTests(records, viewer), alerts: (repair: Repair) => isUnassignedTooLong(repair, viewer.now) }
   const { more, tabs } = queuesOf(viewer.role)
   const tallies = [...tabs, ...more, 'alerts' as const]
@@ -66,7 +67,7 @@ function answerAfresh(records: Source, { filter, position, viewer }: Question) {
 
   return {
     snapshot: (): Answer => ({ counts: { ...counts }, repairs: [...repairs] }),
-    takeIn(id: string): void {
+    storeReply(id: string): void {
       passed ??= new Map(passing.map(repair => [repair.id, repair]))
       const [before, after] = [passed.get(id), records.get('repairs', id)]
       if (before) remove(before)
@@ -99,7 +100,7 @@ export function openRepairQuery(records: Source, question: Question) {
   function patch(changes: Changes): void {
     const [ids, revision] = [changes.get('repairs'), records.revision(kinds)]
     if (state?.revision !== revision - 1 || !ids || ids === 'all' || ids.size > MOST_PATCHED) return
-    for (const id of ids) state.table.takeIn(id)
+    for (const id of ids) state.table.storeReply(id)
     state = { answer: state.table.snapshot(), revision, table: state.table }
   }
 

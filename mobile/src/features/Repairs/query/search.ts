@@ -1,5 +1,6 @@
-import { assetLabel, ITEM_LABELS } from '@pli/domain/labels'
-import type { Repair } from '@pli/domain/records'
+import { assetLabel } from '@pli/domain/assets/assetRef'
+import { ITEM_LABELS } from '@pli/domain/inspections/checklists'
+import type { Repair } from '@pli/domain/repairs/records'
 import { foldText } from '@pli/domain/text'
 
 import type { RepairTest } from './queues'

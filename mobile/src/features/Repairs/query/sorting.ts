@@ -1,7 +1,9 @@
-import type { Line, Records, Repair } from '@pli/domain/records'
-import { byName } from '@utils/byName'
+import { byName } from '@modules/members/byName'
+import type { Line } from '@pli/domain/assets/records'
+import type { Repair } from '@pli/domain/repairs/records'
+import type { Records } from '@pli/domain/sync/records'
 
-import type { Ruler } from './criteria'
+import type { DistanceOf } from './criteria'
 import type { Sort } from './filter'
 
 /** A repair with its place in one sort, worked out once and not in each comparison. */
@@ -44,12 +46,12 @@ export function rankerOf(
   records: Records,
   sort: Sort,
   lines: readonly Line[],
-  ruler: Ruler | null
+  distanceOf: DistanceOf | null
 ): (repair: Repair) => Ranked['rank'] {
   if (sort === 'oldest') return repair => repair.createdAt
   if (sort === 'line') return alongLines(records, lines)
 
-  return sort === 'nearest' && ruler ? ruler : priorityOf
+  return sort === 'nearest' && distanceOf ? distanceOf : priorityOf
 }
 
 /** Ties go by id, which unlike the number is there before the server has seen the repair. */

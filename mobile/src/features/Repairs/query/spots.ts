@@ -1,7 +1,8 @@
-import type { MapPin } from '@components/MapCanvas/types'
-import type { Point } from '@pli/domain/geo'
-import { worstOf } from '@pli/domain/ratings'
-import type { Records, Repair } from '@pli/domain/records'
+import type { MapPin } from '@modules/map/types'
+import { worstOf } from '@pli/domain/inspections/ratings'
+import type { Point } from '@pli/domain/location/geo'
+import type { Repair } from '@pli/domain/repairs/records'
+import type { Records } from '@pli/domain/sync/records'
 
 import { createLocator } from './places'
 

@@ -1,4 +1,5 @@
-import type { Records, Repair } from '@pli/domain/records'
+import type { Repair } from '@pli/domain/repairs/records'
+import type { Records } from '@pli/domain/sync/records'
 
 export function isUnconfirmed(repair: Repair): boolean {
   return repair.version === 0

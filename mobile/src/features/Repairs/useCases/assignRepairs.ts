@@ -1,7 +1,7 @@
 import type { Workspace } from '@database/workspace'
-import { LIMITS } from '@pli/domain/limits'
-import type { Repair } from '@pli/domain/records'
+import { LIMITS } from '@pli/domain/api/limits'
 import { moveOn } from '@pli/domain/repairs/moves'
+import type { Repair } from '@pli/domain/repairs/records'
 
 /** Assigns any number of repairs, as the coordinator saw them, in commands that stay under the limit. */
 export async function assignRepairs(

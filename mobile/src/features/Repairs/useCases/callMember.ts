@@ -1,5 +1,5 @@
-import type { Member } from '@pli/domain/records'
-import { showToast } from '@stores/overlays'
+import { showToast } from '@components/Overlays/overlays'
+import type { Member } from '@pli/domain/members/records'
 import { openURL } from 'expo-linking'
 
 export function isCallable(member: Member | undefined): member is Member {

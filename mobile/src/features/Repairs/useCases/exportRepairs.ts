@@ -1,5 +1,6 @@
 import { exportFile } from '@device/exportFile'
-import type { Records, Repair } from '@pli/domain/records'
+import type { Repair } from '@pli/domain/repairs/records'
+import type { Records } from '@pli/domain/sync/records'
 import dayjs from 'dayjs'
 
 import { repairsCsv } from '../utils/repairsCsv'

@@ -1,5 +1,5 @@
-import type { RepairSeverity } from '@pli/domain/ratings'
-import type { Repair } from '@pli/domain/records'
+import type { RepairSeverity } from '@pli/domain/inspections/ratings'
+import type { Repair } from '@pli/domain/repairs/records'
 
 import { AGE_BANDS, ageBandOf, type AgeBand } from '../query/filter'
 

@@ -1,5 +1,4 @@
-import { HOLD_LABELS } from '@pli/domain/labels'
-import type { RepairEvent } from '@pli/domain/records'
+import { HOLD_LABELS, type RepairEvent } from '@pli/domain/repairs/records'
 import { formatDay } from '@utils/formatTime'
 
 /** Who did what, as the timeline says it. */

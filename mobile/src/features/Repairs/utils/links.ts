@@ -1,4 +1,4 @@
-import type { Repair } from '@pli/domain/records'
+import type { Repair } from '@pli/domain/repairs/records'
 import { router } from 'expo-router'
 
 export function openRepairScreen(id: string): void {

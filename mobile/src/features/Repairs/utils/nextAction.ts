@@ -1,5 +1,6 @@
-import type { Member, Repair } from '@pli/domain/records'
-import { can } from '@pli/domain/rights'
+import type { Member } from '@pli/domain/members/records'
+import { can } from '@pli/domain/members/rights'
+import type { Repair } from '@pli/domain/repairs/records'
 
 import { needsReview } from '../query/queues'
 

@@ -1,6 +1,6 @@
 import type { LiveRecords } from '@database/liveRecords'
-import { distanceM } from '@pli/domain/geo'
-import type { Repair } from '@pli/domain/records'
+import { distanceM } from '@pli/domain/location/geo'
+import type { Repair } from '@pli/domain/repairs/records'
 
 import { byPriority } from '../query/sorting'
 

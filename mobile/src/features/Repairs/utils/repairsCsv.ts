@@ -1,5 +1,8 @@
-import { assetLabel, HOLD_LABELS, ITEM_LABELS, RATING_LABELS, STATUS_LABELS } from '@pli/domain/labels'
-import type { Records, Repair } from '@pli/domain/records'
+import { assetLabel } from '@pli/domain/assets/assetRef'
+import { ITEM_LABELS } from '@pli/domain/inspections/checklists'
+import { RATING_LABELS } from '@pli/domain/inspections/ratings'
+import { HOLD_LABELS, STATUS_LABELS, type Repair } from '@pli/domain/repairs/records'
+import type { Records } from '@pli/domain/sync/records'
 import dayjs from 'dayjs'
 import Papa from 'papaparse'
 

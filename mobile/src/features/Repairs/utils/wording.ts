@@ -1,10 +1,12 @@
 import type { IconName } from '@constants/icons'
-import { assetLabel, HOLD_LABELS, ITEM_LABELS } from '@pli/domain/labels'
-import type { Line, Repair } from '@pli/domain/records'
+import { nameWithVoltage } from '@modules/assets/nameWithVoltage'
+import { assetLabel } from '@pli/domain/assets/assetRef'
+import type { Line } from '@pli/domain/assets/records'
+import { ITEM_LABELS } from '@pli/domain/inspections/checklists'
+import { HOLD_LABELS, type Repair } from '@pli/domain/repairs/records'
 import { isUnfinished } from '@pli/domain/repairs/status'
 import { formatCount } from '@utils/formatCount'
 import { daysUntil, formatDay, formatDuration } from '@utils/formatTime'
-import { nameWithVoltage } from '@utils/nameWithVoltage'
 
 import { isUnreportedCritical } from './nextAction'
 

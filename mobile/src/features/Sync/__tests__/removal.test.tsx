@@ -1,6 +1,6 @@
 import { OfflineManager } from '@maplibre/maplibre-react-native'
-import { Refusal } from '@pli/domain/errors'
-import { openSessionWorkspace } from '@sync/followSession'
+import { openSessionWorkspace } from '@modules/workspace/followSession'
+import { Refusal } from '@pli/domain/api/errors'
 
 import { happen, openApp, startFakeServer, syncNow, workspace } from '../../../../jest/openApp'
 

@@ -1,4 +1,4 @@
-import { polesOfLine } from '@pli/domain/assets'
+import { polesOfLine } from '@pli/domain/assets/poleRules'
 import { screen } from '@testing-library/react-native'
 
 import { happen, openApp, press, startFakeServer, syncNow, typeInto, workspace } from '../../../../jest/openApp'

@@ -1,13 +1,13 @@
-import { TRACKS_IN_BACKGROUND } from '@device/locationTask'
-import { canLocate, usePositionStore } from '@stores/position'
+import { canLocate, usePositionStore } from '@modules/location/position'
+import { TRACKS_IN_BACKGROUND } from '@modules/location/tracking/locationTask'
+import { mendTracking } from '@modules/location/tracking/mendTracking'
+import { turnTrackingOn } from '@modules/location/tracking/switchTracking'
+import { useTaskHealth } from '@modules/location/tracking/taskHealth'
 import { goBack } from '@utils/goBack'
 import { router } from 'expo-router'
 import { useState } from 'react'
 
 import { Promises } from '../Promises'
-import { useTaskHealth } from '../taskHealth'
-import { mendTracking } from '../useCases/mendTracking'
-import { turnTrackingOn } from '../useCases/switchTracking'
 import { Step } from './Step'
 
 const FOLLOW_UPS = {

@@ -1,19 +1,18 @@
 import { Button } from '@components/Button'
 import { ListRow } from '@components/ListRow'
+import { askToConfirm } from '@components/Overlays/overlays'
 import { Section } from '@components/Section'
-import { distanceUnit } from '@device/region'
 import { useAction } from '@hooks/useAction'
 import { useNow } from '@hooks/useNow'
-import type { Fix } from '@pli/domain/geo'
-import { askToConfirm } from '@stores/overlays'
-import { useTracking } from '@stores/tracking'
-import { formatCoordinates } from '@utils/formatCoordinates'
+import { distanceUnit } from '@modules/location/distanceUnit'
+import { formatCoordinates } from '@modules/location/formatCoordinates'
+import { formatDistance } from '@modules/location/formatDistance'
+import { erasePings } from '@modules/location/tracking/switchTracking'
+import { useTracking } from '@modules/location/tracking/tracking'
+import type { Fix } from '@pli/domain/location/geo'
 import { formatCount } from '@utils/formatCount'
-import { formatDistance } from '@utils/formatDistance'
 import { formatMoment } from '@utils/formatTime'
 import { router } from 'expo-router'
-
-import { erasePings } from '../useCases/switchTracking'
 
 async function confirmErase(): Promise<void> {
   const question = {

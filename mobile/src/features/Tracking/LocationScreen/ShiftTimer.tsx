@@ -4,10 +4,9 @@ import { Segments } from '@components/Segments'
 import { Text } from '@components/Text'
 import { useAction } from '@hooks/useAction'
 import { useNow } from '@hooks/useNow'
-import { useTracking } from '@stores/tracking'
+import { setShiftTimer } from '@modules/location/tracking/switchTracking'
+import { useTracking } from '@modules/location/tracking/tracking'
 import { formatMoment } from '@utils/formatTime'
-
-import { setShiftTimer } from '../useCases/switchTracking'
 
 const CHOICES = [{ label: 'None', value: null }, ...[4, 8, 12].map(hours => ({ label: `${hours} h`, value: hours }))]
 

@@ -5,9 +5,9 @@ import { Icon } from '@components/Icon'
 import { Text } from '@components/Text'
 import { colors, sizes, space } from '@constants/theme'
 import { useAction } from '@hooks/useAction'
+import { dismissInterruption, mendTracking } from '@modules/location/tracking/mendTracking'
 import { StyleSheet, View } from 'react-native'
 
-import { dismissInterruption, mendTracking } from '../useCases/mendTracking'
 import { useTrackingStatus } from '../useTrackingStatus'
 
 export function StatusPanel() {

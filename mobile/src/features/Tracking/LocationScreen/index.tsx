@@ -1,8 +1,8 @@
 import { Notice } from '@components/Notice'
 import { Screen } from '@components/Screen'
 import { Section } from '@components/Section'
-import { TRACKS_IN_BACKGROUND } from '@device/locationTask'
-import { useTracking } from '@stores/tracking'
+import { TRACKS_IN_BACKGROUND } from '@modules/location/tracking/locationTask'
+import { useTracking } from '@modules/location/tracking/tracking'
 import { goBack } from '@utils/goBack'
 
 import { Promises } from '../Promises'

@@ -1,0 +1,43 @@
+import * as z from 'zod'
+
+import type { Point } from '../location/geo'
+import { latitudeSchema, longitudeSchema } from '../location/schemas'
+
+// What the server answers about roads: directions, addresses and map tiles.
+
+const pointSchema = z.object({ lat: latitudeSchema, lon: longitudeSchema })
+
+export const directionsSchema = z.object({
+  distanceM: z.number().describe('Of the drive, without the stretches off the road'),
+  durationS: z.number(),
+  isEstimate: z.boolean().describe('No road leads there: the path is the direct line, and the figures come from it'),
+  lastStretchM: z.number().describe('From the end of the path, where the road is left, to the destination'),
+  path: z.array(pointSchema).describe('What is driven')
+})
+export type Directions = z.output<typeof directionsSchema>
+
+export const reverseSchema = z.object({ address: z.string().nullable().describe('Null where no named road is near') })
+export type Reverse = z.output<typeof reverseSchema>
+
+const tileSetSchema = z.object({
+  attribution: z.string().describe('Plain text'),
+  bounds: z.tuple([z.number(), z.number(), z.number(), z.number()]).describe('West, south, east, north'),
+  layers: z.array(z.string()).describe('Of vector tiles'),
+  maxZoom: z.int(),
+  minZoom: z.int(),
+  type: z.enum(['raster', 'vector']),
+  version: z.string().describe('Changes with the data. Sent as `v`, it lets a tile be kept for good.')
+})
+export type TileSet = z.output<typeof tileSetSchema>
+
+export const tilesSchema = z.object({ tileSet: tileSetSchema.nullable().describe('Null if the server has no map') })
+export type Tiles = z.output<typeof tilesSchema>
+
+/** A point in the order of GeoJSON and MapLibre. */
+export function toLonLat({ lat, lon }: Point): [number, number] {
+  return [lon, lat]
+}
+
+export function toPoint([lon, lat]: readonly number[]): Point {
+  return { lat: lat!, lon: lon! }
+}

@@ -1,0 +1,58 @@
+import { generateNKeysBetween } from 'fractional-indexing'
+
+import { isLive } from '../sync/fields'
+import type { Records } from '../sync/records'
+import { findRecord, type Context } from '../sync/rules'
+import type { Pole } from './records'
+
+type Numbered = Pick<Pole, 'id' | 'number'>
+
+/** Pole numbers are text, and equal when they differ only in case or outer spaces. */
+export function poleNumberKey(number: string): string {
+  return number.trim().toLowerCase()
+}
+
+/** Orders poles along their line. Positions compare by code unit, never by locale. */
+export function byPosition(a: Pole, b: Pole): number {
+  if (a.position !== b.position) return a.position < b.position ? -1 : 1
+
+  return a.id < b.id ? -1 : 1
+}
+
+/** A line's live poles, in order. */
+export function polesOfLine(records: Records, lineId: string): Pole[] {
+  return records.where('poles', 'lineId', lineId).filter(isLive).sort(byPosition)
+}
+
+/** In no order: an import runs these rules many times over a long line, and they need no sorting. */
+export function livePoles(context: Context, lineId: string): Pole[] {
+  return context.records.where('poles', 'lineId', lineId).filter(isLive)
+}
+
+/** Refuses the first of `changed` whose number another pole of the line has. */
+export function checkUniqueNumbers(context: Context, others: readonly Numbered[], changed: readonly Numbered[]): void {
+  if (context.isReplay) return
+  const wanted = new Set(changed.map(pole => poleNumberKey(pole.number)))
+  const taken = new Set(others.map(pole => poleNumberKey(pole.number)).filter(key => wanted.has(key)))
+  for (const { id, number } of changed) {
+    const message = `This line already has a pole numbered ${number}.`
+    context.check(!taken.has(poleNumberKey(number)), 'duplicate_pole_number', { message, recordId: id })
+    taken.add(poleNumberKey(number))
+  }
+}
+
+/** Position keys among poles: after the one named, at the start for null, at the end for undefined. */
+export function positionsAfter(
+  context: Context,
+  poles: readonly Pole[],
+  afterPoleId: string | null | undefined,
+  count: number
+): string[] {
+  // The empty key sorts before every other.
+  let before = afterPoleId ? findRecord(context, 'poles', afterPoleId).position : ''
+  if (afterPoleId === undefined) for (const { position } of poles) if (position > before) before = position
+  let after: string | null = null
+  for (const { position } of poles) if (position > before && (after === null || position < after)) after = position
+
+  return generateNKeysBetween(before || null, after, count)
+}

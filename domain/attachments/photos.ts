@@ -1,0 +1,35 @@
+import * as z from 'zod'
+
+import { LIMITS } from '../api/limits'
+import { realPlace } from '../location/geo'
+import { coordinatesSchema } from '../location/schemas'
+import { listSchema, rootIdSchema, timeSchema } from '../schemas'
+import type { Context } from '../sync/rules'
+
+export const photoSchema = z.object({
+  id: rootIdSchema,
+  place: coordinatesSchema.nullable(),
+  takenAt: timeSchema.nullable()
+})
+export const photosSchema = listSchema(photoSchema, LIMITS.photosPerFinding, 'photos')
+export type PhotoInput = z.output<typeof photoSchema>
+
+/** Records the photos, whose files follow. An id in use keeps its record. */
+export function putPhotos(context: Context, photos: readonly PhotoInput[]): void {
+  for (const photo of new Map(photos.map(each => [each.id, each])).values()) {
+    if (context.records.get('photos', photo.id)) continue
+    const place = realPlace(photo.place)
+    context.put('photos', {
+      id: photo.id,
+      isUploaded: false,
+      lat: place?.lat ?? null,
+      lon: place?.lon ?? null,
+      takenAt: photo.takenAt,
+      uploadedBy: context.actor.id
+    })
+  }
+}
+
+export function idsOf(photos: readonly PhotoInput[]): string[] {
+  return photos.map(photo => photo.id)
+}

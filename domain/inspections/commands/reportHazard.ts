@@ -1,0 +1,31 @@
+import { LIMITS } from '../../api/limits'
+import { currentAsset } from '../../assets/assetRef'
+import { assetRefSchema } from '../../assets/schemas'
+import { putPhotos } from '../../attachments/photos'
+import { hazardIdOf } from '../../ids'
+import { areDistinct, listSchema } from '../../schemas'
+import { defineCommand } from '../../sync/rules'
+import { hazardSchema, putHazard } from '../hazards'
+
+/** One hazard on one asset, or on each of several lines. Being one command, they are saved together or not at all. */
+export const reportHazard = defineCommand({
+  isEvidence: true,
+  right: 'inspect',
+  run(context, { assets, ...hazard }) {
+    const bulkGroupId = assets.length > 1 ? context.commandId : null
+    putPhotos(context, hazard.photos)
+    assets.forEach((asset, index) => {
+      const links = { bulkGroupId, id: hazardIdOf(context.commandId, index), inspectionId: null }
+      putHazard(context, currentAsset(context, asset), hazard, links)
+    })
+  },
+  schema: hazardSchema.extend({
+    assets: listSchema(assetRefSchema, LIMITS.linesPerHazard, 'lines')
+      .min(1, 'Choose at least one line.')
+      .refine(assets => areDistinct(assets.map(asset => asset.assetId)), 'Name each line once.')
+      .refine(
+        assets => assets.length === 1 || assets.every(asset => asset.assetType === 'line'),
+        'Only lines can share a hazard.'
+      )
+  })
+})

@@ -1,0 +1,49 @@
+import * as z from 'zod'
+
+import type { AssetRef } from '../assets/records'
+import { idsOf, photosSchema } from '../attachments/photos'
+import { openRepair } from '../repairs/openRepair'
+import { noteSchema } from '../schemas'
+import type { Context } from '../sync/rules'
+import { HAZARD_TYPES } from './checklists'
+import { needsRepair, SEVERITIES } from './ratings'
+import type { Hazard } from './records'
+
+export const hazardSchema = z.object({
+  description: noteSchema,
+  photos: photosSchema,
+  severity: z.enum(SEVERITIES, 'Choose a severity.'),
+  type: z.enum(HAZARD_TYPES, 'Choose a type of hazard.')
+})
+export type HazardInput = z.output<typeof hazardSchema>
+
+export function putHazard(
+  context: Context,
+  asset: AssetRef,
+  input: HazardInput,
+  links: Pick<Hazard, 'bulkGroupId' | 'id' | 'inspectionId'>
+): void {
+  const { description, severity, type } = input
+  const photoIds = idsOf(input.photos)
+  context.put('hazards', {
+    ...asset,
+    ...links,
+    createdAt: context.at,
+    createdBy: context.actor.id,
+    description,
+    photoIds,
+    severity,
+    status: 'open',
+    type
+  })
+  if (!needsRepair(severity)) return
+  openRepair(context, asset, {
+    bulkGroupId: links.bulkGroupId,
+    item: type,
+    note: description,
+    photoIds,
+    severity,
+    sourceId: links.id,
+    sourceType: 'hazard'
+  })
+}

@@ -1,0 +1,73 @@
+import { ASSET_REF, type AssetRef } from '../assets/records'
+import { PLACE, SYNCED, type FieldsOf, type Synced } from '../sync/fields'
+import type { ChecklistItem, HazardType } from './checklists'
+import type { Rating, Severity } from './ratings'
+
+/** A submitted inspection. Drafts stay on the phone. A null `lat` is the "no position" flag. */
+export type Inspection = Synced &
+  AssetRef & {
+    accuracyM: number | null
+    completedAt: number
+    inspectorId: string
+    lat: number | null
+    lon: number | null
+    positionAt: number | null
+    startedAt: number
+    worst: Rating
+  }
+
+export const INSPECTION_FIELDS = {
+  ...SYNCED,
+  ...ASSET_REF,
+  ...PLACE,
+  accuracyM: 'real',
+  completedAt: 'integer',
+  inspectorId: 'text',
+  positionAt: 'integer',
+  startedAt: 'integer',
+  worst: 'text'
+} as const satisfies FieldsOf<Inspection>
+
+export type Finding = Synced & {
+  inspectionId: string
+  item: ChecklistItem
+  note: string
+  photoIds: string[]
+  rating: Rating
+}
+
+export const FINDING_FIELDS = {
+  ...SYNCED,
+  inspectionId: 'text',
+  item: 'text',
+  note: 'text',
+  photoIds: 'json',
+  rating: 'text'
+} as const satisfies FieldsOf<Finding>
+
+export type Hazard = Synced &
+  AssetRef & {
+    bulkGroupId: string | null
+    createdAt: number
+    createdBy: string
+    description: string
+    inspectionId: string | null
+    photoIds: string[]
+    severity: Severity
+    status: 'open' | 'resolved'
+    type: HazardType
+  }
+
+export const HAZARD_FIELDS = {
+  ...SYNCED,
+  ...ASSET_REF,
+  bulkGroupId: 'text',
+  createdAt: 'integer',
+  createdBy: 'text',
+  description: 'text',
+  inspectionId: 'text',
+  photoIds: 'json',
+  severity: 'text',
+  status: 'text',
+  type: 'text'
+} as const satisfies FieldsOf<Hazard>

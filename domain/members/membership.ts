@@ -1,0 +1,46 @@
+import { putMove, withoutAssignee } from '../repairs/moves'
+import { isInField, takesRepairs } from '../repairs/status'
+import { findRecord, type Context } from '../sync/rules'
+import type { Member } from './records'
+import type { Role } from './rights'
+
+// Membership needs a connection, so the server runs these rules from its own routes and they are not commands.
+
+export function roleAt(member: Member, at: number): Role {
+  return member.pastRoles.find(past => at < past.until)?.role ?? member.role
+}
+
+function putMember(context: Context, member: Member): void {
+  const coordinators = context.records.where('members', 'role', 'tlc').filter(other => other.id !== member.id)
+  const keepsCoordinator = [member, ...coordinators].some(each => each.role === 'tlc' && each.removedAt === null)
+  context.check(keepsCoordinator, 'last_tlc', { recordId: member.id })
+  context.put('members', member)
+  if (takesRepairs(member)) return
+  for (const repair of context.records.where('repairs', 'assigneeId', member.id).filter(isInField)) {
+    putMove(context, withoutAssignee(context, repair), { assigneeId: member.id, type: 'reopened' })
+  }
+}
+
+function findCurrentMember(context: Context, memberId: string): Member {
+  const member = findRecord(context, 'members', memberId)
+  context.check(member.removedAt === null, 'deleted', { message: 'This member has been removed.', recordId: memberId })
+
+  return member
+}
+
+export function changeMember(
+  context: Context,
+  memberId: string,
+  changes: Partial<Pick<Member, 'crew' | 'role'>>
+): void {
+  const member = findCurrentMember(context, memberId)
+  const { crew = member.crew, role = member.role } = changes
+  const pastRoles =
+    role === member.role ? member.pastRoles : [...member.pastRoles, { role: member.role, until: context.at }]
+  const changed = { ...member, pastRoles, role }
+  putMember(context, { ...changed, crew: takesRepairs(changed) ? crew || null : null })
+}
+
+export function removeMember(context: Context, memberId: string): void {
+  putMember(context, { ...findCurrentMember(context, memberId), removedAt: context.at })
+}

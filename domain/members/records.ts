@@ -1,0 +1,40 @@
+import { SYNCED, type Editable, type FieldsOf, type Synced } from '../sync/fields'
+import type { Role } from './rights'
+
+export type Company = Editable & { createdAt: number; criticalDays: number; majorDays: number; name: string }
+
+export const COMPANY_FIELDS = {
+  ...SYNCED,
+  createdAt: 'integer',
+  criticalDays: 'integer',
+  majorDays: 'integer',
+  name: 'text'
+} as const satisfies FieldsOf<Company>
+
+/** A user as the company sees them. The id is the user's. A removed member stays, so that past work has a name. */
+export type Member = Synced & {
+  countryCode: string | null
+  crew: string | null
+  email: string | null
+  /** Coarse: it is written at most every few minutes. */
+  lastSyncAt: number | null
+  name: string
+  /** Oldest first. */
+  pastRoles: { role: Role; until: number }[]
+  phoneE164: string | null
+  removedAt: number | null
+  role: Role
+}
+
+export const MEMBER_FIELDS = {
+  ...SYNCED,
+  countryCode: 'text',
+  crew: 'text',
+  email: 'text',
+  lastSyncAt: 'integer',
+  name: 'text',
+  pastRoles: 'json',
+  phoneE164: 'text',
+  removedAt: 'integer',
+  role: 'text'
+} as const satisfies FieldsOf<Member>

@@ -1,0 +1,100 @@
+import type * as z from 'zod'
+
+import { Refusal } from '../api/errors'
+import { addPoles } from '../assets/commands/addPoles'
+import { createLine } from '../assets/commands/createLine'
+import { createSubstation } from '../assets/commands/createSubstation'
+import { deleteLine } from '../assets/commands/deleteLine'
+import { deletePole } from '../assets/commands/deletePole'
+import { deleteSubstation } from '../assets/commands/deleteSubstation'
+import { editLine } from '../assets/commands/editLine'
+import { editPoles } from '../assets/commands/editPoles'
+import { editSubstation } from '../assets/commands/editSubstation'
+import { movePole } from '../assets/commands/movePole'
+import { attachDocument } from '../attachments/commands/attachDocument'
+import { deleteDocument } from '../attachments/commands/deleteDocument'
+import { renameDocument } from '../attachments/commands/renameDocument'
+import { reportHazard } from '../inspections/commands/reportHazard'
+import { resolveHazard } from '../inspections/commands/resolveHazard'
+import { submitInspection } from '../inspections/commands/submitInspection'
+import { roleAt } from '../members/membership'
+import { can } from '../members/rights'
+import { addRepairPhotos } from '../repairs/commands/addRepairPhotos'
+import { assignRepairs } from '../repairs/commands/assignRepairs'
+import { commentOnRepair } from '../repairs/commands/commentOnRepair'
+import { completeRepair } from '../repairs/commands/completeRepair'
+import { holdRepair } from '../repairs/commands/holdRepair'
+import { reviewLateEvidence } from '../repairs/commands/reviewLateEvidence'
+import { sendBackRepair } from '../repairs/commands/sendBackRepair'
+import { setDueDate } from '../repairs/commands/setDueDate'
+import { setDueDays } from '../repairs/commands/setDueDays'
+import { startRepair } from '../repairs/commands/startRepair'
+import { verifyRepair } from '../repairs/commands/verifyRepair'
+import type { Write } from './records'
+import { runRule, type RuleSetup, type CommandDefinition } from './rules'
+
+/** Raise it when an input changes shape, and keep reading the older shape: phones hold commands for weeks. */
+export const COMMAND_VERSION = 1
+
+export const COMMANDS = {
+  addPoles,
+  addRepairPhotos,
+  assignRepairs,
+  attachDocument,
+  commentOnRepair,
+  completeRepair,
+  createLine,
+  createSubstation,
+  deleteDocument,
+  deleteLine,
+  deletePole,
+  deleteSubstation,
+  editLine,
+  editPoles,
+  editSubstation,
+  holdRepair,
+  movePole,
+  renameDocument,
+  reportHazard,
+  resolveHazard,
+  reviewLateEvidence,
+  sendBackRepair,
+  setDueDate,
+  setDueDays,
+  startRepair,
+  submitInspection,
+  verifyRepair
+}
+
+export type CommandType = keyof typeof COMMANDS
+export type InputOf<T extends CommandType> = z.output<(typeof COMMANDS)[T]['schema']>
+
+export function isKnownCommand<T extends { type: string; version: number }>(
+  envelope: T
+): envelope is T & { type: CommandType } {
+  return envelope.version === COMMAND_VERSION && Object.hasOwn(COMMANDS, envelope.type)
+}
+
+/** The cleaned input, or a `Refusal` that names the first thing wrong with it. */
+export function parseInput<T extends CommandType>(
+  type: T,
+  input: unknown,
+  schema: z.ZodType = COMMANDS[type].schema
+): InputOf<T> {
+  const parsed = schema.safeParse(input)
+  if (!parsed.success) throw new Refusal('invalid', { message: parsed.error.issues[0]?.message })
+
+  return parsed.data as InputOf<T>
+}
+
+/** Runs a command on an input from `parseInput`. Returns its writes, or throws its `Refusal`. */
+export function runCommand(type: CommandType, input: unknown, setup: RuleSetup): Write[] {
+  const definition: CommandDefinition = COMMANDS[type]
+  const { actor, at } = setup
+
+  return runRule(setup, context => {
+    const heldRight = !!definition.isEvidence && can(roleAt(actor, at), definition.right)
+    context.check(can(actor.role, definition.right) || heldRight, 'forbidden')
+    definition.run(context, input)
+  })
+}

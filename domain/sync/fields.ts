@@ -1,0 +1,27 @@
+/** When, at which counter value and from which device a field was last edited. */
+export type Stamp = { at: number; deviceId: string; version: number }
+
+/** Times are milliseconds since 1970. The company is not a field: every store is keyed by it. */
+export type Synced = {
+  id: string
+  /** The company's counter value at the last write. On a phone, 0 marks a change that is not confirmed yet. */
+  version: number
+}
+
+/** Only the server keeps stamps. */
+export type Editable = Synced & { stamps?: Record<string, Stamp> | null }
+
+export type Deletable = Editable & { deletedAt: number | null }
+
+export type FieldType = 'boolean' | 'integer' | 'json' | 'real' | 'text'
+
+/** How each field of a record is stored and sent. The type checker asks for every one. */
+export type FieldsOf<T> = Record<Exclude<keyof T, 'stamps'>, FieldType>
+
+export const SYNCED = { id: 'text', version: 'integer' } as const
+export const DELETABLE = { ...SYNCED, deletedAt: 'integer' } as const
+export const PLACE = { lat: 'real', lon: 'real' } as const
+
+export function isLive(record: { deletedAt: number | null }): boolean {
+  return record.deletedAt === null
+}

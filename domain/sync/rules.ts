@@ -1,0 +1,109 @@
+import type * as z from 'zod'
+
+import { Refusal, type ErrorCode, type Reason } from '../api/errors'
+import type { Member } from '../members/records'
+import type { Right } from '../members/rights'
+import { isLive, type Editable } from './fields'
+import type { Kind, RecordOf, Records, Write } from './records'
+
+/** Who runs a rule, when, and on what. */
+export type RuleSetup = {
+  actor: Member
+  /** When the user acted, corrected for the device's clock and never in the future. */
+  at: number
+  /** What to add to the device's clock to get the server's. */
+  clockOffset: number
+  commandId: string
+  companyId: string
+  deviceId: string
+  /** A phone replaying its outbox leaves refusals to the server wherever it can go on. */
+  isReplay: boolean
+  /** As they were before the rule: it does not read its own writes. */
+  records: Records
+  /** The counter value that the author had seen. */
+  seen: number
+  /** The counter value that the writes get. */
+  version: number
+}
+
+export type Context = RuleSetup & {
+  /** Refuses unless the condition holds or this is a replay. */
+  check(condition: boolean, code: ErrorCode, details?: Partial<Reason>): void
+  /** At most once for a record. */
+  put<K extends Kind>(kind: K, record: Omit<RecordOf[K], 'version'>): void
+}
+
+export type CommandDefinition<Schema extends z.ZodType = z.ZodType> = {
+  /** Evidence is accepted from a member who held the right when they made it; all else needs the right now. */
+  isEvidence?: boolean
+  right: Right
+  run(context: Context, input: z.output<Schema>): void
+  schema: Schema
+}
+
+export function defineCommand<Schema extends z.ZodType>(definition: CommandDefinition<Schema>) {
+  return definition
+}
+
+/** Runs a pure rule and returns its writes, or throws its `Refusal`. */
+export function runRule(setup: RuleSetup, rule: (context: Context) => void): Write[] {
+  const writes: Write[] = []
+  rule({
+    check(condition, code, details) {
+      if (!condition && !setup.isReplay) throw new Refusal(code, details)
+    },
+    put(kind, record) {
+      writes.push({
+        kind,
+        record: Object.assign({}, record, { version: setup.version }) as RecordOf[typeof kind]
+      })
+    },
+    ...setup
+  })
+
+  return writes
+}
+
+export function findRecord<K extends Kind>(context: Context, kind: K, id: string): RecordOf[K] {
+  const record = context.records.get(kind, id)
+  if (!record) throw new Refusal('missing_record', { recordId: id })
+
+  return record
+}
+
+export type DeletableKind = 'documents' | 'lines' | 'poles' | 'substations'
+
+export function findLive<K extends DeletableKind>(context: Context, kind: K, id: string): RecordOf[K] {
+  const record = findRecord(context, kind, id)
+  context.check(isLive(record), 'deleted', { recordId: id })
+
+  return record
+}
+
+/** Whether this edit beats the field's last one: it was made after seeing that one, or later. */
+export function winsField(context: Context, record: Editable, field: string): boolean {
+  const last = record.stamps?.[field]
+
+  return !last || last.version <= context.seen || last.deviceId === context.deviceId || last.at <= context.at
+}
+
+/** The record with those of the changes that win, field by field. */
+export function withEdits<T extends Editable>(context: Context, record: T, changes: Partial<T>): T {
+  // V8 takes several times as long to add a field to a spread object.
+  const stamps = Object.assign({}, record.stamps)
+  const edited = Object.assign({}, record, { stamps })
+  for (const [field, value] of Object.entries(changes)) {
+    if (value === undefined || !winsField(context, record, field)) continue
+    const at = Math.max(context.at, record.stamps?.[field]?.at ?? 0)
+    Reflect.set(edited, field, value)
+    stamps[field] = { at, deviceId: context.deviceId, version: context.version }
+  }
+
+  return edited
+}
+
+/** Deleting what is already deleted, or purged, is no error: the user has what they wanted. */
+export function softDelete(context: Context, kind: DeletableKind, id: string): void {
+  const record = context.records.get(kind, id)
+  if (record && isLive(record)) context.put(kind, { ...record, deletedAt: context.at })
+}

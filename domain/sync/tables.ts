@@ -1,0 +1,62 @@
+import { LINE_FIELDS, POLE_FIELDS, SUBSTATION_FIELDS } from '../assets/records'
+import { DOCUMENT_FIELDS, PHOTO_FIELDS } from '../attachments/records'
+import { FINDING_FIELDS, HAZARD_FIELDS, INSPECTION_FIELDS } from '../inspections/records'
+import { COMPANY_FIELDS, MEMBER_FIELDS } from '../members/records'
+import { EVENT_FIELDS, REPAIR_FIELDS } from '../repairs/records'
+import type { Kind, RecordOf } from './records'
+
+/** The fields that sync, for each kind of record. */
+export const FIELDS = {
+  companies: COMPANY_FIELDS,
+  documents: DOCUMENT_FIELDS,
+  events: EVENT_FIELDS,
+  findings: FINDING_FIELDS,
+  hazards: HAZARD_FIELDS,
+  inspections: INSPECTION_FIELDS,
+  lines: LINE_FIELDS,
+  members: MEMBER_FIELDS,
+  photos: PHOTO_FIELDS,
+  poles: POLE_FIELDS,
+  repairs: REPAIR_FIELDS,
+  substations: SUBSTATION_FIELDS
+} as const satisfies Record<Kind, unknown>
+
+/** In the order of a first sync: what the Repair View needs, then the map, then history. */
+export const KINDS = [
+  'companies',
+  'members',
+  'lines',
+  'substations',
+  'repairs',
+  'hazards',
+  'documents',
+  'poles',
+  'photos',
+  'inspections',
+  'events',
+  'findings'
+] as const satisfies readonly Kind[]
+
+/** Records as they travel and as phones store them. A table names its fields, so that a release can add one. */
+export type Table = { fields: string[]; rows: unknown[][] }
+export type Tables = Partial<Record<Kind, Table>>
+
+export function toTable<K extends Kind>(kind: K, records: readonly RecordOf[K][]): Table {
+  const fields = Object.keys(FIELDS[kind])
+
+  return { fields, rows: records.map(record => fields.map(field => record[field as keyof RecordOf[K]])) }
+}
+
+export function fromTable<K extends Kind>(kind: K, { fields, rows }: Table): RecordOf[K][] {
+  // Cloning one blank gives all records the same compact shape, and a null for any field that the table lacks.
+  const blank: Record<string, unknown> = Object.fromEntries(
+    [...Object.keys(FIELDS[kind]), ...fields].map(field => [field, null])
+  )
+
+  return rows.map(row => {
+    const record = { ...blank }
+    for (let column = 0; column < fields.length; column++) record[fields[column]!] = row[column]
+
+    return record as RecordOf[K]
+  })
+}

@@ -1,0 +1,53 @@
+import { Unreachable, type RawReply, type Upload } from '@api/http'
+import { openObjectStore } from '@device/objectStore.web'
+
+const openFiles = (workspaceName: string) => openObjectStore<Blob>(`${workspaceName}.attachments`)
+const uris = new Map<string, string>()
+let selected: ReturnType<typeof openFiles>
+
+export function selectAttachments(workspaceName: string): void {
+  selected = openFiles(workspaceName)
+  uris.forEach(uri => URL.revokeObjectURL(uri))
+  uris.clear()
+}
+
+export async function eraseAttachments(workspaceName: string): Promise<void> {
+  await (await openFiles(workspaceName)).clear()
+}
+
+export async function keepAttachment(id: string, uri: string): Promise<void> {
+  const blob = await (await fetch(uri)).blob()
+  await (await selected).set({ [id]: blob })
+}
+
+export async function attachmentUri(id: string): Promise<string | null> {
+  const blob = uris.has(id) ? undefined : await (await selected).get(id)
+  if (blob && !uris.has(id)) uris.set(id, URL.createObjectURL(blob))
+
+  return uris.get(id) ?? null
+}
+
+export async function removeAttachment(id: string): Promise<void> {
+  await (await selected).remove([id])
+  URL.revokeObjectURL(uris.get(id) ?? '')
+  uris.delete(id)
+}
+
+/** XMLHttpRequest, because `fetch` does not report upload progress. */
+export async function uploadAttachment({ headers, id, onProgress, signal, url }: Upload): Promise<RawReply> {
+  const blob = await (await selected).get(id)
+  if (!blob) throw new Error('The file is no longer on this device.')
+  const form = new FormData()
+  form.append('file', blob, id)
+
+  return new Promise((resolve, reject) => {
+    const request = new XMLHttpRequest()
+    request.open('POST', url)
+    for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value)
+    request.upload.onprogress = ({ loaded, total }) => onProgress(loaded / total)
+    request.onload = () => resolve({ body: request.responseText, status: request.status })
+    request.onerror = request.onabort = () => reject(new Unreachable())
+    signal.addEventListener('abort', () => request.abort())
+    request.send(form)
+  })
+}

@@ -1,0 +1,41 @@
+import { Unreachable } from '@api/client'
+import { Button } from '@components/Button'
+import { EmptyState } from '@components/EmptyState'
+import { Notice } from '@components/Notice'
+import { ProgressBar } from '@components/ProgressBar'
+import { useUpload } from '@modules/workspace/useDelivery'
+
+import { UPLOAD_LOOKS } from './uploadLooks'
+import { UploadRetry } from './UploadRetry'
+import { usePhotoUri } from './usePhotoUri'
+import { ZoomableImage } from './ZoomableImage'
+
+type FullPhotoProps = { label: string; photoId: string }
+
+/** One photo at full size, or the reason why it is not here. */
+export function FullPhoto({ label, photoId }: FullPhotoProps) {
+  const { state } = useUpload('photos', photoId)
+  const { error, progress, retry, uri } = usePhotoUri(photoId, true)
+  const look = UPLOAD_LOOKS[state]
+  const reason = error instanceof Unreachable ? 'It will load when there is a signal.' : error?.message
+
+  if (!uri && look) return <EmptyState icon={look.icon} message="It shows here once it arrives." title={look.message} />
+  if (!uri && reason) {
+    return (
+      <EmptyState icon="cloudOff" message={reason} title="This photo is not on this device">
+        <Button label="Try again" onPress={retry} variant="secondary" />
+      </EmptyState>
+    )
+  }
+  if (!uri) return <EmptyState isLoading title="Loading the photo" />
+
+  return (
+    <>
+      {look && state !== 'failed' && <Notice icon={look.icon} kind="warning" message={`${look.message}.`} />}
+      {!!reason && <Notice icon="cloudOff" kind="warning" message={`This is a preview. ${reason}`} onPress={retry} />}
+      <UploadRetry photoIds={[photoId]} />
+      {progress !== null && <ProgressBar fraction={progress} label="Download" />}
+      <ZoomableImage label={label} uri={uri} />
+    </>
+  )
+}

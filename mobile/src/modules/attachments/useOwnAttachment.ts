@@ -1,0 +1,21 @@
+import { useEffect, useState } from 'react'
+
+import { attachmentUri } from './ownFiles'
+
+/** The file of a photo or document that was added on this device. Null if there is none, undefined until that is known. */
+export function useOwnAttachment(id: string): string | null | undefined {
+  const [found, setFound] = useState<{ id: string; uri: string | null }>()
+
+  useEffect(() => {
+    let isWanted = true
+    void attachmentUri(id)
+      .catch(() => null)
+      .then(uri => isWanted && setFound({ id, uri }))
+
+    return () => {
+      isWanted = false
+    }
+  }, [id])
+
+  return found?.id === id ? found.uri : undefined
+}

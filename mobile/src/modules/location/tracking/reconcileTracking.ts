@@ -1,0 +1,58 @@
+import { createQueue } from '@utils/createQueue'
+import { messageOf } from '@utils/messageOf'
+import { AppState } from 'react-native'
+
+import { canLocate, refreshAccess } from '../position'
+import { stopIfUnwanted } from './endTracking'
+import {
+  isLocationTaskRegistered,
+  readTaskAccess,
+  startLocationTask,
+  stopLocationTask,
+  TRACKS_IN_BACKGROUND
+} from './locationTask'
+import { reportChoice } from './reportChoice'
+import { useTaskHealth } from './taskHealth'
+import { changeTracking, useTracking } from './tracking'
+
+const inTurn = createQueue()
+let shiftTimer: ReturnType<typeof setTimeout> | undefined
+
+async function matchConsent(): Promise<void> {
+  clearTimeout(shiftTimer)
+  if (await stopIfUnwanted()) return
+  const shift = useTracking.getState().consent?.shift
+  // The task checks the timer at each fix. This is for a phone that lies still, and so gives none.
+  if (shift) shiftTimer = setTimeout(() => void reconcileTracking(), shift.endsAt - Date.now())
+
+  const [access, taskAccess, isRegistered] = await Promise.all([
+    refreshAccess(),
+    readTaskAccess(),
+    isLocationTaskRegistered()
+  ])
+  useTaskHealth.setState(taskAccess)
+  if (!canLocate(access) || taskAccess.isNoticeBlocked) {
+    changeTracking({ heardAt: null })
+    // Nothing is recorded without the notice. For the other faults the task stays, to go on once they are mended.
+    if (taskAccess.isNoticeBlocked) await stopLocationTask()
+
+    return
+  }
+
+  const { heardAt, interruption } = useTracking.getState()
+  const wasDropped = TRACKS_IN_BACKGROUND && !isRegistered && heardAt !== null
+  changeTracking({ interruption: wasDropped ? { from: heardAt, to: Date.now() } : interruption })
+  // A registered task may be dead, and no call tells. Starting it again is harmless.
+  if (AppState.currentState !== 'background') await startLocationTask()
+}
+
+/** Makes the system's task agree with the stored consent. Calls run in turn, so that a start cannot overtake a stop. */
+export function reconcileTracking(): Promise<void> {
+  return inTurn(matchConsent).then(
+    () => {
+      useTaskHealth.setState({ failure: null })
+      void reportChoice()
+    },
+    (error: unknown) => useTaskHealth.setState({ failure: messageOf(error) })
+  )
+}

@@ -1,0 +1,3 @@
+import { superviseTracking } from './superviseTracking'
+
+superviseTracking()

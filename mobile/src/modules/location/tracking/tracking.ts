@@ -1,0 +1,23 @@
+import { forgetOld } from '@pli/domain/location/retention'
+import { create } from 'zustand'
+
+import { loadTrackingRecord, saveTrackingRecord, type TrackingRecord } from './trackingRecord'
+import { onTrackingValuesChanged } from './trackingStorage'
+
+/**
+ * Consent, pings and the filter's state on this device. It is read without waiting and without the session, so the
+ * task can use it with no screen and a locked keychain, and distances are there in the first frame.
+ */
+export const useTracking = create<TrackingRecord>(loadTrackingRecord)
+
+onTrackingValuesChanged(() => useTracking.setState(loadTrackingRecord()))
+
+/** Every change also drops the positions that have passed their 24 hours. */
+export function changeTracking(changes: Partial<TrackingRecord>): void {
+  const previous = useTracking.getState()
+  const changed = { ...previous, ...changes }
+  const record = { ...changed, filter: forgetOld(changed.filter, Date.now()) }
+  // Memory first: with a full disk, "off" must still mean off.
+  useTracking.setState(record)
+  saveTrackingRecord(record, previous)
+}

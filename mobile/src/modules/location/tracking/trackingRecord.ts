@@ -1,0 +1,81 @@
+import { EMPTY_FILTER, type Filter } from '@pli/domain/location/filter'
+import { fixSchema } from '@pli/domain/location/schemas'
+import * as z from 'zod'
+
+import { clearTrackingValues, readTrackingValue, writeTrackingValue } from './trackingStorage'
+
+const VERSION = 1
+
+const consentSchema = z.object({
+  givenAt: z.number(),
+  /** The server, company and user that agreed. Anyone else on this device has to agree for themselves. */
+  owner: z.string(),
+  shift: z.object({ endsAt: z.number(), hours: z.number() }).nullable()
+})
+
+const stateSchema = z.object({
+  consent: consentSchema.nullable(),
+  /** Why tracking last ended. */
+  ended: z.object({ at: z.number(), by: z.enum(['system', 'timer', 'user']) }).nullable(),
+  /** When the task last delivered a fix. Null while there is a known reason for silence. */
+  heardAt: z.number().nullable(),
+  /** A stretch that the system kept from the task, until the user has read about it. */
+  interruption: z.object({ from: z.number(), to: z.number() }).nullable(),
+  /** Whether the account's `bgLocationEnabled` has still to be told of the last change. */
+  isUnreported: z.boolean()
+})
+
+const trackSchema = z.object({ last: fixSchema, speedMps: z.number(), supportMs: z.number() }).nullable()
+
+const headSchema = stateSchema.extend({
+  filter: z.object({
+    isMoving: z.boolean(),
+    lastPing: fixSchema.nullable(),
+    position: fixSchema.nullable(),
+    rival: trackSchema,
+    track: trackSchema,
+    trackPings: z.number()
+  })
+})
+
+export type Consent = z.output<typeof consentSchema>
+export type TrackingRecord = z.output<typeof stateSchema> & { filter: Filter }
+
+export const NO_TRACKING: TrackingRecord = {
+  consent: null,
+  ended: null,
+  filter: EMPTY_FILTER,
+  heardAt: null,
+  interruption: null,
+  isUnreported: false
+}
+
+/** A damaged value, or one from another version, reads as absent: no consent and no pings are the safe state. */
+function read<T>(key: string, schema: z.ZodType<T>): T | null {
+  try {
+    const stored: unknown = JSON.parse(readTrackingValue(key) ?? 'null')
+
+    return z.object({ value: schema, version: z.literal(VERSION) }).parse(stored).value
+  } catch {
+    return null
+  }
+}
+
+function write(key: string, value: unknown): void {
+  writeTrackingValue(key, JSON.stringify({ value, version: VERSION }))
+}
+
+export function loadTrackingRecord(): TrackingRecord {
+  const head = read('head', headSchema)
+
+  return head ? { ...head, filter: { ...head.filter, pings: read('pings', z.array(fixSchema)) ?? [] } } : NO_TRACKING
+}
+
+/** The head goes first, so that dying between the two writes loses a ping and never records one twice. */
+export function saveTrackingRecord(record: TrackingRecord, previous: TrackingRecord): void {
+  const { pings, ...filter } = record.filter
+  const isErased = record.filter === EMPTY_FILTER
+  if (isErased) clearTrackingValues()
+  write('head', { ...record, filter })
+  if (!isErased && pings !== previous.filter.pings) write('pings', pings)
+}

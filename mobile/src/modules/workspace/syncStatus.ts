@@ -1,0 +1,19 @@
+import type { SyncBacklog } from '@sync/countBacklog'
+import type { SyncActivity } from '@sync/syncLoop'
+import { create } from 'zustand'
+
+export type SyncStatus = SyncActivity & SyncBacklog & { syncNow: () => void }
+
+export const useSyncStatus = create<SyncStatus>(() => ({
+  copyProgress: null,
+  failedFiles: 0,
+  failure: null,
+  isOffline: false,
+  isSyncing: false,
+  lastSyncAt: null,
+  refusedChanges: 0,
+  syncNow: () => undefined,
+  transfer: null,
+  waitingChanges: 0,
+  waitingFiles: 0
+}))
