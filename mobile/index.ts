@@ -1,7 +1,13 @@
-// The location task is defined first: the system may launch the app for it alone, with no route loaded.
-import '@modules/location/tracking/register'
 import 'expo-router/entry'
 
-import { keepAppOffline } from '@device/keepAppOffline'
+import { defineLocationTask } from '@modules/location/tracking/locationTask'
+import { recordFixes } from '@modules/location/tracking/recordFixes'
+import { defineSyncTask } from '@modules/workspace/backgroundSync'
 
-keepAppOffline()
+import { startApp } from './src/startApp'
+
+// The system may launch the app for a task alone, with no route loaded, and drops a task that it finds undefined.
+// The router only registers the screens here; they mount after this file has run.
+defineLocationTask(recordFixes)
+defineSyncTask()
+startApp()

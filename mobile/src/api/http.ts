@@ -2,6 +2,8 @@ import { Refusal } from '@pli/domain/api/errors'
 import { reasonBodySchema } from '@pli/domain/sync/protocol'
 import { SECOND } from '@pli/domain/time'
 
+import { startTimeLimit } from './timeLimit'
+
 export type RawReply = { body: string; status: number }
 
 export type RequestOptions = {
@@ -53,10 +55,7 @@ export async function send<T>(connection: Connection, path: string, options: Req
   const { body, method = body === undefined ? 'GET' : 'POST', signal, timeoutMs = 30 * SECOND } = options
   const isBytes = body instanceof Uint8Array
   const contentType = isBytes ? 'application/octet-stream' : 'application/json'
-  const limit = new AbortController()
-  const abort = () => limit.abort()
-  const timer = setTimeout(abort, timeoutMs)
-  signal?.addEventListener('abort', abort)
+  const limit = startTimeLimit(timeoutMs, signal)
 
   const reply = await fetch(connection.serverUrl + path, {
     body: isBytes ? (body as Uint8Array<ArrayBuffer>) : JSON.stringify(body),
@@ -66,7 +65,7 @@ export async function send<T>(connection: Connection, path: string, options: Req
   })
     .then(async response => ({ body: await response.text(), status: response.status }))
     .catch(() => Promise.reject(new Unreachable()))
-    .finally(() => clearTimeout(timer))
+    .finally(limit.clear)
 
   return readReply(reply)
 }

@@ -4,6 +4,7 @@ import type { Table } from '@pli/domain/sync/tables'
 import { MINUTE } from '@pli/domain/time'
 
 import { bearerHeaders, readReply, send, Unreachable, type Connection, type RawReply, type Upload } from './http'
+import { startTimeLimit } from './timeLimit'
 
 export type Transport = {
   fetchPage(request: PageRequest): Promise<Table>
@@ -13,7 +14,7 @@ export type Transport = {
 }
 
 /** Long enough for a page of records on one bar of signal. */
-const PATIENCE = 2 * MINUTE
+export const PATIENCE = 2 * MINUTE
 
 export function createTransport(
   connection: () => Promise<Connection>,
@@ -29,20 +30,17 @@ export function createTransport(
   async function upload(kind: AttachmentKind, id: string, onProgress: (fraction: number) => void): Promise<void> {
     const current = await connection()
     // A large file may take as long as it needs while its bytes keep moving.
-    const stall = new AbortController()
-    const watch = () => setTimeout(() => stall.abort(), PATIENCE)
-    let timer = watch()
+    const stall = startTimeLimit(PATIENCE)
     const reply = await uploadFile({
       headers: bearerHeaders(current),
       id,
       onProgress(fraction) {
-        clearTimeout(timer)
-        timer = watch()
+        stall.renew()
         onProgress(fraction)
       },
       signal: stall.signal,
       url: `${current.serverUrl}/${kind}?id=${id}`
-    }).finally(() => clearTimeout(timer))
+    }).finally(stall.clear)
     if (readReply(reply) !== undefined) throw new Unreachable()
   }
 

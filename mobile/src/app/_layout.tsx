@@ -1,5 +1,4 @@
 import { CrashScreen } from '@features/Diagnostics/CrashScreen'
-import { useErrorReporting } from '@features/Diagnostics/useErrorReporting'
 import { useWaitingRepairs } from '@features/Repairs/hooks/useWaitingRepairs'
 import { AppFrame } from '@features/Shell/AppFrame'
 import { Rail } from '@features/Shell/Rail'
@@ -13,7 +12,5 @@ function CompanyRail() {
 }
 
 export default function RootLayout() {
-  useErrorReporting()
-
   return <AppFrame rail={<CompanyRail />} waiting={<WorkspaceWait />} />
 }

@@ -1,9 +1,8 @@
 import type { CopyPage, SyncReply } from '@pli/domain/sync/protocol'
 import type { Kind, RecordOf, Records } from '@pli/domain/sync/records'
 import { KINDS, type Table } from '@pli/domain/sync/tables'
-import type { KeyValue } from '@utils/keyValue'
+import { readJson, type KeyValue } from '@utils/keyValue'
 
-import { readJson } from './readJson'
 import { openCopy, type Copy, type Manifest } from './recordBuckets'
 
 /** The ids that changed, by kind; 'all' when any may have. */
@@ -94,9 +93,9 @@ export function openConfirmedRecords(store: KeyValue, newId: () => string) {
     needsCopy: (): boolean => !current || current.isDamaged(),
     /** Every record that a command up to this counter value wrote is here. */
     settledCursor: (): number => current?.settledCursor() ?? 0,
-    async tidy(): Promise<void> {
+    async tidy(pause?: () => Promise<void>): Promise<void> {
       const copy = current
-      if (copy?.hasLongLog()) await copy.foldLog(() => save('current', copy.manifest))
+      if (copy?.hasLongLog()) await copy.foldLog(() => save('current', copy.manifest), pause)
     }
   }
 }

@@ -1,6 +1,7 @@
 import type { AnyRecord, Kind, RecordOf, Records } from '@pli/domain/sync/records'
 import { KINDS } from '@pli/domain/sync/tables'
-import { createSignal } from '@utils/createSignal'
+import { createNanoEvents } from 'nanoevents'
+import { shallow } from 'zustand/vanilla/shallow'
 
 import type { Changes, ConfirmedRecords } from './confirmedRecords'
 import type { OutboxEntry } from './outbox'
@@ -11,6 +12,8 @@ export type { Changes }
 /** What screens show: the confirmed records with the outbox replayed over them. Soft-deleted ones are included. */
 export type LiveRecords = Records & {
   all<K extends Kind>(kind: K): readonly RecordOf[K][]
+  /** Gives a reader of the query's result, which runs it again only once a kind that it read has changed. */
+  derive<T>(query: (records: LiveRecords) => T): () => T
   /** False while the first sync has yet to bring all of this kind. */
   isLoaded(kind: Kind): boolean
   /** Grows whenever a record of one of these kinds changes. */
@@ -23,18 +26,20 @@ function isSame(a: AnyRecord, b: AnyRecord | undefined): boolean {
 }
 
 export function createLiveRecords(confirmed: ConfirmedRecords, replayer: Replayer) {
-  const changed = createSignal<Changes>()
+  const events = createNanoEvents<{ change(changes: Changes): void }>()
   const revisions = new Map<Kind, number>()
   const lists = new Map<Kind, readonly AnyRecord[]>()
   let replay = replayer.replayAll()
   let loadedKinds = new Set(KINDS.filter(confirmed.isLoaded))
+  /** The kinds that the running query has read. */
+  let kindsRead: Set<Kind> | undefined
 
   function announce(changes: Changes): void {
     for (const kind of changes.keys()) {
       revisions.set(kind, (revisions.get(kind) ?? 0) + 1)
       lists.delete(kind)
     }
-    if (changes.size > 0) changed.emit(changes)
+    if (changes.size > 0) events.emit('change', changes)
   }
 
   function listOf(kind: Kind): AnyRecord[] {
@@ -76,17 +81,54 @@ export function createLiveRecords(confirmed: ConfirmedRecords, replayer: Replaye
     announce(changes)
   }
 
+  function noteRead<K extends Kind>(kind: K): K {
+    kindsRead?.add(kind)
+
+    return kind
+  }
+
+  function derive<T>(query: (records: LiveRecords) => T): () => T {
+    let last: { kinds: Kind[]; revision: number; value: T } | undefined
+
+    function run() {
+      const outer = kindsRead
+      kindsRead = new Set()
+      try {
+        const value = query(records)
+        const kinds = [...kindsRead]
+
+        // An equal result keeps its identity, so that its screen does not draw again.
+        return {
+          kinds,
+          revision: records.revision(kinds),
+          value: last && shallow(last.value, value) ? last.value : value
+        }
+      } finally {
+        kindsRead = outer
+      }
+    }
+
+    return () => {
+      if (!last || last.revision !== records.revision(last.kinds)) last = run()
+      // A query that reads this one depends on the same kinds.
+      last.kinds.forEach(noteRead)
+
+      return last.value
+    }
+  }
+
   const records: LiveRecords = {
     all<K extends Kind>(kind: K) {
       if (!lists.has(kind)) lists.set(kind, listOf(kind))
 
-      return lists.get(kind) as RecordOf[K][]
+      return lists.get(noteRead(kind)) as RecordOf[K][]
     },
-    get: (kind, id) => replay.overlay.get(kind, id),
-    isLoaded: kind => loadedKinds.has(kind),
+    derive,
+    get: (kind, id) => replay.overlay.get(noteRead(kind), id),
+    isLoaded: kind => loadedKinds.has(noteRead(kind)),
     revision: kinds => kinds.reduce((sum, kind) => sum + (revisions.get(kind) ?? 0), 0),
-    subscribe: changed.subscribe,
-    where: (kind, field, value) => replay.overlay.where(kind, field, value)
+    subscribe: listener => events.on('change', listener),
+    where: (kind, field, value) => replay.overlay.where(noteRead(kind), field, value)
   }
 
   return {

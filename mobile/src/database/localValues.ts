@@ -1,14 +1,12 @@
-import { createSignal } from '@utils/createSignal'
-import type { KeyValue } from '@utils/keyValue'
-
-import { readJson } from './readJson'
+import { readJson, type KeyValue } from '@utils/keyValue'
+import { createNanoEvents } from 'nanoevents'
 
 export type LocalValues = ReturnType<typeof openLocalValues>
 
 /** Drafts and preferences: JSON values that never leave the device. A value shows at once and is stored behind. */
 export function openLocalValues(store: KeyValue) {
   const values = new Map<string, unknown>()
-  const changed = createSignal<string>()
+  const events = createNanoEvents<{ change(): void }>()
 
   function get<T>(key: string): T | undefined {
     if (!values.has(key)) values.set(key, readJson(store, key))
@@ -19,7 +17,7 @@ export function openLocalValues(store: KeyValue) {
   /** Undefined removes the value. Rejects if it could not be stored. */
   function set(key: string, value: unknown): Promise<void> {
     values.set(key, value)
-    changed.emit(key)
+    events.emit('change')
 
     return value === undefined ? store.remove([key]) : store.set({ [key]: JSON.stringify(value) })
   }
@@ -30,5 +28,5 @@ export function openLocalValues(store: KeyValue) {
     )
   }
 
-  return { get, keys, set, subscribe: changed.subscribe }
+  return { get, keys, set, subscribe: (listener: () => void) => events.on('change', listener) }
 }

@@ -2,9 +2,7 @@ import type { Reason } from '@pli/domain/api/errors'
 import type { AttachmentKind } from '@pli/domain/attachments/records'
 import type { CommandType } from '@pli/domain/sync/commands'
 import type { Envelope } from '@pli/domain/sync/protocol'
-import type { KeyValue } from '@utils/keyValue'
-
-import { readJson } from './readJson'
+import { readJson, type KeyValue } from '@utils/keyValue'
 
 export type AttachmentRef = { id: string; kind: AttachmentKind }
 

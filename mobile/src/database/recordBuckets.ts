@@ -3,9 +3,7 @@ import type { CopyPage } from '@pli/domain/sync/protocol'
 import type { AnyRecord, Kind, RecordOf } from '@pli/domain/sync/records'
 import { createRecordSet, type RecordSet } from '@pli/domain/sync/recordSet'
 import { fromTable, KINDS, toTable, type Table, type Tables } from '@pli/domain/sync/tables'
-import type { KeyValue } from '@utils/keyValue'
-
-import { readJson } from './readJson'
+import { readJson, type KeyValue } from '@utils/keyValue'
 
 /** What a copy holds. It is written after what it lists, so it never lists what is not there. */
 export type Manifest = {
@@ -71,7 +69,7 @@ export function openCopy(store: KeyValue, initial: Manifest) {
     return records as unknown as RecordSet<RecordOf[K]>
   }
 
-  function storeReply(entry: LogEntry): Map<Kind, Set<string>> {
+  function applyEntry(entry: LogEntry): Map<Kind, Set<string>> {
     const changed = new Map<Kind, Set<string>>()
     for (const kind of KINDS) {
       const table = entry.changes[kind]
@@ -94,7 +92,7 @@ export function openCopy(store: KeyValue, initial: Manifest) {
     if (entry.cursor <= cursor) return new Map()
     await store.set({ [keyOf(`log/${cursor}`)]: JSON.stringify(entry) })
 
-    return storeReply(entry)
+    return applyEntry(entry)
   }
 
   async function writeBuckets(kind: Kind, { fields, rows }: Table): Promise<void> {
@@ -121,7 +119,7 @@ export function openCopy(store: KeyValue, initial: Manifest) {
   }
 
   /** Folds the log into the buckets. Dying midway is harmless: until the manifest is saved, the log is read again. */
-  async function foldLog(saveManifest: () => Promise<void>): Promise<void> {
+  async function foldLog(saveManifest: () => Promise<void>, pause?: () => Promise<void>): Promise<void> {
     for (const [kind, changed] of logged) {
       const records = [...changed.values()]
       for (const bucket of new Set(records.map(record => record.id[0]!))) {
@@ -129,7 +127,7 @@ export function openCopy(store: KeyValue, initial: Manifest) {
         if (isDamaged) return
         await writeBuckets(kind, toTable(kind, [...kept, ...records.filter(record => record.id[0] === bucket)]))
         // Lets the screen answer between buckets.
-        await new Promise(resolve => setTimeout(resolve))
+        await pause?.()
       }
     }
     manifest.cursor = cursor
@@ -140,7 +138,7 @@ export function openCopy(store: KeyValue, initial: Manifest) {
     await store.remove(spent)
   }
 
-  for (let entry; (entry = readJson<LogEntry>(store, keyOf(`log/${cursor}`)));) storeReply(entry)
+  for (let entry; (entry = readJson<LogEntry>(store, keyOf(`log/${cursor}`)));) applyEntry(entry)
 
   return {
     addPage,

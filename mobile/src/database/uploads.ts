@@ -1,7 +1,6 @@
 import { SECOND } from '@pli/domain/time'
-import type { KeyValue } from '@utils/keyValue'
+import { readJson, type KeyValue } from '@utils/keyValue'
 
-import { readJson } from './readJson'
 import type { AttachmentRef, Outbox, OutboxEntry } from './outbox'
 
 /** The waits before each of a file's five retries. */

@@ -1,9 +1,9 @@
 import { COMMAND_VERSION, parseInput, type CommandType, type InputOf } from '@pli/domain/sync/commands'
 import type { Owner } from '@pli/domain/sync/protocol'
 import type { Records } from '@pli/domain/sync/records'
-import { createQueue } from '@utils/createQueue'
-import { createSignal } from '@utils/createSignal'
 import type { OpenKeyValue } from '@utils/keyValue'
+import { createNanoEvents } from 'nanoevents'
+import pLimit from 'p-limit'
 
 import { openConfirmedRecords, type Changes } from './confirmedRecords'
 import { createLiveRecords } from './liveRecords'
@@ -19,6 +19,13 @@ export type Platform = {
   now(): number
   openKeyValue: OpenKeyValue
   removeFile(id: string): Promise<void>
+}
+
+type WorkspaceEvents = {
+  /** The outbox or an upload changed. */
+  deliveryChanged(): void
+  /** There is something new to send. */
+  workAdded(): void
 }
 
 export type WorkspaceOwner = Owner & { serverUrl: string }
@@ -60,15 +67,12 @@ export async function openWorkspace(owner: WorkspaceOwner, platform: Platform) {
   const uploads = openUploads(stores.outbox, outbox, confirmed.epoch)
   const replayer = createReplayer(owner, confirmed, outbox)
   const live = createLiveRecords(confirmed, replayer)
-  /** The outbox or an upload changed. */
-  const deliveryChanged = createSignal()
-  /** There is something new to send. */
-  const workAdded = createSignal()
-  const inTurn = createQueue()
+  const events = createNanoEvents<WorkspaceEvents>()
+  const inTurn = pLimit(1)
 
   function refresh(pulled?: Changes): void {
     live.refresh(pulled)
-    deliveryChanged.emit()
+    events.emit('deliveryChanged')
   }
 
   /** Runs the rule as the server will, which throws its refusal, and gives the files that the command names. */
@@ -96,8 +100,8 @@ export async function openWorkspace(owner: WorkspaceOwner, platform: Platform) {
       const entry = { attachments, command, epoch: confirmed.epoch(), order: outbox.nextOrder() }
       await outbox.save([entry])
       live.show(entry)
-      deliveryChanged.emit()
-      workAdded.emit()
+      events.emit('deliveryChanged')
+      events.emit('workAdded')
 
       return id
     })
@@ -118,7 +122,7 @@ export async function openWorkspace(owner: WorkspaceOwner, platform: Platform) {
         .filter(each => each.order > entry.order && each.refusal?.code === 'missing_record')
       await outbox.save([entry, ...dependants].map(each => ({ ...each, refusal: undefined })))
       refresh()
-      workAdded.emit()
+      events.emit('workAdded')
     })
   }
 
@@ -136,23 +140,23 @@ export async function openWorkspace(owner: WorkspaceOwner, platform: Platform) {
 
   async function retryUpload(id: string): Promise<void> {
     await uploads.reset(id)
-    deliveryChanged.emit()
-    workAdded.emit()
+    events.emit('deliveryChanged')
+    events.emit('workAdded')
   }
 
   async function giveUpUpload(id: string): Promise<void> {
     await uploads.settle(id, confirmed.epoch(), platform.now())
-    deliveryChanged.emit()
+    events.emit('deliveryChanged')
   }
 
   return {
     confirmed,
-    deliveryChanged,
     deviceId,
     discard,
     drop,
     /** The unconfirmed command that touches a record: a refused one if there is any, else the latest. */
     entryOf: (recordId: string): OutboxEntry | undefined => outbox.get(live.commandIdOf(recordId) ?? ''),
+    events,
     giveUpUpload,
     issue,
     local: openLocalValues(stores.local),
@@ -165,6 +169,6 @@ export async function openWorkspace(owner: WorkspaceOwner, platform: Platform) {
     retry,
     retryUpload,
     uploads,
-    workAdded
+    watchDelivery: (listener: () => void) => events.on('deliveryChanged', listener)
   }
 }

@@ -1,9 +1,15 @@
 import NetInfo from '@react-native-community/netinfo'
 
 /** Calls back when the network comes or goes. It is a hint to try a sync, never a reason not to. */
-export function watchConnectivity(serverUrl: string, onChange: () => void): () => void {
-  // Left alone, NetInfo probes a Google host.
-  NetInfo.configure({ reachabilityUrl: `${serverUrl}/health`, useNativeReachability: false })
+export function watchConnectivity(onChange: () => void): () => void {
+  // Left alone, NetInfo polls a Google host, which keeps the radio awake.
+  NetInfo.configure({ reachabilityShouldRun: () => false })
+  let known: string | undefined
 
-  return NetInfo.addEventListener(onChange)
+  // Android also reports each change in the signal's strength.
+  return NetInfo.addEventListener(({ isConnected, isInternetReachable, type }) => {
+    const network = `${type} ${isConnected} ${isInternetReachable}`
+    if (network !== known) onChange()
+    known = network
+  })
 }

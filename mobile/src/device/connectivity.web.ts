@@ -1,5 +1,5 @@
 /** NetInfo listens only to `navigator.connection` where there is one, which misses going on and off line. */
-export function watchConnectivity(_serverUrl: string, onChange: () => void): () => void {
+export function watchConnectivity(onChange: () => void): () => void {
   const watch = new AbortController()
   for (const event of ['online', 'offline', 'focus']) window.addEventListener(event, onChange, { signal: watch.signal })
 

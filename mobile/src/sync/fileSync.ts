@@ -63,7 +63,7 @@ export function createFileSync(
   return async function syncFiles() {
     for (let file; (file = ready().find(each => waitOf(each) === 0));) {
       const isOnline = await attempt(file).finally(() => onTransfer(null))
-      workspace.deliveryChanged.emit()
+      workspace.events.emit('deliveryChanged')
       if (!isOnline) return undefined
     }
     const waits = ready().map(waitOf)

@@ -6,6 +6,7 @@ import { SECOND } from '@pli/domain/time'
 
 import { countBacklog } from './countBacklog'
 import { createFileSync } from './fileSync'
+import { guardTransport } from './guardTransport'
 import { createRecordSync } from './recordSync'
 import { tidyStores } from './tidyStores'
 
@@ -22,13 +23,19 @@ export type SyncActivity = {
   transfer: { fraction: number; id: string } | null
 }
 
-export type SyncLoop = { stop(): Promise<void>; syncNow: () => void }
+export type SyncLoop = {
+  stop(): Promise<void>
+  syncNow: () => void
+  /** Resolves when all that can be sent has gone. It waits on no timer, so it also works in an Android's pocket. */
+  syncToEnd(): Promise<void>
+}
 
 type Listeners = {
   /** Background location keeps the app awake all shift, which must not also keep the radio busy. */
   isOnScreen?(): boolean
   onActivity(activity: Partial<SyncActivity>): void
   onRefused(refusal: Refusal): void
+  yieldToScreen?: () => Promise<void>
 }
 
 /** Runs a task on request, never twice at once. A request during a run brings one more run. */
@@ -46,6 +53,7 @@ function createRunner(task: () => Promise<void>) {
 
   return {
     idle: async (): Promise<void> => running,
+    isRunning: (): boolean => running !== undefined,
     request: (): void => {
       isRequested = true
       running ??= drain()
@@ -53,37 +61,15 @@ function createRunner(task: () => Promise<void>) {
   }
 }
 
-/** Once stopped, it sends nothing, and a reply still on its way is dropped rather than stored. */
-function whileRunning(transport: Transport, stopped: AbortSignal): Transport {
-  function guard<T>(call: () => Promise<T>): Promise<T> {
-    return new Promise((resolve, reject) => {
-      const onStop = () => reject(new Unreachable())
-      if (stopped.aborted) return onStop()
-      stopped.addEventListener('abort', onStop)
-      void call()
-        .then(resolve, reject)
-        .finally(() => stopped.removeEventListener('abort', onStop))
-    })
-  }
-
-  return {
-    fetchPage: request => guard(() => transport.fetchPage(request)),
-    isReachable: () => guard(() => transport.isReachable()).catch(() => false),
-    sync: request => guard(() => transport.sync(request)),
-    upload: (kind, id, onProgress) => guard(() => transport.upload(kind, id, onProgress))
-  }
-}
-
 /** Syncs now, after each change and periodically. Files go in a lane of their own, so they never hold up records. */
 export function startSyncLoop(workspace: Workspace, transport: Transport, listeners: Listeners): SyncLoop {
-  const stopped = new AbortController()
-  const guarded = whileRunning(transport, stopped.signal)
+  const guarded = guardTransport(transport, workspace.now)
   const syncRecords = createRecordSync(workspace, guarded)
   const syncFiles = createFileSync(workspace, guarded, transfer => report({ transfer }))
   let retryTimer: ReturnType<typeof setTimeout> | undefined
 
   function report(activity: Partial<SyncActivity>): void {
-    if (!stopped.signal.aborted) listeners.onActivity(activity)
+    if (!guarded.isStopped()) listeners.onActivity(activity)
   }
 
   function reportFailure(error: unknown): void {
@@ -110,7 +96,7 @@ export function startSyncLoop(workspace: Workspace, transport: Transport, listen
       await workspace.local.set(LAST_SYNC_KEY, lastSyncAt)
       report({ failure: null, isOffline: false, isSyncing: false, lastSyncAt })
       files.request()
-      await tidyStores(workspace)
+      await tidyStores(workspace, listeners.yieldToScreen)
     } catch (error) {
       reportFailure(error)
     }
@@ -120,18 +106,28 @@ export function startSyncLoop(workspace: Workspace, transport: Transport, listen
     const { waitingChanges, waitingFiles } = countBacklog(workspace)
     if (listeners.isOnScreen?.() !== false || waitingChanges + waitingFiles > 0) records.request()
   }, SYNC_INTERVAL)
-  const unsubscribe = workspace.workAdded.subscribe(records.request)
+  const unsubscribe = workspace.events.on('workAdded', records.request)
   records.request()
+
+  function syncNow(): void {
+    guarded.dropOverdue()
+    records.request()
+  }
 
   return {
     async stop() {
-      stopped.abort()
+      guarded.stop()
       clearInterval(interval)
       unsubscribe()
       await records.idle()
       await files.idle()
       clearTimeout(retryTimer)
     },
-    syncNow: records.request
+    syncNow,
+    async syncToEnd() {
+      syncNow()
+      // Each lane wakes the other: files follow their records, and records then learn of the upload.
+      while (records.isRunning() || files.isRunning()) await Promise.all([records.idle(), files.idle()])
+    }
   }
 }

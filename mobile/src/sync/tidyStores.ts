@@ -23,7 +23,7 @@ function pruneOutbox(workspace: Workspace): Promise<void> {
 }
 
 /** Call it only between syncs and after a good one, when the acknowledgements are known to be of the current epoch. */
-export async function tidyStores(workspace: Workspace): Promise<void> {
-  await workspace.confirmed.tidy()
+export async function tidyStores(workspace: Workspace, pause?: () => Promise<void>): Promise<void> {
+  await workspace.confirmed.tidy(pause)
   await pruneOutbox(workspace)
 }

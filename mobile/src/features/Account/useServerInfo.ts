@@ -1,5 +1,5 @@
-import { request } from '@api/client'
 import { queryClient } from '@api/queryClient'
+import { request } from '@modules/session/request'
 import { useSession } from '@modules/session/session'
 import type { ServerInfo } from '@pli/domain/api/accounts'
 import { SECOND } from '@pli/domain/time'

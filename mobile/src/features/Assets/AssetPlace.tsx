@@ -34,7 +34,6 @@ export function AssetPlace({ asset }: AssetPlaceProps) {
   const lineId = 'lineId' in asset ? asset.lineId : null
   const address = useAddress(asset)
   const { lines, paths, rating } = useDerived(
-    ['hazards', 'lines', 'poles', 'repairs', 'substations'],
     useCallback((records: LiveRecords) => readSurroundings(records, id, lineId), [id, lineId])
   )
   const coordinates = formatCoordinates(asset)

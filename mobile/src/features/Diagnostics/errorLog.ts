@@ -1,22 +1,35 @@
-import { request } from '@api/client'
-import { readJson } from '@database/readJson'
-import { openKeyValue } from '@device/keyValue'
+import { storageIn } from '@device/persistedState'
 import { newId } from '@device/randomId'
+import { request } from '@modules/session/request'
 import { useSession } from '@modules/session/session'
+import { useSyncStatus } from '@modules/workspace/syncStatus'
 import { ERROR_LOG_LENGTH, errorEntrySchema, type ErrorEntry } from '@pli/domain/api/diagnostics'
-import { createQueue } from '@utils/createQueue'
 import Constants from 'expo-constants'
 import { Platform } from 'react-native'
 import { create } from 'zustand'
+import { persist } from 'zustand/middleware'
+
+import { watchUncaughtErrors } from './uncaughtErrors'
 
 /** `owner` is null for an error from before sign-in, which goes with whoever signs in next. */
 export type LoggedError = ErrorEntry & { isSent: boolean; owner: string | null }
 
-const KEY = 'errors.v1'
-const inTurn = createQueue()
-
 /** Newest first, for every user of this device. */
-export const useErrorLog = create<{ errors: LoggedError[]; isLoaded: boolean }>(() => ({ errors: [], isLoaded: false }))
+export const useErrorLog = create(
+  persist(() => ({ errors: [] as LoggedError[] }), {
+    merge: stored => ({ errors: (stored as LoggedError[] | undefined) ?? [] }),
+    name: 'errors.v1',
+    partialize: log => log.errors,
+    skipHydration: true,
+    storage: storageIn('diagnostics')
+  })
+)
+
+async function storedErrors(): Promise<LoggedError[]> {
+  if (!useErrorLog.persist.hasHydrated()) await useErrorLog.persist.rehydrate()
+
+  return useErrorLog.getState().errors
+}
 
 function currentOwner(): string | null {
   return useSession.getState().account?.id ?? null
@@ -26,22 +39,16 @@ export function isOwn({ owner }: LoggedError): boolean {
   return owner === null || owner === currentOwner()
 }
 
-function changeLog(change: (errors: LoggedError[]) => LoggedError[]): Promise<void> {
-  return inTurn(async () => {
-    const storage = await openKeyValue('diagnostics')
-    const before = readJson<LoggedError[]>(storage, KEY) ?? []
-    const errors = change(before)
-    useErrorLog.setState({ errors, isLoaded: true })
-    if (errors !== before) await storage.set({ [KEY]: JSON.stringify(errors) })
-  })
+async function changeLog(change: (errors: LoggedError[]) => LoggedError[]): Promise<void> {
+  await storedErrors()
+  await useErrorLog.setState(({ errors }) => ({ errors: change(errors) }))
 }
 
 /** Never fails, or it would be called again for its own failure. What is not sent now is sent later. */
 export async function sendErrors(): Promise<void> {
   try {
-    if (!useErrorLog.getState().isLoaded) await changeLog(errors => errors)
     const owner = currentOwner()
-    const entries = useErrorLog.getState().errors.filter(error => isOwn(error) && !error.isSent)
+    const entries = (await storedErrors()).filter(error => isOwn(error) && !error.isSent)
     if (!owner || entries.length === 0) return
     await request('/diagnostics', { body: { entries } })
     const sent = new Set(entries.map(entry => entry.id))
@@ -72,4 +79,13 @@ export async function recordError(thrown: unknown): Promise<void> {
 
 export function clearErrors(): Promise<void> {
   return changeLog(errors => errors.filter(error => !isOwn(error)))
+}
+
+/** Logs uncaught errors and failed syncs, and sends the log whenever a sync has shown that the server answers. */
+export function reportErrors(): void {
+  watchUncaughtErrors(recordError)
+  useSyncStatus.subscribe(({ failure, lastSyncAt }, before) => {
+    if (failure && failure !== before.failure) void recordError(`Sync failed: ${failure}`).then(sendErrors)
+    else if (lastSyncAt !== before.lastSyncAt) void sendErrors()
+  })
 }

@@ -36,7 +36,6 @@ function readDestination(records: LiveRecords, target: Target, from: Point | nul
 /** Undefined for an asset that is gone, and for a line with no poles. */
 export function useDestination({ assetId, assetType, repairId }: Target, from: Point | null): Destination | undefined {
   return useDerived(
-    ['hazards', 'lines', 'poles', 'repairs', 'substations'],
     useCallback(
       (records: LiveRecords) => readDestination(records, { assetId, assetType, repairId }, from),
       [assetId, assetType, from, repairId]

@@ -1,5 +1,5 @@
-import { request } from '@api/client'
 import { queryClient } from '@api/queryClient'
+import { request } from '@modules/session/request'
 import { useSyncStatus } from '@modules/workspace/syncStatus'
 import type { Directions } from '@pli/domain/api/roads'
 import type { Point } from '@pli/domain/location/geo'

@@ -1,4 +1,4 @@
-import { Unreachable } from '@api/client'
+import { Unreachable } from '@api/http'
 import { Button } from '@components/Button'
 import { EmptyState } from '@components/EmptyState'
 import { ProgressBar } from '@components/ProgressBar'
@@ -31,9 +31,7 @@ export function DocumentView({ document }: DocumentViewProps) {
   const [isEditing, setIsEditing] = useState(false)
   const own = useOwnAttachment(id)
   // Also on the device that attached it, which lets go of its own file some days after the upload.
-  const download = useDownload(
-    isUploaded ? { name: `${id}.${extension}`, path: `/documents/${id}`, shelf: 'documents' } : null
-  )
+  const download = useDownload({ kind: 'documents', name: `${id}.${extension}`, path: `/documents/${id}` }, isUploaded)
   const uri = own ?? download.uri
   const open = useAction((file: string) => openInSystemViewer(file, fileNameOf(document), mimeType))
 

@@ -25,7 +25,7 @@ export function NewHazard({ assetIds, assetType }: NewHazardProps) {
     (records: Records) => ids.flatMap(id => assetRefOf(records, assetType, id) ?? []),
     [assetType, ids]
   )
-  const found = useDerived(['lines', 'poles', 'substations'], select)
+  const found = useDerived(select)
   const draftKey = hazardDraftKey(ids)
   const [draft] = useLocalValue<HazardContent | null>(draftKey, null)
   // A draft outlives its assets.

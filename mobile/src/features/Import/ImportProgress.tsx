@@ -24,11 +24,11 @@ function sumOf(issued: readonly Issued[]): number {
 /** Follows an import onto this device, then to the server. */
 export function ImportProgress({ onImportAnother, onReview, saving }: ImportProgressProps) {
   const { failure, isStored, issued, total } = saving
-  const { deliveryChanged, outbox } = useWorkspace()
+  const { outbox, watchDelivery } = useWorkspace()
   const isStalled = useSyncStatus(status => status.isOffline || status.failure !== null)
   const isSent = ({ id }: Issued) => !outbox.get(id) || outbox.isAcknowledged(outbox.get(id)!)
-  const sent = useSyncExternalStore(deliveryChanged.subscribe, () => sumOf(issued.filter(isSent)))
-  const refusal = useSyncExternalStore(deliveryChanged.subscribe, () =>
+  const sent = useSyncExternalStore(watchDelivery, () => sumOf(issued.filter(isSent)))
+  const refusal = useSyncExternalStore(watchDelivery, () =>
     issued.map(({ id }) => outbox.get(id)?.refusal?.message).find(Boolean)
   )
   const changes = formatCount(total, 'change')

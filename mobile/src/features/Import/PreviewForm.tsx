@@ -56,7 +56,6 @@ export function PreviewForm({
   const { name, voltage } = answers
   const [isChecked, setIsChecked] = useState(false)
   const plan = useDerived(
-    ['lines', 'poles', 'substations'],
     useCallback((records: LiveRecords) => planImport(records, preview, name.trim()), [preview, name])
   )
   // Until the company's assets have arrived, everything in the file would look new.

@@ -21,7 +21,6 @@ function worstOnLine(records: LiveRecords, lineId: string): Rating {
 export function AssetStatus({ assetId, isLine = false }: AssetStatusProps) {
   const { state } = useDelivery(assetId)
   const rating = useDerived(
-    ['hazards', 'repairs'],
     useCallback((records: LiveRecords) => (isLine ? worstOnLine : worstOpenRating)(records, assetId), [assetId, isLine])
   )
   if (state === 'refused')

@@ -5,8 +5,5 @@ import type { Pole } from '@pli/domain/assets/records'
 import { useCallback } from 'react'
 
 export function usePolesOfLine(lineId: string): Pole[] {
-  return useDerived(
-    ['poles'],
-    useCallback((records: LiveRecords) => polesOfLine(records, lineId), [lineId])
-  )
+  return useDerived(useCallback((records: LiveRecords) => polesOfLine(records, lineId), [lineId]))
 }

@@ -1,4 +1,3 @@
-import { request, serverUrl } from '@api/client'
 import { queryClient } from '@api/queryClient'
 import { Block } from '@components/Block'
 import { Button } from '@components/Button'
@@ -7,6 +6,8 @@ import { askToConfirm, showToast } from '@components/Overlays/overlays'
 import { Text } from '@components/Text'
 import { colors, space } from '@constants/theme'
 import { useAction } from '@hooks/useAction'
+import { request } from '@modules/session/request'
+import { useSession } from '@modules/session/session'
 import { useWorkspace } from '@modules/workspace/useWorkspace'
 import { useQuery } from '@tanstack/react-query'
 import { messageOf } from '@utils/messageOf'
@@ -19,6 +20,7 @@ type InviteCodeProps = {
 }
 
 export function InviteCode({ removals }: InviteCodeProps) {
+  const serverUrl = useSession(session => session.serverUrl)
   const { name } = useWorkspace()
   const invite = useQuery(
     {
@@ -56,7 +58,7 @@ export function InviteCode({ removals }: InviteCodeProps) {
               {code}
             </Text>
             <Text color="muted" variant="caption">
-              Whoever signs up at {new URL(serverUrl()).host} and enters this code joins as an inspector.
+              Whoever signs up at {new URL(serverUrl).host} and enters this code joins as an inspector.
             </Text>
           </>
         )}

@@ -43,7 +43,7 @@ type AssignSheetProps = { onAssigned?: () => void; onClose: () => void; repairs:
 export function AssignSheet({ onAssigned, onClose, repairs }: AssignSheetProps) {
   const workspace = useWorkspace()
   const now = useNow()
-  const candidates = useDerived(['members', 'repairs'], candidatesOf)
+  const candidates = useDerived(candidatesOf)
   const [search, setSearch] = useState('')
   const isLong = candidates.length > MOST_WITHOUT_SEARCH
   const subject = repairs.length === 1 ? repairTitle(repairs[0]!) : formatCount(repairs.length, 'repair')

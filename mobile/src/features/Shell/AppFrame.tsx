@@ -2,7 +2,6 @@ import { Overlays } from '@components/Overlays'
 import { colors, fonts } from '@constants/theme'
 import { PhotoRecovery } from '@modules/attachments/capture/PhotoRecovery'
 import { restoreSession, useSession } from '@modules/session/session'
-import { followSession } from '@modules/workspace/followSession'
 import { useWorkspaceState } from '@modules/workspace/workspaceState'
 import { useFonts } from 'expo-font'
 import { Stack } from 'expo-router'
@@ -15,8 +14,6 @@ import { useArea } from './areas'
 import { BesideRail } from './BesideRail'
 import { RouteGuard } from './RouteGuard'
 import { useHasRail } from './useHasRail'
-
-void SplashScreen.preventAutoHideAsync()
 
 const FONT_FILES = {
   [fonts.bold]: require('@assets/fonts/PublicSans-Bold.ttf'),
@@ -38,11 +35,7 @@ export function AppFrame({ rail, waiting }: AppFrameProps) {
   const hasRail = useHasRail()
   const canShow = isRestored && (hasFonts || fontError !== null)
 
-  useEffect(() => {
-    void restoreSession()
-
-    return followSession()
-  }, [])
+  useEffect(() => void restoreSession(), [])
 
   useEffect(() => {
     if (canShow) SplashScreen.hide()

@@ -32,7 +32,7 @@ export function useBacklog(): BacklogItem[] {
     const update = () => setItems(listBacklog(workspace))
     update()
 
-    return workspace.deliveryChanged.subscribe(update)
+    return workspace.watchDelivery(update)
   }, [workspace])
 
   return items

@@ -1,41 +1,43 @@
 import { Unreachable, type RawReply, type Upload } from '@api/http'
 import { openObjectStore } from '@device/objectStore.web'
 
-const openFiles = (workspaceName: string) => openObjectStore<Blob>(`${workspaceName}.attachments`)
+const stores = new Map<string, ReturnType<typeof openObjectStore<Blob>>>()
 const uris = new Map<string, string>()
-let selected: ReturnType<typeof openFiles>
 
-export function selectAttachments(workspaceName: string): void {
-  selected = openFiles(workspaceName)
-  uris.forEach(uri => URL.revokeObjectURL(uri))
-  uris.clear()
+function openFiles(workspaceName: string) {
+  if (!stores.has(workspaceName)) stores.set(workspaceName, openObjectStore<Blob>(`${workspaceName}.attachments`))
+
+  return stores.get(workspaceName)!
 }
 
 export async function eraseAttachments(workspaceName: string): Promise<void> {
   await (await openFiles(workspaceName)).clear()
+  uris.forEach(uri => URL.revokeObjectURL(uri))
+  uris.clear()
 }
 
-export async function keepAttachment(id: string, uri: string): Promise<void> {
+export async function keepAttachment(workspaceName: string, id: string, uri: string): Promise<void> {
   const blob = await (await fetch(uri)).blob()
-  await (await selected).set({ [id]: blob })
+  await (await openFiles(workspaceName)).set({ [id]: blob })
 }
 
-export async function attachmentUri(id: string): Promise<string | null> {
-  const blob = uris.has(id) ? undefined : await (await selected).get(id)
+export async function attachmentUri(workspaceName: string, id: string): Promise<string | null> {
+  const blob = uris.has(id) ? undefined : await (await openFiles(workspaceName)).get(id)
   if (blob && !uris.has(id)) uris.set(id, URL.createObjectURL(blob))
 
   return uris.get(id) ?? null
 }
 
-export async function removeAttachment(id: string): Promise<void> {
-  await (await selected).remove([id])
+export async function removeAttachment(workspaceName: string, id: string): Promise<void> {
+  await (await openFiles(workspaceName)).remove([id])
   URL.revokeObjectURL(uris.get(id) ?? '')
   uris.delete(id)
 }
 
 /** XMLHttpRequest, because `fetch` does not report upload progress. */
-export async function uploadAttachment({ headers, id, onProgress, signal, url }: Upload): Promise<RawReply> {
-  const blob = await (await selected).get(id)
+export async function uploadAttachment(workspaceName: string, upload: Upload): Promise<RawReply> {
+  const { headers, id, onProgress, signal, url } = upload
+  const blob = await (await openFiles(workspaceName)).get(id)
   if (!blob) throw new Error('The file is no longer on this device.')
   const form = new FormData()
   form.append('file', blob, id)

@@ -16,7 +16,6 @@ type OpenWorkRowsProps = { assetId: string; hasTags?: boolean }
 export function OpenWorkRows({ assetId, hasTags = false }: OpenWorkRowsProps) {
   const isLoaded = useIsLoaded('hazards')
   const { hazards, repairs } = useDerived(
-    ['hazards', 'repairs'],
     useCallback((records: LiveRecords) => openWorkAt(records, assetId), [assetId])
   )
   const rows = [

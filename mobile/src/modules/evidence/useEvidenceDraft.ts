@@ -11,7 +11,7 @@ const NOT_STORED = 'The draft could not be stored. Free some space on this devic
 /** A form's content, stored at each change. Nothing is stored until there is one. */
 export function useEvidenceDraft<T extends HazardContent | InspectionContent>(key: string, blank: T) {
   const workspace = useWorkspace()
-  const { local, records } = workspace
+  const { local } = workspace
   const read = () => readDraft<Started & T>(workspace, key)
   const stored = useSyncExternalStore(local.subscribe, read)
   const [storageError, setStorageError] = useState<string>()
@@ -32,7 +32,7 @@ export function useEvidenceDraft<T extends HazardContent | InspectionContent>(ke
       return false
     const photos = photosOfDraft(read() ?? blank)
     await local.set(key, undefined)
-    await freePhotos(records, photos)
+    await freePhotos(workspace, photos)
 
     return true
   }

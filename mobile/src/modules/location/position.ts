@@ -7,6 +7,7 @@ import { create } from 'zustand'
 import type { LocationAccess } from './locationAccess'
 import { openLocationSettings, readLocationAccess, requestLocationPermission } from './systemLocation'
 import { useTracking } from './tracking/tracking'
+import type { TrackingRecord } from './tracking/trackingRecord'
 
 /** Receivers report every second. Screens hear of a fix only once it differs by this much from the one they have. */
 const STEP_M = 3
@@ -41,11 +42,12 @@ export function offerFix(offered: Fix | null): void {
   if (!isMuchTheSame) usePositionStore.setState({ fix })
 }
 
-useTracking.subscribe(({ filter }, previous) => {
+/** Offers the task's position to the screens, and takes it back when it is erased. */
+export function followTrackedPosition({ filter }: TrackingRecord, previous: TrackingRecord): void {
   if (filter.position === previous.filter.position) return
   if (filter.position) offerFix(filter.position)
   else if (usePositionStore.getState().fix === previous.filter.position) forgetPosition()
-})
+}
 
 export function forgetPosition(): void {
   usePositionStore.setState({ fix: null })

@@ -1,7 +1,7 @@
 import { accuracyOf, ageOf } from '@pli/domain/location/fixes'
 import type { Fix } from '@pli/domain/location/geo'
 import { SECOND } from '@pli/domain/time'
-import { AppState, type NativeEventSubscription } from 'react-native'
+import { AppState } from 'react-native'
 
 import { askForPosition, canLocate, offerFix, refreshAccess, usePositionStore } from './position'
 import { lastKnownFix, watchFixes } from './systemLocation'
@@ -11,7 +11,7 @@ const PLACING_AGE_MS = 15 * SECOND
 const PLACING_ACCURACY_M = 20
 
 let holders = 0
-let appState: NativeEventSubscription | undefined
+let stopListening: (() => void) | undefined
 let watch: Promise<() => void> | undefined
 
 function stopWatch(): void {
@@ -41,15 +41,21 @@ function recheck(): void {
   void refreshAccess().then(reconcile)
 }
 
-usePositionStore.subscribe(({ access }, previous) => {
-  if (access !== previous.access) reconcile()
-})
+function listenForChanges(): () => void {
+  const appState = AppState.addEventListener('change', recheck)
+  const unsubscribe = usePositionStore.subscribe(({ access }, previous) => access !== previous.access && reconcile())
+
+  return () => {
+    appState.remove()
+    unsubscribe()
+  }
+}
 
 /** Keeps the foreground receiver running, while the app is on screen and permitted, until the result is called. */
 export function holdReceiver(): () => void {
   holders += 1
-  if (!appState) {
-    appState = AppState.addEventListener('change', recheck)
+  if (!stopListening) {
+    stopListening = listenForChanges()
     recheck()
   }
 
@@ -58,8 +64,8 @@ export function holdReceiver(): () => void {
     // One screen lets go just before the next takes hold, which should not restart the receiver.
     void Promise.resolve().then(() => {
       if (holders > 0) return
-      appState?.remove()
-      appState = undefined
+      stopListening?.()
+      stopListening = undefined
       stopWatch()
     })
   }

@@ -9,7 +9,7 @@ import {
   VectorSource,
   type CameraRef
 } from '@maplibre/maplibre-react-native'
-import { useSession } from '@modules/session/session'
+import { currentConnection } from '@modules/session/request'
 import { toLonLat, toPoint } from '@pli/domain/api/roads'
 import { memo, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react'
 import { StyleSheet } from 'react-native'
@@ -34,13 +34,12 @@ const NativeDrawing = memo(function NativeDrawing({ data, id, layers }: Drawing)
 /** MapLibre keeps the tiles that it has shown in its own cache, and draws from there offline. */
 function NativeTiles({ tileSet, url }: BaseTiles) {
   const Source = tileSet.type === 'raster' ? RasterSource : VectorSource
-  const session = useSession()
 
   useLayoutEffect(() => {
     // The map makes no network request but for these tiles.
-    for (const [name, value] of Object.entries(bearerHeaders(session)))
+    for (const [name, value] of Object.entries(bearerHeaders(currentConnection())))
       TransformRequestManager.addHeader({ id: name, name, value })
-  }, [session])
+  }, [])
 
   return (
     <Source id={TILE_SOURCE} maxzoom={tileSet.maxZoom} minzoom={tileSet.minZoom} tiles={[url]}>

@@ -1,5 +1,5 @@
 import { useSession } from '@modules/session/session'
-import { useRemembered } from '@modules/workspace/useRemembered'
+import { useStoredQuery } from '@modules/workspace/useStoredQuery'
 import type { Tiles } from '@pli/domain/api/roads'
 import { useMemo } from 'react'
 
@@ -8,7 +8,7 @@ import type { BaseTiles } from './types'
 /** The backend's tiles. Their description is remembered, since it leads to the cached ones offline. */
 export function useBaseTiles(): BaseTiles | null {
   const serverUrl = useSession(session => session.serverUrl)
-  const described = JSON.stringify(useRemembered<Tiles>('/tiles').answer?.tileSet ?? null)
+  const described = JSON.stringify(useStoredQuery<Tiles>('/tiles').data?.tileSet ?? null)
 
   // By value: an answer that says the same again must not load every tile anew.
   return useMemo(() => {

@@ -1,4 +1,5 @@
-import { authHeaders } from '@api/client'
+import { bearerHeaders } from '@api/http'
+import { currentConnection } from '@modules/session/request'
 import { toLonLat } from '@pli/domain/api/roads'
 import {
   AJAXError,
@@ -49,7 +50,7 @@ export function openWebMap(container: HTMLElement, start: SurfaceProps['target']
     minZoom: MIN_ZOOM,
     style: baseStyle() as StyleSpecification,
     touchPitch: false,
-    transformRequest: (url, type) => ({ headers: type === 'Tile' ? authHeaders() : {}, url }),
+    transformRequest: (url, type) => ({ headers: type === 'Tile' ? bearerHeaders(currentConnection()) : {}, url }),
     zoom: start.zoom
   })
   const shown = new Map<string, Drawing>()

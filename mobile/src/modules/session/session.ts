@@ -1,9 +1,7 @@
-import { connect, tokenRefused } from '@api/client'
-import { Unreachable, type Connection } from '@api/http'
-import { readJson } from '@database/readJson'
-import { openKeyValue } from '@device/keyValue'
+import { storageIn } from '@device/persistedState'
 import type { Account } from '@pli/domain/api/accounts'
 import { create } from 'zustand'
+import { persist } from 'zustand/middleware'
 
 import { defaultServerUrl } from './defaultServer'
 import { readToken, writeToken } from './tokenVault'
@@ -16,50 +14,36 @@ export type Session = {
   /** Why the user is back at Sign in or Join, if it was not their own doing. */
   notice: 'expired' | 'removed' | null
   serverUrl: string
-  /** Null when signed out, and while the keychain is locked. */
+  /** Null when signed out, and while the keychain is locked. Requests get it through `currentConnection`. */
   token: string | null
 }
 
-type Remembered = Pick<Session, 'account' | 'serverUrl'>
+export const useSession = create(
+  persist(
+    (): Session => ({ account: null, isRestored: false, notice: null, serverUrl: defaultServerUrl(), token: null }),
+    {
+      name: 'session.v1',
+      partialize: ({ account, serverUrl }) => ({ account, serverUrl }),
+      skipHydration: true,
+      storage: storageIn('session')
+    }
+  )
+)
 
-const KEY = 'session.v1'
-
-export const useSession = create<Session>(() => ({
-  account: null,
-  isRestored: false,
-  notice: null,
-  serverUrl: defaultServerUrl(),
-  token: null
-}))
-
-useSession.subscribe(({ serverUrl, token }) => connect({ serverUrl, token }))
-tokenRefused.subscribe(() => void endSession('expired'))
-
+/** Shows at once, and resolves once it is stored. */
 async function change(changes: Partial<Session>): Promise<void> {
-  const { account, serverUrl } = { ...useSession.getState(), ...changes }
-  try {
-    await (await openKeyValue('session')).set({ [KEY]: JSON.stringify({ account, serverUrl } satisfies Remembered) })
-  } finally {
-    useSession.setState(changes)
-  }
+  await useSession.setState(changes)
 }
 
-/** Reads the stored session, without the network. */
+/** Reads the stored session, without the network. The first screen and a sync with no screen both call it. */
 export async function restoreSession(): Promise<void> {
-  const remembered = readJson<Remembered>(await openKeyValue('session'), KEY)
+  if (useSession.getState().isRestored) return
+  await useSession.persist.rehydrate()
+  const { account } = useSession.getState()
   // A locked keychain is not a sign-out: the app opens, and reads the token when it next needs it.
-  const token = remembered?.account ? await readToken().catch(() => undefined) : null
-  const account = token === null ? null : remembered?.account
-  useSession.setState({ ...remembered, account, isRestored: true, token: token ?? null })
-}
-
-export async function signedInConnection(): Promise<Connection> {
-  const { account, serverUrl, token: known } = useSession.getState()
-  const token = known ?? (account && (await readToken().catch(() => null)))
-  if (!token) throw new Unreachable()
-  if (!known) useSession.setState({ token })
-
-  return { serverUrl, token }
+  const token = account ? readToken() : null
+  // A full disk must not keep the app from opening.
+  await change({ account: token === null ? null : account, isRestored: true, token: token ?? null }).catch(() => {})
 }
 
 export async function startSession({ account, token }: { account: Account; token: string }): Promise<void> {

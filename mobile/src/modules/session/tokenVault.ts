@@ -3,9 +3,13 @@ import * as SecureStore from 'expo-secure-store'
 const KEY = 'session-token'
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }
 
-/** Rejects while the keychain is locked, which is not the same as holding no token. */
-export function readToken(): Promise<string | null> {
-  return SecureStore.getItemAsync(KEY, OPTIONS)
+/** Undefined while the keychain is locked, which is not the same as holding no token. */
+export function readToken(): string | null | undefined {
+  try {
+    return SecureStore.getItem(KEY, OPTIONS)
+  } catch {
+    return undefined
+  }
 }
 
 export function writeToken(token: string | null): Promise<void> {

@@ -1,6 +1,6 @@
 const KEY = 'session-token'
 
-export async function readToken(): Promise<string | null> {
+export function readToken(): string | null {
   return localStorage.getItem(KEY)
 }
 

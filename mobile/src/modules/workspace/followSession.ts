@@ -1,26 +1,27 @@
+import { queryClient } from '@api/queryClient'
 import { createTransport } from '@api/transport'
 import { readAhead } from '@database/readAhead'
 import { eraseWorkspace, openWorkspace, workspaceName, type WorkspaceOwner } from '@database/workspace'
 import { watchConnectivity } from '@device/connectivity'
 import { openKeyValue } from '@device/keyValue'
+import { isOnScreen, yieldToScreen } from '@device/onScreen'
 import { newId } from '@device/randomId'
 import { removeDownloads } from '@modules/attachments/downloads/downloadFolder'
-import { eraseAttachments, removeAttachment, selectAttachments, uploadAttachment } from '@modules/attachments/ownFiles'
+import { eraseAttachments, removeAttachment, uploadAttachment } from '@modules/attachments/ownFiles'
 import { clearTileCache } from '@modules/map/tileCache'
-import { endSession, signedInConnection, updateAccount, useSession } from '@modules/session/session'
+import { currentConnection } from '@modules/session/request'
+import { endSession, restoreSession, updateAccount, useSession } from '@modules/session/session'
 import type { Refusal } from '@pli/domain/api/errors'
 import { countBacklog } from '@sync/countBacklog'
 import { LAST_SYNC_KEY, startSyncLoop } from '@sync/syncLoop'
-import { createQueue } from '@utils/createQueue'
+import pLimit from 'p-limit'
 import { AppState } from 'react-native'
 
 import { claimStores } from './soleWindow'
 import { useSyncStatus } from './syncStatus'
 import { useWorkspaceState } from './workspaceState'
 
-const inTurn = createQueue()
-const transport = createTransport(signedInConnection, uploadAttachment)
-let active: { close(): Promise<void>; name: string } | undefined
+const inTurn = pLimit(1)
 
 function onRefused({ code }: Refusal, owner: WorkspaceOwner): void {
   const { account } = useSession.getState()
@@ -34,52 +35,54 @@ function onRefused({ code }: Refusal, owner: WorkspaceOwner): void {
   }
 }
 
-async function closeActive(phase: 'closed' | 'elsewhere'): Promise<void> {
-  const closing = active
-  active = undefined
-  useWorkspaceState.setState({ failure: null, phase, workspace: null })
-  await closing?.close()
+async function close(phase: 'closed' | 'elsewhere'): Promise<void> {
+  const { sync } = useWorkspaceState.getState()
+  useWorkspaceState.setState({ failure: null, phase, sync: null, workspace: null })
+  if (!sync) return
+  await sync.stop()
   useSyncStatus.setState(useSyncStatus.getInitialState())
+  // The server's answers were for that user and company.
+  queryClient.clear()
 }
 
 async function open(owner: WorkspaceOwner): Promise<void> {
   useWorkspaceState.setState({ phase: 'opening' })
-  const workspace = await openWorkspace(owner, {
-    newId,
-    now: () => Date.now(),
-    openKeyValue,
-    removeFile: removeAttachment
-  })
-  selectAttachments(workspace.name)
+  const name = workspaceName(owner)
+  const removeFile = (id: string) => removeAttachment(name, id)
+  const workspace = await openWorkspace(owner, { newId, now: () => Date.now(), openKeyValue, removeFile })
 
   function publish(): void {
-    if (active?.name !== workspace.name) return
     useSyncStatus.setState(countBacklog(workspace))
     const phase = workspace.records.get('members', owner.userId) ? 'ready' : 'joining'
-    if (useWorkspaceState.getState().phase !== phase) useWorkspaceState.setState({ phase, workspace })
+    if (useWorkspaceState.getState().phase !== phase) useWorkspaceState.setState({ phase })
   }
 
+  const transport = createTransport(
+    async () => currentConnection(),
+    upload => uploadAttachment(name, upload)
+  )
   const loop = startSyncLoop(workspace, transport, {
-    isOnScreen: () => AppState.currentState !== 'background',
+    isOnScreen,
     onActivity: activity => useSyncStatus.setState(activity),
-    onRefused: refusal => onRefused(refusal, owner)
+    onRefused: refusal => onRefused(refusal, owner),
+    yieldToScreen
   })
   const foreground = AppState.addEventListener('change', state => state === 'active' && loop.syncNow())
   const releases = [
     () => foreground.remove(),
     readAhead(workspace.records),
-    watchConnectivity(owner.serverUrl, loop.syncNow),
-    workspace.deliveryChanged.subscribe(publish),
-    claimStores(workspace.name, () => void inTurn(() => closeActive('elsewhere')))
+    watchConnectivity(loop.syncNow),
+    workspace.watchDelivery(publish),
+    claimStores(name, () => void inTurn(() => close('elsewhere')))
   ]
-  active = {
-    close() {
-      for (const release of releases) release()
 
-      return loop.stop()
-    },
-    name: workspace.name
+  function stop(): Promise<void> {
+    for (const release of releases) release()
+
+    return loop.stop()
   }
+
+  useWorkspaceState.setState({ sync: { ...loop, stop }, workspace })
   useSyncStatus.setState({ lastSyncAt: workspace.local.get<number>(LAST_SYNC_KEY) ?? null, syncNow: loop.syncNow })
   publish()
 }
@@ -101,23 +104,25 @@ export function openSessionWorkspace(): Promise<void> {
     const { account, serverUrl } = useSession.getState()
     const ownerIn = (companyId: string) => ({ companyId, serverUrl, userId: account!.id })
     const wanted = account?.companyId ? ownerIn(account.companyId) : undefined
-    if (!wanted || active?.name !== workspaceName(wanted)) await closeActive('closed')
+    const isOpen = !!wanted && useWorkspaceState.getState().workspace?.name === workspaceName(wanted)
+    if (!isOpen) await close('closed')
     for (const id of account?.removedFrom ?? []) if (id !== account?.companyId) await erase(ownerIn(id))
-    if (wanted && !active) await open(wanted)
+    if (wanted && !isOpen) await open(wanted)
   }).catch((error: Error) => useWorkspaceState.setState({ failure: error.message, phase: 'failed' }))
 }
 
-/** Keeps the open workspace, and its sync, in step with the session. Returns the function that ends this. */
-export function followSession(): () => void {
-  const unsubscribe = useSession.subscribe(({ account }, before) => {
-    if (account !== before.account) void openSessionWorkspace()
+/** Keeps the open workspace, and its sync, in step with the session. They outlive the screens, which a swipe unmounts. */
+export function followSession(): void {
+  useSession.subscribe(({ account, isRestored }, before) => {
+    if (isRestored && (account !== before.account || !before.isRestored)) void openSessionWorkspace()
   })
-  void openSessionWorkspace()
+}
 
-  return () => {
-    unsubscribe()
-    void inTurn(() => closeActive('closed'))
-  }
+/** Sends what waits and fetches what is new, with no screen mounted and no timer running. */
+export async function syncWithoutScreen(): Promise<void> {
+  await restoreSession()
+  await openSessionWorkspace()
+  await useWorkspaceState.getState().sync?.syncToEnd()
 }
 
 /** For a user who has deleted their account, and so will never hear of a removal. */

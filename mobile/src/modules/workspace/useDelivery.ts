@@ -10,8 +10,8 @@ export type Delivery = { entry: OutboxEntry | undefined; state: 'refused' | 'sen
 
 /** Whether this device's changes to a record have reached the server. A refusal's reason is `entry.refusal`. */
 export function useDelivery(recordId: string | undefined): Delivery {
-  const { deliveryChanged, entryOf, outbox } = useWorkspace()
-  const entry = useSyncExternalStore(deliveryChanged.subscribe, () => {
+  const { entryOf, outbox, watchDelivery } = useWorkspace()
+  const entry = useSyncExternalStore(watchDelivery, () => {
     const unconfirmed = recordId ? entryOf(recordId) : undefined
 
     return unconfirmed && !outbox.isAcknowledged(unconfirmed) ? unconfirmed : undefined
@@ -31,14 +31,12 @@ export type UploadState = {
 }
 
 export function useUpload(kind: AttachmentKind, id: string): UploadState {
-  const { deliveryChanged, retryUpload, uploads } = useWorkspace()
+  const { retryUpload, uploads, watchDelivery } = useWorkspace()
   const record = useRecord(kind, id)
   const progress = useSyncStatus(({ transfer }) => (transfer?.id === id ? transfer.fraction : null))
   const isUploaded = !!record?.isUploaded
-  const own = useSyncExternalStore(deliveryChanged.subscribe, () => (isUploaded ? 'uploaded' : uploads.stateOf(id)))
-  const failure = useSyncExternalStore(deliveryChanged.subscribe, () =>
-    isUploaded ? undefined : uploads.failureOf(id)
-  )
+  const own = useSyncExternalStore(watchDelivery, () => (isUploaded ? 'uploaded' : uploads.stateOf(id)))
+  const failure = useSyncExternalStore(watchDelivery, () => (isUploaded ? undefined : uploads.failureOf(id)))
   const state = progress !== null ? 'uploading' : (own ?? (record ? 'elsewhere' : 'draft'))
 
   return { failure, progress, retry: () => retryUpload(id), state }

@@ -1,4 +1,5 @@
 import type { Workspace } from '@database/workspace'
+import type { SyncLoop } from '@sync/syncLoop'
 import { create } from 'zustand'
 
 export type WorkspaceState = {
@@ -9,7 +10,13 @@ export type WorkspaceState = {
    * tab has the stores. Company screens may render only when `ready`.
    */
   phase: 'closed' | 'elsewhere' | 'failed' | 'joining' | 'opening' | 'ready'
+  sync: SyncLoop | null
   workspace: Workspace | null
 }
 
-export const useWorkspaceState = create<WorkspaceState>(() => ({ failure: null, phase: 'closed', workspace: null }))
+export const useWorkspaceState = create<WorkspaceState>(() => ({
+  failure: null,
+  phase: 'closed',
+  sync: null,
+  workspace: null
+}))

@@ -1,4 +1,4 @@
-import { request } from '@api/client'
+import { request } from '@modules/session/request'
 import { endSession, updateAccount, useSession } from '@modules/session/session'
 import { eraseCompanyData } from '@modules/workspace/followSession'
 import { useSyncStatus } from '@modules/workspace/syncStatus'

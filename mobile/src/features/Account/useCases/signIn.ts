@@ -1,4 +1,4 @@
-import { request } from '@api/client'
+import { request } from '@modules/session/request'
 import { startSession } from '@modules/session/session'
 import type { Profile, Session, SignUp } from '@pli/domain/api/accounts'
 import type { Role } from '@pli/domain/members/rights'

@@ -9,7 +9,7 @@ import { getDocumentAsync } from 'expo-document-picker'
 import { sizeOfPicked } from '../documentFile'
 
 /** Lets the user choose a file, and keeps it on this device until it is uploaded. */
-export async function attachPickedFile({ issue }: Workspace, lineId: string): Promise<void> {
+export async function attachPickedFile({ issue, name }: Workspace, lineId: string): Promise<void> {
   const [picked] = (await getDocumentAsync({ base64: false, type: [...DOCUMENT_TYPES] })).assets ?? []
   if (!picked) return
   const title = picked.name.replace(/(.)\.\w{3,4}$/, '$1').slice(0, LIMITS.nameLength)
@@ -22,9 +22,9 @@ export async function attachPickedFile({ issue }: Workspace, lineId: string): Pr
   })
   const id = newId()
 
-  await keepAttachment(id, picked.uri)
+  await keepAttachment(name, id, picked.uri)
   await issue('attachDocument', input, { id }).catch(async (error: unknown) => {
-    await removeAttachment(id)
+    await removeAttachment(name, id)
     throw error
   })
 }

@@ -1,4 +1,4 @@
-import { request } from '@api/client'
+import { request } from '@modules/session/request'
 import type { ImportChoices, Preview } from '@pli/domain/api/imports'
 import { MINUTE } from '@pli/domain/time'
 

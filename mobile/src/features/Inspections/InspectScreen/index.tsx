@@ -45,7 +45,7 @@ export function InspectScreen() {
       openLine ? itemsOfLine(records, openLine.id) : itemsFound(records, { from, inspectorId, text }),
     [from, inspectorId, openLine, text]
   )
-  const found = useDerived(['lines', 'poles', 'substations'], select)
+  const found = useDerived(select)
   const draftItems = drafts.map((draft, index): Item => ({ draft, id: `draft-${index}`, type: 'draft' }))
   const items = openLine || text ? found : [...headed('Not saved yet', draftItems), ...found]
   useSystemBack(!!openLine, () => setLineId(undefined))

@@ -33,7 +33,7 @@ function Far({ asset, fix, lastSavedId, place }: FarNoticeProps & { fix: Fix; pl
     },
     [fix]
   )
-  const nearest = useDerived(['poles'], select)
+  const nearest = useDerived(select)
   const { run: switchTo } = useAction(async (other: AssetRef) => {
     await moveDraft(workspace, asset, other)
     router.replace(`/inspect/pole/${other.assetId}`)

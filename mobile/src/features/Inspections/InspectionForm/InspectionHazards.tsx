@@ -19,7 +19,7 @@ type InspectionHazardsProps = {
 }
 
 export function InspectionHazards({ hazards, onChange, showsErrors }: InspectionHazardsProps) {
-  const { records } = useWorkspace()
+  const workspace = useWorkspace()
   const isFull = hazards.length >= LIMITS.hazardsPerInspection
   const { run: remove } = useAction(async ({ description, key, photos }: Hazards[number]) => {
     const hasContent = description !== '' || photos.length > 0
@@ -29,7 +29,7 @@ export function InspectionHazards({ hazards, onChange, showsErrors }: Inspection
     )
       return
     await onChange(current => current.filter(each => each.key !== key))
-    await freePhotos(records, photos)
+    await freePhotos(workspace, photos)
   })
   const add = () => void onChange(current => [...current, { description: '', key: newId(), photos: [] }])
 

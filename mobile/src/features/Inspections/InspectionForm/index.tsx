@@ -18,7 +18,7 @@ export function InspectionForm({ assetId, assetType }: InspectionFormProps) {
   const select = useCallback((records: Records) => assetRefOf(records, assetType, assetId), [assetId, assetType])
   const [draft] = useLocalValue<InspectionContent | null>(inspectionDraftKey(assetType, assetId), null)
   // A draft outlives its asset.
-  const asset = useDerived(['lines', 'poles', 'substations'], select) ?? draft?.asset
+  const asset = useDerived(select) ?? draft?.asset
 
   if (!canInspect) {
     return (

@@ -13,7 +13,7 @@ export function useNextPole({ assetId, assetType, lineId }: AssetRef) {
     (records: Records) => (assetType === 'pole' && lineId ? polesOfLine(records, lineId) : []),
     [assetType, lineId]
   )
-  const poles = useDerived(['poles'], select)
+  const poles = useDerived(select)
   const [walk, setWalk] = useLocalValue<Walk | null>(WALK_KEY, null)
   const [direction, setDirection] = useState(() => directionAt(poles, assetId, walk, Date.now()))
   const opposite: Direction = direction === 1 ? -1 : 1

@@ -17,7 +17,6 @@ const LOWEST = 140
 export function LineMap({ path }: LineMapProps) {
   const height = Math.max(LOWEST, Math.round(useWindowDimensions().height * SHARE))
   const ratings = useDerived(
-    ['hazards', 'repairs'],
     useCallback((records: LiveRecords) => path.map(asset => worstOpenRating(records, asset.id)), [path])
   )
   const pins = path.map((asset, index) => ({

@@ -46,10 +46,7 @@ function describeSize(line: Line, poleCount: number, path: readonly Point[]): st
 export function LineDetailScreen({ attachButton, documents, lineId }: LineDetailScreenProps) {
   const line = useRecord('lines', lineId)
   const poles = usePolesOfLine(lineId)
-  const path = useDerived(
-    ['lines', 'poles', 'substations'],
-    useCallback((records: LiveRecords) => pathOfLine(records, lineId), [lineId])
-  )
+  const path = useDerived(useCallback((records: LiveRecords) => pathOfLine(records, lineId), [lineId]))
   const inspections = [...useRecordsWhere('inspections', 'lineId', lineId)].sort(
     (a, b) => b.completedAt - a.completedAt
   )

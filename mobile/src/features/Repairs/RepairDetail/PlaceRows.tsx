@@ -26,7 +26,6 @@ type PlaceRowsProps = { repair: Repair }
 export function PlaceRows({ repair }: PlaceRowsProps) {
   const { assetId, assetType } = repair
   const { documents, lines } = useDerived(
-    ['documents', 'lines'],
     useCallback((records: LiveRecords) => surroundingsOf(records, repair), [repair])
   )
 

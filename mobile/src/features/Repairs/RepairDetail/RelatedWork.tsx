@@ -25,7 +25,6 @@ export function RelatedWork({ onOpen, repair }: RelatedWorkProps) {
   const isCoordinator = useCan('coordinateRepairs')
   const group = useRecordsWhere('repairs', 'bulkGroupId', repair.bulkGroupId)
   const { here, nearby } = useDerived(
-    ['repairs'],
     useCallback(
       (records: LiveRecords) => ({ here: workAtAsset(records, repair), nearby: workNearby(records, repair) }),
       [repair]

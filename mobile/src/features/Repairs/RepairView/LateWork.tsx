@@ -23,10 +23,7 @@ type LateWorkProps = { onOpen: (id: string) => void }
 /** Says what became of a job that was finished offline and had been taken away meanwhile, until that is reviewed. */
 export function LateWork({ onOpen }: LateWorkProps) {
   const { id } = useMe()
-  const repairs = useDerived(
-    ['events', 'repairs'],
-    useCallback((records: LiveRecords) => lateWorkOf(records, id), [id])
-  )
+  const repairs = useDerived(useCallback((records: LiveRecords) => lateWorkOf(records, id), [id]))
 
   return repairs.map(repair => (
     <Notice

@@ -32,13 +32,10 @@ type RepairsMapProps = {
 
 export function RepairsMap({ filterKey, repairs, ...row }: RepairsMapProps) {
   const position = usePosition()
-  const paths = useDerived(['lines', 'poles', 'substations'], allPaths)
+  const paths = useDerived(allPaths)
   const [assetId, setAssetId] = useState<string | null>(null)
   const from = useSteadyPosition(POSITION_STEP_M)
-  const pins = useDerived(
-    ['poles'],
-    useCallback((records: LiveRecords) => spotsOf(records, repairs, from), [from, repairs])
-  )
+  const pins = useDerived(useCallback((records: LiveRecords) => spotsOf(records, repairs, from), [from, repairs]))
   const chosen = pins.find(pin => pin.repairs.some(repair => repair.assetId === assetId))
   const here = chosen?.repairs ?? []
   useSystemBack(!!chosen, () => setAssetId(null))

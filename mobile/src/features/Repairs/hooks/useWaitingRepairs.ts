@@ -9,8 +9,5 @@ import { countWaiting } from '../query/queues'
 export function useWaitingRepairs(): number {
   const { id, role } = useMe()
 
-  return useDerived(
-    ['repairs'],
-    useCallback((records: LiveRecords) => countWaiting(records, { id, role }), [id, role])
-  )
+  return useDerived(useCallback((records: LiveRecords) => countWaiting(records, { id, role }), [id, role]))
 }

@@ -23,7 +23,7 @@ type PhotoFieldProps = {
 
 /** A form's photos, with the camera and the library. A photo is removed from its full-screen view, out of a glove's way. */
 export function PhotoField({ hint, label, onChange, photos, slot }: PhotoFieldProps) {
-  const { records } = useWorkspace()
+  const workspace = useWorkspace()
   const room = LIMITS.photosPerFinding - photos.length
   const { choosePhotos, isBusy, problem, takePhoto } = usePhotoCapture({
     held: photos,
@@ -33,7 +33,7 @@ export function PhotoField({ hint, label, onChange, photos, slot }: PhotoFieldPr
   const { run: remove } = useAction(async (photoId: string) => {
     await onChange(photos.filter(photo => photo.id !== photoId))
     await freePhotos(
-      records,
+      workspace,
       photos.filter(photo => photo.id === photoId)
     )
   })

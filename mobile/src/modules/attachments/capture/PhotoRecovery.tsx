@@ -7,15 +7,15 @@ import { recoverCapture } from './capturedPhotos'
 
 /** After a kill behind the camera or while its photo was being kept, goes back to the form, with that photo. */
 export function PhotoRecovery() {
-  const { local } = useWorkspace()
+  const workspace = useWorkspace()
 
   useEffect(() => {
     const sayLost = () => showToast('The last photo could not be recovered. Take it again.', 'danger')
-    recoverCapture(local).then(recovered => {
+    recoverCapture(workspace).then(recovered => {
       if (recovered) router.push(recovered.route as Href)
       if (recovered?.lostCount) sayLost()
     }, sayLost)
-  }, [local])
+  }, [workspace])
 
   return null
 }

@@ -1,4 +1,4 @@
-import type { LocalValues } from '@database/localValues'
+import type { Workspace } from '@database/workspace'
 import { newId } from '@device/randomId'
 import { readFileBytes } from '@device/readFileBytes'
 import { Refusal } from '@pli/domain/api/errors'
@@ -40,13 +40,13 @@ async function originOf(picked: PickedPhoto, { here, source }: CaptureTarget): P
   return own.place === null && own.takenAt === null ? here : own
 }
 
-async function keepPhoto(picked: PickedPhoto, target: CaptureTarget) {
+async function keepPhoto(workspaceName: string, picked: PickedPhoto, target: CaptureTarget) {
   const origin = await originOf(picked, target)
   const jpeg = await toJpeg(picked).catch(() => {
     throw new Refusal('bad_file', { message: `${picked.fileName ?? 'This file'} cannot be read as a photo.` })
   })
   const id = newId()
-  await keepAttachment(id, jpeg.uri)
+  await keepAttachment(workspaceName, id, jpeg.uri)
 
   return { jpeg, photo: { ...origin, id } }
 }
@@ -56,7 +56,7 @@ async function keepPhoto(picked: PickedPhoto, target: CaptureTarget) {
  * is stored, and a start after a kill carries on. The caller removes `TARGET_KEY` once the photos are safe.
  */
 export async function keepPhotos(
-  local: LocalValues,
+  { local, name }: Workspace,
   { kept = [], waiting = [], ...target }: Capture,
   mayRetry: boolean
 ) {
@@ -70,7 +70,7 @@ export async function keepPhotos(
   await storeProgress()
   // One at a time: a decoded photo takes about 50 MB.
   while (queue.length > 0) {
-    const result = await keepPhoto(queue.shift()!, target).catch(error => void failures.push(error))
+    const result = await keepPhoto(name, queue.shift()!, target).catch(error => void failures.push(error))
     if (result) photos.push(result.photo)
     await storeProgress()
     result?.jpeg.release()
@@ -80,12 +80,13 @@ export async function keepPhotos(
 }
 
 /** After a kill during a capture, stores its photos for their form. Resolves to that form's route, and what was lost. */
-export async function recoverCapture(local: LocalValues) {
+export async function recoverCapture(workspace: Workspace) {
+  const { local } = workspace
   const capture = local.get<Capture>(TARGET_KEY)
   if (!capture) return undefined
   const waiting = capture.waiting ?? (await takeInterruptedPhotos())
   // No third try: it may be the conversion that kills the app.
-  const { failures, photos } = await keepPhotos(local, { ...capture, waiting }, false)
+  const { failures, photos } = await keepPhotos(workspace, { ...capture, waiting }, false)
   const key = recoveredKey(capture.slot)
   const others = local.get<PhotoInput[]>(key)?.filter(({ id }) => !photos.some(photo => photo.id === id)) ?? []
   if (photos.length > 0) await local.set(key, [...others, ...photos])

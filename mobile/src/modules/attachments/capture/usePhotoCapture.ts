@@ -59,7 +59,8 @@ async function pickFor(local: LocalValues, target: CaptureTarget) {
 
 /** Adds photos to a form: camera first, the library if that is denied, and what was taken before a kill. */
 export function usePhotoCapture({ held, onAdd, slot }: CaptureOptions) {
-  const { local, records } = useWorkspace()
+  const workspace = useWorkspace()
+  const { local, records } = workspace
   const room = LIMITS.photosPerFinding - held.length
   const route = { params: useLocalSearchParams(), pathname: `/${useSegments().join('/')}` }
   const [problem, setProblem] = useState<CaptureProblem | null>(null)
@@ -94,7 +95,7 @@ export function usePhotoCapture({ held, onAdd, slot }: CaptureOptions) {
       const picked = await pickFor(local, target)
       const capture = { ...target, here: hereAndNow(), waiting: picked }
       // A browser's picked files do not outlive the page.
-      const { failures, photos } = await keepPhotos(local, capture, HAS_OWN_CAMERA)
+      const { failures, photos } = await keepPhotos(workspace, capture, HAS_OWN_CAMERA)
       if (photos.length > 0) await latest.current.onAdd(photos)
       await local.set(TARGET_KEY, undefined)
       const messages = [...new Set(failures.map(messageOf))]

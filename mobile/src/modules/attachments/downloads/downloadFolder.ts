@@ -11,8 +11,8 @@ function removeIfThere(entry: Directory | File): void {
   if (entry.exists) entry.delete()
 }
 
-export function openDownloadFolder(workspaceName: string, shelf: string): DownloadFolder {
-  const folder = new Directory(rootOf(workspaceName), shelf)
+export function openDownloadFolder(workspaceName: string, kind: string): DownloadFolder {
+  const folder = new Directory(rootOf(workspaceName), kind)
 
   return {
     async list() {
@@ -28,11 +28,11 @@ export function openDownloadFolder(workspaceName: string, shelf: string): Downlo
       // A failed download leaves part of a file on Android, so the file gets its name only when it is whole.
       const partial = new File(folder, `${name}.part`)
       try {
-        await File.downloadFileAsync(url, partial, {
+        // On Android a task waits 60 s for the next byte, where `downloadFileAsync` gives up after 10.
+        await File.createDownloadTask(url, partial, {
           headers,
-          idempotent: true,
           onProgress: ({ bytesWritten, totalBytes }) => totalBytes > 0 && onProgress(bytesWritten / totalBytes)
-        })
+        }).downloadAsync()
       } catch (error) {
         removeIfThere(partial)
         throw error

@@ -40,8 +40,8 @@ async function fetchBlob({ headers, onProgress, url }: Transfer): Promise<Blob> 
   return new Response(response.body.pipeThrough(counter), { headers: response.headers }).blob()
 }
 
-export function openDownloadFolder(workspaceName: string, shelf: string): DownloadFolder {
-  const prefix = `${workspaceName}/${shelf}/`
+export function openDownloadFolder(workspaceName: string, kind: string): DownloadFolder {
+  const prefix = `${workspaceName}/${kind}/`
 
   return {
     async list() {

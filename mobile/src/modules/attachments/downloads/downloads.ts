@@ -1,92 +1,91 @@
-import { authHeaders, request, serverUrl, Unreachable } from '@api/client'
+import { bearerHeaders, Unreachable } from '@api/http'
+import { queryClient } from '@api/queryClient'
+import { currentConnection, request } from '@modules/session/request'
+import type { AttachmentKind } from '@pli/domain/attachments/records'
 import type { Records } from '@pli/domain/sync/records'
+import { queryOptions } from '@tanstack/react-query'
+import { create } from 'zustand'
 
 import type { DownloadFolder, StoredFile } from './downloadFolder.types'
 
 const MB = 1024 * 1024
 
-/** Each shelf has its own cap, so that browsing photos never pushes out a drawing. */
-const SHELF_CAPS = { documents: { bytes: 500 * MB, files: 500 }, photos: { bytes: 300 * MB, files: 2000 } }
+/** Each kind has its own cap, so that browsing photos never pushes out a drawing. */
+const CAPS = { documents: { bytes: 500 * MB, files: 500 }, photos: { bytes: 300 * MB, files: 2000 } }
 
-export type Shelf = keyof typeof SHELF_CAPS
-export type RemoteFile = { name: string; path: string; shelf: Shelf }
+export type RemoteFile = { kind: AttachmentKind; name: string; path: string }
 export type Downloads = ReturnType<typeof createDownloads>
 
-type OnProgress = (fraction: number) => void
+/** From 0 to 1, by path, for the files that are being fetched. */
+export const useDownloadProgress = create<Record<string, number | undefined>>(() => ({}))
 
 export function remotePhoto(id: string, size: 'full' | 'thumbnail'): RemoteFile {
   const path = size === 'full' ? `/photos/${id}` : `/photos/${id}/thumbnail`
 
-  return { name: `${id}.${size}.jpg`, path, shelf: 'photos' }
+  return { kind: 'photos', name: `${id}.${size}.jpg`, path }
 }
 
-/** Files from the server, kept for use with no signal. Past a shelf's cap, those used longest ago make room. */
-export function createDownloads(openFolder: (shelf: Shelf) => DownloadFolder, records: Records, caps = SHELF_CAPS) {
-  const indexes = new Map<Shelf, Promise<Map<string, number>>>()
-  const running = new Map<string, { done: Promise<string>; watchers: Set<OnProgress> }>()
+/** Files from the server, kept for use with no signal. Past a kind's cap, those used longest ago make room. */
+export function createDownloads(openFolder: (kind: AttachmentKind) => DownloadFolder, records: Records, caps = CAPS) {
+  const indexes = new Map<AttachmentKind, Promise<Map<string, number>>>()
 
   /** Each file's size, from the least recently used to the most. */
-  function indexOf(shelf: Shelf): Promise<Map<string, number>> {
+  function indexOf(kind: AttachmentKind): Promise<Map<string, number>> {
     const toIndex = (files: StoredFile[]) =>
       new Map(files.sort((a, b) => a.savedAt - b.savedAt).map(file => [file.name, file.bytes]))
-    if (!indexes.has(shelf)) indexes.set(shelf, openFolder(shelf).list().then(toIndex))
+    if (!indexes.has(kind)) indexes.set(kind, openFolder(kind).list().then(toIndex))
 
-    return indexes.get(shelf)!
+    return indexes.get(kind)!
   }
 
-  async function find({ name, shelf }: RemoteFile): Promise<string | null> {
-    const index = await indexOf(shelf)
+  async function find({ kind, name }: RemoteFile): Promise<string | null> {
+    const index = await indexOf(kind)
     const bytes = index.get(name)
     if (bytes === undefined) return null
     index.delete(name)
     index.set(name, bytes)
 
-    return openFolder(shelf).uriOf(name)
+    return openFolder(kind).uriOf(name)
   }
 
-  async function makeRoom(shelf: Shelf): Promise<void> {
-    const index = await indexOf(shelf)
+  async function makeRoom(kind: AttachmentKind): Promise<void> {
+    const index = await indexOf(kind)
     let total = [...index.values()].reduce((sum, bytes) => sum + bytes, 0)
     const evicted: string[] = []
     for (const [name, bytes] of index) {
-      if (index.size === 1 || (total <= caps[shelf].bytes && index.size <= caps[shelf].files)) break
+      if (index.size === 1 || (total <= caps[kind].bytes && index.size <= caps[kind].files)) break
       index.delete(name)
       evicted.push(name)
       total -= bytes
     }
-    await Promise.all(evicted.map(name => openFolder(shelf).remove(name)))
+    await Promise.all(evicted.map(name => openFolder(kind).remove(name)))
   }
 
-  async function transfer(file: RemoteFile, onProgress: OnProgress): Promise<string> {
-    const { name, path, shelf } = file
+  async function transfer(file: RemoteFile): Promise<string> {
+    const { kind, name, path } = file
     const kept = await find(file)
     if (kept) return kept
     // Throws `Unreachable` offline, and keeps a captive portal's page from being stored as the file.
     await request('/health')
-    const folder = openFolder(shelf)
+    const folder = openFolder(kind)
+    const connection = currentConnection()
+    const onProgress = (fraction?: number) => useDownloadProgress.setState({ [path]: fraction })
     const bytes = await folder
-      .save(name, { headers: authHeaders(), onProgress, url: serverUrl() + path })
+      .save(name, { headers: bearerHeaders(connection), onProgress, url: connection.serverUrl + path })
       .catch(cause => {
         throw new Error('The download did not finish. Try again.', { cause })
       })
-    const index = await indexOf(shelf)
+      .finally(onProgress)
+    const index = await indexOf(kind)
     index.set(name, bytes)
-    await makeRoom(shelf)
+    await makeRoom(kind)
 
     return (await folder.uriOf(name))!
   }
 
   /** The file's address on this device, after fetching it if need be. Callers who ask at once share one transfer. */
-  function obtain(file: RemoteFile, onProgress?: OnProgress): Promise<string> {
-    if (!running.has(file.path)) {
-      const watchers = new Set<OnProgress>()
-      const done = transfer(file, fraction => watchers.forEach(watcher => watcher(fraction)))
-      running.set(file.path, { done: done.finally(() => running.delete(file.path)), watchers })
-    }
-    const { done, watchers } = running.get(file.path)!
-    if (onProgress) watchers.add(onProgress)
-
-    return done
+  function queryOf(file: RemoteFile) {
+    return queryOptions({ queryFn: () => transfer(file), queryKey: ['download', file.path] })
   }
 
   /** Takes the most wanted first, and stops at half the cap, so that it never pushes out what it has just fetched. */
@@ -97,11 +96,11 @@ export function createDownloads(openFolder: (shelf: Shelf) => DownloadFolder, re
     let total = 0
     for (const file of files.slice(0, caps.photos.files / 2)) {
       if (signal?.aborted || total >= caps.photos.bytes / 2) return
-      const failure: unknown = await obtain(file).catch(error => error)
+      const failure: unknown = await queryClient.fetchQuery(queryOf(file)).catch(error => error)
       if (failure instanceof Unreachable) return
       total += index.get(file.name) ?? 0
     }
   }
 
-  return { find, obtain, prefetchPhotos }
+  return { find, prefetchPhotos, queryOf }
 }

@@ -1,62 +1,30 @@
+import { queryClient } from '@api/queryClient'
 import type { Workspace } from '@database/workspace'
-import { useSyncStatus } from '@modules/workspace/syncStatus'
 import { useWorkspace } from '@modules/workspace/useWorkspace'
-import { useEffect, useState } from 'react'
+import { useQuery } from '@tanstack/react-query'
 
 import { openDownloadFolder } from './downloadFolder'
-import { createDownloads, type Downloads, type RemoteFile } from './downloads'
+import { createDownloads, useDownloadProgress, type Downloads, type RemoteFile } from './downloads'
 
-type DownloadState = { error: Error | null; progress: number | null; uri: string | null }
-
-const WAITING: DownloadState = { error: null, progress: null, uri: null }
 const opened = new WeakMap<Workspace, Downloads>()
 
 function downloadsOf(workspace: Workspace): Downloads {
   const { name, records } = workspace
-  if (!opened.has(workspace))
-    opened.set(
-      workspace,
-      createDownloads(shelf => openDownloadFolder(name, shelf), records)
-    )
+  const downloads = opened.get(workspace) ?? createDownloads(kind => openDownloadFolder(name, kind), records)
+  opened.set(workspace, downloads)
 
-  return opened.get(workspace)!
+  return downloads
 }
 
 export function useDownloads(): Downloads {
   return downloadsOf(useWorkspace())
 }
 
-/** A server file from the cache, or else fetched into it. It tries again by itself when the signal returns. */
-export function useDownload(file: RemoteFile | null): DownloadState & { retry: () => void } {
-  const downloads = useDownloads()
-  const isOffline = useSyncStatus(status => status.isOffline)
-  const [attempt, setAttempt] = useState(0)
-  const [state, setState] = useState<DownloadState & { path?: string }>(WAITING)
-  const { name, path, shelf } = file ?? {}
+/** A server file from this device, or else fetched onto it. It tries again by itself when the signal returns. */
+export function useDownload(file: RemoteFile, isWanted: boolean) {
+  const query = { ...useDownloads().queryOf(file), enabled: isWanted }
+  const { data, error, refetch } = useQuery(query, queryClient)
+  const progress = useDownloadProgress(fractions => fractions[file.path] ?? null)
 
-  useEffect(() => {
-    if (!name || !path || !shelf) return undefined
-    let isWanted = true
-    const show = (change: Partial<DownloadState>) => isWanted && setState({ ...WAITING, ...change, path })
-    downloads
-      .obtain({ name, path, shelf }, progress => show({ progress }))
-      .then(
-        uri => show({ uri }),
-        (error: Error) => show({ error })
-      )
-
-    return () => {
-      isWanted = false
-    }
-  }, [attempt, downloads, isOffline, name, path, shelf])
-
-  function retry(): void {
-    setState(WAITING)
-    setAttempt(count => count + 1)
-  }
-
-  // A recycled row must not show the file of the row that it was.
-  const { error, progress, uri } = state.path === path ? state : WAITING
-
-  return { error, progress, retry, uri }
+  return { error, progress, retry: () => void refetch(), uri: error ? null : (data ?? null) }
 }

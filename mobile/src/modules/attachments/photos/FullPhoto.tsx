@@ -1,4 +1,4 @@
-import { Unreachable } from '@api/client'
+import { Unreachable } from '@api/http'
 import { Button } from '@components/Button'
 import { EmptyState } from '@components/EmptyState'
 import { Notice } from '@components/Notice'

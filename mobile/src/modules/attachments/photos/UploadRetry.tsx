@@ -9,9 +9,9 @@ type UploadRetryProps = { photoIds: readonly string[] }
 
 /** Shows once any of these photos has used up its retries. */
 export function UploadRetry({ photoIds }: UploadRetryProps) {
-  const { deliveryChanged, retryUpload, uploads } = useWorkspace()
+  const { retryUpload, uploads, watchDelivery } = useWorkspace()
   const failed = () => photoIds.filter(id => uploads.stateOf(id) === 'failed')
-  const count = useSyncExternalStore(deliveryChanged.subscribe, () => failed().length)
+  const count = useSyncExternalStore(watchDelivery, () => failed().length)
   const { isBusy, run } = useAction(() => Promise.all(failed().map(retryUpload)))
   if (count === 0) return null
 

@@ -9,8 +9,8 @@ export function usePhotoUri(photoId: string, isLarge: boolean) {
   const isUploaded = !!useRecord('photos', photoId)?.isUploaded
   const own = useOwnAttachment(photoId)
   const isRemote = isUploaded && own === null
-  const thumbnail = useDownload(isRemote ? remotePhoto(photoId, 'thumbnail') : null)
-  const full = useDownload(isRemote && isLarge ? remotePhoto(photoId, 'full') : null)
+  const thumbnail = useDownload(remotePhoto(photoId, 'thumbnail'), isRemote)
+  const full = useDownload(remotePhoto(photoId, 'full'), isRemote && isLarge)
 
   return { ...(isLarge ? full : thumbnail), uri: own ?? full.uri ?? thumbnail.uri }
 }

@@ -1,5 +1,5 @@
-import { createQueue } from '@utils/createQueue'
 import { messageOf } from '@utils/messageOf'
+import pLimit from 'p-limit'
 import { AppState } from 'react-native'
 
 import { canLocate, refreshAccess } from '../position'
@@ -15,7 +15,7 @@ import { reportChoice } from './reportChoice'
 import { useTaskHealth } from './taskHealth'
 import { changeTracking, useTracking } from './tracking'
 
-const inTurn = createQueue()
+const inTurn = pLimit(1)
 let shiftTimer: ReturnType<typeof setTimeout> | undefined
 
 async function matchConsent(): Promise<void> {

@@ -1,4 +1,4 @@
-import { request } from '@api/client'
+import { request } from '@modules/session/request'
 import { useSession } from '@modules/session/session'
 
 import { changeTracking, useTracking } from './tracking'
@@ -9,7 +9,7 @@ import { changeTracking, useTracking } from './tracking'
  */
 export async function reportChoice(): Promise<void> {
   const { consent, isUnreported } = useTracking.getState()
-  if (!isUnreported || !useSession.getState().token) return
+  if (!isUnreported || !useSession.getState().account) return
   try {
     await request('/me', { body: { bgLocationEnabled: !!consent }, method: 'PATCH' })
   } catch {

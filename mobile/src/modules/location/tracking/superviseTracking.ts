@@ -1,14 +1,14 @@
 import { useSession } from '@modules/session/session'
 import { AppState } from 'react-native'
 
-import { forgetPosition, refreshAccess, usePositionStore } from '../position'
+import { followTrackedPosition, forgetPosition, refreshAccess, usePositionStore } from '../position'
 import { onAccessMayHaveChanged } from '../systemLocation'
 import { currentOwner } from './currentOwner'
 import { withdrawConsent } from './endTracking'
-import { defineLocationTask } from './locationTask'
 import { reconcileTracking } from './reconcileTracking'
-import { recordFixes } from './recordFixes'
 import { changeTracking, useTracking } from './tracking'
+import { loadTrackingRecord } from './trackingRecord'
+import { onTrackingValuesChanged } from './trackingStorage'
 
 /** Sign-out, an expired session and removal all end up here, as does another user's consent found at start-up. */
 function followOwner(owner: string | null): void {
@@ -25,12 +25,10 @@ function followOwner(owner: string | null): void {
   }
 }
 
-/**
- * Called once from the entry file. The system may launch the app only to deliver fixes, with no layout mounted, and it
- * unregisters a task that it finds undefined. Until a layout restores the session, only the task runs.
- */
+/** Keeps tracking in step with the session, the app's state and the system's permissions. */
 export function superviseTracking(): void {
-  defineLocationTask(recordFixes)
+  onTrackingValuesChanged(() => useTracking.setState(loadTrackingRecord()))
+  useTracking.subscribe(followTrackedPosition)
 
   let known: string | null | undefined
   useSession.subscribe(({ isRestored }) => {

@@ -2,15 +2,12 @@ import { forgetOld } from '@pli/domain/location/retention'
 import { create } from 'zustand'
 
 import { loadTrackingRecord, saveTrackingRecord, type TrackingRecord } from './trackingRecord'
-import { onTrackingValuesChanged } from './trackingStorage'
 
 /**
  * Consent, pings and the filter's state on this device. It is read without waiting and without the session, so the
  * task can use it with no screen and a locked keychain, and distances are there in the first frame.
  */
 export const useTracking = create<TrackingRecord>(loadTrackingRecord)
-
-onTrackingValuesChanged(() => useTracking.setState(loadTrackingRecord()))
 
 /** Every change also drops the positions that have passed their 24 hours. */
 export function changeTracking(changes: Partial<TrackingRecord>): void {

@@ -1,3 +1,0 @@
-import { superviseTracking } from './superviseTracking'
-
-superviseTracking()

@@ -1,0 +1,5 @@
+// A browser syncs only while the page is open.
+
+export function defineSyncTask(): void {}
+
+export function scheduleSyncWhileWorkWaits(): void {}

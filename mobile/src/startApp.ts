@@ -1,0 +1,30 @@
+import { queryClient } from '@api/queryClient'
+import { keepAppOffline } from '@device/keepAppOffline'
+import { reportErrors } from '@features/Diagnostics/errorLog'
+import { superviseTracking } from '@modules/location/tracking/superviseTracking'
+import { scheduleSyncWhileWorkWaits } from '@modules/workspace/backgroundSync'
+import { followSession } from '@modules/workspace/followSession'
+import { useSyncStatus } from '@modules/workspace/syncStatus'
+import * as SplashScreen from 'expo-splash-screen'
+
+/** Sync is what learns that the signal is back. */
+function retryQueriesWhenOnline(): void {
+  useSyncStatus.subscribe(({ isOffline }, before) => {
+    if (isOffline || !before.isOffline) return
+    void queryClient.refetchQueries({ predicate: query => query.state.status === 'error', type: 'active' })
+  })
+}
+
+/**
+ * Wires the app together, once for each process. It only listens: nothing opens until the first screen, or a sync with
+ * no screen, restores the session. So a launch that only records a ping stays short.
+ */
+export function startApp(): void {
+  void SplashScreen.preventAutoHideAsync()
+  reportErrors()
+  followSession()
+  scheduleSyncWhileWorkWaits()
+  retryQueriesWhenOnline()
+  superviseTracking()
+  keepAppOffline()
+}
