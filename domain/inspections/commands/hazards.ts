@@ -1,11 +1,14 @@
+import * as z from 'zod'
+
 import { LIMITS } from '../../api/limits'
 import { currentAsset } from '../../assets/assetRef'
 import { assetRefSchema } from '../../assets/schemas'
 import { putPhotos } from '../../attachments/photos'
 import { hazardIdOf } from '../../ids'
-import { areDistinct, listSchema } from '../../schemas'
-import { defineCommand } from '../../sync/rules'
+import { areDistinct, idSchema, listSchema } from '../../schemas'
+import { defineCommand, findRecord } from '../../sync/rules'
 import { hazardSchema, putHazard } from '../hazards'
+import { needsRepair } from '../ratings'
 
 /** One hazard on one asset, or on each of several lines. Being one command, they are saved together or not at all. */
 export const reportHazard = defineCommand({
@@ -28,4 +31,15 @@ export const reportHazard = defineCommand({
         'Only lines can share a hazard.'
       )
   })
+})
+
+export const resolveHazard = defineCommand({
+  right: 'resolveHazards',
+  run(context, { hazardId }) {
+    const hazard = findRecord(context, 'hazards', hazardId)
+    const message = 'This hazard is resolved when its repair is verified.'
+    context.check(!needsRepair(hazard.severity), 'illegal_move', { message, recordId: hazardId })
+    context.put('hazards', { ...hazard, status: 'resolved' })
+  },
+  schema: z.object({ hazardId: idSchema })
 })

@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import { idSchema, reasonSchema, timeSchema } from '../../schemas'
+import { dueDaysSchema, idSchema, reasonSchema, timeSchema } from '../../schemas'
 import { defineCommand, findRecord, winsField, withEdits } from '../../sync/rules'
 import { putMove, putStaleMove } from '../moves'
 
@@ -14,4 +14,13 @@ export const setDueDate = defineCommand({
     putMove(context, withEdits(context, repair, { dueAt }), entry)
   },
   schema: z.object({ dueAt: timeSchema, reason: reasonSchema, repairId: idSchema })
+})
+
+/** Applies to repairs found from now on: an existing due date changes only with a reason on its timeline. */
+export const setDueDays = defineCommand({
+  right: 'manageCompany',
+  run(context, changes) {
+    context.put('companies', withEdits(context, findRecord(context, 'companies', context.companyId), changes))
+  },
+  schema: z.object({ criticalDays: dueDaysSchema, majorDays: dueDaysSchema }).partial()
 })
