@@ -1,9 +1,14 @@
 import assert from 'node:assert/strict'
+import { buffer } from 'node:stream/consumers'
+import { isDeepStrictEqual } from 'node:util'
 
 import { ID_ALPHABET } from '@pli/domain/ids'
 import { fromTable, KINDS } from '@pli/domain/sync/tables'
 
+import { mediaKey } from '../../server/media/mediaKey'
 import { readCopyPage } from '../../server/sync/readTables'
+import { bytesOf } from './device'
+import { DAY } from './model'
 
 /** The spec's life cycle, written apart from the rules that it checks: for each move, where from and where to. */
 const MOVES = {
@@ -38,14 +43,49 @@ export function checkAgreement(device, truth) {
   }
 }
 
-export function checkDelivery(device, truth) {
-  for (const { id, type } of device.saved) {
-    const refusal = device.workspace.outbox.get(id)?.refusal
-    assert.ok(truth.applied.has(id) || refusal?.message, `${device.name} lost ${type} ${id}`)
-    assert.ok(!refusal || !['internal', 'invalid'].includes(refusal.code), `${type} was refused as ${refusal?.code}`)
+/** Holds for every record that the server sends, at the moment that it does. */
+export function checkRecords(model, kind, records) {
+  for (const record of records) {
+    const expected = model.records[kind].get(record.id)
+    assert.ok(expected, `The server has ${kind} ${record.id}, and should not`)
+    for (const [field, value] of Object.entries(expected)) {
+      if (record[field] === value || isDeepStrictEqual(record[field], value)) continue
+      assert.fail(`${field} of ${kind} ${record.id} is ${JSON.stringify(record[field])}, not ${JSON.stringify(value)}`)
+    }
   }
-  for (const { id, isUploaded, deletedAt } of [...truth.photos, ...truth.documents]) {
-    assert.ok(isUploaded || deletedAt || !device.fileIds.has(id), `${device.name} never uploaded ${id}`)
+}
+
+export function checkModel(model, truth) {
+  for (const kind of KINDS) {
+    checkRecords(model, kind, truth[kind])
+    assert.equal(truth[kind].length, model.records[kind].size, `The server lacks some ${kind}`)
+  }
+  for (const [lineId, order] of model.orders) {
+    const poles = comparable(truth.poles).filter(pole => pole.lineId === lineId)
+    const actual = poles.sort((a, b) => (a.position < b.position ? -1 : 1)).map(pole => pole.id)
+    const expected = order?.filter(id => actual.includes(id)) ?? actual
+    assert.deepEqual(actual, expected, `The poles of line ${lineId} are out of order`)
+  }
+}
+
+/** Each saved action is applied with all its files, or else parked with its reason. */
+export function checkDelivery(device, truth) {
+  for (const { files, id, type } of device.saved) {
+    const isApplied = truth.applied.has(id)
+    assert.ok(isApplied || device.workspace.outbox.get(id)?.refusal?.message, `${device.name} lost ${type} ${id}`)
+    for (const file of isApplied ? files : []) {
+      const record = comparable(truth[file.kind]).find(each => each.id === file.id)
+      assert.ok(!record || record.isUploaded, `${device.name} never uploaded ${file.id}`)
+    }
+  }
+}
+
+export async function checkStoredFiles({ media }, companyId, truth) {
+  for (const kind of ['photos', 'documents']) {
+    for (const { id } of truth[kind].filter(record => record.isUploaded)) {
+      const file = await media.read(mediaKey(companyId, kind, id))
+      assert.ok(file && bytesOf(kind, id).equals(await buffer(file.content)), `The server lacks the bytes of ${id}`)
+    }
   }
 }
 
@@ -77,16 +117,6 @@ export function checkLifeCycles(truth) {
   }
 }
 
-export function checkBulkHazards(hazards, devices) {
-  for (const { id, input } of devices.flatMap(device => device.saved).filter(each => each.type === 'reportHazard')) {
-    const count = hazards.filter(hazard => hazard.id.startsWith(id)).length
-    assert.ok(
-      count === 0 || count === input.assets.length,
-      `Hazard ${id} is on ${count} of ${input.assets.length} lines`
-    )
-  }
-}
-
 /** Holds at every moment: what an inspector saved is on their screen, and whole. */
 export function checkOwnEvidence(device) {
   if (device.isDamaged) return
@@ -97,5 +127,31 @@ export function checkOwnEvidence(device) {
     const hazards =
       type === 'reportHazard' ? records.all('hazards').filter(each => each.id.startsWith(id)).length : undefined
     assert.equal(hazards, input.assets?.length, `${device.name} does not show hazard ${id} whole`)
+  }
+}
+
+/**
+ * Holds at every moment: a file stays on its phone until the server has held it for a day. The promise is 7 days by
+ * the phone's clock, which may jump by 6 here. A deleted document need not be kept.
+ */
+export function checkKeptFiles(device, model, now) {
+  for (const { id, kind } of device.saved.flatMap(action => action.files)) {
+    const isDeleted = kind === 'documents' && model.applied.has(id) && model.records[kind].get(id)?.deletedAt !== null
+    const isSafe = now - model.uploadedAt.get(id) >= DAY
+    assert.ok(device.disk.files.has(id) || isSafe || isDeleted, `${device.name} dropped file ${id} too early`)
+  }
+}
+
+/** Holds at every moment: while the app runs, and the server is not restored, no record goes back to an older form. */
+export function checkNothingGoesBack(device) {
+  const { confirmed } = device.workspace
+  const versions = (device.run.versions ??= new Map())
+  if (!versions.has(confirmed.epoch())) versions.set(confirmed.epoch(), new Map())
+  const shown = versions.get(confirmed.epoch())
+  for (const kind of KINDS) {
+    for (const { id, version } of confirmed.all(kind)) {
+      if (version < shown.get(id)) assert.fail(`${device.name} went back to an older form of ${kind} ${id}`)
+      shown.set(id, version)
+    }
   }
 }

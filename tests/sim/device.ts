@@ -12,7 +12,9 @@ const JPEG = await sharp({ create: { background: 'grey', channels: 3, height: 8,
   .jpeg()
   .toBuffer()
 const PDF = Buffer.from('%PDF-1.4\n1 0 obj<<>>endobj\ntrailer<<>>\n%%EOF\n')
-export const PDF_BYTES = PDF.length
+
+/** Each file has its own bytes, so that one stored under another's id shows. */
+export const bytesOf = (kind, id) => Buffer.concat([kind === 'photos' ? JPEG : PDF, Buffer.from(id)])
 
 /** A phone without its screens: the app's own store, sync and transport, on a disk and a network that can fail. */
 export async function createDevice({ clock, newId, serverUrl, user }) {
@@ -24,7 +26,7 @@ export async function createDevice({ clock, newId, serverUrl, user }) {
     async ({ headers, id, url }) => {
       if (!disk.files.has(id)) throw new Error('The file is no longer on this device.')
       const body = new FormData()
-      body.append('file', new Blob([url.includes('/photos') ? JPEG : PDF]), id)
+      body.append('file', new Blob([bytesOf(url.includes('/photos') ? 'photos' : 'documents', id)]), id)
       const response = await fetch(url, { body, headers, method: 'POST' }).catch(() =>
         Promise.reject(new Unreachable())
       )
@@ -34,6 +36,8 @@ export async function createDevice({ clock, newId, serverUrl, user }) {
   )
 
   const device = {
+    /** The way to the server that passes neither `network` nor `onRequest`. */
+    direct,
     disk,
     erase: () => eraseWorkspace(owner, disk.mount().openKeyValue),
     /** Opens the app anew from what is on the disk. */
@@ -50,8 +54,12 @@ export async function createDevice({ clock, newId, serverUrl, user }) {
       device.transport = Object.fromEntries(
         Object.entries(direct).map(([name, call]) => [
           name,
-          (...args) =>
-            run.isKilled ? Promise.reject(new Unreachable()) : device.network(() => call(...args), name, args[0])
+          (...args) => {
+            if (run.isKilled) return Promise.reject(new Unreachable())
+            const onAnswer = device.onRequest(name, ...args)
+
+            return device.network(() => call(...args).then(onAnswer), name, args[0])
+          }
         ])
       )
       const { transport, workspace } = device
@@ -67,6 +75,11 @@ export async function createDevice({ clock, newId, serverUrl, user }) {
 
       return { id, place: null, takenAt: clock() }
     },
+    /** Told of each request. What it returns gets each answer of the server, also one that the network then loses. */
+    onRequest:
+      (_name, ..._args) =>
+      answer =>
+        answer,
     run: undefined,
     skew: 0,
     async sync() {

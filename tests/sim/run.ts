@@ -1,27 +1,70 @@
-import { parseArgs } from 'node:util'
+import { fork } from 'node:child_process'
+import { once } from 'node:events'
+import { existsSync } from 'node:fs'
+import { availableParallelism, tmpdir } from 'node:os'
+import { inspect, parseArgs } from 'node:util'
 
-import { simulate } from './simulate'
+/** Linux's folder in memory. The server flushes every commit, and no power fails here. */
+const MEMORY_FOLDER = '/dev/shm'
+const WORKER = '--as-worker'
 
-const { values } = parseArgs({
-  options: { from: { default: '1', type: 'string' }, seeds: { default: '50', type: 'string' } }
-})
-const [from, seeds] = [Number(values.from), Number(values.seeds)]
-if (!Number.isInteger(from) || !Number.isInteger(seeds) || seeds < 1) {
-  console.error('Usage: npm run test:sim -- [--seeds N] [--from SEED]')
-  process.exit(2)
+/** A worker is this same file. It is sent one seed at a time. */
+async function work() {
+  const { simulate } = await import('./simulate')
+  process.on('message', seed =>
+    simulate(seed).then(
+      tally => process.send({ tally }),
+      error => process.send({ failure: `${error.message}\n${inspect(error.cause ?? error)}` })
+    )
+  )
+  process.send('ready')
 }
 
-const totals = {}
-let failed = 0
-for (let seed = from; seed < from + seeds; seed++) {
-  try {
-    for (const [name, count] of Object.entries(await simulate(seed))) totals[name] = (totals[name] ?? 0) + count
-  } catch (error) {
-    failed++
-    console.error(error.message, '\n', error.cause ?? error)
+function readOptions() {
+  const { values } = parseArgs({
+    options: {
+      bail: { default: false, type: 'boolean' },
+      from: { default: '1', type: 'string' },
+      seeds: { default: '50', type: 'string' },
+      workers: { default: String(availableParallelism()), type: 'string' }
+    }
+  })
+  const [from, seeds, workers] = [values.from, values.seeds, values.workers].map(Number)
+  if (![from, seeds, workers].every(Number.isInteger) || seeds < 1 || workers < 1) {
+    console.error('Usage: npm run test:sim -- [--seeds N] [--from SEED] [--workers N] [--bail]')
+    process.exit(2)
   }
+
+  return { bail: values.bail, from, seeds, workers }
 }
 
-console.log(totals)
-console.log(`${seeds - failed} passed, ${failed} failed`)
-process.exitCode = failed > 0 ? 1 : 0
+async function lead({ bail, from, seeds, workers }) {
+  const env = { ...process.env, TMPDIR: existsSync(MEMORY_FOLDER) ? MEMORY_FOLDER : tmpdir() }
+  const totals: Record<string, number> = {}
+  let [next, passed, failed] = [from, 0, 0]
+
+  async function feedWorker() {
+    const worker = fork(import.meta.filename, [WORKER], { env })
+    let seed
+    worker.on('exit', (code, signal) => {
+      if (code !== 0) throw new Error(`A worker died (${signal ?? code}) on seed ${seed}.`)
+    })
+    await once(worker, 'message')
+    while (next < from + seeds && !(bail && failed > 0)) {
+      worker.send((seed = next++))
+      const [{ failure, tally = {} }] = await once(worker, 'message')
+      for (const [name, count] of Object.entries<number>(tally)) totals[name] = (totals[name] ?? 0) + count
+      if (failure) console.error(failure)
+      if (failure) failed++
+      else passed++
+    }
+    worker.disconnect()
+  }
+
+  await Promise.all(Array.from({ length: Math.min(workers, seeds) }, feedWorker))
+  const counts = Object.entries(totals).map(([name, count]) => `${name} ${count}`)
+  console.log(`${counts.sort().join(', ')}\n${passed} passed, ${failed} failed`)
+  process.exitCode = failed > 0 ? 1 : 0
+}
+
+await (process.argv.includes(WORKER) ? work() : lead(readOptions()))

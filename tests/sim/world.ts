@@ -1,6 +1,6 @@
 import { join } from 'node:path'
 
-import { DAY } from '@pli/domain/time'
+import { fromTable } from '@pli/domain/sync/tables'
 
 import { backUp } from '../../server/backup/backUp'
 import { restoreBackup } from '../../server/backup/restoreBackup'
@@ -8,11 +8,33 @@ import { createRandom } from '../../server/sample/random'
 import { startTestServer } from '../../server/testing/startTestServer'
 import { openSession } from '../../server/useCases/accounts/sessions'
 import { purgeDeleted } from '../../server/useCases/purgeDeleted'
+import { checkRecords } from './checks'
 import { createDevice } from './device'
+import { createModel, DAY, noteResult, noteUpload, purge, put } from './model'
+import { SIMULATED } from './subjects'
+import { changeMember } from './subjects/repairs'
 
-const CAST = ['tlc', 'inspector', 'inspector', 'lineman', 'contractor']
+const CAST = ['tlc', 'tlc', 'inspector', 'inspector', 'lineman', 'contractor']
 
-/** A real server with one company: two lines, six people, and a phone each. The lineman has two. */
+function firstAssets(random) {
+  const place = { lat: 40.5, lon: -77.5 }
+  const line = name => ({ endSubstationId: null, inspectorIds: [], name, startSubstationId: null, voltageKv: 138 })
+
+  return [
+    { id: random.id(), input: { name: 'North', place }, type: 'createSubstation' },
+    ...['Ridge', 'Valley'].flatMap(name => {
+      const lineId = random.id()
+      const poles = ['1', '2', '3'].map(number => ({ number, place }))
+
+      return [
+        { id: lineId, input: line(name), type: 'createLine' },
+        { id: random.id(), input: { lineId, poles }, type: 'addPoles' }
+      ]
+    })
+  ]
+}
+
+/** A real server with one company, and its model: two lines, six people, and a phone each. The lineman has two. */
 export async function createWorld(seed) {
   const random = createRandom(seed)
   let time = Date.UTC(2027, 0, 4)
@@ -20,58 +42,93 @@ export async function createWorld(seed) {
   const clock = () => time
   const server = await startTestServer({ now: clock })
   const founder = await server.createCompany()
+  const { companyId } = founder
   const users = [founder]
-  for (const [index, role] of CAST.entries()) users.push(await server.join(founder, role, `${role} ${index}`))
+  for (const [index, role] of CAST.slice(1).entries()) users.push(await server.join(founder, role, `${role} ${index}`))
 
-  const site = { lat: 40.5, lon: -77.5 }
-  const line = name => ({ endSubstationId: null, inspectorIds: [], name, startSubstationId: null, voltageKv: 138 })
-  await founder.sync([
-    { id: random.id(), input: { name: 'North', place: site }, type: 'createSubstation' },
-    ...['Ridge', 'Valley'].flatMap(name => {
-      const lineId = random.id()
-      const poles = ['1', '2', '3'].map(number => ({ number, place: site }))
-
-      return [
-        { id: lineId, input: line(name), type: 'createLine' },
-        { id: random.id(), input: { lineId, poles }, type: 'addPoles' }
-      ]
-    })
-  ])
+  const model = createModel()
+  put(model, 'companies', { criticalDays: 1, id: companyId, majorDays: 30 })
+  users.forEach(({ id }, index) => put(model, 'members', { id, removedAt: null, role: CAST[index] }))
+  const assets = firstAssets(random)
+  await founder.sync(assets)
+  for (const { id, input, type } of assets) SIMULATED[type].apply(model, input, { at: time, id, userId: founder.id })
 
   const devices = []
   for (const user of [...users, users[4]]) {
     const device = await createDevice({ clock, newId: random.id, serverUrl: server.url, user })
-    devices.push(
-      Object.assign(device, { fileIds: new Set(), name: `${user.account.name} (phone ${devices.length})`, saved: [] })
-    )
+    devices.push(Object.assign(device, { name: `${user.account.name} (phone ${devices.length})`, saved: [] }))
+  }
+
+  async function purgeBoth() {
+    await purgeDeleted(server.services)
+    purge(world.model, time)
   }
 
   const world = {
-    /** The folder of the latest backup that phones could still make good. */
+    /** What users did, by command id. */
+    actions: new Map(),
+    /** The latest backup that phones could still make good, and the model of that moment. */
     backup: undefined,
     async backUp() {
-      world.backup = join(server.dataDir, `backup-${backups++}`)
-      await backUp(server.services.settings, world.backup)
+      world.backup = { folder: join(server.dataDir, `backup-${backups++}`), model: structuredClone(world.model) }
+      await backUp(server.services.settings, world.backup.folder)
     },
-    companyId: founder.companyId,
+    companyId,
     devices,
-    founder,
     /** Requests that the network is still holding. */
     held: [],
-    async manage(method, user, body?) {
+    /** Gives a member this role, or with none removes them. */
+    async manage(user, role?) {
       const headers = { authorization: `Bearer ${await world.signIn(founder)}` }
-      await server.send(method, `/members/${user.id}`, body, headers)
+      const { ok } = await server.send(role ? 'PATCH' : 'DELETE', `/members/${user.id}`, role && { role }, headers)
+      if (!ok) return
+      // The server makes up the id under which it takes repairs away, and phones then name it in their moves.
+      const { counter, id } = await server.services.database
+        .selectFrom('appliedCommands')
+        .select(['counter', 'id'])
+        .where('companyId', '=', companyId)
+        .orderBy('counter', 'desc')
+        .executeTakeFirstOrThrow()
+      const act = { at: time, counter, id, userId: founder.id }
+      changeMember(world.model, user.id, role ? { role } : { removedAt: time }, act)
     },
+    model,
+    /** Brings the model up to an answer that the server just gave, and holds the answer against it. */
+    noteAnswer({ args, name, phoneTime }, answer) {
+      if (name === 'upload') noteUpload(world.model, args[0], args[1], time)
+      if (name === 'fetchPage') checkRecords(world.model, args[0].kind, fromTable(args[0].kind, answer))
+      if (name !== 'sync') return
+      for (const result of answer.results) {
+        const { deviceId, id, input, made, type, userId } = world.actions.get(result.id)
+        // The server can know only how long before sending it was made, by the phone's clock.
+        const at = time - Math.max(0, phoneTime - made.phoneTime)
+        // What a phone had seen before a restore says nothing about the records of today.
+        const seen = made.epoch === args[0].epoch ? made.cursor : 0
+        const act = { at, counter: result.counter, deviceId, id, seen, userId }
+        noteResult(world.model, { command: SIMULATED[type], input, type }, act, result)
+      }
+      for (const [kind, table] of Object.entries(answer.changes))
+        checkRecords(world.model, kind, fromTable(kind, table))
+    },
+    now: clock,
     pass(ms) {
       time += Math.round(ms)
     },
-    async purge() {
-      world.pass(31 * DAY)
+    /** Longer than phones keep what they delivered, so no earlier backup can be made good. */
+    async passDays(days) {
+      world.pass(days * DAY)
       world.backup = undefined
-      await purgeDeleted(server.services)
+      await purgeBoth()
     },
+    purge: () => world.passDays(31),
     random,
-    restore: () => server.restart({ whileStopped: () => restoreBackup(server.services.settings, world.backup) }),
+    // A server purges when it starts.
+    restart: () => server.restart().then(purgeBoth),
+    async restore() {
+      await server.restart({ whileStopped: () => restoreBackup(server.services.settings, world.backup.folder) })
+      world.model = structuredClone(world.backup.model)
+      await purgeBoth()
+    },
     server,
     signIn: async user => (await openSession(server.services, user.id)).token,
     users

@@ -1,0 +1,111 @@
+import { Unreachable } from '@api/http'
+import { isRefusal, Refusal } from '@pli/domain/api/errors'
+import { SECOND } from '@pli/domain/time'
+
+import { checkKeptFiles, checkNothingGoesBack, checkOwnEvidence } from './checks'
+import { Killed } from './disk'
+import { chooseAction } from './user'
+
+/** Works the phones as the app and its users would, and checks after each step what must hold at every moment. */
+export function createDriver(world) {
+  const { devices, random } = world
+  const tally = {}
+  const count = (name, by = 1) => (tally[name] = (tally[name] ?? 0) + by)
+  // A check that fails within a request would pass for a failed request, so it is thrown once the step is over.
+  let failure
+
+  function checkLater(check) {
+    try {
+      check()
+    } catch (error) {
+      failure ??= error
+    }
+  }
+
+  for (const device of devices) {
+    // Looking at every record reads every bucket, so the other phones are left to read theirs when they need them.
+    device.isWatched = random.pick([true, false])
+    device.onRequest = (name, ...args) => {
+      const request = { args, name, phoneTime: world.now() + device.skew }
+      if (device.isWatched && name === 'sync') checkLater(() => checkNothingGoesBack(device))
+
+      return answer => {
+        checkLater(() => world.noteAnswer(request, answer))
+
+        return answer
+      }
+    }
+  }
+
+  async function relaunch(device) {
+    device.disk.isFull = false
+    await device.launch()
+  }
+
+  async function wipe(device) {
+    await device.erase()
+    device.saved = []
+    await relaunch(device)
+  }
+
+  /** Meets a failure as the app does. Anything unforeseen fails the run. */
+  async function attempt(device, work) {
+    try {
+      await work()
+    } catch (error) {
+      if (isRefusal(error, 'unauthenticated')) device.token = await world.signIn(device.user)
+      else if (isRefusal(error, 'member_removed')) await wipe(device)
+      else if (!(error instanceof Unreachable || error instanceof Killed || /No space/.test(error.message)))
+        failure ??= error
+    }
+    if (failure) throw failure
+    if (device.run.isKilled) {
+      count('kills')
+      await relaunch(device)
+    }
+    checkOwnEvidence(device)
+    checkKeptFiles(device, world.model, world.now())
+    if (device.isWatched) checkNothingGoesBack(device)
+  }
+
+  async function issue(device, raced?) {
+    world.pass(random.between(1, 20) * SECOND)
+    const action = chooseAction(device, random, raced)
+    if (!action) return
+    const { confirmed, deviceId } = device.workspace
+    const made = { cursor: confirmed.cursor(), epoch: confirmed.epoch(), phoneTime: world.now() + device.skew }
+    world.actions.set(action.id, { ...structuredClone(action), deviceId, made, userId: device.user.id })
+    try {
+      await device.workspace.issue(action.type, action.input, { id: action.id })
+    } catch (error) {
+      // The phone's own refusal is shown at once, so nothing was saved. A bad input is a mistake in `choose`.
+      if (error instanceof Refusal && !isRefusal(error, 'invalid')) return
+      throw error
+    }
+    count('actions')
+    device.saved.push(action)
+  }
+
+  return {
+    act: (device, raced?) => attempt(device, () => issue(device, raced)),
+    attempt,
+    count,
+    async discard(device, id) {
+      // The files go with it, even if the app dies midway.
+      const action = device.saved.find(each => each.id === id)
+      device.saved = device.saved.filter(each => each !== action)
+      await attempt(device, () => device.workspace.discard(id))
+      if (device.workspace.outbox.get(id)) device.saved.push(action)
+    },
+    issue,
+    relaunch,
+    /** `network` takes the place of a perfect one. */
+    sync(device, network = (deliver, _name, _request) => deliver()) {
+      device.network = (deliver, name, request) =>
+        name === 'upload' && device.cannotUpload ? Promise.reject(new Unreachable()) : network(deliver, name, request)
+
+      return attempt(device, () => device.syncRecords().then(device.syncFiles))
+    },
+    tally
+  }
+}

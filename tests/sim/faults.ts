@@ -1,0 +1,101 @@
+import { Unreachable } from '@api/http'
+import { ROLES } from '@pli/domain/members/rights'
+import { DAY } from '@pli/domain/time'
+
+const lost = () => Promise.reject(new Unreachable())
+
+/** For each way in which a network fails, a function that gives such a network for one sync of one phone. */
+export function networkFaults(world, driver) {
+  const { devices, random } = world
+  const otherThan = (device, among = devices) => random.pick(among.filter(other => other !== device))
+
+  /** Strikes one of the first three requests that it can. */
+  function once(strike, canStrike = _name => true) {
+    let callsLeft = random.pick([0, 0, 1, 2])
+
+    return (deliver, name) => (canStrike(name) && callsLeft-- === 0 ? strike(deliver) : deliver())
+  }
+
+  /** The user goes on working, and another phone syncs, before the reply arrives. */
+  async function delayReply(device, deliver) {
+    const reply = await deliver()
+    await driver.issue(device)
+    await driver.sync(otherThan(device))
+
+    return reply
+  }
+
+  function holdRequest(deliver) {
+    world.held.push(deliver)
+
+    return lost()
+  }
+
+  /** The pull that follows a fresh copy is answered as of a moment before the pages were read, as a cache might. */
+  function outdatedPulls(device) {
+    const coordinator = otherThan(device, devices.slice(0, 2))
+    const edit = () => driver.act(coordinator, 'setDueDays').then(() => driver.sync(coordinator))
+    let outdated
+
+    return async (deliver, name, request) => {
+      if (name !== 'sync') return deliver()
+      const reply = outdated ?? (await deliver())
+      outdated = undefined
+      if (!reply.copy) return reply
+      await edit()
+      outdated = await device.direct.sync({ ...request, commands: [], cursor: reply.cursor, epoch: reply.epoch })
+      await edit()
+
+      return reply
+    }
+  }
+
+  return {
+    // Pages are fetched several at once, so a fault that draws random numbers must leave them alone.
+    delayedReplies: device =>
+      once(
+        deliver => delayReply(device, deliver),
+        name => name === 'sync'
+      ),
+    delayedRequests: () => once(holdRequest),
+    droppedReplies: () => once(deliver => deliver().then(lost)),
+    droppedRequests: () => once(lost),
+    outdatedPulls,
+    repeatedRequests: () => once(deliver => deliver().then(deliver))
+  }
+}
+
+/** What else goes wrong, with phones, the server and the staff. */
+export function mishaps(world, driver) {
+  const { devices, random } = world
+  const anyDevice = () => random.pick(devices)
+  const anyColleague = () => random.pick(world.users.slice(1))
+
+  function damage(device) {
+    const records = device.disk.store('records')
+    // Members' ids, and so their buckets, are not the same from run to run.
+    const keys = [...records.keys()].filter(key => !/\/(members|companies)\//.test(key))
+    const key = random.pick(keys.sort((a, b) => (a < b ? -1 : 1)))
+    if (random.pick([true, false])) records.delete(key)
+    else if (key) records.set(key, records.get(key).slice(0, 20))
+    device.isDamaged = true
+
+    return driver.relaunch(device)
+  }
+
+  return {
+    backups: () => world.backUp(),
+    // Enough signal for records, and never for a file.
+    brokenUploads: () => devices.forEach(device => (device.cannotUpload = random.pick([true, false]))),
+    clockChanges: () => (anyDevice().skew = Math.round(random.between(-3, 3) * DAY)),
+    damagedStores: () => damage(anyDevice()),
+    expiredTokens: () => (anyDevice().token = 'expired'),
+    fullDisks: () => (anyDevice().disk.isFull = true),
+    purges: () => world.purge(),
+    quietWeeks: () => world.passDays(14),
+    removals: () => world.manage(anyColleague()),
+    restarts: () => world.restart(),
+    restores: () => (world.backup ? world.restore() : world.backUp()),
+    roleChanges: () => world.manage(anyColleague(), random.pick(ROLES))
+  }
+}

@@ -1,0 +1,108 @@
+import assert from 'node:assert/strict'
+
+// What each record should hold, worked out from what people did and when. The model and `subjects/` restate the rules
+// of docs/architecture.md, and must never import one. From the server they take only the order in which work arrived.
+
+export const DAY = 24 * 60 * 60 * 1000
+
+class Refused extends Error {}
+
+export function refuseUnless(condition, code) {
+  if (!condition) throw new Refused(code)
+}
+
+/** Text as it should be stored. */
+export const clean = text => text.replaceAll('\0', '').toWellFormed().trim()
+
+/** Plain data, so that a backup is a clone. A record lists only the fields that the model has a view on. */
+export function createModel() {
+  const kinds = ['companies', 'documents', 'events', 'findings', 'hazards', 'inspections']
+  kinds.push('lines', 'members', 'photos', 'poles', 'repairs', 'substations')
+
+  return {
+    /** The counter value of each applied command. */
+    applied: new Map(),
+    /** The act that last set each field, by `id.field`. */
+    lastEdits: new Map(),
+    /** Each line's pole ids in order, or null once the model cannot tell. */
+    orders: new Map(),
+    records: Object.fromEntries(kinds.map(kind => [kind, new Map()])),
+    /** For each member, the roles that they have left, and when. */
+    roleChanges: new Map(),
+    /** When the server first held each file. */
+    uploadedAt: new Map()
+  }
+}
+
+export const put = (model, kind, record) => model.records[kind].set(record.id, record)
+export const list = (model, kind, test) => [...model.records[kind].values()].filter(test)
+
+export function find(model, kind, id) {
+  refuseUnless(model.records[kind].has(id), 'missing_record')
+
+  return model.records[kind].get(id)
+}
+
+export function findLive(model, kind, id) {
+  refuseUnless(find(model, kind, id).deletedAt === null, 'deleted')
+
+  return find(model, kind, id)
+}
+
+export function remove(model, kind, id, act) {
+  const record = model.records[kind].get(id)
+  if (record) record.deletedAt ??= act.at
+}
+
+/** Whether this act takes the field: the later edit does, and so does one whose author knew of the other. */
+export function claim(model, record, field, act) {
+  const last = model.lastEdits.get(`${record.id}.${field}`)
+  const knewOfIt = last && (last.counter <= act.seen || last.deviceId === act.deviceId)
+  if (last && !knewOfIt && act.at < last.at) return false
+  model.lastEdits.set(`${record.id}.${field}`, { ...act, at: Math.max(act.at, last?.at ?? 0) })
+
+  return true
+}
+
+export function edit(model, record, changes, act) {
+  for (const [field, value] of Object.entries(changes)) {
+    if (claim(model, record, field, act)) record[field] = typeof value === 'string' ? clean(value) : value
+  }
+}
+
+export function purge(model, now) {
+  for (const records of Object.values(model.records)) {
+    for (const { deletedAt, id } of records.values()) if (deletedAt && now - deletedAt >= 30 * DAY) records.delete(id)
+  }
+}
+
+export function noteUpload(model, kind, id, now) {
+  find(model, kind, id).isUploaded = true
+  if (!model.uploadedAt.has(id)) model.uploadedAt.set(id, now)
+}
+
+/** The code with which the command should be refused, or else `applied`. A refusal may leave the model half changed. */
+function outcomeOf(model, { apply, isEvidence, roles }, input, act) {
+  const { role } = model.records.members.get(act.userId)
+  const roleThen = model.roleChanges.get(act.userId)?.find(change => act.at < change.until)?.role
+  try {
+    refuseUnless(roles.includes(role) || (isEvidence && roles.includes(roleThen)), 'forbidden')
+    apply(model, input, { ...act, role })
+
+    return 'applied'
+  } catch (error) {
+    if (error instanceof Refused) return error.message
+    throw error
+  }
+}
+
+/** Follows one command's arrival at the server, whose result must be the one that the model expects. */
+export function noteResult(model, { command, input, type }, act, result) {
+  const actual = result.reason?.code ?? result.outcome
+  if (model.applied.has(act.id)) {
+    return assert.equal(result.counter, model.applied.get(act.id), `A repeat of ${type} ${act.id} got another result`)
+  }
+  const expected = outcomeOf(actual === 'applied' ? model : structuredClone(model), command, input, act)
+  assert.equal(actual, expected, `${type} ${act.id} should be ${expected}, and was ${actual}`)
+  if (actual === 'applied') model.applied.set(act.id, result.counter)
+}

@@ -1,0 +1,168 @@
+import { claim, clean, edit, find, findLive, list, put, refuseUnless, remove } from '../model'
+
+const roles = ['tlc']
+
+const livePolesOf = (model, lineId) => list(model, 'poles', pole => pole.lineId === lineId && !pole.deletedAt)
+
+/** Crews navigate by the repair, so it follows its asset. */
+function updateRepairs(model, assetId, changes) {
+  for (const repair of list(model, 'repairs', each => each.assetId === assetId)) Object.assign(repair, changes)
+}
+
+function requireUniqueNumbers(model, lineId) {
+  const numbers = livePolesOf(model, lineId).map(pole => pole.number.toLowerCase())
+  refuseUnless(new Set(numbers).size === numbers.length, 'duplicate_pole_number')
+}
+
+/** After the pole named, first for null, last for undefined. The rules do not say where "after a deleted pole" is. */
+function placePoles(model, lineId, ids, afterId) {
+  const others = model.orders.get(lineId)?.filter(id => !ids.includes(id))
+  if (!others || (afterId && find(model, 'poles', afterId).deletedAt)) return model.orders.set(lineId, null)
+  const index = afterId === undefined ? others.length : others.indexOf(afterId) + 1
+
+  return model.orders.set(lineId, others.toSpliced(index, 0, ...ids))
+}
+
+export const assets = {
+  addPoles: {
+    apply(model, { afterPoleId, lineId, poles }, act) {
+      findLive(model, 'lines', lineId)
+      if (afterPoleId) find(model, 'poles', afterPoleId)
+      const added = poles.map(({ number, place }, index) => ({ id: `${act.id}-${index}`, number, ...place }))
+      for (const pole of added) put(model, 'poles', { ...pole, deletedAt: null, lineId })
+      requireUniqueNumbers(model, lineId)
+      const ids = added.map(pole => pole.id)
+      placePoles(model, lineId, ids, afterPoleId)
+    },
+    choose: user => ({
+      ...user.either(
+        () => ({ lineId: user.one('lines').id }),
+        () => ({ afterPoleId: null, lineId: user.one('lines').id }),
+        (pole = user.one('poles')) => ({ afterPoleId: pole.id, lineId: pole.lineId })
+      ),
+      poles: user.times(1, 2, () => ({ number: user.poleNumber(), place: user.place() }))
+    }),
+    roles,
+    weight: 3
+  },
+
+  createLine: {
+    apply(model, line, act) {
+      if (line.startSubstationId) find(model, 'substations', line.startSubstationId)
+      put(model, 'lines', { ...line, createdBy: act.userId, deletedAt: null, id: act.id, name: clean(line.name) })
+      model.orders.set(act.id, [])
+    },
+    choose: user => ({
+      endSubstationId: null,
+      inspectorIds: [],
+      name: user.text(),
+      startSubstationId: user.one('substations').id,
+      voltageKv: 138
+    }),
+    roles
+  },
+
+  createSubstation: {
+    apply: (model, { name, place }, act) =>
+      put(model, 'substations', { ...place, deletedAt: null, id: act.id, name: clean(name) }),
+    choose: user => ({ name: user.text(), place: user.place() }),
+    roles
+  },
+
+  deleteLine: {
+    apply(model, { lineId }, act) {
+      remove(model, 'lines', lineId, act)
+      for (const kind of ['poles', 'documents']) {
+        for (const { id } of list(model, kind, each => each.lineId === lineId)) remove(model, kind, id, act)
+      }
+    },
+    choose: user => ({ lineId: user.one('lines').id }),
+    roles
+  },
+
+  deletePole: {
+    apply: (model, { poleId }, act) => remove(model, 'poles', poleId, act),
+    choose: user => ({ poleId: user.one('poles').id }),
+    roles
+  },
+
+  deleteSubstation: {
+    apply: (model, { substationId }, act) => remove(model, 'substations', substationId, act),
+    choose: user => ({ substationId: user.one('substations').id }),
+    roles
+  },
+
+  editLine: {
+    apply(model, { changes, lineId }, act) {
+      const line = findLive(model, 'lines', lineId)
+      const nameBefore = line.name
+      edit(model, line, changes, act)
+      if (line.name === nameBefore) return
+      updateRepairs(model, lineId, { assetName: line.name })
+      for (const repair of list(model, 'repairs', each => each.lineId === lineId)) repair.lineName = line.name
+    },
+    choose: user => ({
+      changes: user.someOf({ name: user.text(), voltageKv: user.integer(1, 500) }),
+      lineId: user.one('lines').id
+    }),
+    isContested: true,
+    roles
+  },
+
+  editPoles: {
+    apply(model, { edits }, act) {
+      const poles = edits.map(({ changes: { place, ...changes }, poleId }) => {
+        const pole = findLive(model, 'poles', poleId)
+        edit(model, pole, { ...changes, ...place }, act)
+        updateRepairs(model, poleId, { assetLat: pole.lat, assetLon: pole.lon, assetName: pole.number })
+
+        return pole
+      })
+      for (const { lineId } of poles) requireUniqueNumbers(model, lineId)
+    },
+    choose(user) {
+      const pole = user.one('poles')
+      const change = () => [
+        { changes: user.someOf({ number: user.poleNumber(), place: user.place() }), poleId: pole.id }
+      ]
+      const swap = (other = user.one('poles', each => each.lineId === pole.lineId && each.id !== pole.id)) => [
+        { changes: { number: other.number }, poleId: pole.id },
+        { changes: { number: pole.number }, poleId: other.id }
+      ]
+
+      return { edits: user.either(change, change, swap) }
+    },
+    isContested: true,
+    roles,
+    weight: 2
+  },
+
+  editSubstation: {
+    apply(model, { changes: { place, ...changes }, substationId }, act) {
+      const site = findLive(model, 'substations', substationId)
+      edit(model, site, { ...changes, ...place }, act)
+      updateRepairs(model, site.id, { assetLat: site.lat, assetLon: site.lon, assetName: site.name })
+    },
+    choose: user => ({
+      changes: user.someOf({ name: user.text(), place: user.place() }),
+      substationId: user.one('substations').id
+    }),
+    isContested: true,
+    roles
+  },
+
+  movePole: {
+    apply(model, { afterPoleId, poleId }, act) {
+      const pole = findLive(model, 'poles', poleId)
+      find(model, 'poles', afterPoleId)
+      if (claim(model, pole, 'position', act)) placePoles(model, pole.lineId, [poleId], afterPoleId)
+    },
+    choose(user) {
+      const { id, lineId } = user.one('poles')
+
+      return { afterPoleId: user.any('poles', each => each.lineId === lineId && each.id !== id).id, poleId: id }
+    },
+    isContested: true,
+    roles
+  }
+}
