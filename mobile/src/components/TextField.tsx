@@ -4,6 +4,7 @@ import { useId, useState, type ReactNode, type Ref } from 'react'
 import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type TextStyle } from 'react-native'
 
 import { Field, type FieldProps } from './Field'
+import { useHasLayer } from './Layer/layers'
 
 type TextFieldProps = Omit<FieldProps, 'children'> &
   Omit<TextInputProps, 'style'> & {
@@ -21,13 +22,20 @@ export function TextField({
   label,
   leading,
   onBlur,
+  onChangeText,
   onFocus,
   style,
   trailing,
+  value,
   ...input
 }: TextFieldProps) {
   const tone = useTone()
   const [isFocused, setIsFocused] = useState(false)
+  // In a layer, `value` arrives one commit after the keystroke. Without this the input would put the old text back
+  // meanwhile, which moves the caret.
+  const [text, setText] = useState({ given: value, shown: value })
+  if (value !== text.given) setText({ given: value, shown: value })
+  const hasLayer = useHasLayer()
   const messageId = useId()
   const message = error || hint
   const restingRule = error ? tone.danger : tone.muted
@@ -47,11 +55,16 @@ export function TextField({
             setIsFocused(false)
             onBlur?.(event)
           }}
+          onChangeText={typed => {
+            if (hasLayer) setText({ given: value, shown: typed })
+            onChangeText?.(typed)
+          }}
           onFocus={event => {
             setIsFocused(true)
             onFocus?.(event)
           }}
           style={[styles.input, { color: tone.text }, input.multiline && styles.multiline, inputStyle]}
+          value={text.shown}
         />
         {trailing}
         {isFocused && <View style={[styles.focusRule, { backgroundColor: error ? tone.danger : tone.accent }]} />}

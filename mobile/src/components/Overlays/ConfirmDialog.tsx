@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { Block } from '../Block'
 import { Button } from '../Button'
 import { ButtonRow } from '../ButtonRow'
-import { ModalLayer } from '../ModalLayer'
+import { Layer } from '../Layer'
 import { Text } from '../Text'
 import { useOverlays } from './overlays'
 
@@ -14,7 +14,7 @@ export function ConfirmDialog() {
   const { answer, cancelLabel = 'Cancel', confirmLabel, isDestructive, message, title } = question
 
   return (
-    <ModalLayer aria-label={title} onRequestClose={() => answer(false)} transparent>
+    <Layer label={title} onClose={() => answer(false)}>
       <View style={styles.scrim}>
         <ScrollView style={styles.dialog}>
           <Block>
@@ -34,7 +34,7 @@ export function ConfirmDialog() {
           </Block>
         </ScrollView>
       </View>
-    </ModalLayer>
+    </Layer>
   )
 }
 

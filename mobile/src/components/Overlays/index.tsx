@@ -5,7 +5,7 @@ import { ConfirmDialog } from './ConfirmDialog'
 import { useOverlays } from './overlays'
 import { ToastView } from './ToastView'
 
-/** Draws the dialog and the toast. The root has one, and so does each modal; only the topmost draws. */
+/** Draws the dialog and the toast. The root has one, and so does each sheet and photo viewer; only the topmost draws. */
 export function Overlays() {
   const id = useId()
   const isTopmost = useOverlays(state => state.hosts.at(-1) === id)

@@ -12,7 +12,7 @@ export type Question = {
 export type Toast = { kind: 'danger' | 'info'; message: string }
 
 type Overlays = {
-  /** The root, then each open sheet. The last one draws the overlays, since iOS presents one modal per parent. */
+  /** The root, then each open sheet. The last one draws the overlays, since it covers the others. */
   hosts: string[]
   question: (Question & { answer: (isConfirmed: boolean) => void }) | null
   toast: Toast | null

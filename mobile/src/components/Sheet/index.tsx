@@ -1,19 +1,15 @@
 import { colors } from '@constants/theme'
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { ModalLayer } from '../ModalLayer'
+import { Layer } from '../Layer'
 import { Overlays } from '../Overlays'
 import { confirmDiscard } from '../Overlays/overlays'
 import { Panel, type PanelProps } from './Panel'
 
-type SheetProps = PanelProps & { isOpen?: boolean }
-
-/** A panel over the whole app. The modal gives it Android's back button, Escape and a focus trap. */
-export function Sheet({ isOpen = true, onClose, ...panel }: SheetProps) {
+/** A panel over the whole app. Mount it to open it. */
+export function Sheet({ onClose, ...panel }: PanelProps) {
   const { bottom, top } = useSafeAreaInsets()
-  if (!isOpen) return null
 
   function close(): void {
     if (panel.isDirty) void confirmDiscard().then(isConfirmed => isConfirmed && onClose())
@@ -21,21 +17,19 @@ export function Sheet({ isOpen = true, onClose, ...panel }: SheetProps) {
   }
 
   return (
-    <ModalLayer aria-label={panel.title} onRequestClose={close} transparent>
-      <GestureHandlerRootView style={styles.fill}>
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-bottom}
-          style={[styles.scrim, { paddingTop: top }]}
-        >
-          <View style={styles.fill}>
-            <View onResponderRelease={close} onStartShouldSetResponder={() => true} style={styles.fill} />
-            <Panel {...panel} bottomInset={bottom} onClose={close} />
-          </View>
-        </KeyboardAvoidingView>
-        <Overlays />
-      </GestureHandlerRootView>
-    </ModalLayer>
+    <Layer label={panel.title} onClose={close}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        style={[styles.scrim, { paddingTop: top }]}
+      >
+        <View style={styles.fill}>
+          <View onResponderRelease={close} onStartShouldSetResponder={() => true} style={styles.fill} />
+          <Panel {...panel} bottomInset={bottom} onClose={close} />
+        </View>
+      </KeyboardAvoidingView>
+      <Overlays />
+    </Layer>
   )
 }
 

@@ -1,3 +1,4 @@
+import { LayerHost } from '@components/Layer/LayerHost'
 import { Overlays } from '@components/Overlays'
 import { colors, fonts } from '@constants/theme'
 import { PhotoRecovery } from '@modules/attachments/capture/PhotoRecovery'
@@ -45,19 +46,21 @@ export function AppFrame({ rail, waiting }: AppFrameProps) {
 
   return (
     <GestureHandlerRootView style={styles.fill}>
-      {/* The navigator waits as a whole: tabs that mount later than their stack report the wrong address. */}
-      {area === 'company' && !isReady ? (
-        waiting
-      ) : (
-        <BesideRail rail={area === 'company' && hasRail && rail}>
-          <Stack
-            screenLayout={({ children, route }) => <RouteGuard routeName={route.name}>{children}</RouteGuard>}
-            screenOptions={{ contentStyle: styles.ground, headerShown: false }}
-          />
-        </BesideRail>
-      )}
-      {isReady && <PhotoRecovery />}
-      <Overlays />
+      <LayerHost>
+        {/* The navigator waits as a whole: tabs that mount later than their stack report the wrong address. */}
+        {area === 'company' && !isReady ? (
+          waiting
+        ) : (
+          <BesideRail rail={area === 'company' && hasRail && rail}>
+            <Stack
+              screenLayout={({ children, route }) => <RouteGuard routeName={route.name}>{children}</RouteGuard>}
+              screenOptions={{ contentStyle: styles.ground, headerShown: false }}
+            />
+          </BesideRail>
+        )}
+        {isReady && <PhotoRecovery />}
+        <Overlays />
+      </LayerHost>
     </GestureHandlerRootView>
   )
 }

@@ -1,4 +1,4 @@
-import { ModalLayer } from '@components/ModalLayer'
+import { Layer } from '@components/Layer'
 import { Overlays } from '@components/Overlays'
 import { askToConfirm } from '@components/Overlays/overlays'
 import { Screen } from '@components/Screen'
@@ -12,8 +12,6 @@ import type { PhotoInput } from '@pli/domain/attachments/photos'
 import { formatMoment } from '@utils/formatTime'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { SafeAreaProvider } from 'react-native-safe-area-context'
 
 import { FullPhoto } from './FullPhoto'
 
@@ -56,31 +54,26 @@ export function PhotoViewer({ drafts, onClose, onRemove, photoIds, startId, titl
   )
 
   return (
-    <ModalLayer aria-label={title} onRequestClose={onClose}>
-      {/* It covers the rail too, so it measures the system's bars for itself. */}
-      <SafeAreaProvider>
-        <GestureHandlerRootView style={styles.fill}>
-          <Screen
-            actions={
-              <>
-                {onRemove && <Tile icon="trash" label="Remove photo" onPress={() => void remove()} />}
-                <Tile icon="close" label="Close" onPress={onClose} />
-              </>
-            }
-            footer={footer}
-            hasBack={false}
-            isFullWidth
-            isScrollable={false}
-            subtitle={`Photo ${index + 1} of ${photoIds.length}`}
-            title={title}
-            tone="dark"
-          >
-            <FullPhoto key={photoId} label={`${title} photo ${index + 1}`} photoId={photoId} />
-          </Screen>
-          <Overlays />
-        </GestureHandlerRootView>
-      </SafeAreaProvider>
-    </ModalLayer>
+    <Layer label={title} onClose={onClose}>
+      <Screen
+        actions={
+          <>
+            {onRemove && <Tile icon="trash" label="Remove photo" onPress={() => void remove()} />}
+            <Tile icon="close" label="Close" onPress={onClose} />
+          </>
+        }
+        footer={footer}
+        hasBack={false}
+        isFullWidth
+        isScrollable={false}
+        subtitle={`Photo ${index + 1} of ${photoIds.length}`}
+        title={title}
+        tone="dark"
+      >
+        <FullPhoto key={photoId} label={`${title} photo ${index + 1}`} photoId={photoId} />
+      </Screen>
+      <Overlays />
+    </Layer>
   )
 }
 

@@ -1,10 +1,12 @@
 import { createContext, use, useEffect, useState } from 'react'
-import { Modal, type ModalProps } from 'react-native'
+import { Modal } from 'react-native'
+
+import type { LayerProps } from './layers'
 
 const CoverContext = createContext<((isCovered: boolean) => void) | null>(null)
 
-/** A modal under another loses its role here but stays in the page, so it is hidden from screen readers. */
-export function ModalLayer(props: ModalProps) {
+/** The modal traps the focus. One under another loses its role but stays in the page, so it is hidden from screen readers. */
+export function Layer({ children, label, onClose }: LayerProps) {
   const coverParent = use(CoverContext)
   const [isCovered, setIsCovered] = useState(false)
 
@@ -16,7 +18,9 @@ export function ModalLayer(props: ModalProps) {
 
   return (
     <CoverContext value={setIsCovered}>
-      <Modal aria-hidden={isCovered} {...props} />
+      <Modal aria-hidden={isCovered} aria-label={label} onRequestClose={onClose} transparent>
+        {children}
+      </Modal>
     </CoverContext>
   )
 }
