@@ -55,6 +55,15 @@ export function checkRecords(model, kind, records) {
   }
 }
 
+/** A command does not overtake one that its phone made earlier and that a restore has lost. */
+export function checkOrder(model, actions, action) {
+  for (const { deviceId, id, outcomes, type } of actions.values()) {
+    if (id === action.id) return
+    const isLost = outcomes.has('applied') && !outcomes.has('refused') && !model.applied.has(id)
+    if (isLost && deviceId === action.deviceId) assert.fail(`${action.type} ${action.id} overtook ${type} ${id}`)
+  }
+}
+
 export function checkModel(model, truth) {
   for (const kind of KINDS) {
     checkRecords(model, kind, truth[kind])

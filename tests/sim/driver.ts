@@ -68,13 +68,13 @@ export function createDriver(world) {
     if (device.isWatched) checkNothingGoesBack(device)
   }
 
-  async function issue(device, raced?) {
+  async function issue(device, action) {
     world.pass(random.between(1, 20) * SECOND)
-    const action = chooseAction(device, random, raced)
     if (!action) return
     const { confirmed, deviceId } = device.workspace
     const made = { cursor: confirmed.cursor(), epoch: confirmed.epoch(), phoneTime: world.now() + device.skew }
-    world.actions.set(action.id, { ...structuredClone(action), deviceId, made, userId: device.user.id })
+    const userId = device.user.id
+    world.actions.set(action.id, { ...structuredClone(action), deviceId, made, outcomes: new Set(), userId })
     try {
       await device.workspace.issue(action.type, action.input, { id: action.id })
     } catch (error) {
@@ -87,7 +87,8 @@ export function createDriver(world) {
   }
 
   return {
-    act: (device, raced?) => attempt(device, () => issue(device, raced)),
+    /** The user does something. With `raced`, it is that type of command or nothing. */
+    act: (device, raced?) => attempt(device, () => issue(device, chooseAction(device, random, raced))),
     attempt,
     count,
     async discard(device, id) {

@@ -4,7 +4,7 @@ import { Refusal } from '@pli/domain/api/errors'
 import { assetRefOf } from '@pli/domain/assets/assetRef'
 import { CHECKLISTS } from '@pli/domain/inspections/checklists'
 import { moveOn } from '@pli/domain/repairs/moves'
-import { DAY } from '@pli/domain/time'
+import { DAY, SECOND } from '@pli/domain/time'
 import { countBacklog } from '@sync/countBacklog'
 import { startSyncLoop } from '@sync/syncLoop'
 import { parseDecimal } from '@utils/parseDecimal'
@@ -290,6 +290,54 @@ test('after a restore, phones send again what was lost, in whatever order they c
   const restored = await truth()
   expect(restored.repairs).toMatchObject([{ doneNote: 'Replaced', status: 'verified' }])
   expect(restored.photos.map(photo => photo.isUploaded)).toEqual([true, true])
+})
+
+test('after a restore, an edit that is sent again does not pass for one made after seeing a later edit', async () => {
+  const { lineId } = firstPole(tlc)
+  await world.backUp()
+  // Takes the counter, and so what the first edit says that it saw, past the values that follow the restore.
+  for (let count = 0; count < 10; count++) await inspect()
+  await syncAll()
+  await tlc.workspace.issue('editLine', { changes: { name: 'Earlier' }, lineId })
+  await tlc.sync()
+  world.pass(SECOND)
+  await otherTlc.workspace.issue('editLine', { changes: { name: 'Later' }, lineId })
+  await otherTlc.sync()
+  await world.restore()
+  for (const device of [otherTlc, tlc]) {
+    device.token = await world.signIn(device.user)
+    await device.sync()
+  }
+
+  expect(tlc.workspace.outbox.waiting()).toEqual([])
+  expect((await truth()).lines.find(line => line.id === lineId).name).toBe('Later')
+})
+
+test('a pull that is older than the copy before it takes back nothing that is on screen', async () => {
+  const { lineId } = firstPole(tlc)
+  const rename = name => tlc.workspace.issue('editLine', { changes: { name }, lineId }).then(() => tlc.sync())
+  const shownName = () => inspector.workspace.records.get('lines', lineId).name
+  let outdated
+  inspector.disk.store('records').clear()
+  await inspector.launch()
+  inspector.network = async (deliver, name, request) => {
+    if (name !== 'sync') return deliver()
+    if (outdated) {
+      expect(shownName()).toBe('Newer')
+
+      return outdated
+    }
+    const reply = await deliver()
+    await rename('Older')
+    outdated = await inspector.direct.sync({ ...request, cursor: reply.cursor })
+    await rename('Newer')
+
+    return reply
+  }
+  await inspector.syncRecords()
+
+  expect(inspector.workspace.confirmed.cursor()).toBe(outdated.cursor)
+  expect(shownName()).toBe('Newer')
 })
 
 test('a photo that follows its command by weeks is still kept for a restore', async () => {

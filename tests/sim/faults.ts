@@ -2,7 +2,16 @@ import { Unreachable } from '@api/http'
 import { ROLES } from '@pli/domain/members/rights'
 import { DAY } from '@pli/domain/time'
 
+import { chooseAction } from './user'
+
+/** The ids of members and of the company, and so their buckets, are not the same from run to run. */
+const BUCKET = /\/(?!log|members|companies)\w+\//
+
 const lost = () => Promise.reject(new Unreachable())
+
+export function setClockWrong(device, random) {
+  device.skew = Math.round(random.between(-3, 3) * DAY)
+}
 
 /** For each way in which a network fails, a function that gives such a network for one sync of one phone. */
 export function networkFaults(world, driver) {
@@ -19,7 +28,7 @@ export function networkFaults(world, driver) {
   /** The user goes on working, and another phone syncs, before the reply arrives. */
   async function delayReply(device, deliver) {
     const reply = await deliver()
-    await driver.issue(device)
+    await driver.issue(device, chooseAction(device, random))
     await driver.sync(otherThan(device))
 
     return reply
@@ -73,8 +82,8 @@ export function mishaps(world, driver) {
 
   function damage(device) {
     const records = device.disk.store('records')
-    // Members' ids, and so their buckets, are not the same from run to run.
-    const keys = [...records.keys()].filter(key => !/\/(members|companies)\//.test(key))
+    const part = random.pick([/^current|^incoming/, /\/log\//, BUCKET, BUCKET, BUCKET])
+    const keys = [...records.keys()].filter(key => part.test(key))
     const key = random.pick(keys.sort((a, b) => (a < b ? -1 : 1)))
     if (random.pick([true, false])) records.delete(key)
     else if (key) records.set(key, records.get(key).slice(0, 20))
@@ -87,8 +96,10 @@ export function mishaps(world, driver) {
     backups: () => world.backUp(),
     // Enough signal for records, and never for a file.
     brokenUploads: () => devices.forEach(device => (device.cannotUpload = random.pick([true, false]))),
-    clockChanges: () => (anyDevice().skew = Math.round(random.between(-3, 3) * DAY)),
-    damagedStores: () => damage(anyDevice()),
+    clockChanges: () => setClockWrong(anyDevice(), random),
+    async damagedStores() {
+      for (const device of [anyDevice(), anyDevice()]) await damage(device)
+    },
     expiredTokens: () => (anyDevice().token = 'expired'),
     fullDisks: () => (anyDevice().disk.isFull = true),
     purges: () => world.purge(),

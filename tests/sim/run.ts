@@ -1,15 +1,32 @@
 import { fork } from 'node:child_process'
 import { once } from 'node:events'
 import { existsSync } from 'node:fs'
+import { request } from 'node:http'
 import { availableParallelism, tmpdir } from 'node:os'
+import { text } from 'node:stream/consumers'
 import { inspect, parseArgs } from 'node:util'
 
 /** Linux's folder in memory. The server flushes every commit, and no power fails here. */
 const MEMORY_FOLDER = '/dev/shm'
 const WORKER = '--as-worker'
 
+/** As `fetch`, for what the transport needs of a sync. Web streams and compression take a quarter of a seed's time. */
+async function plainFetch(url, { body, headers, method }) {
+  const [response] = await once(request(url, { headers, method }).end(body), 'response')
+  const content = await text(response)
+
+  return {
+    json: () => JSON.parse(content),
+    ok: response.statusCode < 300,
+    status: response.statusCode,
+    text: () => content
+  }
+}
+
 /** A worker is this same file. It is sent one seed at a time. */
 async function work() {
+  const fullFetch = globalThis.fetch
+  globalThis.fetch = (url, options) => (url.includes('/sync') ? plainFetch : fullFetch)(url, options)
   const { simulate } = await import('./simulate')
   process.on('message', seed =>
     simulate(seed).then(

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 
 import { KINDS } from '@pli/domain/sync/tables'
-import { DAY, MINUTE } from '@pli/domain/time'
+import { MINUTE } from '@pli/domain/time'
 
 import {
   checkAgreement,
@@ -13,7 +13,7 @@ import {
   readServer
 } from './checks'
 import { createDriver } from './driver'
-import { mishaps, networkFaults } from './faults'
+import { mishaps, networkFaults, setClockWrong } from './faults'
 import { SIMULATED } from './subjects'
 import { createWorld } from './world'
 
@@ -50,7 +50,23 @@ async function play(world, driver) {
     for (const device of [first, second]) {
       if (oneIn(2)) await sync(device)
       await driver.act(device, type)
+      // A clock that jumps before the edit is sent gives it a wrong time, which no server can correct.
+      if (oneIn(4)) setClockWrong(device, random)
       if (oneIn(2)) await sync(device)
+    }
+  }
+
+  /** Enough records that a pull takes two pages and phones fold their logs. Deleted again, they are in nobody's way. */
+  async function importByMistake([device]) {
+    const issue = (type, input, id = random.id()) =>
+      driver.attempt(device, () => driver.issue(device, { files: [], id, input, type }))
+    const line = { endSubstationId: null, inspectorIds: [], name: 'Imported', startSubstationId: null, voltageKv: 69 }
+    const poles = Array.from({ length: 900 }, (_, index) => ({ number: String(index), place: { lat: 41, lon: -77 } }))
+    driver.count('largeImports')
+    for (const lineId of Array.from({ length: 6 }, random.id)) {
+      await issue('createLine', line, lineId)
+      await issue('addPoles', { lineId, poles })
+      await issue('deleteLine', { lineId })
     }
   }
 
@@ -65,10 +81,13 @@ async function play(world, driver) {
     await troubles[mishap]()
   }
 
-  for (const device of devices) if (oneIn(2)) device.skew = Math.round(random.between(-3, 3) * DAY)
+  for (const device of devices) if (oneIn(2)) setClockWrong(device, random)
   for (const device of devices) if (!oneIn(4)) await sync(device)
   if (frequent.includes('restores')) await world.backUp()
+  // It makes a history several times as slow, so few have one, and late.
+  const importStep = oneIn(16) ? STEPS - 20 : undefined
   for (let step = 0; step < STEPS; step++) {
+    if (step === importStep) await importByMistake(devices)
     const device = random.pick(devices)
     const roll = random.between(0, 100)
     world.pass(random.between(0, 3 * MINUTE))

@@ -8,7 +8,7 @@ import { createRandom } from '../../server/sample/random'
 import { startTestServer } from '../../server/testing/startTestServer'
 import { openSession } from '../../server/useCases/accounts/sessions'
 import { purgeDeleted } from '../../server/useCases/purgeDeleted'
-import { checkRecords } from './checks'
+import { checkOrder, checkRecords } from './checks'
 import { createDevice } from './device'
 import { createModel, DAY, noteResult, noteUpload, purge, put } from './model'
 import { SIMULATED } from './subjects'
@@ -99,11 +99,15 @@ export async function createWorld(seed) {
       if (name === 'fetchPage') checkRecords(world.model, args[0].kind, fromTable(args[0].kind, answer))
       if (name !== 'sync') return
       for (const result of answer.results) {
-        const { deviceId, id, input, made, type, userId } = world.actions.get(result.id)
+        const action = world.actions.get(result.id)
+        const { deviceId, id, input, made, type, userId } = action
+        checkOrder(world.model, world.actions, action)
+        action.outcomes.add(result.outcome)
         // The server can know only how long before sending it was made, by the phone's clock.
         const at = time - Math.max(0, phoneTime - made.phoneTime)
-        // What a phone had seen before a restore says nothing about the records of today.
-        const seen = made.epoch === args[0].epoch ? made.cursor : 0
+        // What a phone had seen before a restore says nothing about the records of today, and a phone that
+        // has lost its copy cannot tell whether there was one.
+        const seen = made.epoch === answer.epoch && args[0].epoch !== null ? made.cursor : 0
         const act = { at, counter: result.counter, deviceId, id, seen, userId }
         noteResult(world.model, { command: SIMULATED[type], input, type }, act, result)
       }
