@@ -1,6 +1,6 @@
 import { Unreachable } from '@api/http'
 import { ROLES } from '@pli/domain/members/rights'
-import { DAY } from '@pli/domain/time'
+import { DAY, MINUTE } from '@pli/domain/time'
 
 import { chooseAction } from './user'
 
@@ -78,7 +78,6 @@ export function networkFaults(world, driver) {
 export function mishaps(world, driver) {
   const { devices, random } = world
   const anyDevice = () => random.pick(devices)
-  const anyColleague = () => random.pick(world.users.slice(1))
 
   function damage(device) {
     const records = device.disk.store('records')
@@ -104,9 +103,15 @@ export function mishaps(world, driver) {
     fullDisks: () => (anyDevice().disk.isFull = true),
     purges: () => world.purge(),
     quietWeeks: () => world.passDays(14),
-    removals: () => world.manage(anyColleague()),
+    removals: () => world.manage(random.pick(world.users.slice(1))),
     restarts: () => world.restart(),
     restores: () => (world.backup ? world.restore() : world.backUp()),
-    roleChanges: () => world.manage(anyColleague(), random.pick(ROLES))
+    async roleChanges() {
+      const device = random.pick(devices.slice(1))
+      // So that work of the old role is still queued.
+      await driver.act(device)
+      world.pass(MINUTE)
+      await world.manage(device.user, random.pick(ROLES))
+    }
   }
 }
