@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
+import { brotliCompressSync, gzipSync } from 'node:zlib'
 
 import { zxyToTileId } from 'pmtiles'
 import { afterAll } from 'vitest'
@@ -29,10 +30,14 @@ export function writeFile(name, content) {
   return join(folder, name)
 }
 
-/** An uncompressed PMTiles archive of one short tile at 1/1/0, laid out as version 3 of the format says. */
-export function tileArchive({ bytes, metadata, tileType }) {
-  const directory = Buffer.from([1, zxyToTileId(1, 1, 0), 1, bytes.length, 1])
-  const about = Buffer.from(JSON.stringify(metadata))
+const COMPRESSORS = { 2: gzipSync, 3: brotliCompressSync }
+const compress = (bytes, compression) => COMPRESSORS[compression]?.(bytes) ?? bytes
+
+/** A PMTiles archive of one short tile at 1/1/0, laid out as version 3 of the format says. */
+export function tileArchive({ bytes: tile, indexCompression = 1, metadata, tileCompression = 1, tileType }) {
+  const bytes = compress(tile, tileCompression)
+  const directory = compress(Buffer.from([1, zxyToTileId(1, 1, 0), 1, bytes.length, 1]), indexCompression)
+  const about = compress(Buffer.from(JSON.stringify(metadata)), indexCompression)
   const header = Buffer.alloc(127)
   const dataAt = 127 + directory.length + about.length
   header.write('PMTiles\x03')
@@ -50,7 +55,7 @@ export function tileArchive({ bytes, metadata, tileType }) {
     1
   ]
   extents.forEach((value, index) => header.writeBigUInt64LE(BigInt(value), 8 + 8 * index))
-  header.set([1, 1, 1, tileType, 1, 1], 96)
+  header.set([1, indexCompression, tileCompression, tileType, 1, 1], 96)
   ;[10, 47, 12, 49].forEach((degrees, index) => header.writeInt32LE(degrees * 1e7, 102 + 4 * index))
 
   return Buffer.concat([header, directory, about, bytes])

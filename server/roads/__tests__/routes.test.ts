@@ -176,6 +176,24 @@ describe('by its settings', () => {
     expect(await tlc.call('GET', REVERSE)).toEqual({ address: 'Mill Road' })
   })
 
+  it.each([
+    ['gzip', 2, 2],
+    ['brotli tiles', 2, 3],
+    ['brotli throughout', 3, 3]
+  ])('serves a tile file with %s', async (_name, indexCompression, tileCompression) => {
+    const archive = tileArchive({
+      bytes: Buffer.from('shapes'),
+      indexCompression,
+      metadata: {},
+      tileCompression,
+      tileType: 1
+    })
+    const tlc = await start({ TILES_FILE: writeFile('packed.pmtiles', archive) })
+    const tile = await tlc.send('GET', '/tiles/1/1/0')
+
+    expect([tile.status, await tile.text()]).toEqual([200, 'shapes'])
+  })
+
   const lineAt = coordinates => roadsText([{ type: 'Feature', geometry: { type: 'LineString', coordinates } }])
 
   it.each([
@@ -192,6 +210,11 @@ describe('by its settings', () => {
     ],
     ['ROADS_FILE', lineAt(null), /feature 1 is not in degrees/],
     ['TILES_FILE', 'SQLite format 3', /magic number/],
+    [
+      'TILES_FILE',
+      tileArchive({ bytes: Buffer.from('x'), metadata: {}, tileCompression: 4, tileType: 1 }),
+      /gzip or brotli/
+    ],
     ['TILES_FILE', tileArchive({ bytes: Buffer.from('x'), metadata: {}, tileType: 0 }), /not MVT, PNG/]
   ])('does not start with a bad %s, and says why (%#)', async (name, content, cause) => {
     const { message } = await start({ [name]: writeFile('bad', content) }).catch(error => error)
