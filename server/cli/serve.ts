@@ -2,9 +2,11 @@ import type { AddressInfo } from 'node:net'
 
 import { SECOND } from '@pli/domain/time'
 
+import { describeFailure } from '../describeFailure'
 import { isDeployed, type Settings } from '../settings'
 
 const DRAIN_TIME = 25 * SECOND
+const CLOSING_TIME = 2 * SECOND
 
 function addressOf({ HOST }: Settings, { port }: AddressInfo): string {
   // Passkeys work at localhost and not at an IP address.
@@ -16,7 +18,7 @@ function addressOf({ HOST }: Settings, { port }: AddressInfo): string {
 export async function serve(settings: Settings): Promise<void> {
   // Loading the server takes longer than the other commands take to run.
   const { createApp } = await import('../app')
-  const { app } = await createApp(settings)
+  const { app, services } = await createApp(settings)
   try {
     await app.listen({ host: settings.HOST, port: settings.PORT })
   } catch (error) {
@@ -28,6 +30,8 @@ export async function serve(settings: Settings): Promise<void> {
     process.once(signal, () => {
       // A stalled upload must not outlast the supervisor's patience. The phone sends it again.
       setTimeout(() => app.server.closeAllConnections(), DRAIN_TIME).unref()
+      // Nor may a database or a store that has stopped answering. Whatever was acknowledged is on disk.
+      setTimeout(() => process.exit(), DRAIN_TIME + CLOSING_TIME).unref()
       void app.close()
     })
   }
@@ -37,4 +41,8 @@ export async function serve(settings: Settings): Promise<void> {
   process.stdout.write(
     `Power Line Inspection is at ${addressOf(settings, app.server.address() as AddressInfo)}\n${mode}\n`
   )
+  // Sessions and passkeys work without mail, so the server goes on.
+  await services.mailer.check().catch((error: Error) => {
+    process.stderr.write(`Sign-in codes cannot be mailed through SMTP_URL: ${describeFailure(error)}\n`)
+  })
 }

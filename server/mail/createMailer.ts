@@ -1,3 +1,5 @@
+import { isIPv4 } from 'node:net'
+
 import { CODE_MINUTES } from '@pli/domain/api/accounts'
 import { SECOND } from '@pli/domain/time'
 import { createTransport } from 'nodemailer'
@@ -5,14 +7,29 @@ import { createTransport } from 'nodemailer'
 import type { Output } from '../http/logging'
 import type { Settings } from '../settings'
 
-export type Mailer = { delivery: 'email' | 'terminal'; sendCode(email: string, code: string): Promise<void> }
+export type Mailer = {
+  /** Connects and signs in, and sends nothing. */
+  check(): Promise<unknown>
+  delivery: 'email' | 'terminal'
+  sendCode(email: string, code: string): Promise<void>
+}
 
 /** Shorter than the app's patience, so that the user hears of a dead mail server. */
 const SMTP_TIMEOUT = 10 * SECOND
 
+/** Left to itself, nodemailer sends the password and the codes in the clear to a server that offers no STARTTLS. */
+export function needsTls(smtpUrl: string): boolean {
+  const { hostname, searchParams } = new URL(smtpUrl)
+  const isThisMachine =
+    ['localhost', '[::1]'].includes(hostname.toLowerCase()) || (isIPv4(hostname) && hostname.startsWith('127.'))
+
+  return searchParams.has('requireTLS') ? searchParams.get('requireTLS') !== 'false' : !isThisMachine
+}
+
 export function createMailer({ MAIL_FROM, PUBLIC_URL, SMTP_URL }: Settings, terminal: Output): Mailer {
-  if (!PUBLIC_URL) {
+  if (!PUBLIC_URL || !SMTP_URL) {
     return {
+      async check() {},
       delivery: 'terminal',
       async sendCode(email, code) {
         terminal.write(`Sign-in code for ${email}: ${code}\n`)
@@ -21,13 +38,16 @@ export function createMailer({ MAIL_FROM, PUBLIC_URL, SMTP_URL }: Settings, term
   }
   const transport = createTransport({
     connectionTimeout: SMTP_TIMEOUT,
+    dnsTimeout: SMTP_TIMEOUT,
     greetingTimeout: SMTP_TIMEOUT,
+    requireTLS: needsTls(SMTP_URL),
     socketTimeout: SMTP_TIMEOUT,
     url: SMTP_URL
   })
   const { hostname } = new URL(PUBLIC_URL)
 
   return {
+    check: () => transport.verify(),
     delivery: 'email',
     async sendCode(email, code) {
       await transport.sendMail({
