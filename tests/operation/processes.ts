@@ -57,7 +57,9 @@ export async function prepareCompany(env) {
 }
 
 export function requireServices() {
-  if (!process.env.TEST_DATABASE_URL || !process.env.TEST_S3_URL) {
-    throw new Error('Set TEST_DATABASE_URL and TEST_S3_URL, or run "source .ci/services".')
+  if (
+    !['TEST_DATABASE_URL', 'TEST_DATABASE_CERT', 'TEST_PGBOUNCER_PORT', 'TEST_S3_URL'].every(name => process.env[name])
+  ) {
+    throw new Error('Run "source .ci/services" first.')
   }
 }
