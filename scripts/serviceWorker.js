@@ -19,7 +19,7 @@ export async function writeServiceWorker(webFolder) {
     mode: 'production',
     navigateFallback: '/index.html',
     // Addresses of the API that someone may open in a tab.
-    navigateFallbackDenylist: [/^\/(health|openapi\.json|\.well-known)(\/|\?|$)/],
+    navigateFallbackDenylist: [/^\/(health|ready|openapi\.json|\.well-known)(\/|\?|$)/],
     skipWaiting: true,
     sourcemap: false,
     swDest: `${webFolder}/service-worker.js`

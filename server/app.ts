@@ -21,7 +21,7 @@ import { openMedia } from './media/openMedia'
 import { sweepPartialFiles } from './media/partialFiles'
 import { ROUTES } from './routes'
 import type { Services } from './services'
-import { mediaSettings, type Settings } from './settings'
+import type { Settings } from './settings'
 import { dropExpired } from './useCases/accounts/dropExpired'
 import { purgeDeleted } from './useCases/purgeDeleted'
 
@@ -48,13 +48,14 @@ export async function createApp(
     return503OnClosing: false,
     trustProxy: settings.TRUST_PROXY
   }).withTypeProvider<ZodTypeProvider>()
+  const media = await openMedia(settings)
   const database = await openDatabase({ dataDir: settings.DATA_DIR, databaseUrl: settings.DATABASE_URL })
   app.addHook('onClose', () => database.destroy())
   const services: Services = {
     database,
     log: app.log,
     mailer: createMailer(settings, output),
-    media: openMedia(mediaSettings(settings)),
+    media,
     now,
     settings
   }

@@ -99,10 +99,3 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
 export function isDeployed(settings: Settings): boolean {
   return settings.PUBLIC_URL !== undefined
 }
-
-export function mediaSettings({ DATA_DIR, S3_ACCESS_KEY_ID, S3_REGION, S3_SECRET_ACCESS_KEY, S3_URL }: Settings) {
-  if (!S3_URL || !S3_ACCESS_KEY_ID || !S3_SECRET_ACCESS_KEY) return { dataDir: DATA_DIR }
-  const s3 = { accessKeyId: S3_ACCESS_KEY_ID, region: S3_REGION, secretAccessKey: S3_SECRET_ACCESS_KEY, url: S3_URL }
-
-  return { dataDir: DATA_DIR, s3 }
-}

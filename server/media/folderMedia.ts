@@ -1,4 +1,4 @@
-import { link, mkdir, open, rm } from 'node:fs/promises'
+import { access, constants, link, mkdir, open, rm } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
 
 import { flushFile, flushFolder, ignoring } from './files'
@@ -12,6 +12,7 @@ export function folderMedia(dataDir: string): Media {
   const pathOf = (key: string) => join(mediaPath(dataDir), key)
 
   return {
+    check: () => access(dataDir, constants.R_OK | constants.W_OK),
     async read(key) {
       const handle = await open(pathOf(key)).catch(ignoring('ENOENT'))
 

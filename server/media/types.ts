@@ -4,6 +4,8 @@ export type StoredFile = { bytes: number; content: Readable }
 
 /** Files by key. Keys come from `mediaKey`. */
 export type Media = {
+  /** Fails if the store cannot be reached. It writes nothing. */
+  check(): Promise<void>
   /** Undefined if there is no such file. */
   read(key: string): Promise<StoredFile | undefined>
   /** Does nothing if there is no such file. */

@@ -49,6 +49,7 @@ export const ROUTE_TABLE = {
   'GET /companies/invite': { gives: COORDINATORS },
   'GET /documents/{id}': { gives: { ...MEMBERS, ...OUR_RECORD }, path: world => `/documents/${world.documentId}` },
   'GET /health': { gives: PUBLIC },
+  'GET /ready': { gives: PUBLIC },
   'GET /me': { gives: SIGNED_IN },
   'GET /openapi.json': { gives: PUBLIC },
   'GET /photos/{id}': { gives: { ...MEMBERS, ...OUR_RECORD }, path: world => `/photos/${world.photoId}` },
