@@ -53,8 +53,14 @@ const writeFirstWorker = root =>
     swDest: join(root, 'service-worker.js')
   })
 
-for (const [from, writeOldWorker] of Object.entries({ '0.1.0': writeFirstWorker, 'this release': writeServiceWorker })) {
-  test(`after an upgrade from ${from} the old app runs whole, and the next load is the new one`, async ({ context, page }, testInfo) => {
+for (const [from, writeOldWorker] of Object.entries({
+  '0.1.0': writeFirstWorker,
+  'this release': writeServiceWorker
+})) {
+  test(`after an upgrade from ${from} the old app runs whole, and the next load is the new one`, async ({
+    context,
+    page
+  }, testInfo) => {
     const root = testInfo.outputPath('web')
     async function release(name, writeWorker) {
       rmSync(root, { force: true, recursive: true })
