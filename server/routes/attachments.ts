@@ -1,6 +1,7 @@
 import fastifyMultipart from '@fastify/multipart'
 import type { AttachmentKind } from '@pli/domain/attachments/records'
 import { rootIdSchema } from '@pli/domain/schemas'
+import contentDisposition from 'content-disposition'
 import type { FastifyReply } from 'fastify'
 import { fileTypeStream } from 'file-type/node'
 import * as z from 'zod'
@@ -28,11 +29,11 @@ function sendFile(reply: FastifyReply, { bytes, content }: StoredFile, type: str
     .send(content)
 }
 
-/** RFC 8187, which leaves only letters, digits and a few marks unescaped. */
 function asDownload(title: string): string {
-  const name = encodeURIComponent(title).replace(/['()*]/g, mark => `%${mark.charCodeAt(0).toString(16)}`)
+  // The library would take a slash for a folder and drop what comes before it. Browsers disagree on all but ASCII.
+  const name = title.replaceAll(/[/\\]/g, '_')
 
-  return `attachment; filename*=UTF-8''${name}`
+  return contentDisposition(name, { fallback: name.replaceAll(/[^ -~]/g, '_') })
 }
 
 function addUploadRoute(app: App, services: Services, kind: AttachmentKind): void {
