@@ -8,10 +8,8 @@ import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fas
 
 import { openDatabase } from './database/openDatabase'
 import { describeApi } from './http/describeApi'
-import { drainOnClose } from './http/drainOnClose'
-import { guardRoutes } from './http/guardRoutes'
+import { drainOnClose, repeatWhileOpen } from './http/lifecycle'
 import { loggerOptions, type Output } from './http/logging'
-import { repeatWhileOpen } from './http/repeatWhileOpen'
 import { replyWithError } from './http/replyWithError'
 import { SECURITY_HEADERS } from './http/securityHeaders'
 import { serveWebApp } from './http/serveWebApp'
@@ -22,8 +20,8 @@ import { sweepPartialFiles } from './media/partialFiles'
 import { ROUTES } from './routes'
 import type { Services } from './services'
 import type { Settings } from './settings'
-import { dropExpired } from './useCases/accounts/dropExpired'
-import { purgeDeleted } from './useCases/purgeDeleted'
+import { findCaller } from './useCases/accounts/sessions'
+import { dropExpired, purgeDeleted } from './useCases/purgeDeleted'
 
 type Surroundings = {
   now?: () => number
@@ -33,6 +31,17 @@ type Surroundings = {
 
 /** Routes that take more say so themselves. */
 const BODY_BYTES = 256 * 1024
+
+/** Every route needs a session unless its config says `isPublic`. The check comes before the body is read. */
+function guardRoutes(app: App, services: Services): void {
+  app.decorateRequest('caller')
+  app.addHook('onRequest', async (request, reply) => {
+    if (request.is404 || request.routeOptions.config.isPublic) return
+    void reply.header('cache-control', 'no-store')
+    const [, token = ''] = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '') ?? []
+    request.caller = await findCaller(services, token)
+  })
+}
 
 /** Closing the app lets running requests finish, then closes the database. */
 export async function createApp(

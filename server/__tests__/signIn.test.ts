@@ -3,7 +3,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest'
 
 import { newId } from '../database/newId'
 import { startTestServer, TEST_PROFILE } from '../testing/startTestServer'
-import { dropExpired } from '../useCases/accounts/dropExpired'
+import { dropExpired } from '../useCases/purgeDeleted'
 
 let server
 let clock = Date.UTC(2030, 0, 1)

@@ -3,11 +3,27 @@ import { ENCODINGS } from '@pli/domain/api/imports'
 import { Option, program } from 'commander'
 
 import { description, name, version } from '../../package.json'
-import { readSettings } from '../settings'
+import { openDatabase } from '../database/openDatabase'
+import { readSettings, type Settings } from '../settings'
 import { addBackupCommands } from './backupCommands'
 import { previewImport } from './previewImport'
-import { printDiagnostics } from './printDiagnostics'
 import { serve } from './serve'
+
+/** As JSON lines, which also keeps whatever a device sent from steering the terminal. */
+async function printDiagnostics(settings: Settings, options: { email?: string; limit: string }): Promise<void> {
+  if (!/^[1-9]\d{0,5}$/.test(options.limit)) throw new Error('--limit must be a whole number from 1 to 999999.')
+  const database = await openDatabase({ dataDir: settings.DATA_DIR, databaseUrl: settings.DATABASE_URL })
+  const all = database
+    .selectFrom('diagnostics')
+    .innerJoin('users', 'users.id', 'diagnostics.userId')
+    .select(['at', 'userId', 'name', 'platform', 'appVersion', 'message', 'stack'])
+    .orderBy('at', 'desc')
+    .limit(Number(options.limit))
+  const chosen = options.email ? all.where('email', '=', options.email.toLowerCase()) : all
+  const rows = await chosen.execute().finally(() => database.destroy())
+  for (const row of rows) process.stdout.write(`${JSON.stringify({ ...row, at: new Date(row.at) })}\n`)
+  if (rows.length === 0) process.stderr.write('No errors have been reported.\n')
+}
 
 program
   .name(name)

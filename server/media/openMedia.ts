@@ -5,7 +5,7 @@ import { newId } from '../database/newId'
 import type { Settings } from '../settings'
 import { folderMedia } from './folderMedia'
 import { s3Media } from './s3Media'
-import { storeBytes } from './storeBytes'
+import { storeBytes } from './partialFiles'
 import type { Media } from './types'
 
 /** A bucket is tried out first, so that a wrong address or key shows at start and not with the first photo. */

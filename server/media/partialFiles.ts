@@ -1,9 +1,10 @@
-import { mkdir, readdir, rm, stat } from 'node:fs/promises'
+import { mkdir, readdir, rm, stat, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 
 import { DAY } from '@pli/domain/time'
 
 import { newId } from '../database/newId'
+import type { Services } from '../services'
 import { ignoring } from './files'
 
 function partialsPath(dataDir: string): string {
@@ -25,4 +26,16 @@ export async function sweepPartialFiles(dataDir: string): Promise<void> {
     const file = await stat(path).catch(ignoring('ENOENT'))
     if (file && file.mtimeMs < Date.now() - DAY) await rm(path, { force: true })
   }
+}
+
+/** For a file that the server has made itself. */
+export function storeBytes(
+  { media, settings }: Pick<Services, 'media' | 'settings'>,
+  key: string,
+  bytes: Uint8Array
+): Promise<void> {
+  return withPartialFile(settings.DATA_DIR, async path => {
+    await writeFile(path, bytes)
+    await media.write(key, path)
+  })
 }

@@ -1,16 +1,41 @@
-import { sessionSchema } from '@pli/domain/api/accounts'
-import { ROLES } from '@pli/domain/members/rights'
+import { sessionSchema, type Session } from '@pli/domain/api/accounts'
+import { Refusal } from '@pli/domain/api/errors'
+import { ROLE_LABELS, ROLES, type Role } from '@pli/domain/members/rights'
 import * as z from 'zod'
 
+import { readRecords } from '../database/readRecords'
 import type { App } from '../http/types'
-import { closeSample } from '../sample/closeSample'
-import { enterSample } from '../sample/enterSample'
-import { SAMPLE_NAME } from '../sample/sampleCompany'
+import { SAMPLE_NAME, sampleCompany } from '../sample/sampleCompany'
 import { seedSample } from '../sample/seedSample'
-import type { Services } from '../services'
+import type { Services, Store } from '../services'
 import { isDeployed } from '../settings'
+import { openSession } from '../useCases/accounts/sessions'
 
 const offerSchema = z.object({ companyName: z.string(), roles: z.array(z.enum(ROLES)) })
+
+/** Anyone could enter the sample while its data was served locally, so a deployed server shuts every way back in. */
+async function closeSample({ database, now }: Store): Promise<void> {
+  const { companyId, people } = sampleCompany(now())
+  const ids = people.map(person => person.id)
+  for (const table of ['sessions', 'passkeys', 'challenges'] as const) {
+    await database.deleteFrom(table).where('userId', 'in', ids).execute()
+  }
+  await database.updateTable('users').set({ email: null, isEmailConfirmed: 0 }).where('id', 'in', ids).execute()
+  await database.deleteFrom('invites').where('companyId', '=', companyId).execute()
+}
+
+/** Signs in as the first of the generated members who has the role now. People who joined since are never offered. */
+async function enterSample(store: Store, role: Role): Promise<Session> {
+  const { companyId, people } = sampleCompany(store.now())
+  const ids = people.map(person => person.id)
+  const members = await readRecords(store.database, companyId, 'members', 'id', ids)
+  const userId = ids.find(id => members.some(each => each.id === id && each.role === role && each.removedAt === null))
+  if (!userId) {
+    throw new Refusal('missing_record', { message: `No sample member has the role ${ROLE_LABELS[role]} any more.` })
+  }
+
+  return openSession(store, userId)
+}
 
 export async function sampleRoutes(app: App, services: Services): Promise<void> {
   if (isDeployed(services.settings)) return closeSample(services)

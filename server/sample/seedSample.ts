@@ -4,7 +4,7 @@ import sharp from 'sharp'
 
 import { readRecord } from '../database/readRecords'
 import { mediaKey } from '../media/mediaKey'
-import { storeBytes } from '../media/storeBytes'
+import { storeBytes } from '../media/partialFiles'
 import type { Services } from '../services'
 import { runServerRule } from '../sync/runServerRule'
 import { withCompanyLock } from '../sync/withCompanyLock'

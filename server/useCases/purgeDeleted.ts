@@ -4,7 +4,7 @@ import { DAY } from '@pli/domain/time'
 
 import { dialectOf } from '../database/dialects'
 import { mediaKey } from '../media/mediaKey'
-import type { Services } from '../services'
+import type { Services, Store } from '../services'
 import { withCompanyLock } from '../sync/withCompanyLock'
 
 const DELETABLE_KINDS: readonly DeletableKind[] = ['documents', 'lines', 'poles', 'substations']
@@ -47,5 +47,12 @@ export async function purgeDeleted(stores: Stores): Promise<void> {
       .where('deletedAt', '<=', cutoff)
       .execute()
     for (const companyId of new Set(expired.map(row => row.companyId))) await purgeKind(stores, companyId, kind, cutoff)
+  }
+}
+
+/** Only frees space: every read checks the expiry itself. */
+export async function dropExpired({ database, now }: Store): Promise<void> {
+  for (const table of ['attempts', 'challenges', 'codes', 'sessions'] as const) {
+    await database.deleteFrom(table).where('expiresAt', '<=', now()).execute()
   }
 }

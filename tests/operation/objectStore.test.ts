@@ -7,7 +7,7 @@ import { buffer } from 'node:stream/consumers'
 import { beforeAll, expect, onTestFinished, test } from 'vitest'
 
 import { s3Media } from '../../server/media/s3Media'
-import { storeBytes } from '../../server/media/storeBytes'
+import { storeBytes } from '../../server/media/partialFiles'
 import { newDocument, newLine, pdfOf, upload } from '../../server/sync/__tests__/field'
 import { through } from './crew'
 import { prepareCompany, requireServices, runCli, spawnServer } from './processes'
