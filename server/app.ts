@@ -23,7 +23,7 @@ import type { Settings } from './settings'
 import { findCaller } from './useCases/accounts/sessions'
 import { dropExpired, purgeDeleted } from './useCases/purgeDeleted'
 
-type Surroundings = {
+type AppOptions = {
   now?: () => number
   /** Takes the log, and a local server's sign-in codes. */
   output?: Output
@@ -46,7 +46,7 @@ function guardRoutes(app: App, services: Services): void {
 /** Closing the app lets running requests finish, then closes the database. */
 export async function createApp(
   settings: Settings,
-  { now = Date.now, output = process.stdout }: Surroundings = {}
+  { now = Date.now, output = process.stdout }: AppOptions = {}
 ): Promise<{ app: App; services: Services }> {
   const app = Fastify({
     bodyLimit: BODY_BYTES,

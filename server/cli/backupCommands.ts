@@ -6,7 +6,7 @@ import { startEpoch } from '../backup/startEpoch'
 import { openDatabase } from '../database/openDatabase'
 import { readSettings } from '../settings'
 
-const AFTERMATH = `Everyone signs in again, and phones resend their recent work. Invite codes have changed.
+const AFTER_RESTORE = `Everyone signs in again, and phones resend their recent work. Invite codes have changed.
 Members and roles are as they were at the backup: coordinators should check them.`
 
 function print(line: string): void {
@@ -29,7 +29,7 @@ export function addBackupCommands(program: Command): void {
     .description('replace the database and media with a backup, while the server is stopped')
     .action(async (folder: string) => {
       const { createdAt, keptIn } = await restoreBackup(readSettings(process.env), folder)
-      print(`Restored the backup of ${createdAt}.\n${AFTERMATH}`)
+      print(`Restored the backup of ${createdAt}.\n${AFTER_RESTORE}`)
       if (keptIn) print(`The data that it replaced is in ${keptIn}`)
     })
 
@@ -40,6 +40,6 @@ export function addBackupCommands(program: Command): void {
       const { DATA_DIR, DATABASE_URL } = readSettings(process.env)
       const database = await openDatabase({ dataDir: DATA_DIR, databaseUrl: DATABASE_URL })
       await startEpoch(database).finally(() => database.destroy())
-      print(`Started a new epoch in ${DATABASE_URL ? 'the database at DATABASE_URL' : DATA_DIR}.\n${AFTERMATH}`)
+      print(`Started a new epoch in ${DATABASE_URL ? 'the database at DATABASE_URL' : DATA_DIR}.\n${AFTER_RESTORE}`)
     })
 }

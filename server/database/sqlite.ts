@@ -20,7 +20,7 @@ export function sqlitePath(dataDir: string): string {
 }
 
 /** Kysely compiles a statement at every use, which costs more than most of ours take to run. */
-function keepingStatements(file: Sqlite.Database): SqliteDatabase {
+function withStatementCache(file: Sqlite.Database): SqliteDatabase {
   const statements = new Map<string, Sqlite.Statement>()
 
   return {
@@ -72,7 +72,7 @@ export function connectSqlite(dataDir: string): Dialect {
   file.pragma('foreign_keys = ON')
   // 40 MB. At the default of 4 MB every large push would write its pages twice before its reply.
   file.pragma('wal_autocheckpoint = 10000')
-  const config = { database: keepingStatements(file) }
+  const config = { database: withStatementCache(file) }
 
   return Object.assign(new SqliteDialect(config), { createDriver: () => new LockingDriver(config) })
 }

@@ -2,8 +2,8 @@ import { Worker } from 'node:worker_threads'
 
 import { Refusal } from '@pli/domain/api/errors'
 
-import type { Answers, Question } from './roadWorker'
-import type { Atlas, Closable, Guide, RoadSource } from './types'
+import type { Methods, MethodCall } from './roadWorker'
+import type { TileSource, Closable, Router, RoadSource } from './types'
 
 const MAX_WAITING = 500
 
@@ -19,8 +19,8 @@ function startWorker(workerData: RoadSource): Worker {
   return new Worker(script, { eval: true, execArgv: [], workerData })
 }
 
-/** Roads in a thread of their own. It starts with the first question, and again with the next if it has died. */
-export function openRoadThread(source: () => RoadSource): Atlas & Closable & Guide {
+/** Roads in a thread of their own. It starts with the first call, and again with the next if it has died. */
+export function openRoadThread(source: () => RoadSource): TileSource & Closable & Router {
   // The thread answers in the order of asking.
   let running: { waiting: Waiter[]; worker: Worker } | undefined
 
@@ -38,14 +38,14 @@ export function openRoadThread(source: () => RoadSource): Atlas & Closable & Gui
     return { waiting, worker }
   }
 
-  function ask<Q extends Question>(...question: Q): Promise<ReturnType<Answers[Q[0]]>> {
+  function ask<Q extends MethodCall>(...call: Q): Promise<ReturnType<Methods[Q[0]]>> {
     return new Promise((resolve, reject) => {
       running ??= start()
       if (running.waiting.length >= MAX_WAITING) {
         throw new Refusal('unavailable', { message: `The limit is ${MAX_WAITING} map requests at once. Try again.` })
       }
       running.waiting.push({ reject, resolve })
-      running.worker.postMessage(question)
+      running.worker.postMessage(call)
     })
   }
 

@@ -5,11 +5,11 @@ import { isDeployed, type Settings } from '../settings'
 import { openRoadThread } from './openRoadThread'
 import { openTileFile } from './openTileFile'
 import { NO_ROADS, STAND_INS } from './standIns'
-import type { Atlas, Closable, Guide } from './types'
+import type { TileSource, Closable, Router } from './types'
 
-export type Roads = Closable & { of(companyId: string): Promise<{ atlas: Atlas; guide: Guide }> }
+export type Roads = Closable & { of(companyId: string): Promise<{ tiles: TileSource; router: Router }> }
 
-function blame(setting: keyof Settings) {
+function failFor(setting: keyof Settings) {
   return (error: Error): never => {
     throw new Error(`${setting} cannot be used: ${error.message}.`, { cause: error })
   }
@@ -18,7 +18,7 @@ function blame(setting: keyof Settings) {
 /** Reads the operator's files, and fails with the name of one that is bad. */
 export async function openRoads({ database, settings }: Services): Promise<Roads> {
   const { DIRECTIONS, ROADS_COMPANIES, ROADS_FILE, TILES_FILE } = settings
-  const tileFile = TILES_FILE ? await openTileFile(TILES_FILE).catch(blame('TILES_FILE')) : undefined
+  const tileFile = TILES_FILE ? await openTileFile(TILES_FILE).catch(failFor('TILES_FILE')) : undefined
   const roadFile = ROADS_FILE ? openRoadThread(() => ({ file: ROADS_FILE })) : undefined
   const sample = openRoadThread(() => ({ geoJson: JSON.stringify(sampleRoads()) }))
   const close = () => Promise.all([tileFile?.close(), roadFile?.close(), sample.close()])
@@ -28,7 +28,7 @@ export async function openRoads({ database, settings }: Services): Promise<Roads
 
   await roadFile?.tileSet().catch(async (error: Error) => {
     await close()
-    blame('ROADS_FILE')(error)
+    failFor('ROADS_FILE')(error)
   })
 
   /** Anyone can create a company on a deployed server, so by default the files are for its first: the operator's. */
@@ -47,7 +47,7 @@ export async function openRoads({ database, settings }: Services): Promise<Roads
     const isSample = !isDeployed(settings) && companyId === sampleId()
     const roads = (isAllowed && roadFile) || (isSample ? sample : NO_ROADS)
 
-    return { atlas: (isAllowed && tileFile) || roads, guide: DIRECTIONS ? STAND_INS[DIRECTIONS] : roads }
+    return { router: DIRECTIONS ? STAND_INS[DIRECTIONS] : roads, tiles: (isAllowed && tileFile) || roads }
   }
 
   return { close, of }

@@ -7,7 +7,7 @@ import { Compression, PMTiles, SharedPromiseCache, TileType, type Source } from 
 import * as z from 'zod'
 
 import { VECTOR_TILE } from './cutTile'
-import type { Atlas, Closable } from './types'
+import type { TileSource, Closable } from './types'
 
 const MEDIA_TYPES = new Map([
   [TileType.Mvt, VECTOR_TILE],
@@ -48,7 +48,7 @@ function plainText(html: string): string {
 }
 
 /** The operator's PMTiles archive, read a tile at a time. */
-export async function openTileFile(path: string): Promise<Atlas & Closable> {
+export async function openTileFile(path: string): Promise<TileSource & Closable> {
   const file = await open(path)
   const source: Source = {
     async getBytes(offset, length) {

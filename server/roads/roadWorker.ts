@@ -13,8 +13,8 @@ import type { RoadSource, TileAddress } from './types'
 
 // The entry of the thread that holds the roads, so that a long route never holds up a sync.
 
-export type Answers = typeof answers
-export type Question = { [Name in keyof Answers]: [Name, ...Parameters<Answers[Name]>] }[keyof Answers]
+export type Methods = typeof methods
+export type MethodCall = { [Name in keyof Methods]: [Name, ...Parameters<Methods[Name]>] }[keyof Methods]
 
 /** The parsed file is several times the size of the network, and is let go on return. */
 function load(source: RoadSource) {
@@ -24,7 +24,7 @@ function load(source: RoadSource) {
 }
 
 const { about, network } = load(workerData as RoadSource)
-const answers = {
+const methods = {
   reverse: (point: Point) => addressAt(network, point),
   route: (from: Point, to: Point) => findRoute(network, from, to),
   tile: (address: TileAddress) => cutTile(network, address),
@@ -38,6 +38,6 @@ const answers = {
   })
 }
 
-parentPort!.on('message', ([name, ...input]: Question) => {
-  parentPort!.postMessage((answers[name] as (...given: typeof input) => unknown)(...input))
+parentPort!.on('message', ([name, ...input]: MethodCall) => {
+  parentPort!.postMessage((methods[name] as (...given: typeof input) => unknown)(...input))
 })

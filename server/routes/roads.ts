@@ -44,7 +44,7 @@ export async function roadRoutes(app: App, services: Services): Promise<void> {
         summary: 'Get driving directions'
       }
     },
-    async request => (await roadsFor(request)).guide.route(request.query.from, request.query.to)
+    async request => (await roadsFor(request)).router.route(request.query.from, request.query.to)
   )
 
   app.get(
@@ -56,14 +56,14 @@ export async function roadRoutes(app: App, services: Services): Promise<void> {
         summary: 'Name the road nearest to a place'
       }
     },
-    async request => ({ address: await (await roadsFor(request)).guide.reverse(request.query) })
+    async request => ({ address: await (await roadsFor(request)).router.reverse(request.query) })
   )
 
   app.get(
     '/tiles',
     { schema: { response: { 200: tilesSchema }, summary: 'Describe the map tiles' } },
     async request => ({
-      tileSet: await (await roadsFor(request)).atlas.tileSet()
+      tileSet: await (await roadsFor(request)).tiles.tileSet()
     })
   )
 
@@ -79,8 +79,8 @@ export async function roadRoutes(app: App, services: Services): Promise<void> {
       }
     },
     async (request, reply) => {
-      const { atlas } = await roadsFor(request)
-      const [tile, tileSet] = await Promise.all([atlas.tile(request.params), atlas.tileSet()])
+      const { tiles } = await roadsFor(request)
+      const [tile, tileSet] = await Promise.all([tiles.tile(request.params), tiles.tileSet()])
       // A tile that never expires is one that a phone still draws after weeks with no signal.
       if (tileSet && request.query.v === tileSet.version)
         reply.header('cache-control', 'private, max-age=31536000, immutable')

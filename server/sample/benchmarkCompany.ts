@@ -5,7 +5,7 @@ import { buildAssets } from './buildAssets'
 import { inspect } from './inspect'
 import { createScript, type Script } from './script'
 import { latticeTerritory } from './territory'
-import { workOnRepair, type Story } from './workOnRepair'
+import { workOnRepair, type RepairHistory } from './workOnRepair'
 
 /** Each inspection is of a pole, so it has six findings, and one of them opens a repair. */
 export const COMPANY_SIZES = {
@@ -17,8 +17,8 @@ export type CompanySize = keyof typeof COMPANY_SIZES
 
 const POLES_PER_LINE = 250
 const SEASON = 60 * DAY
-const STORY_MIX: readonly Story[] = [
-  ...(['open', 'assigned', 'verified'] as const).flatMap(story => [story, story, story, story]),
+const HISTORY_MIX: readonly RepairHistory[] = [
+  ...(['open', 'assigned', 'verified'] as const).flatMap(history => [history, history, history, history]),
   ...(['started', 'started', 'done', 'done', 'discussed', 'awaitingParts', 'sentBack'] as const)
 ]
 
@@ -31,13 +31,13 @@ export function benchmarkCompany(size: CompanySize, seed = 1, now = Date.now()):
     now,
     seed: seed * 1000 + counts.lines
   })
-  const { hire, random } = script
-  const coordinator = hire('tlc', 'Coordinator')
-  const inspectors = Array.from({ length: counts.inspectors }, () => hire('inspector', 'Inspector'))
+  const { addPerson, random } = script
+  const coordinator = addPerson('tlc', 'Coordinator')
+  const inspectors = Array.from({ length: counts.inspectors }, () => addPerson('inspector', 'Inspector'))
   const workers = Array.from({ length: counts.workers }, (_, index) =>
     index % 2
-      ? hire('contractor', 'Contractor', `Contract crew ${(index % 3) + 1}`)
-      : hire('lineman', 'Lineman', `Crew ${(index % 3) + 1}`)
+      ? addPerson('contractor', 'Contractor', `Contract crew ${(index % 3) + 1}`)
+      : addPerson('lineman', 'Lineman', `Crew ${(index % 3) + 1}`)
   )
   const { lines } = buildAssets(script, latticeTerritory(random, counts.lines, POLES_PER_LINE), coordinator, inspectors)
 
@@ -46,7 +46,7 @@ export function benchmarkCompany(size: CompanySize, seed = 1, now = Date.now()):
     const at = now - SEASON * (1 - index / counts.inspections)
     const severity = random.between(0, 1) < 0.15 ? 'critical' : 'major'
     const repair = inspect(script, inspector, random.pick(poles), at, { item: random.pick(CHECKLISTS.pole), severity })
-    workOnRepair(script, repair!, random.pick(STORY_MIX), coordinator, random.pick(workers))
+    workOnRepair(script, repair!, random.pick(HISTORY_MIX), coordinator, random.pick(workers))
   }
 
   return script

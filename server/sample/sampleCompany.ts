@@ -8,18 +8,18 @@ import type { DefectItem } from './defects'
 import { FINDING_ROUND, inspect, type FoundRepair } from './inspect'
 import { createScript, type Script } from './script'
 import { sampleTerritory } from './territory'
-import { workOnRepair, type Story } from './workOnRepair'
+import { workOnRepair, type RepairHistory } from './workOnRepair'
 
-type Find = [pole: number, item: DefectItem, severity: RepairSeverity, story: Story, worker?: number]
-type Patrol = { daysAgo: number; finds: Find[]; line: number; poles: [first: number, last: number] }
+type Finding = [pole: number, item: DefectItem, severity: RepairSeverity, history: RepairHistory, worker?: number]
+type Patrol = { daysAgo: number; findings: Finding[]; line: number; poles: [first: number, last: number] }
 
 /** Workers count from 0: linemen A, B and C, then contractors A and B. */
 const PATROLS: Patrol[] = [
-  { daysAgo: 340, finds: [[17, 'insulators', 'major', 'verified', 1]], line: 0, poles: [15, 19] },
-  { daysAgo: 170, finds: [[17, 'insulators', 'major', 'verified', 0]], line: 0, poles: [15, 19] },
+  { daysAgo: 340, findings: [[17, 'insulators', 'major', 'verified', 1]], line: 0, poles: [15, 19] },
+  { daysAgo: 170, findings: [[17, 'insulators', 'major', 'verified', 0]], line: 0, poles: [15, 19] },
   {
     daysAgo: 41,
-    finds: [
+    findings: [
       [4, 'grounding', 'major', 'verified', 2],
       [9, 'structure', 'major', 'awaitingParts', 1],
       [15, 'hardware', 'major', 'assigned', 0],
@@ -31,7 +31,7 @@ const PATROLS: Patrol[] = [
   },
   {
     daysAgo: 19,
-    finds: [
+    findings: [
       [6, 'crossarm', 'critical', 'verified', 0],
       [11, 'vegetation', 'major', 'redone', 3],
       [12, 'vegetation', 'major', 'sentBack', 3],
@@ -43,7 +43,7 @@ const PATROLS: Patrol[] = [
   },
   {
     daysAgo: 6,
-    finds: [
+    findings: [
       [8, 'hardware', 'major', 'open'],
       [17, 'insulators', 'major', 'sentBack', 0],
       [23, 'structure', 'major', 'discussed', 0],
@@ -55,7 +55,7 @@ const PATROLS: Patrol[] = [
   },
   {
     daysAgo: 2,
-    finds: [
+    findings: [
       [5, 'crossarm', 'critical', 'done', 0],
       [13, 'structure', 'critical', 'open'],
       [18, 'vegetation', 'major', 'open'],
@@ -66,7 +66,7 @@ const PATROLS: Patrol[] = [
   },
   {
     daysAgo: 0.3,
-    finds: [
+    findings: [
       [3, 'crossarm', 'critical', 'started', 0],
       [7, 'vegetation', 'critical', 'assigned', 3],
       [12, 'insulators', 'critical', 'open']
@@ -113,20 +113,20 @@ function reportMinorHazards(script: Script, { inspector, poles }: BuiltLine): vo
 /** A small utility some way into its patrol season, with a repair in every state. Only its dates vary. */
 export function sampleCompany(now: number): Script {
   const script = createScript({ hasPictures: true, name: SAMPLE_NAME, now, seed: 0 })
-  const { hire, random } = script
-  const coordinator = hire('tlc', 'Coordinator')
-  const inspectors = [hire('inspector', 'Inspector'), hire('inspector', 'Inspector')]
+  const { addPerson, random } = script
+  const coordinator = addPerson('tlc', 'Coordinator')
+  const inspectors = [addPerson('inspector', 'Inspector'), addPerson('inspector', 'Inspector')]
   const workers = [
-    ...['Crew 1', 'Crew 1', 'Crew 2'].map(crew => hire('lineman', 'Lineman', crew)),
-    ...['Tree crew', 'Tree crew'].map(crew => hire('contractor', 'Contractor', crew))
+    ...['Crew 1', 'Crew 1', 'Crew 2'].map(crew => addPerson('lineman', 'Lineman', crew)),
+    ...['Tree crew', 'Tree crew'].map(crew => addPerson('contractor', 'Contractor', crew))
   ]
   const { lines, substations } = buildAssets(script, sampleTerritory(), coordinator, inspectors)
-  const follow = (repair: FoundRepair | undefined, story: Story, worker = 0) =>
-    repair && workOnRepair(script, repair, story, coordinator, workers[worker]!)
+  const follow = (repair: FoundRepair | undefined, history: RepairHistory, worker = 0) =>
+    repair && workOnRepair(script, repair, history, coordinator, workers[worker]!)
 
   for (const {
     daysAgo,
-    finds,
+    findings,
     line,
     poles: [first, last]
   } of PATROLS) {
@@ -135,7 +135,7 @@ export function sampleCompany(now: number): Script {
       const at = now - daysAgo * DAY + (number - first) * MINUTES_PER_POLE * MINUTE
       const blemish =
         random.between(0, 1) < 0.2 ? ({ item: random.pick(CHECKLISTS.pole), severity: 'minor' } as const) : undefined
-      const find = finds.find(([pole]) => pole === number)
+      const find = findings.find(([pole]) => pole === number)
       const repair = inspect(
         script,
         inspector,

@@ -26,7 +26,7 @@ export function createScript({ hasPictures, name, now, seed }: Options) {
   /** A command depends only on earlier rounds, so each round can be saved in a few large batches. */
   const rounds: Step[][] = []
 
-  function hire(role: Role, title: string, crew: string | null = null): Person {
+  function addPerson(role: Role, title: string, crew: string | null = null): Person {
     const letter = String.fromCharCode(65 + people.filter(person => person.role === role).length)
     const person = { crew, id: random.id(), name: `${title} ${letter}`, role }
     people.push(person)
@@ -50,5 +50,5 @@ export function createScript({ hasPictures, name, now, seed }: Options) {
     return [{ id, place: placeOf(asset), takenAt: Math.round(at) }]
   }
 
-  return { companyId: random.id(), hire, issue, name, now, people, photograph, pictures, random, rounds }
+  return { addPerson, companyId: random.id(), issue, name, now, people, photograph, pictures, random, rounds }
 }

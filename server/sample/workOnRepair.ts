@@ -7,7 +7,7 @@ import { FINDING_ROUND, type FoundRepair } from './inspect'
 import type { Person, Script } from './script'
 
 /** The ways in which a repair can have gone so far. */
-const STORIES = {
+const REPAIR_HISTORIES = {
   assigned: ['assign'],
   awaitingOutage: ['assign', 'holdForOutage'],
   awaitingParts: ['assign', 'start', 'holdForParts'],
@@ -21,21 +21,24 @@ const STORIES = {
   verified: ['assign', 'start', 'finish', 'verify']
 } as const
 
-export type Story = keyof typeof STORIES
+export type RepairHistory = keyof typeof REPAIR_HISTORIES
 
-/** Issues a story's commands, spread between the finding and now. */
+/** Issues a history's commands, spread between the finding and now. */
 export function workOnRepair(
   script: Script,
   repair: FoundRepair,
-  story: Story,
+  history: RepairHistory,
   coordinator: Person,
   worker: Person
 ): void {
   const { asset, id: repairId, item } = repair
-  const gap = Math.min(script.random.between(0.8, 3) * DAY, (script.now - repair.at) / (STORIES[story].length + 1))
+  const gap = Math.min(
+    script.random.between(0.8, 3) * DAY,
+    (script.now - repair.at) / (REPAIR_HISTORIES[history].length + 1)
+  )
   const move: Move = { repairId, turnId: null }
 
-  STORIES[story].forEach((action, index) => {
+  REPAIR_HISTORIES[history].forEach((action, index) => {
     const at = repair.at + gap * (index + 1)
     const issue = <T extends CommandType>(actor: Person, type: T, input: InputOf<T>) =>
       script.issue(FINDING_ROUND + 1 + index, actor, at, type, input)
