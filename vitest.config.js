@@ -15,7 +15,7 @@ export default defineConfig({
     // The default leaves one core idle, which is half of a small machine.
     maxWorkers: '100%',
     projects: [
-      { extends: true, test: { include: ['{domain,server,tests/sim}/**/*.test.ts'], name: 'unit' } },
+      { extends: true, test: { include: ['{domain,server,tests/sim,tests/upgrade}/**/*.test.ts'], name: 'unit' } },
       { extends: true, test: { include: ['tests/operation/**/*.test.ts'], name: 'operation' } },
       { extends: true, test: { include: ['tests/package/**/*.test.ts'], name: 'package' } }
     ],

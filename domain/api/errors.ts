@@ -26,6 +26,7 @@ export const ERRORS = {
   too_many_attempts: [429, 'Too many attempts. Try again later.'],
   unauthenticated: [401, 'Sign in again.'],
   unavailable: [503, 'This is unavailable right now.'],
+  unreadable: [400, 'This version of the app cannot read this change. It is kept, with its notes and photos.'],
   unsupported_type: [415, 'This kind of file is not accepted.'],
   wrong_account: [403, 'This data belongs to another account.']
 } as const

@@ -1,3 +1,5 @@
+import { defineLabels } from '../labels'
+
 export const CHECKLISTS = {
   line: ['conductor', 'clearance', 'right_of_way'],
   pole: ['structure', 'crossarm', 'insulators', 'hardware', 'grounding', 'vegetation'],
@@ -9,7 +11,7 @@ export const HAZARD_TYPES = ['vegetation', 'encroachment', 'washout', 'damaged_s
 export type ChecklistItem = (typeof CHECKLISTS)[keyof typeof CHECKLISTS][number]
 export type HazardType = (typeof HAZARD_TYPES)[number]
 
-export const ITEM_LABELS: Record<ChecklistItem | HazardType, string> = {
+export const ITEM_LABELS = defineLabels<ChecklistItem | HazardType>({
   clearance: 'Clearance',
   conductor: 'Conductor',
   crossarm: 'Crossarm',
@@ -26,4 +28,4 @@ export const ITEM_LABELS: Record<ChecklistItem | HazardType, string> = {
   structure: 'Structure',
   vegetation: 'Vegetation',
   washout: 'Washout'
-}
+})

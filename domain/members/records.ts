@@ -19,6 +19,8 @@ export type Member = Synced & {
   /** Coarse: it is written at most every few minutes. */
   lastSyncAt: number | null
   name: string
+  /** Their devices whose app knows less than the server, and about when each last synced. */
+  outdatedDevices?: { at: number; id: string }[] | null
   /** Oldest first. */
   pastRoles: { role: Role; until: number }[]
   phoneE164: string | null
@@ -33,6 +35,7 @@ export const MEMBER_FIELDS = {
   email: 'text',
   lastSyncAt: 'integer',
   name: 'text',
+  outdatedDevices: 'json',
   pastRoles: 'json',
   phoneE164: 'text',
   removedAt: 'integer',

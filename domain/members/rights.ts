@@ -1,12 +1,14 @@
+import { defineLabels } from '../labels'
+
 export const ROLES = ['inspector', 'tlc', 'contractor', 'lineman'] as const
 export type Role = (typeof ROLES)[number]
 
-export const ROLE_LABELS: Record<Role, string> = {
+export const ROLE_LABELS = defineLabels<Role>({
   contractor: 'Contractor',
   inspector: 'Inspector',
   lineman: 'Lineman',
   tlc: 'Coordinator (TLC)'
-}
+})
 
 /** Who may do what, for the screens and the server alike. Every member reads everything in the company. */
 const RIGHTS = {

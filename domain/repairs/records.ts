@@ -1,30 +1,31 @@
 import { ASSET_REF, type AssetRef } from '../assets/records'
 import type { ChecklistItem, HazardType } from '../inspections/checklists'
 import type { RepairSeverity } from '../inspections/ratings'
+import { defineLabels } from '../labels'
 import { SYNCED, type Editable, type FieldsOf, type Synced } from '../sync/fields'
 
 export const REPAIR_STATUSES = ['open', 'assigned', 'in_progress', 'done', 'verified'] as const
 
 export type RepairStatus = (typeof REPAIR_STATUSES)[number]
 
-export const STATUS_LABELS: Record<RepairStatus, string> = {
+export const STATUS_LABELS = defineLabels<RepairStatus>({
   assigned: 'Assigned',
   done: 'Done',
   in_progress: 'In progress',
   open: 'Open',
   verified: 'Verified'
-}
+})
 
 export const HOLD_REASONS = ['outage', 'parts', 'access', 'weather'] as const
 
 export type HoldReason = (typeof HOLD_REASONS)[number]
 
-export const HOLD_LABELS: Record<HoldReason, string> = {
+export const HOLD_LABELS = defineLabels<HoldReason>({
   access: 'Access',
   outage: 'Outage',
   parts: 'Parts',
   weather: 'Weather'
-}
+})
 
 /** A repair repeats what lists, searches and exports need, so that they read no history. */
 export type Repair = Editable &
@@ -95,19 +96,21 @@ export const REPAIR_FIELDS = {
   verifiedBy: 'text'
 } as const satisfies FieldsOf<Repair>
 
-export type RepairEventType =
-  | 'assigned'
-  | 'commented'
-  | 'done'
-  | 'due_changed'
-  | 'held'
-  | 'late_evidence_reviewed'
-  | 'photos_added'
-  | 'reopened'
-  | 'resumed'
-  | 'sent_back'
-  | 'started'
-  | 'verified'
+export const EVENT_LABELS = defineLabels({
+  assigned: 'Assigned',
+  commented: 'Commented',
+  done: 'Done',
+  due_changed: 'Due date changed',
+  held: 'Put on hold',
+  late_evidence_reviewed: 'Late evidence reviewed',
+  photos_added: 'Photos added',
+  reopened: 'Reopened',
+  resumed: 'Resumed',
+  sent_back: 'Sent back',
+  started: 'Started',
+  verified: 'Verified'
+})
+export type RepairEventType = keyof typeof EVENT_LABELS
 
 /** An entry of a repair's append-only timeline. Its first entry, the finding, is the repair itself. */
 export type RepairEvent = Synced & {

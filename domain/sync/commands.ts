@@ -1,63 +1,31 @@
 import type * as z from 'zod'
 
 import { Refusal } from '../api/errors'
-import { createLine, deleteLine, editLine } from '../assets/commands/lines'
-import { addPoles, deletePole, editPoles, movePole } from '../assets/commands/poles'
-import { createSubstation, deleteSubstation, editSubstation } from '../assets/commands/substations'
-import { attachDocument, deleteDocument, renameDocument } from '../attachments/commands/documents'
-import { reportHazard, resolveHazard } from '../inspections/commands/hazards'
-import { submitInspection } from '../inspections/commands/submitInspection'
 import { roleAt } from '../members/membership'
 import { can } from '../members/rights'
-import { assignRepairs } from '../repairs/commands/assignRepairs'
-import { commentOnRepair } from '../repairs/commands/commentOnRepair'
-import { setDueDate, setDueDays } from '../repairs/commands/dueDates'
-import { addRepairPhotos, completeRepair, startRepair } from '../repairs/commands/fieldWork'
-import { holdRepair } from '../repairs/commands/holdRepair'
-import { reviewLateEvidence, sendBackRepair, verifyRepair } from '../repairs/commands/review'
+import * as commandList from './commandList'
+import { latestVersion, versionOfInput } from './inputVersions'
+import type { Envelope } from './protocol'
 import type { Write } from './records'
 import { runRule, type RuleSetup, type CommandDefinition } from './rules'
 
-/** Raise it when an input changes shape, and keep reading the older shape: phones hold commands for weeks. */
-export const COMMAND_VERSION = 1
-
-export const COMMANDS = {
-  addPoles,
-  addRepairPhotos,
-  assignRepairs,
-  attachDocument,
-  commentOnRepair,
-  completeRepair,
-  createLine,
-  createSubstation,
-  deleteDocument,
-  deleteLine,
-  deletePole,
-  deleteSubstation,
-  editLine,
-  editPoles,
-  editSubstation,
-  holdRepair,
-  movePole,
-  renameDocument,
-  reportHazard,
-  resolveHazard,
-  reviewLateEvidence,
-  sendBackRepair,
-  setDueDate,
-  setDueDays,
-  startRepair,
-  submitInspection,
-  verifyRepair
-}
+export const COMMANDS = { ...commandList }
 
 export type CommandType = keyof typeof COMMANDS
 export type InputOf<T extends CommandType> = z.output<(typeof COMMANDS)[T]['schema']>
 
-export function isKnownCommand<T extends { type: string; version: number }>(
-  envelope: T
-): envelope is T & { type: CommandType } {
-  return envelope.version === COMMAND_VERSION && Object.hasOwn(COMMANDS, envelope.type)
+/** The lowest version that expresses this input, so that the oldest server which can apply it does. */
+export function commandVersion(type: CommandType, input: unknown): number {
+  return versionOfInput(COMMANDS[type].schema, input)
+}
+
+/** Whether this release can apply all of a command. Only at version 1 is a field that it does not know ignored. */
+export function isKnownCommand(envelope: Envelope): envelope is Envelope & { type: CommandType } {
+  const { input, type, version } = envelope
+  if (!Object.hasOwn(COMMANDS, type)) return false
+  const { schema } = COMMANDS[type as CommandType]
+
+  return version === 1 || (version > 1 && Math.max(version, versionOfInput(schema, input)) <= latestVersion(schema))
 }
 
 /** The cleaned input, or a `Refusal` that names the first thing wrong with it. */

@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import { ERRORS, type ErrorCode } from '../api/errors'
+import type { ErrorCode } from '../api/errors'
 import { LIMITS } from '../api/limits'
 import { ID_ALPHABET } from '../ids'
 import { listSchema, rootIdSchema, timeSchema } from '../schemas'
@@ -32,11 +32,14 @@ export const syncRequestSchema = ownerSchema.extend({
   /** Null on a device that has never synced. */
   epoch: rootIdSchema.nullable(),
   /** By the device's clock; the server corrects each `madeAt` by the difference from its own. */
-  sentAt: timeSchema
+  sentAt: timeSchema,
+  /** The app's `SHAPE`. The first release sends none. */
+  shape: counterSchema.optional()
 })
 
 export const reasonBodySchema = z.object({
-  code: z.enum(Object.keys(ERRORS) as ErrorCode[]),
+  /** A newer server may send a code that this release lacks. Its message still shows. */
+  code: z.string().regex(/^[a-z][a-z0-9_]*$/) as z.ZodType<ErrorCode>,
   message: z.string(),
   recordId: z.string().optional()
 })
@@ -67,7 +70,9 @@ export const syncReplySchema = z.object({
   epoch: rootIdSchema,
   hasMore: z.boolean(),
   /** One per command. None if the device is from another epoch or ahead of the server: it has older ones to resend. */
-  results: z.array(resultSchema)
+  results: z.array(resultSchema),
+  /** The server's `SHAPE`, for a device that sent its own. */
+  shape: counterSchema.optional()
 })
 
 export const pageRequestSchema = ownerSchema.extend({ ...pageSchema.shape, epoch: rootIdSchema })

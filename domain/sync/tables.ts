@@ -5,37 +5,24 @@ import { COMPANY_FIELDS, MEMBER_FIELDS } from '../members/records'
 import { EVENT_FIELDS, REPAIR_FIELDS } from '../repairs/records'
 import type { Kind, RecordOf } from './records'
 
-/** The fields that sync, for each kind of record. */
+/** The fields that sync. A first sync takes the kinds in this order: the Repair View's, the map's, then history. */
+// oxlint-disable-next-line sort-keys
 export const FIELDS = {
   companies: COMPANY_FIELDS,
-  documents: DOCUMENT_FIELDS,
-  events: EVENT_FIELDS,
-  findings: FINDING_FIELDS,
-  hazards: HAZARD_FIELDS,
-  inspections: INSPECTION_FIELDS,
-  lines: LINE_FIELDS,
   members: MEMBER_FIELDS,
-  photos: PHOTO_FIELDS,
-  poles: POLE_FIELDS,
+  lines: LINE_FIELDS,
+  substations: SUBSTATION_FIELDS,
   repairs: REPAIR_FIELDS,
-  substations: SUBSTATION_FIELDS
+  hazards: HAZARD_FIELDS,
+  documents: DOCUMENT_FIELDS,
+  poles: POLE_FIELDS,
+  photos: PHOTO_FIELDS,
+  inspections: INSPECTION_FIELDS,
+  events: EVENT_FIELDS,
+  findings: FINDING_FIELDS
 } as const satisfies Record<Kind, unknown>
 
-/** In the order of a first sync: what the Repair View needs, then the map, then history. */
-export const KINDS = [
-  'companies',
-  'members',
-  'lines',
-  'substations',
-  'repairs',
-  'hazards',
-  'documents',
-  'poles',
-  'photos',
-  'inspections',
-  'events',
-  'findings'
-] as const satisfies readonly Kind[]
+export const KINDS = Object.keys(FIELDS) as readonly Kind[]
 
 /** Records as they travel and as phones store them. A table names its fields, so that a release can add one. */
 export type Table = { fields: string[]; rows: unknown[][] }

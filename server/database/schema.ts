@@ -21,7 +21,7 @@ type SyncTables = {
   counters: Counters & { companyId: string }
   /** One row. A restore changes its id. */
   epoch: { id: string }
-  migrations: { number: number }
+  migrations: { name: string | null; number: number }
 }
 
 export type Schema = AccountTables & RecordTables & SyncTables

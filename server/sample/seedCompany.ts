@@ -1,6 +1,5 @@
 import { LIMITS } from '@pli/domain/api/limits'
 import { changeMember } from '@pli/domain/members/membership'
-import { COMMAND_VERSION } from '@pli/domain/sync/commands'
 
 import type { Database } from '../database/schema'
 import { executeCommands } from '../sync/executeCommands'
@@ -52,7 +51,7 @@ export function seedCompany(database: Database, script: Script): Promise<void> {
       const results = await executeCommands(
         transaction,
         { companyId, deviceId: userId, now, sentAt: now, userId },
-        batch.map(({ at, id, input, type }) => ({ id, input, madeAt: at, seen: 0, type, version: COMMAND_VERSION }))
+        batch.map(({ at, id, input, type }) => ({ id, input, madeAt: at, seen: 0, type, version: 1 }))
       )
       const failure = results.find(result => result.outcome !== 'applied')
       if (failure) throw new Error(`A generated command was not applied: ${JSON.stringify(failure)}`)

@@ -1,10 +1,17 @@
 import { Refusal } from '@pli/domain/api/errors'
 import type { Owner } from '@pli/domain/sync/protocol'
+import { sql } from 'kysely'
 
 import type { Database } from '../database/schema'
 import type { Caller } from '../http/types'
 
-export type SyncState = { counter: number; epoch: string; lastSyncAt: number | null; purgeHorizon: number }
+export type SyncState = {
+  counter: number
+  epoch: string
+  lastSyncAt: number | null
+  /** JSON text. */
+  outdatedDevices: string | null
+}
 
 /** All that an idle sync needs, in one query. Refuses unless the data that the device holds is the caller's. */
 export async function readSyncState(
@@ -17,7 +24,8 @@ export async function readSyncState(
     .selectFrom('members')
     .innerJoin('counters', 'counters.companyId', 'members.companyId')
     .crossJoin('epoch')
-    .select(['counter', 'epoch.id as epoch', 'lastSyncAt', 'purgeHorizon', 'removedAt'])
+    .select(['counter', 'epoch.id as epoch', 'lastSyncAt', 'removedAt'])
+    .select(sql<string | null>`cast("outdatedDevices" as text)`.as('outdatedDevices'))
     .where('members.companyId', '=', companyId)
     .where('members.id', '=', userId)
     .executeTakeFirst()

@@ -1,9 +1,10 @@
 import type { CopyPage, SyncReply } from '@pli/domain/sync/protocol'
 import type { Kind, RecordOf, Records } from '@pli/domain/sync/records'
+import { SHAPE } from '@pli/domain/sync/shape'
 import { KINDS, type Table } from '@pli/domain/sync/tables'
 import { readJson, type KeyValue } from '@utils/keyValue'
 
-import { openCopy, type Copy, type Manifest } from './recordBuckets'
+import { openRecordBuckets, type RecordBuckets, type Manifest } from './recordBuckets'
 
 /** The ids that changed, by kind; 'all' when any may have. */
 export type Changes = ReadonlyMap<Kind, ReadonlySet<string> | 'all'>
@@ -19,10 +20,10 @@ const PARENT_FIELDS: Partial<Record<Kind, string>> = { events: 'repairId', findi
  * the very first is shown as it arrives.
  */
 export function openConfirmedRecords(store: KeyValue, newId: () => string) {
-  function open(key: string): Copy | undefined {
+  function open(key: string): RecordBuckets | undefined {
     const manifest = readJson<Manifest>(store, key)
 
-    return manifest && openCopy(store, manifest)
+    return manifest && openRecordBuckets(store, manifest)
   }
 
   let current = open('current')
@@ -31,7 +32,7 @@ export function openConfirmedRecords(store: KeyValue, newId: () => string) {
   const shown = () => current ?? incoming
   const save = (key: string, manifest: Manifest) => store.set({ [key]: JSON.stringify(manifest) })
 
-  function removeCopiesBut(kept: Copy | undefined): Promise<void> {
+  function removeCopiesBut(kept: RecordBuckets | undefined): Promise<void> {
     return store.remove(
       store.keys().filter(key => key !== 'current' && key.split('/')[0] !== kept?.manifest.generation)
     )
@@ -43,12 +44,20 @@ export function openConfirmedRecords(store: KeyValue, newId: () => string) {
     await removeCopiesBut(current)
   }
 
-  async function beginCopy({ copy = [], cursor, epoch }: SyncReply): Promise<void> {
+  async function beginCopy({ copy = [], cursor, epoch, shape = 0 }: SyncReply): Promise<void> {
     await abandonCopy()
     const missingPages = copy.filter(page => KINDS.includes(page.kind))
-    const manifest = { buckets: [], cursor, epoch, generation: newId(), missingPages, pageCount: missingPages.length }
+    const manifest = {
+      buckets: [],
+      cursor,
+      epoch,
+      generation: newId(),
+      missingPages,
+      pageCount: missingPages.length,
+      shape: Math.min(shape, SHAPE)
+    }
     await save('incoming', manifest)
-    incoming = openCopy(store, manifest)
+    incoming = openRecordBuckets(store, manifest)
   }
 
   async function addPage(page: CopyPage, table: Table): Promise<void> {
@@ -90,6 +99,8 @@ export function openConfirmedRecords(store: KeyValue, newId: () => string) {
     incoming: (): Readonly<Manifest> | undefined => incoming?.manifest,
     /** False until every record of this kind has arrived once. */
     isLoaded: (kind: Kind): boolean => !!shown()?.manifest.missingPages.every(page => page.kind !== kind),
+    /** Whether app and server both know a kind or field that one of them did not when the copy was taken. */
+    lacksFields: ({ shape = 0 }: SyncReply): boolean => !!current && current.manifest.shape < Math.min(shape, SHAPE),
     needsCopy: (): boolean => !current || current.isDamaged(),
     /** Every record that a command up to this counter value wrote is here. */
     settledCursor: (): number => current?.settledCursor() ?? 0,

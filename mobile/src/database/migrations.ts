@@ -1,14 +1,29 @@
-import type { KeyValue } from '@utils/keyValue'
+import { Refusal } from '@pli/domain/api/errors'
+import { COMMANDS } from '@pli/domain/sync/commands'
+import { readJson, type KeyValue } from '@utils/keyValue'
 
-export type Stores = { local: KeyValue; outbox: KeyValue; records: KeyValue }
+import type { Outbox } from './outbox'
+
+export type Stores = { device: KeyValue; local: KeyValue; outbox: KeyValue; records: KeyValue }
 
 const FORMAT_KEY = 'format'
+
+/** The first release could upload no file from a phone, and kept the device's id where backups reach it. */
+async function toFormat2({ device, outbox }: Stores): Promise<void> {
+  const hasFailed = (key: string) =>
+    key.startsWith('upload/') && !!readJson<{ failures: number }>(outbox, key)?.failures
+  await outbox.remove(outbox.keys().filter(hasFailed))
+  const id = outbox.get('device')
+  if (!id) return
+  await device.set({ id })
+  await outbox.remove(['device'])
+}
 
 /**
  * Entry n takes a workspace's stores from format n to n + 1. The app may die at any point, so each must be safe to
  * run again. The first has nothing to convert.
  */
-const MIGRATIONS: ((stores: Stores) => Promise<void>)[] = [async () => undefined]
+const MIGRATIONS: ((stores: Stores) => Promise<void>)[] = [async () => undefined, toFormat2]
 
 export async function upgradeStores(stores: Stores): Promise<void> {
   const stored = Number(stores.outbox.get(FORMAT_KEY) ?? 0)
@@ -19,4 +34,15 @@ export async function upgradeStores(stores: Stores): Promise<void> {
     await MIGRATIONS[format]!(stores)
     await stores.outbox.set({ [FORMAT_KEY]: String(format + 1) })
   }
+}
+
+/** Parks each unsent command that no migration has made readable. Its input and its files stay. */
+export function parkUnreadable(outbox: Outbox): Promise<void> {
+  const refusal = new Refusal('unreadable').reason
+  const unreadable = outbox
+    .all()
+    .filter(entry => !entry.ack && entry.refusal?.code !== refusal.code)
+    .filter(({ command }) => !COMMANDS[command.type]?.schema.safeParse(command.input).success)
+
+  return outbox.save(unreadable.map(entry => ({ ...entry, refusal })))
 }

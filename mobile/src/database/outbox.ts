@@ -14,6 +14,8 @@ export type OutboxEntry = {
   command: Envelope & { type: CommandType }
   /** The epoch in which it was made. */
   epoch: string | null
+  /** The server is too old for it. It stays queued, and so does what depends on it. */
+  isUnsupported?: boolean
   order: number
   /** Set while it is parked for the user to correct, retry or discard. */
   refusal?: Reason
@@ -22,6 +24,11 @@ export type OutboxEntry = {
 export type Outbox = ReturnType<typeof openOutbox>
 
 const PREFIX = 'command/'
+
+/** A server knows all the commands that share this, or none of them. */
+export function typeAndVersion({ type, version }: Envelope): string {
+  return `${type} ${version}`
+}
 
 export function openOutbox(store: KeyValue, currentEpoch: () => string | null) {
   const stored = store

@@ -2,6 +2,7 @@ import { ID_ALPHABET } from '@pli/domain/ids'
 import type { CopyPage } from '@pli/domain/sync/protocol'
 import type { AnyRecord, Kind, RecordOf } from '@pli/domain/sync/records'
 import { createRecordSet, type RecordSet } from '@pli/domain/sync/recordSet'
+import { SHAPE } from '@pli/domain/sync/shape'
 import { fromTable, KINDS, toTable, type Table, type Tables } from '@pli/domain/sync/tables'
 import { readJson, type KeyValue } from '@utils/keyValue'
 
@@ -16,6 +17,8 @@ export type Manifest = {
   generation: string
   missingPages: CopyPage[]
   pageCount: number
+  /** The lower of the app's and the server's `SHAPE` while it was filled. What a higher one adds may be missing. */
+  shape?: number
 }
 
 type LogEntry = { changes: Tables; cursor: number; hasMore: boolean }
@@ -24,15 +27,15 @@ type Loaded = { buckets: Set<string>; records: RecordSet<AnyRecord> }
 /** Past either, the log is folded into the buckets, since all of it is read at start. */
 const LOG_LIMITS = { entries: 200, records: 2000 }
 
-export type Copy = ReturnType<typeof openCopy>
+export type RecordBuckets = ReturnType<typeof openRecordBuckets>
 
 /**
  * One copy of the company's confirmed records. They lie in buckets by kind and first character of id, each read when
  * first needed. A pull is appended to a log under one key, with its cursor, so it rewrites nothing and cannot tear.
  */
-export function openCopy(store: KeyValue, initial: Manifest) {
+export function openRecordBuckets(store: KeyValue, initial: Manifest) {
   const keyOf = (name: string) => `${initial.generation}/${name}`
-  const manifest = { ...initial }
+  const manifest = { ...initial, shape: Math.min(initial.shape ?? 0, SHAPE) }
   const loaded = new Map<Kind, Loaded>()
   let logged = new Map<Kind, Map<string, AnyRecord>>()
   let logKeys: string[] = []

@@ -1,4 +1,4 @@
-import { COMMAND_VERSION, parseInput, type CommandType, type InputOf } from '@pli/domain/sync/commands'
+import { commandVersion, parseInput, type CommandType, type InputOf } from '@pli/domain/sync/commands'
 import type { Owner } from '@pli/domain/sync/protocol'
 import type { Records } from '@pli/domain/sync/records'
 import type { OpenKeyValue } from '@utils/keyValue'
@@ -8,7 +8,7 @@ import pLimit from 'p-limit'
 import { openConfirmedRecords, type Changes } from './confirmedRecords'
 import { createLiveRecords } from './liveRecords'
 import { openLocalValues } from './localValues'
-import { upgradeStores, type Stores } from './migrations'
+import { parkUnreadable, upgradeStores, type Stores } from './migrations'
 import { openOutbox, type AttachmentRef, type OutboxEntry } from './outbox'
 import { createReplayer } from './replay'
 import { openUploads } from './uploads'
@@ -38,13 +38,15 @@ export function workspaceName({ companyId, serverUrl, userId }: WorkspaceOwner):
 async function openStores(owner: WorkspaceOwner, open: OpenKeyValue): Promise<Stores> {
   // Apart, so that damage to the large and replaceable records cannot reach unsent work.
   const name = workspaceName(owner)
-  const [local, outbox, records] = await Promise.all([
+  const [device, local, outbox, records] = await Promise.all([
+    // A phone that is restored from this one's backup is another device, and fetches its own records.
+    open(`${name}.device`, { isBackedUp: false }),
     open(`${name}.local`),
     open(`${name}.outbox`),
-    open(`${name}.records`)
+    open(`${name}.records`, { isBackedUp: false })
   ])
 
-  return { local, outbox, records }
+  return { device, local, outbox, records }
 }
 
 /** Resolves to whether there was anything to erase. */
@@ -55,15 +57,22 @@ export async function eraseWorkspace(owner: WorkspaceOwner, open: OpenKeyValue):
   return used.length > 0
 }
 
+function versionedInput(type: CommandType, entered: unknown): { input: unknown; version: number } {
+  const input = parseInput(type, entered)
+
+  return { input, version: commandVersion(type, input) }
+}
+
 /** All that this device holds for one user in one company on one server. */
 export async function openWorkspace(owner: WorkspaceOwner, platform: Platform) {
   const stores = await openStores(owner, platform.openKeyValue)
   await upgradeStores(stores)
-  const deviceId = stores.outbox.get('device') ?? platform.newId()
-  if (!stores.outbox.get('device')) await stores.outbox.set({ device: deviceId })
+  const deviceId = stores.device.get('id') ?? platform.newId()
+  if (!stores.device.get('id')) await stores.device.set({ id: deviceId })
 
   const confirmed = openConfirmedRecords(stores.records, () => platform.newId())
   const outbox = openOutbox(stores.outbox, confirmed.epoch)
+  await parkUnreadable(outbox)
   const uploads = openUploads(stores.outbox, outbox, confirmed.epoch)
   const replayer = createReplayer(owner, confirmed, outbox)
   const live = createLiveRecords(confirmed, replayer)
@@ -88,14 +97,7 @@ export async function openWorkspace(owner: WorkspaceOwner, platform: Platform) {
   function issue<T extends CommandType>(type: T, input: InputOf<T>, { id = platform.newId() } = {}): Promise<string> {
     return inTurn(async () => {
       if (outbox.get(id)) return id
-      const command = {
-        id,
-        input: parseInput(type, input),
-        madeAt: platform.now(),
-        seen: confirmed.cursor(),
-        type,
-        version: COMMAND_VERSION
-      }
+      const command = { id, madeAt: platform.now(), seen: confirmed.cursor(), type, ...versionedInput(type, input) }
       const attachments = dryRun(command, live.records)
       const entry = { attachments, command, epoch: confirmed.epoch(), order: outbox.nextOrder() }
       await outbox.save([entry])
@@ -114,7 +116,7 @@ export async function openWorkspace(owner: WorkspaceOwner, platform: Platform) {
       if (!parked?.refusal) return
       const entry = { ...parked }
       if (correctedInput !== undefined) {
-        entry.command = { ...parked.command, input: parseInput(parked.command.type, correctedInput) }
+        entry.command = { ...parked.command, ...versionedInput(parked.command.type, correctedInput) }
         entry.attachments = dryRun(entry.command, replayer.replayAll(id).overlay)
       }
       const dependants = outbox
@@ -158,6 +160,7 @@ export async function openWorkspace(owner: WorkspaceOwner, platform: Platform) {
     entryOf: (recordId: string): OutboxEntry | undefined => outbox.get(live.commandIdOf(recordId) ?? ''),
     events,
     giveUpUpload,
+    heldBy: replayer.heldBy,
     issue,
     local: openLocalValues(stores.local),
     name: workspaceName(owner),

@@ -8,27 +8,28 @@ import { DAY } from '@pli/domain/time'
 const TOO_EARLY: readonly ErrorCode[] = ['missing_record', 'illegal_move']
 const WAIT_FOR_OTHERS = 30 * DAY
 
-function withResult(entry: OutboxEntry, result: CommandResult, epoch: string, now: number): OutboxEntry | undefined {
+function withResult(sent: OutboxEntry, result: CommandResult, epoch: string, now: number): OutboxEntry {
+  const isUnsupported = result.outcome === 'unsupported'
+  const entry = isUnsupported === !!sent.isUnsupported ? sent : { ...sent, isUnsupported }
   if (result.outcome === 'applied') return { ...entry, ack: { at: now, counter: result.counter, epoch } }
-  // A command that the server does not know stays queued until the server is upgraded.
-  if (result.outcome !== 'refused') return undefined
+  if (result.outcome !== 'refused') return entry
   const predatesRestore = entry.epoch !== epoch && now - (entry.ack?.at ?? entry.command.madeAt) < WAIT_FOR_OTHERS
 
-  return predatesRestore && TOO_EARLY.includes(result.reason.code) ? undefined : { ...entry, refusal: result.reason }
+  return predatesRestore && TOO_EARLY.includes(result.reason.code) ? entry : { ...entry, refusal: result.reason }
 }
 
 /** Stores the server's word on each command. Returns the ids of those that stay queued. */
 export async function applyResults(workspace: Workspace, { epoch, results }: SyncReply): Promise<string[]> {
   const now = workspace.now()
-  const settled: OutboxEntry[] = []
+  const changed: OutboxEntry[] = []
   const stillQueued: string[] = []
   for (const result of results) {
     const entry = workspace.outbox.get(result.id)
-    const changed = entry && withResult(entry, result, epoch, now)
-    if (changed) settled.push(changed)
-    else stillQueued.push(result.id)
+    const answered = entry && withResult(entry, result, epoch, now)
+    if (answered && answered !== entry) changed.push(answered)
+    if (result.outcome !== 'applied' && !answered?.refusal) stillQueued.push(result.id)
   }
-  await workspace.outbox.save(settled)
+  await workspace.outbox.save(changed)
 
   return stillQueued
 }

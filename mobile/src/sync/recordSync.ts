@@ -1,8 +1,10 @@
 import type { Transport } from '@api/transport'
 import type { Changes } from '@database/confirmedRecords'
+import { typeAndVersion, type OutboxEntry } from '@database/outbox'
 import type { Workspace } from '@database/workspace'
 import { LIMITS } from '@pli/domain/api/limits'
 import type { Envelope, SyncReply } from '@pli/domain/sync/protocol'
+import { SHAPE } from '@pli/domain/sync/shape'
 
 import { applyResults, withdrawAcknowledgements } from './applyResults'
 import { fetchCopy } from './fetchCopy'
@@ -10,38 +12,54 @@ import { fetchCopy } from './fetchCopy'
 /** Characters of commands in a request. It starts small after a failure, so that one bar of signal gets some through. */
 const BATCH = { growth: 4, largest: 800_000, smallest: 12_500 }
 
-/** Gives a function that sends all that waits and takes in all that is new. Calls must not overlap. */
+/** Gives a function that sends all that waits and stores all that is new. Calls must not overlap. */
 export function createRecordSync(workspace: Workspace, transport: Transport): () => Promise<void> {
   const { confirmed, deviceId, outbox, owner } = workspace
+  const applied = new Set<string>()
   let budget = BATCH.largest
 
-  function nextBatch(passedOver: ReadonlySet<string>): Envelope[] {
+  /** What has not been tried in this sync, short of what has to wait for a newer server. */
+  function sendable(passedOver: ReadonlySet<string>): OutboxEntry[] {
+    const waiting = outbox.waiting()
+    const held = workspace.heldBy(waiting.filter(entry => entry.isUnsupported && passedOver.has(entry.command.id)))
+
+    return waiting.filter(({ command }) => !passedOver.has(command.id) && !held.has(command.id))
+  }
+
+  function nextBatch(entries: readonly OutboxEntry[]): Envelope[] {
     const batch: Envelope[] = []
     let size = 0
-    for (const { command, epoch } of outbox.waiting()) {
-      if (passedOver.has(command.id)) continue
+    for (const { command, epoch, isUnsupported } of entries) {
       size += JSON.stringify(command).length
       if (batch.length === LIMITS.commandsPerSync || (batch.length > 0 && size > budget)) break
       // A counter value from before a restore says nothing about what its author saw of today's records.
       batch.push(epoch === confirmed.epoch() ? command : { ...command, seen: 0 })
+      // A server goes on past a command that it does not know, so nothing follows one that it may not.
+      if (isUnsupported || (command.version > 1 && !applied.has(typeAndVersion(command)))) break
     }
 
     return batch
   }
 
-  async function exchange(commands: Envelope[]): Promise<SyncReply> {
+  async function exchange(commands: Envelope[], wantsCopy: boolean): Promise<SyncReply> {
     const granted = budget
     budget = BATCH.smallest
     const reply = await transport.sync({
       commands,
       companyId: owner.companyId,
-      cursor: confirmed.needsCopy() ? null : confirmed.cursor(),
+      cursor: wantsCopy || confirmed.needsCopy() ? null : confirmed.cursor(),
       deviceId,
       epoch: confirmed.epoch(),
       sentAt: workspace.now(),
+      shape: SHAPE,
       userId: owner.userId
     })
     budget = Math.min(granted * BATCH.growth, BATCH.largest)
+    // A restored server may be of an earlier release.
+    if (reply.copy) applied.clear()
+    reply.results.forEach(
+      ({ outcome }, index) => outcome === 'applied' && applied.add(typeAndVersion(commands[index]!))
+    )
 
     return reply
   }
@@ -68,12 +86,16 @@ export function createRecordSync(workspace: Workspace, transport: Transport): ()
   return async function syncRecords() {
     const passedOver = new Set<string>()
     let hasMore = true
+    let lacksFields = false
     // The outbox is read anew each round, so work that is saved meanwhile goes with this sync.
-    while (hasMore || outbox.waiting().some(entry => !passedOver.has(entry.command.id))) {
+    while (hasMore || lacksFields || sendable(passedOver).length > 0) {
       if (confirmed.incoming()) await fetchCopy(workspace, transport)
-      const reply = await exchange(nextBatch(passedOver))
+      const batch = nextBatch(sendable(passedOver))
+      // The copy in use still serves, so the user's work goes before the copy that an upgrade calls for.
+      const reply = await exchange(batch, lacksFields && batch.length === 0)
       for (const id of await storeReply(reply)) passedOver.add(id)
       hasMore = reply.hasMore || !!reply.copy
+      lacksFields = !reply.copy && confirmed.lacksFields(reply)
     }
   }
 }

@@ -9,7 +9,7 @@ export type KeyValue = {
   set(entries: Readonly<Record<string, string>>): Promise<void>
 }
 
-export type OpenKeyValue = (name: string) => Promise<KeyValue>
+export type OpenKeyValue = (name: string, options?: { isBackedUp: boolean }) => Promise<KeyValue>
 
 /** Undefined when the key is absent or its value is damaged. */
 export function readJson<T>(store: KeyValue, key: string): T | undefined {

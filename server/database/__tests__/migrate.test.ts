@@ -1,4 +1,4 @@
-import { mkdtemp, rm } from 'node:fs/promises'
+import { mkdtemp, readdir, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 
@@ -8,6 +8,7 @@ import { afterEach, beforeEach, expect, test } from 'vitest'
 
 import { storedColumns } from '../columns'
 import { dialectOf } from '../dialects'
+import * as migrations from '../migrations'
 import { openDatabase } from '../openDatabase'
 import { readRecords } from '../readRecords'
 import { upsertRows } from '../upsertRows'
@@ -53,6 +54,25 @@ test.each([
   await sqlite.destroy()
 
   expect(rows[0].detail).toContain(`USING INDEX ${table}_${column}`)
+})
+
+test('each file of a migration is listed under its own name', async () => {
+  const files = (await readdir(join(import.meta.dirname, '../migrations'))).filter(file => /^\d/.test(file))
+
+  expect(
+    Object.keys(migrations)
+      .map(name => `${name}.ts`)
+      .sort()
+  ).toEqual(files.sort())
+})
+
+test('a migration is known by its name, and runs wherever that is missing', async () => {
+  await database.schema.alterTable('members').dropColumn('outdatedDevices').execute()
+  await database.deleteFrom('migrations').where('name', '=', '003_outdated_devices').execute()
+  await database.destroy()
+  database = await openDatabase(settings)
+
+  expect(await readRecords(database, 'c', 'members', 'id', ['a'])).toEqual([])
 })
 
 test('opening again changes nothing', async () => {

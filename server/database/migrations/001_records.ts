@@ -1,11 +1,8 @@
 import { sql, type Kysely } from 'kysely'
 
 import type { ColumnTypes } from '../columnTypes'
-import { dialectOf } from '../dialects'
 import { newId } from '../newId'
-
-/** Column names by type, and the columns that rules look records up by. */
-type RecordTable = Partial<Record<keyof ColumnTypes | 'lookups', string[]>>
+import { companyTable, createRecordTables, type RecordTable } from './tables'
 
 const ASSET_IDS = ['assetId', 'lineId']
 const ASSET_PLACE = ['assetLat', 'assetLon']
@@ -86,34 +83,9 @@ const RECORD_TABLES: Record<string, RecordTable> = {
 
 export async function createRecords(database: Kysely<unknown>, types: ColumnTypes): Promise<void> {
   const { schema } = database
-  const companyTable = (name: string) =>
-    schema
-      .createTable(name)
-      .addColumn('companyId', types.id, column => column.notNull())
-      .addColumn('id', types.id, column => column.notNull())
-      .addPrimaryKeyConstraint(`${name}_key`, ['companyId', 'id'])
-      .modifyEnd(dialectOf(database).clustered)
+  await createRecordTables(database, types, RECORD_TABLES)
 
-  for (const [name, { lookups = [], ...columns }] of Object.entries(RECORD_TABLES)) {
-    let table = companyTable(name).addColumn('version', types.integer, column => column.notNull())
-    for (const [type, names] of Object.entries(columns)) {
-      for (const column of names) table = table.addColumn(column, types[type as keyof ColumnTypes])
-    }
-    await table.addColumn('stamps', types.json).execute()
-    for (const column of ['version', ...lookups]) {
-      await schema.createIndex(`${name}_${column}`).on(name).columns(['companyId', column]).execute()
-    }
-    if (columns.integer?.includes('deletedAt')) {
-      await schema
-        .createIndex(`${name}_deleted`)
-        .on(name)
-        .column('deletedAt')
-        .where('deletedAt', 'is not', null)
-        .execute()
-    }
-  }
-
-  await companyTable('appliedCommands')
+  await companyTable(database, types, 'appliedCommands')
     .addColumn('counter', types.integer, column => column.notNull())
     .addColumn('userId', types.id, column => column.notNull())
     .execute()

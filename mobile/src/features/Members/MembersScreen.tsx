@@ -62,6 +62,7 @@ export function MembersScreen() {
             onPress={() => router.push(`/team/${item.id}`)}
             subtitle={`${describeRole(item)} · ${describeLastSync(item, now)}`}
             title={item.id === me.id ? `${item.name} (you)` : item.name}
+            value={item.outdatedDevices?.length ? 'App needs updating' : undefined}
           />
         )}
       />

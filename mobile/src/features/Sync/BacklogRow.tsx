@@ -1,4 +1,5 @@
 import { ListRow } from '@components/ListRow'
+import { Notice } from '@components/Notice'
 import { useNow } from '@hooks/useNow'
 import { RefusedChange } from '@modules/workspace/RefusedChange'
 import { useSyncStatus } from '@modules/workspace/syncStatus'
@@ -9,9 +10,11 @@ import { View } from 'react-native'
 import { FailedFile } from './FailedFile'
 import type { BacklogItem } from './useBacklog'
 
+const HELD = 'It is kept here, and goes by itself once whoever runs the server has upgraded it.'
+
 type BacklogRowProps = { item: BacklogItem }
 
-export function BacklogRow({ item: { entry, file, title } }: BacklogRowProps) {
+export function BacklogRow({ item: { entry, file, isHeld, title } }: BacklogRowProps) {
   const now = useNow()
   const progress = useSyncStatus(({ transfer }) => (file && transfer?.id === file.id ? transfer.fraction : null))
   const refusal = file ? undefined : entry.refusal
@@ -29,7 +32,8 @@ export function BacklogRow({ item: { entry, file, title } }: BacklogRowProps) {
         title={title}
         value={progress === null ? state : `${Math.round(progress * 100)}%`}
       />
-      {refusal && <RefusedChange commandId={entry.command.id} message={refusal.message} onCorrect={correct} />}
+      {refusal && <RefusedChange commandId={entry.command.id} onCorrect={correct} reason={refusal} />}
+      {isHeld && <Notice icon="warning" kind="warning" message={HELD} />}
       {file?.hasFailed && <FailedFile file={file} />}
     </View>
   )

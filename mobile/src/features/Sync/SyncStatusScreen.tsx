@@ -6,6 +6,7 @@ import { Screen } from '@components/Screen'
 import { useNow } from '@hooks/useNow'
 import { useSyncStatus } from '@modules/workspace/syncStatus'
 import { useSyncSummary } from '@modules/workspace/useSyncSummary'
+import { useMe, useWorkspace } from '@modules/workspace/useWorkspace'
 import { formatMoment } from '@utils/formatTime'
 
 import { BacklogRow } from './BacklogRow'
@@ -16,10 +17,23 @@ export function SyncStatusScreen() {
   const { icon, kind, message } = useSyncSummary()
   const backlog = useBacklog()
   const now = useNow()
+  const { deviceId } = useWorkspace()
+  const isOutdated = useMe().outdatedDevices?.some(device => device.id === deviceId)
 
   return (
     <Screen
-      banner={<Notice icon={icon} kind={kind} message={failure ? `${message} ${failure}` : message} />}
+      banner={
+        <>
+          <Notice icon={icon} kind={kind} message={failure ? `${message} ${failure}` : message} />
+          {isOutdated && (
+            <Notice
+              icon="warning"
+              kind="warning"
+              message="Update this app. It cannot show all that the server holds."
+            />
+          )}
+        </>
+      }
       footer={<Button icon="refresh" isBusy={isSyncing} isWide label="Sync now" onPress={syncNow} />}
       isScrollable={false}
       subtitle={lastSyncAt ? `Last synced ${formatMoment(lastSyncAt, now)}` : 'Not synced yet'}

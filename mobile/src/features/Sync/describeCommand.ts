@@ -70,5 +70,9 @@ const WORDING: Wording = {
 
 /** What the user did, in their words. */
 export function describeCommand({ input, type }: OutboxEntry['command'], records: Records): string {
-  return (WORDING[type] as (input: unknown, records: Records) => string)(input, records)
+  try {
+    return (WORDING[type] as (input: unknown, records: Records) => string)(input, records)
+  } catch {
+    return 'A change from another version of the app'
+  }
 }

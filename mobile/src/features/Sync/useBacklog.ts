@@ -6,21 +6,23 @@ import { useEffect, useState } from 'react'
 
 import { describeCommand } from './describeCommand'
 
-export type BacklogItem = { entry: OutboxEntry; file?: UnsentFile; key: string; title: string }
+export type BacklogItem = { entry: OutboxEntry; file?: UnsentFile; isHeld?: boolean; key: string; title: string }
 
 /** What needs the user comes first. */
-function listBacklog({ outbox, records, uploads }: Workspace): BacklogItem[] {
+function listBacklog({ heldBy, outbox, records, uploads }: Workspace): BacklogItem[] {
   const change = (entry: OutboxEntry) => ({
     entry,
     key: entry.command.id,
     title: describeCommand(entry.command, records)
   })
   const files = uploads.unsent().map(file => ({ ...change(file.entry), file, key: `file/${file.id}` }))
+  const waiting = outbox.waiting()
+  const held = heldBy(waiting.filter(entry => entry.isUnsupported))
 
   return [
     ...outbox.parked().map(change),
     ...files.filter(item => item.file.hasFailed),
-    ...outbox.waiting().map(change),
+    ...waiting.map(entry => ({ ...change(entry), isHeld: held.has(entry.command.id) })),
     ...files.filter(item => !item.file.hasFailed)
   ]
 }

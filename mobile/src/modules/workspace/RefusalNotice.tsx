@@ -12,5 +12,5 @@ export function RefusalNotice({ onCorrect, recordId }: RefusalNoticeProps) {
   const { entry } = useDelivery(recordId)
   if (!entry?.refusal) return null
 
-  return <RefusedChange commandId={entry.command.id} message={entry.refusal.message} onCorrect={onCorrect} />
+  return <RefusedChange commandId={entry.command.id} onCorrect={onCorrect} reason={entry.refusal} />
 }

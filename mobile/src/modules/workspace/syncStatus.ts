@@ -9,6 +9,7 @@ export const useSyncStatus = create<SyncStatus>(() => ({
   failedFiles: 0,
   failure: null,
   isOffline: false,
+  isServerTooOld: false,
   isSyncing: false,
   lastSyncAt: null,
   refusedChanges: 0,

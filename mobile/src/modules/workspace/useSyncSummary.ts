@@ -29,6 +29,9 @@ function summarise(status: SyncStatus): SyncSummary {
 
     return { icon: 'cloudOff', isNotable: true, kind: 'warning', message }
   }
+  if (status.isServerTooOld) {
+    return { icon: 'warning', isNotable: true, kind: 'warning', message: `The server needs upgrading.${saved}` }
+  }
   if (status.copyProgress !== null) {
     const message = `Getting your company’s data: ${Math.round(status.copyProgress * 100)}%`
 

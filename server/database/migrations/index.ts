@@ -1,0 +1,4 @@
+// One line for each migration, under its file's name. Git keeps both sides' lines in a merge: see .gitattributes.
+export { createRecords as '001_records' } from './001_records'
+export { createAccounts as '002_accounts' } from './002_accounts'
+export { addOutdatedDevices as '003_outdated_devices' } from './003_outdated_devices'

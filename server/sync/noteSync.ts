@@ -1,0 +1,43 @@
+import type { Member } from '@pli/domain/members/records'
+import type { SyncRequest } from '@pli/domain/sync/protocol'
+import { SHAPE } from '@pli/domain/sync/shape'
+import { DAY, MINUTE } from '@pli/domain/time'
+
+import { isDiskFull } from '../database/isDiskFull'
+import type { Store } from '../services'
+import type { SyncState } from './readSyncState'
+import { runServerRule } from './runServerRule'
+
+/** Each note is a write that every device then pulls. */
+const NOTE_EVERY = 5 * MINUTE
+/** An outdated device that has been silent this long is taken to be out of use. */
+const FORGET_AFTER = 30 * DAY
+const MOST_OUTDATED = 5
+
+function isOutdated({ shape = 0 }: SyncRequest): boolean {
+  return shape < SHAPE
+}
+
+export function isNoteDue({ lastSyncAt, outdatedDevices }: SyncState, request: SyncRequest, now: number): boolean {
+  if (lastSyncAt === null || Math.abs(now - lastSyncAt) >= NOTE_EVERY) return true
+  const listed: NonNullable<Member['outdatedDevices']> = JSON.parse(outdatedDevices ?? 'null') ?? []
+  const isListed = listed.some(device => device.id === request.deviceId)
+
+  return isOutdated(request) ? !isListed && listed.length < MOST_OUTDATED : isListed
+}
+
+/** Writes on the member's record when they last synced, and whether this device's app needs updating. */
+export async function noteSync({ database, now }: Store, request: SyncRequest): Promise<void> {
+  const { companyId, deviceId, userId } = request
+  try {
+    await runServerRule(database, { actor: userId, companyId, now: now() }, context => {
+      const { actor, at } = context
+      const others = (actor.outdatedDevices ?? []).filter(each => each.id !== deviceId && at - each.at < FORGET_AFTER)
+      const outdated = isOutdated(request) ? [...others, { at, id: deviceId }] : others
+      context.put('members', { ...actor, lastSyncAt: at, outdatedDevices: outdated.slice(-MOST_OUTDATED) })
+    })
+  } catch (error) {
+    // Devices can still read from a server that cannot write.
+    if (!isDiskFull(error)) throw error
+  }
+}
