@@ -1,15 +1,15 @@
 import type { ExifTags } from './readExif'
 // Not loaded on demand: the first photo may be taken with no signal.
 import { parse } from 'exifr/dist/lite.esm.js'
-import type { ImagePickerAsset } from 'expo-image-picker'
 
 import { fitPhoto, PHOTO_QUALITY, type TemporaryJpeg } from './photoFormat'
+import type { PickedPhoto } from './photoPicker'
 
 /** A browser may answer a request for the camera with any file from the disk. */
 export const HAS_OWN_CAMERA: boolean = false
 
 /** The tags in the form that the phone's picker gives them. */
-export async function tagsOf(asset: ImagePickerAsset): Promise<ExifTags> {
+export async function tagsOf(asset: PickedPhoto): Promise<ExifTags> {
   // exifr throws on formats that hold no tags.
   const tags: ExifTags | undefined = await parse(asset.file!, { reviveValues: false }).catch(() => undefined)
   const clock = Array.isArray(tags?.GPSTimeStamp) ? tags.GPSTimeStamp : []
@@ -28,7 +28,7 @@ async function decodeHeic(blob: Blob): Promise<ImageBitmap> {
 }
 
 /** Decoding turns the photo upright. */
-export async function toJpeg(asset: ImagePickerAsset): Promise<TemporaryJpeg> {
+export async function toJpeg(asset: PickedPhoto): Promise<TemporaryJpeg> {
   URL.revokeObjectURL(asset.uri)
   const upright = await createImageBitmap(asset.file!).catch(() => decodeHeic(asset.file!))
   const { height, width } = fitPhoto(upright)

@@ -1,6 +1,4 @@
-import type { LocalValues } from '@database/localValues'
 import { useAction } from '@hooks/useAction'
-import { positionForEvidence } from '@modules/location/position'
 import { useReceiver } from '@modules/location/usePosition'
 import { useLocalValue } from '@modules/workspace/useLocalValue'
 import { useWorkspace } from '@modules/workspace/useWorkspace'
@@ -11,10 +9,8 @@ import { messageOf } from '@utils/messageOf'
 import { useLocalSearchParams, useSegments } from 'expo-router'
 import { useEffect, useRef, useState } from 'react'
 
-import { keepPhotos, recoveredKey, TARGET_KEY, type CaptureTarget } from './capturedPhotos'
-import { HAS_OWN_CAMERA } from './photoFile'
-import { mayUse, pickPhotos, type PhotoSource } from './photoPicker'
-import type { PhotoOrigin } from './readExif'
+import { capturePhotos, recoveredKey } from './capturedPhotos'
+import { mayUseCamera, type PhotoSource } from './photoPicker'
 
 export type CaptureProblem = { isForSettings?: boolean; message: string }
 
@@ -30,32 +26,6 @@ type CaptureOptions = {
 const NONE: PhotoInput[] = []
 const FULL = `The limit is ${LIMITS.photosPerFinding} photos.`
 const CAMERA_DENIED = { isForSettings: true, message: 'The camera is not allowed, so photos come from your library.' }
-const ALL_DENIED = {
-  isForSettings: true,
-  message: 'To add a photo, open Settings and allow this app to use the Camera or Photos. What you entered is kept.'
-}
-
-function hereAndNow(): PhotoOrigin {
-  const fix = positionForEvidence()
-
-  return { place: fix && { lat: fix.lat, lon: fix.lon }, takenAt: Date.now() }
-}
-
-async function allowedSource(wanted: PhotoSource): Promise<PhotoSource | undefined> {
-  if (await mayUse(wanted)) return wanted
-
-  return wanted === 'camera' && (await mayUse('library')) ? 'library' : undefined
-}
-
-async function pickFor(local: LocalValues, target: CaptureTarget) {
-  // Only a phone is killed behind its picker, and a full disk must not stop the attempt.
-  if (HAS_OWN_CAMERA) await local.set(TARGET_KEY, target).catch(() => undefined)
-
-  return pickPhotos(target.source, target.room).catch(async (error: unknown) => {
-    await local.set(TARGET_KEY, undefined)
-    throw error
-  })
-}
 
 /** Adds photos to a form: camera first, the library if that is denied, and what was taken before a kill. */
 export function usePhotoCapture({ held, onAdd, slot }: CaptureOptions) {
@@ -80,26 +50,22 @@ export function usePhotoCapture({ held, onAdd, slot }: CaptureOptions) {
     const isNew = ({ id }: PhotoInput) =>
       !latest.current.held.some(photo => photo.id === id) && !records.get('photos', id)
     const added = photos.filter(isNew)
-    const handOver = async () =>
-      Promise.all([added.length > 0 && latest.current.onAdd(added), local.set(recoveredKey(slot), undefined)])
+    async function handOver(): Promise<void> {
+      if (added.length > 0) await latest.current.onAdd(added)
+      await local.set(recoveredKey(slot), undefined)
+    }
     handOver().catch(error => setProblem({ message: messageOf(error) }))
   }, [local, records, recovered, slot])
 
   const { error, isBusy, run } = useAction(
     async (wanted: PhotoSource) => {
       if (room <= 0) return setProblem({ message: FULL })
-      const source = await allowedSource(wanted)
-      setProblem(source === wanted ? null : source ? CAMERA_DENIED : ALL_DENIED)
-      if (!source) return
-      const target = { here: hereAndNow(), room, route, slot, source }
-      const picked = await pickFor(local, target)
-      const capture = { ...target, here: hereAndNow(), waiting: picked }
-      // A browser's picked files do not outlive the page.
-      const { failures, photos } = await keepPhotos(workspace, capture, HAS_OWN_CAMERA)
-      if (photos.length > 0) await latest.current.onAdd(photos)
-      await local.set(TARGET_KEY, undefined)
+      const source = wanted === 'camera' && (await mayUseCamera()) ? 'camera' : 'library'
+      setProblem(source === wanted ? null : CAMERA_DENIED)
+      const add = (photos: PhotoInput[]) => latest.current.onAdd(photos)
+      const { failures, leftOut } = await capturePhotos(workspace, { room, route, slot, source }, add)
       const messages = [...new Set(failures.map(messageOf))]
-      if (picked.length > room) messages.push(`${FULL} Left out: ${formatCount(picked.length - room, 'photo')}.`)
+      if (leftOut > 0) messages.push(`${FULL} Left out: ${formatCount(leftOut, 'photo')}.`)
       if (messages.length > 0) setProblem({ message: messages.join(' ') })
     },
     { isInline: true }
