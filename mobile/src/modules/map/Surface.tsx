@@ -11,10 +11,11 @@ import {
 } from '@maplibre/maplibre-react-native'
 import { currentConnection } from '@modules/session/request'
 import { toLonLat, toPoint } from '@pli/domain/api/roads'
+import { useAssets } from 'expo-asset'
 import { memo, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { ABOVE_TILES, baseStyle, TILE_SOURCE, tileLayers } from './baseStyle'
+import { ABOVE_TILES, baseStyle, LABEL_FONT_FILE, TILE_SOURCE, tileLayers } from './baseStyle'
 import type { BaseTiles, Drawing, SurfaceProps } from './types'
 import { MAX_ZOOM, MIN_ZOOM } from './viewport'
 
@@ -52,7 +53,10 @@ function NativeTiles({ tileSet, url }: BaseTiles) {
 
 export function Surface({ drawings, isInPage, onMoved, onPress, target, tiles }: SurfaceProps) {
   const camera = useRef<CameraRef>(null)
-  const [mapStyle] = useState(() => JSON.stringify(baseStyle()))
+  // In an Android release the font is a resource, with no file address until it has been copied out.
+  const [fonts, fontError] = useAssets(LABEL_FONT_FILE)
+  const fontUrl = fonts?.[0]?.localUri ?? undefined
+  const mapStyle = useMemo(() => (fontUrl || fontError) && JSON.stringify(baseStyle(fontUrl)), [fontError, fontUrl])
   const [firstTarget] = useState(target)
   const [isLoaded, setIsLoaded] = useState(false)
 
@@ -60,6 +64,8 @@ export function Surface({ drawings, isInPage, onMoved, onPress, target, tiles }:
     if (!isLoaded || target === firstTarget) return
     camera.current?.easeTo({ center: toLonLat(target.centre), duration: target.durationMs, zoom: target.zoom })
   }, [firstTarget, isLoaded, target])
+
+  if (!mapStyle) return null
 
   return (
     <NativeMap

@@ -11,6 +11,7 @@ import { MAP_COLORS } from './mapColors'
 import type { Expression } from './types'
 
 export const LABEL_FONT = 'Labels'
+export const LABEL_FONT_FILE: number = require('@assets/fonts/PublicSans-Bold.ttf')
 export const TILE_SOURCE = 'tiles'
 /** An empty layer. Tiles go in below it whenever they arrive, and all else above. */
 export const ABOVE_TILES = 'above-tiles'
@@ -37,13 +38,11 @@ function countryOutlines() {
 }
 
 /** What needs no server. The outline is coarse, so it fades before it could put a tower on the coast out at sea. */
-export function baseStyle(): StyleSpecification {
+export function baseStyle(fontUrl = Asset.fromModule(LABEL_FONT_FILE).uri): StyleSpecification {
   const { land, outline, water } = MAP_COLORS
-  // The app has loaded this font before any screen shows, so on a phone it is a local file.
-  const font = Asset.fromModule(require('@assets/fonts/PublicSans-Bold.ttf'))
 
   return {
-    'font-faces': { [LABEL_FONT]: [{ url: font.localUri ?? font.uri }] },
+    'font-faces': { [LABEL_FONT]: [{ url: fontUrl }] },
     layers: [
       {
         id: 'ground',

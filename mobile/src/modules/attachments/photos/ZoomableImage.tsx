@@ -2,12 +2,17 @@ import { Tile } from '@components/Tile'
 import { space } from '@constants/theme'
 import { Image } from 'expo-image'
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 
 const MOST_ZOOM = 8
 const ZOOM_STEP = 2
+/**
+ * Android crashes on drawing a bitmap of over 100 MB, so there an image is scaled down. Given a size in the source,
+ * expo-image scales to that and not to the view, which would blur at the first zoom. This square takes 64 MB.
+ */
+const SIZE_LIMIT = Platform.OS === 'android' ? { height: 4096, width: 4096 } : undefined
 
 type ZoomableImageProps = { label: string; uri: string }
 
@@ -55,10 +60,10 @@ export function ZoomableImage({ label, uri }: ZoomableImageProps) {
           <Animated.View style={[styles.fill, styles.untouchable, zoomed]}>
             <Image
               accessibilityLabel={label}
-              allowDownscaling={false}
+              allowDownscaling={!!SIZE_LIMIT}
               cachePolicy="none"
               contentFit="contain"
-              source={{ uri }}
+              source={{ ...SIZE_LIMIT, uri }}
               style={styles.fill}
             />
           </Animated.View>
