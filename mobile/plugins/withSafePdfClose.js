@@ -16,7 +16,9 @@ module.exports = function withSafePdfClose(config) {
   return withDangerousMod(config, [
     'android',
     mod => {
-      const library = path.dirname(require.resolve('react-native-pdf/package.json', { paths: [mod.modRequest.projectRoot] }))
+      const library = path.dirname(
+        require.resolve('react-native-pdf/package.json', { paths: [mod.modRequest.projectRoot] })
+      )
       const sources = path.join(library, 'android/src/main/java')
       const view = path.join(sources, 'org/wonday/pdf/PdfView.java')
       const { contents } = CodeGenerator.mergeContents({
@@ -27,7 +29,10 @@ module.exports = function withSafePdfClose(config) {
         src: readFileSync(view, 'utf8'),
         tag: 'safe-pdf-close'
       })
-      cpSync(path.join(__dirname, 'PdfRendering.java'), path.join(sources, 'com/github/barteksc/pdfviewer/PdfRendering.java'))
+      cpSync(
+        path.join(__dirname, 'PdfRendering.java'),
+        path.join(sources, 'com/github/barteksc/pdfviewer/PdfRendering.java')
+      )
       // Replaced, not overwritten: the installed file may be a hard link that other projects share.
       writeFileSync(`${view}.new`, contents)
       renameSync(`${view}.new`, view)

@@ -1,4 +1,5 @@
 import { Unreachable, type RawReply, type Upload } from '@api/http'
+import { isOnScreen } from '@device/onScreen'
 import { Directory, File, Paths, UploadType } from 'expo-file-system'
 
 // The files that wait to be uploaded, or were lately. They lie among the documents, since the system empties the cache,
@@ -42,6 +43,8 @@ export async function uploadAttachment(workspaceName: string, upload: Upload): P
       fieldName: 'file',
       headers,
       onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
+      // iOS finishes a background transfer in a pocket, but may put off one that starts there until Wi-Fi and power.
+      sessionType: isOnScreen() ? 'background' : 'foreground',
       signal,
       uploadType: UploadType.MULTIPART
     })

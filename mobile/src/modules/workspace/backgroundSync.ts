@@ -11,6 +11,7 @@ const TASK = 'sync'
 const INTERVAL_MINUTES = 15
 
 const inTurn = pLimit(1)
+let runningTasks = 0
 
 function hasWaitingWork({ waitingChanges, waitingFiles }: SyncStatus): boolean {
   return waitingChanges + waitingFiles > 0
@@ -27,8 +28,11 @@ function matchWaitingWork(): Promise<void> {
 
 export function defineSyncTask(): void {
   TaskManager.defineTask(TASK, async () => {
-    await syncWithoutScreen()
-    await matchWaitingWork()
+    runningTasks += 1
+    await syncWithoutScreen().finally(() => (runningTasks -= 1))
+    // Not awaited, so that the task ends first. Unregistering one that runs has Android cancel its worker, and
+    // leaves iOS waiting for its end until it expires.
+    void matchWaitingWork()
 
     return BackgroundTask.BackgroundTaskResult.Success
   })
@@ -37,6 +41,6 @@ export function defineSyncTask(): void {
 /** Has the system wake the app, once it has a network, for as long as work waits and no longer. */
 export function scheduleSyncWhileWorkWaits(): void {
   useSyncStatus.subscribe((status, before) => {
-    if (hasWaitingWork(status) !== hasWaitingWork(before)) void matchWaitingWork()
+    if (runningTasks === 0 && hasWaitingWork(status) !== hasWaitingWork(before)) void matchWaitingWork()
   })
 }
