@@ -55,12 +55,12 @@ export function checkRecords(model, kind, records) {
   }
 }
 
-/** A command does not overtake one that its phone made earlier and that a restore has lost. */
+/** A command does not overtake one that its phone saved earlier, and that is unsent or that a restore has lost. */
 export function checkOrder(model, actions, action) {
-  for (const { deviceId, id, outcomes, type } of actions.values()) {
+  for (const { deviceId, id, isSaved, outcomes, type } of actions.values()) {
     if (id === action.id) return
-    const isLost = outcomes.has('applied') && !outcomes.has('refused') && !model.applied.has(id)
-    if (isLost && deviceId === action.deviceId) assert.fail(`${action.type} ${action.id} overtook ${type} ${id}`)
+    const isDue = isSaved && !outcomes.has('refused') && !model.applied.has(id)
+    if (isDue && deviceId === action.deviceId) assert.fail(`${action.type} ${action.id} overtook ${type} ${id}`)
   }
 }
 

@@ -10,8 +10,9 @@ export function createDisk() {
     mount() {
       const run = { isKilled: false, openKeyValue, removeFile, writesLeft: Infinity }
 
-      function spendWrite() {
-        if (run.writesLeft-- <= 0) run.isKilled = true
+      function spendWrite(key = '') {
+        // The server draws members' ids, so counting their buckets would make one seed die at different points.
+        if (!key.includes('/members/') && run.writesLeft-- <= 0) run.isKilled = true
         if (run.isKilled) throw new Killed()
       }
 
@@ -29,13 +30,13 @@ export function createDisk() {
           keys: () => [...values.keys()],
           async remove(keys) {
             for (const key of keys) {
-              spendWrite()
+              spendWrite(key)
               values.delete(key)
             }
           },
           async set(entries) {
             for (const [key, value] of Object.entries<string>(entries)) {
-              spendWrite()
+              spendWrite(key)
               if (disk.isFull) throw new Error('No space left on device')
               values.set(key, value)
             }

@@ -83,6 +83,7 @@ export function createDriver(world) {
       throw error
     }
     count('actions')
+    world.actions.get(action.id).isSaved = true
     device.saved.push(action)
   }
 
@@ -102,8 +103,16 @@ export function createDriver(world) {
     relaunch,
     /** `network` takes the place of a perfect one. */
     sync(device, network = (deliver, _name, _request) => deliver()) {
-      device.network = (deliver, name, request) =>
-        name === 'upload' && device.cannotUpload ? Promise.reject(new Unreachable()) : network(deliver, name, request)
+      let lastPage = Promise.resolve()
+      device.network = (deliver, name, request) => {
+        if (name === 'upload' && device.cannotUpload) return Promise.reject(new Unreachable())
+        if (name !== 'fetchPage') return network(deliver, name, request)
+        // Pages are asked for several at once. They are answered in turn, so that a seed always runs the same way.
+        const page = lastPage.then(() => network(deliver, name, request))
+        lastPage = page.catch(() => undefined)
+
+        return page
+      }
 
       return attempt(device, () => device.syncRecords().then(device.syncFiles))
     },
