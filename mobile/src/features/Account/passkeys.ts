@@ -14,7 +14,8 @@ async function prompt<Credential>(asking: Promise<Credential | null>): Promise<C
   const credential = await asking.catch(() => null)
   if (!credential) throw new Error('The passkey was cancelled or is not available here. You can use a code instead.')
 
-  return credential
+  // The phones' library gives null here for a hardware key, which the server would refuse. We use no extension.
+  return { ...credential, clientExtensionResults: {} }
 }
 
 export function makePasskey(options: CreationOptions) {
