@@ -1,9 +1,9 @@
 import { storageIn } from '@device/persistedState'
 import type { Account } from '@pli/domain/api/accounts'
+import { Platform } from 'react-native'
 import { create } from 'zustand'
 import { persist } from 'zustand/middleware'
 
-import { defaultServerUrl } from './defaultServer'
 import { readToken, writeToken } from './tokenVault'
 
 export type Session = {
@@ -18,9 +18,12 @@ export type Session = {
   token: string | null
 }
 
+/** A phone's is set when the app is built. The user can change it before signing in. */
+const DEFAULT_SERVER = Platform.OS === 'web' ? location.origin : (process.env.EXPO_PUBLIC_SERVER_URL ?? '')
+
 export const useSession = create(
   persist(
-    (): Session => ({ account: null, isRestored: false, notice: null, serverUrl: defaultServerUrl(), token: null }),
+    (): Session => ({ account: null, isRestored: false, notice: null, serverUrl: DEFAULT_SERVER, token: null }),
     {
       name: 'session.v1',
       partialize: ({ account, serverUrl }) => ({ account, serverUrl }),

@@ -1,3 +1,5 @@
+import { request } from '@modules/session/request'
+import { useSession } from '@modules/session/session'
 import { messageOf } from '@utils/messageOf'
 import pLimit from 'p-limit'
 import { AppState } from 'react-native'
@@ -11,12 +13,26 @@ import {
   stopLocationTask,
   TRACKS_IN_BACKGROUND
 } from './locationTask'
-import { reportChoice } from './reportChoice'
 import { useTaskHealth } from './taskHealth'
 import { changeTracking, useTracking } from './tracking'
 
 const inTurn = pLimit(1)
 let shiftTimer: ReturnType<typeof setTimeout> | undefined
+
+/**
+ * Tells the account whether its user last turned tracking on or off. Nothing reads that back, so it can never start
+ * tracking on another phone. A failure is left for the next return to the app.
+ */
+async function reportChoice(): Promise<void> {
+  const { consent, isUnreported } = useTracking.getState()
+  if (!isUnreported || !useSession.getState().account) return
+  try {
+    await request('/me', { body: { bgLocationEnabled: !!consent }, method: 'PATCH' })
+  } catch {
+    return
+  }
+  changeTracking({ isUnreported: !!consent !== !!useTracking.getState().consent })
+}
 
 async function matchConsent(): Promise<void> {
   clearTimeout(shiftTimer)

@@ -1,12 +1,19 @@
+import { useSession } from '@modules/session/session'
 import { EMPTY_FILTER } from '@pli/domain/location/filter'
 import { HOUR } from '@pli/domain/time'
 
 import { requestLocationPermission } from '../systemLocation'
-import { currentOwner } from './currentOwner'
 import { withdrawConsent } from './endTracking'
 import { reconcileTracking } from './reconcileTracking'
 import { changeTracking, useTracking } from './tracking'
 import { NO_TRACKING } from './trackingRecord'
+
+/** Who a consent given now would belong to. Null when nobody is signed in to a company. */
+export function currentOwner(): string | null {
+  const { account, serverUrl } = useSession.getState()
+
+  return account?.companyId ? `${serverUrl} ${account.companyId} ${account.id}` : null
+}
 
 /** The consent stands even if the system's prompt is refused, so that allowing it in Settings is all that is left. */
 export async function turnTrackingOn(): Promise<void> {

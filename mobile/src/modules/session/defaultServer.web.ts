@@ -1,3 +1,0 @@
-export function defaultServerUrl(): string {
-  return location.origin
-}
