@@ -22,15 +22,12 @@ export type Session = {
 const DEFAULT_SERVER = Platform.OS === 'web' ? location.origin : (process.env.EXPO_PUBLIC_SERVER_URL ?? '')
 
 export const useSession = create(
-  persist(
-    (): Session => ({ account: null, isRestored: false, notice: null, serverUrl: DEFAULT_SERVER, token: null }),
-    {
-      name: 'session.v1',
-      partialize: ({ account, serverUrl }) => ({ account, serverUrl }),
-      skipHydration: true,
-      storage: storageIn('session')
-    }
-  )
+  persist((): Session => ({ account: null, isRestored: false, notice: null, serverUrl: DEFAULT_SERVER, token: null }), {
+    name: 'session.v1',
+    partialize: ({ account, serverUrl }) => ({ account, serverUrl }),
+    skipHydration: true,
+    storage: storageIn('session')
+  })
 )
 
 /** Shows at once, and resolves once it is stored. */
