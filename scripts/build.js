@@ -4,6 +4,7 @@ import { join } from 'node:path'
 
 import { build } from 'esbuild'
 
+import { writeNotices } from './notices.js'
 import { refresh, ROOT, run } from './run.js'
 import { writeServiceWorker } from './serviceWorker.js'
 
@@ -31,6 +32,7 @@ function buildWeb() {
         join(ROOT, 'node_modules/maplibre-gl/dist/maplibre-gl-worker.mjs'),
         join(ROOT, 'dist/web/maplibre-gl-worker.mjs')
       )
+      writeNotices('apps', join(ROOT, 'dist/web'))
       await writeServiceWorker(join(ROOT, 'dist/web'))
     }
   )
@@ -38,7 +40,11 @@ function buildWeb() {
 
 function buildServer() {
   return refresh(
-    { folder: 'dist/server', sources: ['package.json', 'domain', 'scripts', 'server'], title: 'Building the server.' },
+    {
+      folder: 'dist/server',
+      sources: ['package.json', 'package-lock.json', 'domain', 'scripts', 'server'],
+      title: 'Building the server.'
+    },
     async () => {
       rmSync(join(ROOT, 'dist/server'), { force: true, recursive: true })
       await build({
@@ -55,6 +61,7 @@ function buildServer() {
         splitting: true,
         target: 'node20'
       })
+      writeNotices('server', join(ROOT, 'dist/server'))
     }
   )
 }

@@ -1,5 +1,5 @@
 import { execFileSync, spawn } from 'node:child_process'
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs'
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join, resolve } from 'node:path'
 import { createInterface } from 'node:readline'
@@ -56,6 +56,11 @@ test.each(Object.entries(SOURCES))(
     expect(page).toContain('<script')
     expect(precached.length).toBeGreaterThan(5)
     for (const [, path] of precached) expect((await fetch(`${serverUrl}/${path}`)).status, path).toBe(200)
+
+    expect(await (await fetch(`${serverUrl}/third-party-notices.txt`)).text()).toContain('\nreact-native ')
+    expect(
+      readFileSync(join(folder, 'node_modules/power-line-inspection/dist/server/third-party-notices.txt'), 'utf8')
+    ).toContain('\nfastify ')
 
     const devices = []
     for (const role of ['inspector', 'tlc', 'lineman']) {
