@@ -8,7 +8,7 @@ import { fromTable, KINDS } from '@pli/domain/sync/tables'
 import { mediaKey } from '../../server/media/mediaKey'
 import { readCopyPage } from '../../server/sync/readTables'
 import { bytesOf } from './device'
-import { DAY } from './model'
+import { DAY, list } from './model'
 
 /** The spec's life cycle, written apart from the rules that it checks: for each move, where from and where to. */
 const MOVES = {
@@ -162,5 +162,14 @@ export function checkNothingGoesBack(device) {
       if (version < shown.get(id)) assert.fail(`${device.name} went back to an older form of ${kind} ${id}`)
       shown.set(id, version)
     }
+  }
+}
+
+/** Holds after a good sync: the phone has the live records and no others, or knows that it needs a fresh copy. */
+export function checkUpToDate({ name, workspace: { confirmed } }, model) {
+  for (const kind of KINDS) {
+    const held = new Set(confirmed.all(kind).flatMap(record => (record.deletedAt ? [] : record.id)))
+    const expected = new Set(list(model, kind, record => !record.deletedAt).map(record => record.id))
+    if (!confirmed.needsCopy()) assert.deepEqual(held, expected, `${name} has the wrong ${kind} after a good sync`)
   }
 }

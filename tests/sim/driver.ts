@@ -2,9 +2,11 @@ import { Unreachable } from '@api/http'
 import { isRefusal, Refusal } from '@pli/domain/api/errors'
 import { SECOND } from '@pli/domain/time'
 
-import { checkKeptFiles, checkNothingGoesBack, checkOwnEvidence } from './checks'
+import { checkKeptFiles, checkNothingGoesBack, checkOwnEvidence, checkUpToDate } from './checks'
 import { Killed } from './disk'
 import { chooseAction } from './user'
+
+const perfectNetwork = (deliver, _name, _request) => deliver()
 
 /** Works the phones as the app and its users would, and checks after each step what must hold at every moment. */
 export function createDriver(world) {
@@ -101,8 +103,7 @@ export function createDriver(world) {
     },
     issue,
     relaunch,
-    /** `network` takes the place of a perfect one. */
-    sync(device, network = (deliver, _name, _request) => deliver()) {
+    sync(device, network = perfectNetwork) {
       let lastPage = Promise.resolve()
       device.network = (deliver, name, request) => {
         if (name === 'upload' && device.cannotUpload) return Promise.reject(new Unreachable())
@@ -114,7 +115,11 @@ export function createDriver(world) {
         return page
       }
 
-      return attempt(device, () => device.syncRecords().then(device.syncFiles))
+      return attempt(device, async () => {
+        await device.syncRecords()
+        if (network === perfectNetwork && (device.isWatched || device.isDamaged)) checkUpToDate(device, world.model)
+        await device.syncFiles()
+      })
     },
     tally
   }

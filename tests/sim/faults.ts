@@ -88,7 +88,7 @@ export function mishaps(world, driver) {
     else if (key) records.set(key, records.get(key).slice(0, 20))
     device.isDamaged = true
 
-    return driver.relaunch(device)
+    return driver.relaunch(device).then(() => random.pick([true, false]) && driver.sync(device))
   }
 
   return {
