@@ -6,7 +6,13 @@ import { expect, test } from '@playwright/test'
 import { build } from 'esbuild'
 
 // The storage modules alone, in a real browser, where a test can take their connections and clocks away.
-const MODULES = ['device/keyValue.web', 'modules/workspace/eviction', 'modules/workspace/soleWindow.web']
+const MODULES = [
+  'device/keyValue.web',
+  'modules/attachments/downloads/downloadFolder.web',
+  'modules/attachments/ownFiles.web',
+  'modules/workspace/eviction',
+  'modules/workspace/soleWindow.web'
+]
 let host, url
 
 test.beforeAll(async () => {
@@ -17,6 +23,7 @@ test.beforeAll(async () => {
       contents: MODULES.map(name => `export * from './${name}'`).join('\n'),
       resolveDir: join(import.meta.dirname, '../../mobile/src')
     },
+    tsconfig: join(import.meta.dirname, '../../mobile/tsconfig.json'),
     write: false
   })
   const files = {
@@ -87,6 +94,52 @@ test('a save says so when the browser has no room', async ({ context, page }) =>
 
   await expect(saving).rejects.toThrow('no room left')
 })
+
+for (const refusesBlobs of [false, true]) {
+  test(`photos and downloads are kept by a browser that ${refusesBlobs ? 'refuses' : 'stores'} Blobs`, async ({
+    page
+  }) => {
+    // A private window in Safari fails the transaction, after the call has returned.
+    if (refusesBlobs) {
+      await page.addInitScript(() => {
+        const put = Reflect.get(IDBObjectStore.prototype, 'put')
+        IDBObjectStore.prototype.put = function (value, key) {
+          const request = put.call(this, value, key)
+          if ((value.blob ?? value) instanceof Blob) this.transaction.abort()
+
+          return request
+        }
+      })
+    }
+    await page.goto(url)
+    await page.evaluate(async () => {
+      await app.keepAttachment('workspace', 'photo', 'data:image/jpeg,evidence')
+      await app.openDownloadFolder('workspace', 'documents').save('manual', { onProgress() {}, url: '/manual' })
+    })
+    await page.reload()
+    const kept = await page.evaluate(async () => {
+      const folder = app.openDownloadFolder('workspace', 'documents')
+      const uris = [await app.attachmentUri('workspace', 'photo'), await folder.uriOf('manual')]
+      const replies = await Promise.all(uris.map(uri => fetch(uri)))
+      const listed = await folder.list()
+      await app.removeDownloads('workspace')
+
+      return {
+        left: await folder.list(),
+        listed,
+        texts: await Promise.all(replies.map(reply => reply.text())),
+        type: replies[0].headers.get('content-type')
+      }
+    })
+
+    expect(kept).toMatchObject({
+      left: [],
+      listed: [{ bytes: 6, name: 'manual' }],
+      texts: ['evidence', 'manual'],
+      type: 'image/jpeg'
+    })
+  })
+}
 
 test('the tab that opens last gets the stores, even if its clock is behind', async ({ context }) => {
   async function openTab(time) {

@@ -1,11 +1,16 @@
 import { Unreachable, type RawReply, type Upload } from '@api/http'
 import { openObjectStore } from '@device/objectStore.web'
+import { storeBlob, toBlob, type StoredBlob } from '@device/storedBlob.web'
 
-const stores = new Map<string, ReturnType<typeof openObjectStore<Blob>>>()
+const stores = new Map<string, ReturnType<typeof openObjectStore<StoredBlob>>>()
 const uris = new Map<string, string>()
 
 function openFiles(workspaceName: string) {
-  if (!stores.has(workspaceName)) stores.set(workspaceName, openObjectStore<Blob>(`${workspaceName}.attachments`))
+  if (!stores.has(workspaceName)) {
+    const opening = openObjectStore<StoredBlob>(`${workspaceName}.attachments`)
+    stores.set(workspaceName, opening)
+    opening.catch(() => stores.delete(workspaceName))
+  }
 
   return stores.get(workspaceName)!
 }
@@ -18,12 +23,13 @@ export async function eraseAttachments(workspaceName: string): Promise<void> {
 
 export async function keepAttachment(workspaceName: string, id: string, uri: string): Promise<void> {
   const blob = await (await fetch(uri)).blob()
-  await (await openFiles(workspaceName)).set({ [id]: blob })
+  const files = await openFiles(workspaceName)
+  await storeBlob(blob, stored => files.set({ [id]: stored }))
 }
 
 export async function attachmentUri(workspaceName: string, id: string): Promise<string | null> {
   const blob = uris.has(id) ? undefined : await (await openFiles(workspaceName)).get(id)
-  if (blob && !uris.has(id)) uris.set(id, URL.createObjectURL(blob))
+  if (blob && !uris.has(id)) uris.set(id, URL.createObjectURL(toBlob(blob)))
 
   return uris.get(id) ?? null
 }
@@ -40,7 +46,7 @@ export async function uploadAttachment(workspaceName: string, upload: Upload): P
   const blob = await (await openFiles(workspaceName)).get(id)
   if (!blob) throw new Error('The file is no longer on this device.')
   const form = new FormData()
-  form.append('file', blob, id)
+  form.append('file', toBlob(blob), id)
 
   return new Promise((resolve, reject) => {
     const request = new XMLHttpRequest()

@@ -1,14 +1,18 @@
-import { openDB, type DBSchema, type IDBPDatabase } from 'idb'
+import { openObjectStore } from '@device/objectStore.web'
+import { storeBlob, toBlob, type StoredBlob } from '@device/storedBlob.web'
 
 import type { DownloadFolder, Transfer } from './downloadFolder.types'
 
-type Schema = DBSchema & { files: { key: string; value: { blob: Blob; name: string; savedAt: number } } }
+type Download = { blob: StoredBlob; name: string; savedAt: number }
 
 const objectUrls = new Map<string, string>()
-let opening: Promise<IDBPDatabase<Schema>> | undefined
+let opening: ReturnType<typeof openObjectStore<Download>> | undefined
 
-function database(): Promise<IDBPDatabase<Schema>> {
-  opening ??= openDB<Schema>('downloads', 1, { upgrade: created => created.createObjectStore('files') })
+function openFiles() {
+  if (!opening) {
+    opening = openObjectStore<Download>('downloads', 'files')
+    opening.catch(() => (opening = undefined))
+  }
 
   return opening
 }
@@ -18,7 +22,7 @@ function startingWith(prefix: string): IDBKeyRange {
 }
 
 async function removeFile(key: string): Promise<void> {
-  await (await database()).delete('files', key)
+  await (await openFiles()).remove([key])
   URL.revokeObjectURL(objectUrls.get(key) ?? '')
   objectUrls.delete(key)
 }
@@ -45,22 +49,23 @@ export function openDownloadFolder(workspaceName: string, kind: string): Downloa
 
   return {
     async list() {
-      const files = await (await database()).getAll('files', startingWith(prefix))
+      const files = await (await openFiles()).entries(startingWith(prefix))
 
-      return files.map(({ blob, name, savedAt }) => ({ bytes: blob.size, name, savedAt }))
+      return files.map(([, { blob, name, savedAt }]) => ({ bytes: blob.size, name, savedAt }))
     },
     remove: name => removeFile(prefix + name),
     async save(name, transfer) {
       const blob = await fetchBlob(transfer)
-      await (await database()).put('files', { blob, name, savedAt: Date.now() }, prefix + name)
+      const files = await openFiles()
+      await storeBlob(blob, stored => files.set({ [prefix + name]: { blob: stored, name, savedAt: Date.now() } }))
 
       return blob.size
     },
     async uriOf(name) {
       const key = prefix + name
-      const file = await (await database()).get('files', key)
+      const file = await (await openFiles()).get(key)
       if (!file) return null
-      if (!objectUrls.has(key)) objectUrls.set(key, URL.createObjectURL(file.blob))
+      if (!objectUrls.has(key)) objectUrls.set(key, URL.createObjectURL(toBlob(file.blob)))
 
       return objectUrls.get(key)!
     }
@@ -68,6 +73,6 @@ export function openDownloadFolder(workspaceName: string, kind: string): Downloa
 }
 
 export async function removeDownloads(workspaceName: string): Promise<void> {
-  const keys = await (await database()).getAllKeys('files', startingWith(`${workspaceName}/`))
-  await Promise.all(keys.map(removeFile))
+  const files = await (await openFiles()).entries(startingWith(`${workspaceName}/`))
+  await Promise.all(files.map(([key]) => removeFile(key)))
 }
