@@ -1,29 +1,24 @@
-const FAKES = {
-  '@maplibre/maplibre-react-native': 'fakes/mapLibre',
-  'expo-location': 'location/expoLocation',
-  'expo-secure-store': 'fakes/secureStore',
-  'expo-task-manager': 'location/expoTaskManager',
-  'react-native-mmkv': 'fakes/mmkv'
-}
-
 function project(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`)
 
   return {
     displayName: platform,
     moduleNameMapper: {
-      ...Object.fromEntries(Object.entries(FAKES).map(([name, file]) => [`^${name}$`, `<rootDir>/jest/${file}.ts`])),
       '^@(api|components|constants|database|device|features|hooks|modules|sync|utils)/(.*)$': '<rootDir>/src/$1/$2',
-      '^@assets/(.*)$': '<rootDir>/assets/$1'
+      '^@assets/(.*)$': '<rootDir>/assets/$1',
+      '^@rig$': '<rootDir>/rig/index.ts',
+      '^@rig/(.*)$': '<rootDir>/rig/$1'
     },
     preset: `jest-expo/${platform}`,
+    runtime: '<rootDir>/rig/runtime.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/jest/setup.ts'],
-    testMatch: ['**/__tests__/**/*.test.ts?(x)'],
+    setupFilesAfterEnv: ['<rootDir>/rig/setup.ts'],
+    // The tests on real input run only when FIELD_DATA names its folder.
+    testMatch: [`**/__tests__/**/*.${process.env.FIELD_DATA ? 'field' : 'test'}.ts?(x)`],
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     // These packages ship only ES modules or uncompiled source.
     transformIgnorePatterns: [
-      '/node_modules/(?!([^/]*react-native|@?expo|@gorhom|@shopify|standard-navigation|fractional-indexing))'
+      '/node_modules/(?!([^/]*react-native|@?expo|@gorhom|@shopify|standard-navigation|fractional-indexing|nanoevents|p-limit|yocto-queue|yoga-layout))'
     ]
   }
 }

@@ -2,4 +2,4 @@ import { installIfNeeded, run } from './run.js'
 
 await installIfNeeded()
 run('npx vitest run --project unit')
-run('npm test --workspace mobile')
+run('npm run test:phone')

@@ -1,0 +1,33 @@
+// expo-document-picker: DocumentPickerModule.swift and .kt. expo-sharing: SharingModule.swift and .kt.
+
+import { randomUUID } from 'node:crypto'
+import { readFileSync } from 'node:fs'
+import { basename, extname } from 'node:path'
+
+import { isInContainer, pathOf, writeToCache } from '../disk'
+import { isIos, phone } from '../phone'
+import { native } from '../process'
+
+export const ExpoDocumentPicker = {
+  getDocumentAsync: native(({ copyToCacheDirectory }) => {
+    if (!phone.nextDocument) return { assets: null, canceled: true }
+    // On Android, the type and the size are whatever the file's provider says, if it says anything.
+    const { bytes, mimeType, name, size = bytes.length } = phone.nextDocument
+    const uri = copyToCacheDirectory
+      ? writeToCache(`DocumentPicker/${randomUUID()}${extname(name)}`, bytes)
+      : `content://documents/${randomUUID()}`
+    const details = isIos
+      ? { mimeType: mimeType ?? 'application/octet-stream', size: bytes.length }
+      : { mimeType, size }
+
+    return { assets: [{ ...details, lastModified: Date.now(), name, uri }], canceled: false }
+  })
+}
+
+export const ExpoSharing = {
+  shareAsync: native((uri, { mimeType }) => {
+    if (!uri.startsWith('file:') || !isInContainer(pathOf(uri)))
+      throw new Error('Not allowed to read file under given URL.')
+    phone.shared.push({ bytes: readFileSync(pathOf(uri)), mimeType, name: basename(pathOf(uri)) })
+  })
+}

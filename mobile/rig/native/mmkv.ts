@@ -1,0 +1,116 @@
+// react-native-mmkv: HybridMMKV.cpp, and HybridMMKVPlatformContext in Swift and Kotlin. Like the real one, a store is a
+// log that keeps removed values until it is cleared or trimmed, with a .crc file beside it.
+
+import { appendFileSync, existsSync, mkdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs'
+import { basename, join } from 'node:path'
+
+import { filesIn, isInContainer } from '../disk'
+import { folders, isAndroid, phone } from '../phone'
+
+const defaultFolder = () => join(folders().documents, 'mmkv')
+
+function readLog(path) {
+  const values = new Map()
+  for (const line of readFileSync(path, 'utf8').split('\n').filter(Boolean)) {
+    const [key, value] = JSON.parse(line)
+    if (value === undefined) values.delete(key)
+    else values.set(key, value)
+  }
+
+  return values
+}
+
+/** What the store with this id holds on the disk, wherever it lies, with its `path`. */
+export function storedValues(id) {
+  const path = [...filesIn('documents'), ...filesIn('cache')].find(each => basename(each) === id)
+
+  return Object.assign(path ? readLog(path) : new Map(), { path })
+}
+
+function openStore(id, path) {
+  const owner = phone.process
+  const isAlive = () => owner !== null && owner === phone.process
+  for (const file of [path, `${path}.crc`]) appendFileSync(file, '')
+  const values = readLog(path)
+  const lineOf = entry => `${JSON.stringify(entry)}\n`
+  // A file that is deleted while open takes writes that nobody will read.
+  const log = entry => isAlive() && existsSync(path) && appendFileSync(path, lineOf(entry))
+  const rewrite = () => isAlive() && existsSync(path) && writeFileSync(path, [...values].map(lineOf).join(''))
+  const getter = type => key => (typeof values.get(key) === type ? values.get(key) : undefined)
+
+  const store = {
+    get byteSize() {
+      return statSync(path).size
+    },
+    checkContentChanged: () => undefined,
+    clearAll() {
+      values.clear()
+      rewrite()
+    },
+    contains: key => values.has(key),
+    getAllKeys: () => [...values.keys()],
+    getBoolean: getter('boolean'),
+    getNumber: getter('number'),
+    getString: getter('string'),
+    id,
+    importAllFrom(other) {
+      for (const [key, value] of other.values) store.set(key, value)
+
+      return other.values.size
+    },
+    get length() {
+      return values.size
+    },
+    remove(key) {
+      if (values.has(key)) log([key])
+
+      return values.delete(key)
+    },
+    set(key, value) {
+      if (!key) throw new Error('Cannot set a value for an empty key!')
+      if (!['boolean', 'number', 'string'].includes(typeof value))
+        throw new Error(`Cannot convert ${value} to a variant`)
+      if (phone.isDiskFull) throw new Error(`Failed to set value for key "${key}"!`)
+      values.set(key, value)
+      log([key, value])
+    },
+    trim: rewrite,
+    values
+  }
+
+  return store
+}
+
+const OBJECTS = {
+  MMKVFactory: {
+    createMMKV({ id, path: folder = defaultFolder() }) {
+      if (!id) throw new Error('Failed to create MMKV instance! `id` cannot be empty!')
+      if (!folder.startsWith('/') || !isInContainer(folder)) throw new Error('Failed to create MMKV instance!')
+      mkdirSync(folder, { recursive: true })
+      const [path, open] = [join(folder, id), phone.process?.stores ?? new Map()]
+      if (!open.has(path)) open.set(path, openStore(id, path))
+
+      return open.get(path)
+    },
+    defaultMMKVInstanceId: 'mmkv.default',
+    // These two know only the default folder.
+    deleteMMKV(id) {
+      const path = join(defaultFolder(), id)
+      if (!phone.process || !existsSync(path)) return false
+      phone.process.stores.delete(path)
+      for (const file of [path, `${path}.crc`]) rmSync(file, { force: true })
+
+      return true
+    },
+    existsMMKV: id => existsSync(join(defaultFolder(), id)),
+    initializeMMKV: () => undefined
+  },
+  MMKVPlatformContext: {
+    getAppGroupDirectory() {
+      if (isAndroid) throw new Error('getAppGroupDirectory() is not supported on Android!')
+    },
+    getBaseDirectory: defaultFolder
+  }
+}
+
+export const NitroModules = { createHybridObject: name => OBJECTS[name] }

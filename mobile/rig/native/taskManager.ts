@@ -1,0 +1,48 @@
+// expo-task-manager: EXTaskService.m and TaskService.java. expo-background-task: BackgroundTaskScheduler in Swift and
+// Kotlin.
+
+import { randomUUID } from 'node:crypto'
+
+import { phone } from '../phone'
+import { catchUp, emit, listen, native } from '../process'
+
+const EVENT_NAME = 'TaskManager.executeTask'
+const AVAILABLE = 2
+
+const registered = () => [phone.task, phone.backgroundTask].filter(Boolean)
+
+/** Resolves to the task's result. Until then iOS lets the app run, and Android runs its timers. */
+export function sendTaskEvent(taskName, body) {
+  const eventId = randomUUID()
+  const finished = new Promise(resolve => listen(`finished ${eventId}`, resolve))
+  phone.process.runningTasks.add(eventId)
+  catchUp()
+  const appState = phone.isOnScreen ? 'active' : 'background'
+  emit(`ExpoTaskManager.${EVENT_NAME}`, { ...body, executionInfo: { appState, eventId, taskName } })
+
+  return finished
+}
+
+function unregister(name) {
+  if (phone.task?.name === name) phone.task = null
+  else if (phone.backgroundTask?.name === name) phone.backgroundTask = null
+  else throw new Error(`Task '${name}' not found`)
+}
+
+export const ExpoTaskManager = {
+  EVENT_NAME,
+  getRegisteredTasksAsync: native(() => registered().map(({ name, options }) => ({ options, taskName: name }))),
+  isAvailableAsync: native(() => true),
+  isTaskRegisteredAsync: native(name => registered().some(task => task.name === name)),
+  notifyTaskFinishedAsync: native((_, { eventId, result }) => {
+    emit(`finished ${eventId}`, result)
+    phone.process.runningTasks.delete(eventId)
+  }),
+  unregisterTaskAsync: native(unregister)
+}
+
+export const ExpoBackgroundTask = {
+  getStatusAsync: native(() => AVAILABLE),
+  registerTaskAsync: native((name, options) => void (phone.backgroundTask = { name, options })),
+  unregisterTaskAsync: native(unregister)
+}
