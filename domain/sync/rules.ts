@@ -53,10 +53,8 @@ export function runRule(setup: RuleSetup, rule: (context: Context) => void): Wri
       if (!condition && !setup.isReplay) throw new Refusal(code, details)
     },
     put(kind, record) {
-      writes.push({
-        kind,
-        record: Object.assign({}, record, { version: setup.version }) as RecordOf[typeof kind]
-      })
+      // Every write passes here, and on Node 20 a spread with an added field takes 2 to 5 times as long.
+      writes.push({ kind, record: Object.assign({}, record, { version: setup.version }) as RecordOf[typeof kind] })
     },
     ...setup
   })
@@ -89,9 +87,8 @@ export function winsField(context: Context, record: Editable, field: string): bo
 
 /** The record with those of the changes that win, field by field. */
 export function withEdits<T extends Editable>(context: Context, record: T, changes: Partial<T>): T {
-  // V8 takes several times as long to add a field to a spread object.
-  const stamps = Object.assign({}, record.stamps)
-  const edited = Object.assign({}, record, { stamps })
+  const stamps = { ...record.stamps }
+  const edited = { ...record, stamps }
   for (const [field, value] of Object.entries(changes)) {
     if (value === undefined || !winsField(context, record, field)) continue
     const at = Math.max(context.at, record.stamps?.[field]?.at ?? 0)

@@ -35,7 +35,7 @@ export function toTable<K extends Kind>(kind: K, records: readonly RecordOf[K][]
 }
 
 export function fromTable<K extends Kind>(kind: K, { fields, rows }: Table): RecordOf[K][] {
-  // Cloning one blank gives all records the same compact shape, and a null for any field that the table lacks.
+  // A field that the table lacks, since an earlier release wrote it, reads as null.
   const blank: Record<string, unknown> = Object.fromEntries(
     [...Object.keys(FIELDS[kind]), ...fields].map(field => [field, null])
   )
