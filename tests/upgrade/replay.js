@@ -6,7 +6,10 @@ export const PHOTO = readFileSync(new URL('fixture/photo.jpg', import.meta.url))
 export async function replay(serverUrl, { body, method, part, path, token }) {
   const form = part && new FormData()
   form?.set(part, new Blob([PHOTO]), 'photo')
-  const headers = { ...(token && { authorization: `Bearer ${token}` }), ...(body && { 'content-type': 'application/json' }) }
+  const headers = {
+    ...(token && { authorization: `Bearer ${token}` }),
+    ...(body && { 'content-type': 'application/json' })
+  }
   const response = await fetch(serverUrl + path, { body: form ?? JSON.stringify(body), headers, method })
   const type = response.headers.get('content-type')?.split(';')[0]
 

@@ -16,7 +16,7 @@ import { replay } from './replay.js'
 
 const FIXTURE = join(import.meta.dirname, 'fixture')
 const dataDir = mkdtempSync(join(tmpdir(), 'pli-upgrade-'))
-const before = {}
+const before: Record<string, Record<string, unknown>[]> = {}
 let server, postgres
 
 /** That release's schema, filled with the fixture's rows. */
@@ -27,7 +27,10 @@ async function fillPostgres(databaseUrl) {
   for (const [table, rows] of Object.entries(before)) {
     for (const row of rows) {
       const [columns, values] = [Object.keys(row).map(name => `"${name}"`), Object.values(row)]
-      await client.query(`insert into "${table}" (${columns.join()}) values (${values.map((_, index) => `$${index + 1}`).join()})`, values)
+      await client.query(
+        `insert into "${table}" (${columns.join()}) values (${values.map((_, index) => `$${String(index + 1)}`).join()})`,
+        values
+      )
     }
   }
   await client.end()
@@ -37,7 +40,7 @@ beforeAll(async () => {
   cpSync(join(FIXTURE, 'server'), dataDir, { recursive: true })
   const sqlite = new Sqlite(join(dataDir, 'database.sqlite'))
   const tables = sqlite.prepare("select name from sqlite_schema where type = 'table' and name not like 'sqlite%'")
-  for (const table of tables.pluck().all()) before[table] = sqlite.prepare(`select * from "${table}"`).all()
+  for (const table of tables.pluck().all() as string[]) before[table] = sqlite.prepare(`select * from "${table}"`).all()
   sqlite.close()
   postgres = await createTestDatabase()
   if (postgres.databaseUrl) await fillPostgres(postgres.databaseUrl)
@@ -65,7 +68,8 @@ function outline(value, key = '') {
 
 test('every row and file is still there', async () => {
   // The two databases give flags and lists in forms of their own.
-  const plain = value => (typeof value === 'boolean' ? Number(value) : value && typeof value === 'object' ? JSON.stringify(value) : value)
+  const plain = value =>
+    typeof value === 'boolean' ? Number(value) : value && typeof value === 'object' ? JSON.stringify(value) : value
   for (const table of Object.keys(before).filter(name => name !== 'attempts')) {
     const rows = await server.services.database.selectFrom(table).selectAll().execute()
     const today = rows.map(row => Object.fromEntries(Object.entries(row).map(([name, value]) => [name, plain(value)])))

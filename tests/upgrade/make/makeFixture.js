@@ -52,11 +52,26 @@ const poleIds = poles.map((_, index) => `${polesId}-${index}`)
 /** Each device is one inspector's, and has a minor hazard to resolve. */
 async function sceneFor(name) {
   const user = await server.join(tlc, 'inspector', `Inspector ${name}`)
-  const asset = { assetId: lineId, assetLat: null, assetLon: null, assetName: 'Ridge', assetType: 'line', lineId, lineName: 'Ridge' }
+  const asset = {
+    assetId: lineId,
+    assetLat: null,
+    assetLon: null,
+    assetName: 'Ridge',
+    assetType: 'line',
+    lineId,
+    lineName: 'Ridge'
+  }
   const [id, input] = [newId(), { assets: [asset], description: 'Rut', photos: [], severity: 'minor', type: 'washout' }]
   await user.sync([{ id, input, type: 'reportHazard' }])
 
-  return { account: await user.call('GET', '/me'), hazardId: `${id}-h0`, poleIds, serverUrl: server.url, tlcToken: tlc.token, token: user.token }
+  return {
+    account: await user.call('GET', '/me'),
+    hazardId: `${id}-h0`,
+    poleIds,
+    serverUrl: server.url,
+    tlcToken: tlc.token,
+    token: user.token
+  }
 }
 
 const requests = []
@@ -86,13 +101,22 @@ cpSync(dataDir, join(fixture, 'server'), { recursive: true })
 const lastSync = fromBrowser.findLast(request => request.path === '/sync')
 const as = ({ token }, method, path, body) => ({ body, method, path, token })
 const photoId = fromBrowser.find(request => request.part).path.split('=')[1]
-const paths = ['/tiles', '/route?from=40,-77&to=40.01,-77', '/reverse?lat=40&lon=-77', `/photos/${photoId}`, `/photos/${photoId}/thumbnail`]
+const paths = [
+  '/tiles',
+  '/route?from=40,-77&to=40.01,-77',
+  '/reverse?lat=40&lon=-77',
+  `/photos/${photoId}`,
+  `/photos/${photoId}/thumbnail`
+]
 requests.push(
   ...paths.map(path => as(browserScene, 'GET', path)),
   as({}, 'POST', '/auth/otp/verify', { code: '000000', email: 'nobody@example.com' }),
   as(browserScene, 'GET', '/companies/invite'),
   as(browserScene, 'POST', '/companies', { name: 'Second Power' }),
-  as(browserScene, 'POST', '/sync/copy', { ...fromBrowser.find(each => each.path === '/sync/copy').body, epoch: newId() }),
+  as(browserScene, 'POST', '/sync/copy', {
+    ...fromBrowser.find(each => each.path === '/sync/copy').body,
+    epoch: newId()
+  }),
   as(tlc, 'POST', '/sync', lastSync.body),
   as(tlc, 'GET', '/me'),
   as(tlc, 'GET', '/companies/invite'),
@@ -113,7 +137,15 @@ save('facts.json', { companyId: tlc.companyId, madeAt: Date.now() + 10 * 60_000,
 
 const { databaseUrl, drop } = await createTestDatabase()
 await (await startReleased({ DATABASE_URL: databaseUrl, DATA_DIR: join(scratch, 'postgres') })).stop()
-const dump = execFileSync('pg_dump', ['--schema-only', '--no-owner', '--no-privileges', databaseUrl], { encoding: 'utf8' })
-writeFileSync(join(fixture, 'postgres.sql'), dump.replace(/^(--|\\|SET |SELECT ).*$/gm, '').replace(/\n+/g, '\n').trimStart())
+const dump = execFileSync('pg_dump', ['--schema-only', '--no-owner', '--no-privileges', databaseUrl], {
+  encoding: 'utf8'
+})
+writeFileSync(
+  join(fixture, 'postgres.sql'),
+  dump
+    .replace(/^(--|\\|SET |SELECT ).*$/gm, '')
+    .replace(/\n+/g, '\n')
+    .trimStart()
+)
 await drop()
 rmSync(scratch, { recursive: true })

@@ -15,19 +15,27 @@ async function readStorage() {
     const [keys, values] = await Promise.all([done(store.getAllKeys()), done(store.getAll())])
     databases[name] = {}
     for (const [index, value] of values.entries()) {
-      const file = value instanceof Blob && { base64: btoa(String.fromCharCode(...new Uint8Array(await value.arrayBuffer()))), type: value.type }
+      const file = value instanceof Blob && {
+        base64: btoa(String.fromCharCode(...new Uint8Array(await value.arrayBuffer()))),
+        type: value.type
+      }
       databases[name][keys[index]] = file || value
     }
   }
 
-  return { databases, localStorage: { ...localStorage } }
+  return { databases, localStorage: Object.fromEntries(Object.entries(localStorage)) }
 }
 
 /** An inspector's morning in the released web app. Gives all that the browser then stores, and the app's requests. */
 export async function workInBrowser({ account, hazardId, poleIds, serverUrl, tlcToken, token }) {
   const browser = await chromium.launch(config.use.launchOptions)
   const geolocation = { accuracy: 5, latitude: 40, longitude: -77 }
-  const context = await browser.newContext({ baseURL: serverUrl, geolocation, permissions: ['geolocation'], viewport: config.use.viewport })
+  const context = await browser.newContext({
+    baseURL: serverUrl,
+    geolocation,
+    permissions: ['geolocation'],
+    viewport: config.use.viewport
+  })
   const page = await context.newPage()
   const requests = new Map()
   page.on('request', request => {
@@ -36,10 +44,14 @@ export async function workInBrowser({ account, hazardId, poleIds, serverUrl, tlc
     const path = request.url().slice(serverUrl.length)
     const content = path.startsWith('/photos?') ? { part: 'file' } : { body: request.postDataJSON() ?? undefined }
     const seen = { ...content, method: request.method(), path, token }
-    requests.set(JSON.stringify(seen, (key, value) => (['cursor', 'sentAt'].includes(key) ? !value : value)), seen)
+    requests.set(
+      JSON.stringify(seen, (key, value) => (['cursor', 'sentAt'].includes(key) ? !value : value)),
+      seen
+    )
   })
   const press = name => page.getByRole('button', { name }).last().click()
-  const setRole = role => replay(serverUrl, { body: { role }, method: 'PATCH', path: `/members/${account.id}`, token: tlcToken })
+  const setRole = role =>
+    replay(serverUrl, { body: { role }, method: 'PATCH', path: `/members/${account.id}`, token: tlcToken })
   const stored = async () => JSON.stringify(await page.evaluate(readStorage))
   const untilStored = text => expect.poll(stored, { timeout: 60_000 }).toContain(text)
 

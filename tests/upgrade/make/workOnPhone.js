@@ -35,7 +35,10 @@ function send({ body, method, part, path, token: bearer }) {
 
 function sendFromApp(url, request) {
   const seen = { ...request, path: url.replace('https://server.test', ''), token }
-  requests.set(JSON.stringify(seen, (key, value) => (['cursor', 'sentAt'].includes(key) ? !value : value)), seen)
+  requests.set(
+    JSON.stringify(seen, (key, value) => (['cursor', 'sentAt'].includes(key) ? !value : value)),
+    seen
+  )
   if (!hasSignal) throw new TypeError('Network request failed')
 
   return send(seen)
@@ -96,8 +99,15 @@ test('works on the phone', async () => {
   expect([outbox.parked().length, outbox.waiting().length]).toEqual([1, 1])
   expect(uploads.unsent().map(file => file.hasFailed)).toEqual([true, false])
   expect(phone.task.isRunning).toBe(true)
-  const stores = [...disk.files].map(([id, values]) => ({ id, path: disk.paths.get(id), values: Object.fromEntries(values) }))
+  const stores = [...disk.files].map(([id, values]) => ({
+    id,
+    path: disk.paths.get(id),
+    values: Object.fromEntries(values)
+  }))
   const { notice, permission, task } = phone
   const stored = { files: [...files.keys()], keychain: Object.fromEntries(keychain.items), stores }
-  writeFileSync(output, JSON.stringify({ ...stored, requests: [...requests.values()], system: { notice, permission, task } }))
+  writeFileSync(
+    output,
+    JSON.stringify({ ...stored, requests: [...requests.values()], system: { notice, permission, task } })
+  )
 })
