@@ -1,7 +1,7 @@
 import { showToast } from '@components/Overlays/overlays'
 import { FormSheet } from '@components/Sheet/FormSheet'
 import { useAction } from '@hooks/useAction'
-import { useForm } from '@hooks/useForm'
+import { useZodForm } from '@hooks/useZodForm'
 import { codeRequestSchema } from '@pli/domain/api/accounts'
 import { useState } from 'react'
 
@@ -15,15 +15,13 @@ type EmailSheetProps = { email: string | null; onClose: () => void; title: strin
 
 /** Confirms the account's address, or changes it to another that the user proves. */
 export function EmailSheet({ email, onClose, title }: EmailSheetProps) {
-  const form = useForm(codeRequestSchema, { email: email ?? '' })
+  const form = useZodForm(codeRequestSchema, { email: email ?? '' })
   const [sentTo, setSentTo] = useState('')
   const send = useAction(
-    async () => {
-      const values = form.validate()
-      if (!values) return
+    form.handleSubmit(async values => {
       await requestCode(values.email)
       setSentTo(values.email)
-    },
+    }),
     { isInline: true }
   )
   const entry = useCodeEntry(sentTo, async code => {

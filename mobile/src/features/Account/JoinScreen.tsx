@@ -4,7 +4,7 @@ import { Notice } from '@components/Notice'
 import { Text } from '@components/Text'
 import { TextField } from '@components/TextField'
 import { useAction } from '@hooks/useAction'
-import { useForm } from '@hooks/useForm'
+import { useZodForm } from '@hooks/useZodForm'
 import { INVITE_LENGTH, inviteSchema } from '@pli/domain/api/accounts'
 import { router } from 'expo-router'
 import { StyleSheet, View } from 'react-native'
@@ -19,14 +19,8 @@ import { useLeaving } from './useLeaving'
 export function JoinScreen() {
   const account = useAccount()
   const { deletion, signOut } = useLeaving()
-  const form = useForm(inviteSchema, { inviteCode: '' })
-  const join = useAction(
-    async () => {
-      const values = form.validate()
-      if (values) await joinCompany(values.inviteCode)
-    },
-    { isInline: true }
-  )
+  const form = useZodForm(inviteSchema, { inviteCode: '' })
+  const join = useAction(form.handleSubmit(values => joinCompany(values.inviteCode)), { isInline: true })
   if (!account) return null
 
   return (
@@ -53,7 +47,7 @@ export function JoinScreen() {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        error={form.errorOf('inviteCode') ?? join.error}
+        error={form.field('inviteCode').error ?? join.error}
         hint={`${INVITE_LENGTH} letters and digits, from your coordinator. You join as an inspector, and they can change your role.`}
         inputStyle={codeStyles.input}
         label="Invite code"

@@ -3,21 +3,15 @@ import { Failure } from '@components/Failure'
 import { Text } from '@components/Text'
 import { TextField } from '@components/TextField'
 import { useAction } from '@hooks/useAction'
-import { useForm } from '@hooks/useForm'
+import { useZodForm } from '@hooks/useZodForm'
 import { newCompanySchema } from '@pli/domain/api/accounts'
 
 import { Step } from './Step'
 import { createCompany } from './useCases/manageAccount'
 
 export function NewCompanyScreen() {
-  const form = useForm(newCompanySchema, { name: '' })
-  const create = useAction(
-    async () => {
-      const values = form.validate()
-      if (values) await createCompany(values.name)
-    },
-    { isInline: true }
-  )
+  const form = useZodForm(newCompanySchema, { name: '' })
+  const create = useAction(form.handleSubmit(values => createCompany(values.name)), { isInline: true })
 
   return (
     <Step

@@ -1,6 +1,6 @@
 import { Notice } from '@components/Notice'
 import { useAction } from '@hooks/useAction'
-import { useForm } from '@hooks/useForm'
+import { useZodForm } from '@hooks/useZodForm'
 import { useSession } from '@modules/session/session'
 import { codeRequestSchema } from '@pli/domain/api/accounts'
 import { router } from 'expo-router'
@@ -14,15 +14,13 @@ type SignInScreenProps = { onBack?: () => void }
 
 export function SignInScreen({ onBack }: SignInScreenProps) {
   const hasExpired = useSession(session => session.notice === 'expired')
-  const form = useForm(codeRequestSchema, { email: '' })
+  const form = useZodForm(codeRequestSchema, { email: '' })
   const withPasskey = useAction(signInWithPasskey)
   const withCode = useAction(
-    async () => {
-      const values = form.validate()
-      if (!values) return
+    form.handleSubmit(async values => {
       await beginCodeSignIn(values)
       router.push('/welcome/code')
-    },
+    }),
     { isInline: true }
   )
 

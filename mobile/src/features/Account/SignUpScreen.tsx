@@ -1,7 +1,7 @@
 import { Notice } from '@components/Notice'
 import { TextField } from '@components/TextField'
 import { useAction } from '@hooks/useAction'
-import { useForm } from '@hooks/useForm'
+import { useZodForm } from '@hooks/useZodForm'
 import { codeRequestSchema, profileSchema, type SignUp } from '@pli/domain/api/accounts'
 import { isRefusal } from '@pli/domain/api/errors'
 import { router } from 'expo-router'
@@ -13,17 +13,14 @@ import { ProofButtons } from './ProofButtons'
 import { Step } from './Step'
 import { beginCodeSignIn, signInWithCode, signUpWithPasskey, usePendingSignIn } from './useCases/signIn'
 
+const formSchema = profileSchema
+  .safeExtend(codeRequestSchema.shape)
+  .transform(({ email, ...profile }): SignUp => ({ email, profile }))
+
 export function SignUpScreen() {
   const proven = usePendingSignIn(({ pending }) => (pending?.provenCode ? pending : null))
-  const address = useForm(codeRequestSchema, { email: proven?.email ?? '' })
-  const form = useForm(profileSchema, { countryCode: deviceCountry().code, name: '', phone: '' })
-  const provenCode = proven?.email === address.values.email ? proven.provenCode : undefined
-
-  function validate(): SignUp | undefined {
-    const [email, profile] = [address.validate()?.email, form.validate()]
-
-    return email && profile ? { email, profile } : undefined
-  }
+  const form = useZodForm(formSchema, { countryCode: deviceCountry().code, email: proven?.email ?? '', name: '', phone: '' })
+  const provenCode = proven?.email === form.values.email ? proven.provenCode : undefined
 
   async function askForCode(signUp: SignUp): Promise<void> {
     await beginCodeSignIn(signUp)
@@ -31,21 +28,16 @@ export function SignUpScreen() {
   }
 
   const withCode = useAction(
-    async () => {
-      const signUp = validate()
-      if (!signUp) return
+    form.handleSubmit(async signUp => {
       if (!provenCode) return askForCode(signUp)
       // The code may have lapsed while the form was filled.
       await signInWithCode(signUp, provenCode).catch((error: unknown) =>
         isRefusal(error, 'bad_code') ? askForCode(signUp) : Promise.reject(error)
       )
-    },
+    }),
     { isInline: true }
   )
-  const withPasskey = useAction(async () => {
-    const signUp = validate()
-    if (signUp) await signUpWithPasskey(signUp)
-  })
+  const withPasskey = useAction(form.handleSubmit(signUp => signUpWithPasskey(signUp)))
 
   return (
     <Step
@@ -54,7 +46,7 @@ export function SignUpScreen() {
     >
       {!!provenCode && <Notice icon="info" message="No account uses this address yet. Add your details to open one." />}
       <TextField {...form.field('name')} autoCapitalize="words" autoComplete="name" label="Full name" />
-      <EmailField {...address.field('email')} />
+      <EmailField {...form.field('email')} />
       <PhoneField
         {...form.field('phone')}
         countryCode={form.values.countryCode}

@@ -5,7 +5,7 @@ import { askToConfirm, showToast } from '@components/Overlays/overlays'
 import { Sheet } from '@components/Sheet'
 import { TextField } from '@components/TextField'
 import { useAction } from '@hooks/useAction'
-import { useForm } from '@hooks/useForm'
+import { useZodForm } from '@hooks/useZodForm'
 import { useWorkspace } from '@modules/workspace/useWorkspace'
 import type { LineDocument } from '@pli/domain/attachments/records'
 import { nameSchema } from '@pli/domain/schemas'
@@ -18,13 +18,11 @@ type EditSheetProps = { document: LineDocument; onClose: () => void }
 
 export function EditSheet({ document: { id: documentId, title }, onClose }: EditSheetProps) {
   const { issue } = useWorkspace()
-  const form = useForm(schema, { title })
-  const save = useAction(async () => {
-    const values = form.validate()
-    if (!values) return
+  const form = useZodForm(schema, { title })
+  const save = useAction(form.handleSubmit(async values => {
     if (form.isDirty) await issue('renameDocument', { documentId, ...values })
     onClose()
-  })
+  }))
   const remove = useAction(async () => {
     const message = 'It goes for everyone in the company.'
     const question = { confirmLabel: 'Delete document', isDestructive: true, message, title: `Delete ${title}?` }

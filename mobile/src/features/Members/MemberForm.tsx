@@ -9,7 +9,7 @@ import { Screen } from '@components/Screen'
 import { Section } from '@components/Section'
 import { TextField } from '@components/TextField'
 import { useAction } from '@hooks/useAction'
-import { useForm } from '@hooks/useForm'
+import { useZodForm } from '@hooks/useZodForm'
 import { useNow } from '@hooks/useNow'
 import { useUnsavedGuard } from '@hooks/useUnsavedGuard'
 import { request } from '@modules/session/request'
@@ -41,7 +41,7 @@ export function MemberForm({ member }: MemberFormProps) {
   const now = useNow()
   const others = useAllRecords('members').filter(other => other.removedAt === null && other.id !== member.id)
   const unfinished = useRecordsWhere('repairs', 'assigneeId', member.id).filter(isInField).length
-  const form = useForm(memberChangesSchema, { crew: member.crew ?? '', role: member.role })
+  const form = useZodForm(memberChangesSchema, { crew: member.crew ?? '', role: member.role })
   const allowLeaving = useUnsavedGuard(form.isDirty)
   const { crew, role } = form.values
   const isLastCoordinator = member.role === 'tlc' && !others.some(other => other.role === 'tlc')
@@ -65,14 +65,13 @@ export function MemberForm({ member }: MemberFormProps) {
     return askToConfirm({ ...question, message: describeConsequences(member, unfinished, now, false) })
   }
 
-  const save = useAction(async () => {
-    const values = form.validate()
-    if (!values || !(await confirmNewRole())) return
+  const save = useAction(form.handleSubmit(async values => {
+    if (!(await confirmNewRole())) return
     // Only what was changed here, so that another coordinator's change stands.
     const body = Object.fromEntries(form.changed.map(key => [key, values[key]]))
     await request(`/members/${member.id}`, { body, method: 'PATCH' })
     finish(`${member.name} saved.`)
-  })
+  }))
   const remove = useAction(async () => {
     const message = describeConsequences(member, unfinished, now, true)
     const title = `Remove ${member.name}?`

@@ -3,7 +3,7 @@ import { FormSheet } from '@components/Sheet/FormSheet'
 import { Text } from '@components/Text'
 import { TextField } from '@components/TextField'
 import { useAction } from '@hooks/useAction'
-import { useForm } from '@hooks/useForm'
+import { useZodForm } from '@hooks/useZodForm'
 import { useRecord } from '@modules/workspace/useRecords'
 import { useWorkspace } from '@modules/workspace/useWorkspace'
 import { DEFAULT_DUE_DAYS } from '@pli/domain/repairs/openRepair'
@@ -19,16 +19,14 @@ type DueDaysSheetProps = { onClose: () => void }
 export function DueDaysSheet({ onClose }: DueDaysSheetProps) {
   const { issue, owner } = useWorkspace()
   const { criticalDays, majorDays } = useRecord('companies', owner.companyId) ?? DEFAULT_DUE_DAYS
-  const form = useForm(schema, { criticalDays: String(criticalDays), majorDays: String(majorDays) })
+  const form = useZodForm(schema, { criticalDays: String(criticalDays), majorDays: String(majorDays) })
 
   const save = useAction(
-    async () => {
-      const days = form.validate()
-      if (!days) return
+    form.handleSubmit(async days => {
       await issue('setDueDays', Object.fromEntries(form.changed.map(key => [key, days[key]])))
       onClose()
       showToast('Days to repair saved.')
-    },
+    }),
     { isInline: true }
   )
 

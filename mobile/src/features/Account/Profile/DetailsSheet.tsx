@@ -1,7 +1,7 @@
 import { FormSheet } from '@components/Sheet/FormSheet'
 import { TextField } from '@components/TextField'
 import { useAction } from '@hooks/useAction'
-import { useForm } from '@hooks/useForm'
+import { useZodForm } from '@hooks/useZodForm'
 import { profileSchema, type Account } from '@pli/domain/api/accounts'
 import { formatNational } from '@pli/domain/members/phone'
 
@@ -11,14 +11,12 @@ import { saveProfile } from '../useCases/manageAccount'
 type DetailsSheetProps = { account: Account; onClose: () => void }
 
 export function DetailsSheet({ account: { countryCode, name, phoneE164 }, onClose }: DetailsSheetProps) {
-  const form = useForm(profileSchema, { countryCode, name, phone: formatNational(phoneE164) })
+  const form = useZodForm(profileSchema, { countryCode, name, phone: formatNational(phoneE164) })
   const save = useAction(
-    async () => {
-      const profile = form.validate()
-      if (!profile) return
+    form.handleSubmit(async profile => {
       if (form.isDirty) await saveProfile(profile)
       onClose()
-    },
+    }),
     { isInline: true }
   )
 

@@ -1,7 +1,7 @@
 import { FormSheet } from '@components/Sheet/FormSheet'
 import { TextField } from '@components/TextField'
 import { useAction } from '@hooks/useAction'
-import { useForm } from '@hooks/useForm'
+import { useZodForm } from '@hooks/useZodForm'
 import { useSession } from '@modules/session/session'
 import * as z from 'zod'
 
@@ -12,14 +12,12 @@ type ServerSheetProps = { onClose: () => void }
 const formSchema = z.object({ address: serverAddressSchema })
 
 export function ServerSheet({ onClose }: ServerSheetProps) {
-  const form = useForm(formSchema, { address: useSession(session => session.serverUrl) })
+  const form = useZodForm(formSchema, { address: useSession(session => session.serverUrl) })
   const save = useAction(
-    async () => {
-      const values = form.validate()
-      if (!values) return
+    form.handleSubmit(async values => {
       await chooseServer(values.address)
       onClose()
-    },
+    }),
     { isInline: true }
   )
 

@@ -13,7 +13,7 @@ type AssetFormProps<Output> = {
   asset: { id: string; name: string } | undefined
   assetType: 'line' | 'substation'
   children: ReactNode
-  form: { isDirty: boolean; validate: () => Output | undefined }
+  form: { isDirty: boolean; handleSubmit: (onValid: (values: Output) => Promise<void>) => () => Promise<unknown> }
   /** Gives the new asset's id. */
   onCreate: (values: Output) => Promise<string>
   onEdit: (id: string, values: Output) => Promise<unknown>
@@ -23,16 +23,14 @@ type AssetFormProps<Output> = {
 export function AssetForm<Output>({ asset, assetType, children, form, onCreate, onEdit }: AssetFormProps<Output>) {
   const allowLeaving = useUnsavedGuard(form.isDirty)
 
-  const save = useAction(async () => {
-    const values = form.validate()
-    if (!values) return
+  const save = useAction(form.handleSubmit(async values => {
     if (asset && form.isDirty) await onEdit(asset.id, values)
     const id = asset?.id ?? (await onCreate(values))
     allowLeaving()
     // A new line opens, since its poles come next.
     if (!asset && assetType === 'line') router.replace(`/line/${id}`)
     else goBack('/lines')
-  })
+  }))
 
   function leaveDeleted(): void {
     allowLeaving()

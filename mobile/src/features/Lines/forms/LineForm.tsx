@@ -2,7 +2,7 @@ import { Block } from '@components/Block'
 import { ChoiceRow } from '@components/ChoiceRow'
 import { Section } from '@components/Section'
 import { TextField } from '@components/TextField'
-import { useForm } from '@hooks/useForm'
+import { useZodForm } from '@hooks/useZodForm'
 import { typedVoltageSchema } from '@modules/assets/typedVoltage'
 import { byName, liveByName } from '@modules/members/byName'
 import { useAllRecords } from '@modules/workspace/useRecords'
@@ -24,7 +24,7 @@ export function LineForm({ line }: LineFormProps) {
   const inspectors = useAllRecords('members')
     .filter(member => member.removedAt === null && can(member.role, 'inspect'))
     .sort(byName)
-  const form = useForm(formSchema, {
+  const form = useZodForm(formSchema, {
     endSubstationId: line?.endSubstationId ?? null,
     inspectorIds: line?.inspectorIds ?? [],
     name: line?.name ?? '',

@@ -5,7 +5,7 @@ import { Text } from '@components/Text'
 import { TextField } from '@components/TextField'
 import { space } from '@constants/theme'
 import { useAction } from '@hooks/useAction'
-import type { Form } from '@hooks/useForm'
+import type { Form } from '@hooks/useZodForm'
 import { distanceUnit } from '@modules/location/distanceUnit'
 import { formatDistance } from '@modules/location/formatDistance'
 import { takeFreshFix } from '@modules/location/receiver'
@@ -19,7 +19,7 @@ import { Platform, StyleSheet, View } from 'react-native'
 import { placeFormSchema, type PlaceValues } from './fields'
 
 type PlaceFieldsProps = {
-  form: Pick<Form<PlaceValues>, 'field' | 'set' | 'values'>
+  form: Form<PlaceValues>
   /** Assets nearby, to pick a place by. */
   landmarks: readonly MapPin[]
 }

@@ -6,7 +6,7 @@ import { showToast } from '@components/Overlays/overlays'
 import { Screen } from '@components/Screen'
 import { TextField } from '@components/TextField'
 import { useAction } from '@hooks/useAction'
-import { useForm } from '@hooks/useForm'
+import { useZodForm } from '@hooks/useZodForm'
 import { useUnsavedGuard } from '@hooks/useUnsavedGuard'
 import { useDelivery } from '@modules/workspace/useDelivery'
 import { useRecord } from '@modules/workspace/useRecords'
@@ -52,7 +52,7 @@ export function PoleForm({ lineId, pole }: PoleFormProps) {
 
     return { ...placeValuesOf(wanted), afterPoleId: before?.id ?? null, number: wanted.number }
   }
-  const form = useForm(formSchema, initialValues())
+  const form = useZodForm(formSchema, initialValues())
   const allowLeaving = useUnsavedGuard(form.isDirty)
 
   function leave(): void {
@@ -82,14 +82,14 @@ export function PoleForm({ lineId, pole }: PoleFormProps) {
     leave()
   }
 
-  const save = useAction(async (hasNext: boolean) => {
-    const values = form.validate()
-    if (!values) return
-    await (pole ? edit(pole, values) : add(values, hasNext)).catch((error: unknown) => {
-      if (!isRefusal(error, 'duplicate_pole_number')) throw error
-      form.setError('number', error.message)
-    })
-  })
+  const save = useAction((hasNext: boolean) =>
+    form.handleSubmit(values =>
+      (pole ? edit(pole, values) : add(values, hasNext)).catch((error: unknown) => {
+        if (!isRefusal(error, 'duplicate_pole_number')) throw error
+        form.setError('number', { message: error.message })
+      })
+    )()
+  )
 
   function leaveDeleted(): void {
     allowLeaving()

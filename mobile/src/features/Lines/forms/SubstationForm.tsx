@@ -1,6 +1,6 @@
 import { Block } from '@components/Block'
 import { TextField } from '@components/TextField'
-import { useForm } from '@hooks/useForm'
+import { useZodForm } from '@hooks/useZodForm'
 import { useAllRecords } from '@modules/workspace/useRecords'
 import { useWorkspace } from '@modules/workspace/useWorkspace'
 import type { Substation } from '@pli/domain/assets/records'
@@ -17,7 +17,7 @@ const formSchema = placeFormSchema.safeExtend({ name: nameSchema })
 
 export function SubstationForm({ substation }: SubstationFormProps) {
   const { issue } = useWorkspace()
-  const form = useForm(formSchema, { ...placeValuesOf(substation), name: substation?.name ?? '' })
+  const form = useZodForm(formSchema, { ...placeValuesOf(substation), name: substation?.name ?? '' })
   const landmarks = useAllRecords('substations')
     .filter(isLive)
     .map(({ id, lat, lon, name }) => ({ id, isSubstation: true, label: name, lat, lon, rating: 'ok' as const }))

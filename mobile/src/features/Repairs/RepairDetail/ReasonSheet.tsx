@@ -3,7 +3,7 @@ import { Button } from '@components/Button'
 import { Sheet } from '@components/Sheet'
 import { TextField } from '@components/TextField'
 import { useAction } from '@hooks/useAction'
-import { useForm } from '@hooks/useForm'
+import { useZodForm } from '@hooks/useZodForm'
 import { noteSchema, reasonSchema } from '@pli/domain/schemas'
 import type { ReactNode } from 'react'
 import * as z from 'zod'
@@ -34,13 +34,11 @@ export function ReasonSheet({
   onSave,
   title
 }: ReasonSheetProps) {
-  const form = useForm(isOptional ? OPTIONAL : REQUIRED, { reason: '' })
-  const save = useAction(async () => {
-    const values = form.validate()
-    if (!values) return
+  const form = useZodForm(isOptional ? OPTIONAL : REQUIRED, { reason: '' })
+  const save = useAction(form.handleSubmit(async values => {
     await onSave(values.reason)
     onClose()
-  })
+  }))
 
   return (
     <Sheet
