@@ -1,7 +1,8 @@
 import { colors, sizes, space } from '@constants/theme'
 import type { ReactNode } from 'react'
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
+import { ScrollArea } from './ScrollArea'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
@@ -18,7 +19,7 @@ export function CountTabs<Value extends string>({ onChange, tabs, value }: Count
 
   return (
     <View style={styles.bar}>
-      <ScrollView contentContainerStyle={styles.content} horizontal showsHorizontalScrollIndicator={false}>
+      <ScrollArea contentContainerStyle={styles.content} horizontal showsHorizontalScrollIndicator={false}>
         <View role="tablist" style={[styles.tabs, isTight && styles.tight]}>
           {tabs.map(tab => (
             <Touchable
@@ -38,7 +39,7 @@ export function CountTabs<Value extends string>({ onChange, tabs, value }: Count
             </Touchable>
           ))}
         </View>
-      </ScrollView>
+      </ScrollArea>
     </View>
   )
 }

@@ -1,5 +1,5 @@
 import { space } from '@constants/theme'
-import type { ReactNode } from 'react'
+import type { ReactNode, Ref } from 'react'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 
 import { Text } from './Text'
@@ -23,9 +23,10 @@ export function Field({
   label,
   messageId,
   style
-}: FieldProps & { messageId?: string }) {
+  ,ref
+}: FieldProps & { messageId?: string; ref?: Ref<View> }) {
   return (
-    <View style={[styles.field, style]}>
+    <View ref={ref} style={[styles.field, style]}>
       {!isLabelHidden && <Text variant="captionStrong">{label}</Text>}
       {children}
       {!!error && (

@@ -1,7 +1,10 @@
 import { useRowRef } from '@device/rowRef'
+import { useKeyboard } from '@hooks/useKeyboard'
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
 import { useLayoutEffect, useRef, type Ref } from 'react'
 import { View, type ViewProps } from 'react-native'
+
+import { ScrollArea } from './ScrollArea'
 
 /** The phones' default. A browser's is twice that, and each row out of sight slows a change of filter. */
 const DRAW_DISTANCE = 250
@@ -28,12 +31,16 @@ function Cell({ children, index, onLayout, ref, style }: ViewProps & { index: nu
 
 /** A list that mounts only the rows in view. */
 export function LongList<T>(props: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> }) {
+  const { isUp } = useKeyboard()
+
   return (
     <FlashList
       CellRendererComponent={Cell}
       drawDistance={DRAW_DISTANCE}
-      keyboardShouldPersistTaps="handled"
+      // In a browser, any scroll would take the focus from the search field.
+      keyboardDismissMode={isUp ? 'on-drag' : 'none'}
       maintainVisibleContentPosition={NO_ANCHOR}
+      renderScrollComponent={ScrollArea}
       {...props}
     />
   )

@@ -29,6 +29,7 @@ export function SearchField({ label, onChangeText, placeholder = label, value, .
       }
       onChangeText={onChangeText}
       placeholder={placeholder}
+      roomBelow={Infinity}
       trailing={value !== '' && <Tile icon="close" isBare label="Clear search" onPress={() => onChangeText('')} />}
       value={value}
     />

@@ -1,6 +1,7 @@
 import { sizes, space, typography } from '@constants/theme'
+import { FocusContext } from '@hooks/useKeyboard'
 import { useTone } from '@hooks/useTone'
-import { useId, useState, type ReactNode, type Ref } from 'react'
+import { use, useId, useRef, useState, type ReactNode, type Ref } from 'react'
 import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type TextStyle } from 'react-native'
 
 import { Field, type FieldProps } from './Field'
@@ -11,6 +12,8 @@ type TextFieldProps = Omit<FieldProps, 'children'> &
     inputStyle?: StyleProp<TextStyle>
     leading?: ReactNode
     ref?: Ref<TextInput>
+    /** How much of what follows the field stays above the keyboard with it. */
+    roomBelow?: number
     trailing?: ReactNode
   }
 
@@ -24,6 +27,7 @@ export function TextField({
   onBlur,
   onChangeText,
   onFocus,
+  roomBelow = sizes.target + space.xl,
   style,
   trailing,
   value,
@@ -36,12 +40,15 @@ export function TextField({
   const [text, setText] = useState({ given: value, shown: value })
   if (value !== text.given) setText({ given: value, shown: value })
   const hasLayer = useHasLayer()
+  const field = useRef<View>(null)
+  const reportFocus = use(FocusContext)
+  const keepInView = () => reportFocus?.({ roomBelow, view: field.current })
   const messageId = useId()
   const message = error || hint
   const restingRule = error ? tone.danger : tone.muted
 
   return (
-    <Field error={error} hint={hint} isLabelHidden={isLabelHidden} label={label} messageId={messageId} style={style}>
+    <Field error={error} hint={hint} isLabelHidden={isLabelHidden} label={label} messageId={messageId} ref={field} style={style}>
       <View style={[styles.box, { backgroundColor: tone.field, borderColor: restingRule }]}>
         {leading}
         <TextInput
@@ -53,14 +60,17 @@ export function TextField({
           {...input}
           onBlur={event => {
             setIsFocused(false)
+reportFocus?.(null)
             onBlur?.(event)
           }}
           onChangeText={typed => {
             if (hasLayer) setText({ given: value, shown: typed })
             onChangeText?.(typed)
+if (isFocused) keepInView()
           }}
           onFocus={event => {
             setIsFocused(true)
+keepInView()
             onFocus?.(event)
           }}
           style={[styles.input, { color: tone.text }, input.multiline && styles.multiline, inputStyle]}

@@ -1,10 +1,11 @@
 import { colors, sizes, space } from '@constants/theme'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { Block } from '../Block'
 import { Button } from '../Button'
 import { ButtonRow } from '../ButtonRow'
 import { Layer } from '../Layer'
+import { ScrollArea } from '../ScrollArea'
 import { Text } from '../Text'
 import { useOverlays } from './overlays'
 
@@ -16,7 +17,7 @@ export function ConfirmDialog() {
   return (
     <Layer label={title} onClose={() => answer(false)}>
       <View style={styles.scrim}>
-        <ScrollView style={styles.dialog}>
+        <ScrollArea style={styles.dialog}>
           <Block>
             <Text role="heading" variant="heading">
               {title}
@@ -32,7 +33,7 @@ export function ConfirmDialog() {
               />
             </ButtonRow>
           </Block>
-        </ScrollView>
+        </ScrollArea>
       </View>
     </Layer>
   )

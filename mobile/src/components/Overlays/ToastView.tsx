@@ -1,4 +1,5 @@
 import { colors, sizes, space } from '@constants/theme'
+import { useKeyboard } from '@hooks/useKeyboard'
 import { SECOND } from '@pli/domain/time'
 import { useEffect } from 'react'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
@@ -9,13 +10,14 @@ import { Text } from '../Text'
 import { useOverlays } from './overlays'
 
 const SHOWN_MS = { danger: 8 * SECOND, info: 3 * SECOND }
-/** Above a tab bar and a footer. */
-const LIFT = 144
+/** Above a tab bar and a footer, or above the footer alone while the keyboard is up. */
+const LIFT = { resting: 144, typing: 80 }
 
 /** It takes no touches, so it never stands between a thumb and the next action. */
 export function ToastView() {
   const toast = useOverlays(state => state.toast)
   const { bottom } = useSafeAreaInsets()
+  const lift = useKeyboard().isUp ? LIFT.typing : LIFT.resting
 
   useEffect(() => {
     if (!toast) return undefined
@@ -28,7 +30,7 @@ export function ToastView() {
   if (!toast) return null
 
   return (
-    <View style={[styles.layer, { bottom: bottom + LIFT }]}>
+    <View style={[styles.layer, { bottom: bottom + lift }]}>
       <View role="alert" style={[styles.toast, toast.kind === 'danger' && styles.danger]}>
         <Icon color={colors.white} name={toast.kind === 'danger' ? 'alert' : 'check'} />
         <Text style={styles.message}>{toast.message}</Text>

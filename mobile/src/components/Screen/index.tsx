@@ -4,9 +4,11 @@ import { goBack } from '@utils/goBack'
 import { useIsFocused } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 import type { ReactNode } from 'react'
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { ScrollArea } from '../ScrollArea'
+import { HiddenWhileTyping } from '../HiddenWhileTyping'
 import { Footer } from './Footer'
 import { Header } from './Header'
 
@@ -20,7 +22,7 @@ type ScreenProps = {
   hasBack?: boolean
   /** Fills a desk's width, as a map or a split view does. */
   isFullWidth?: boolean
-  /** False for content that scrolls by itself, such as a FlashList. */
+  /** False for content that scrolls by itself, such as a FlashList. A search in it takes the banner's and footer's room. */
   isScrollable?: boolean
   /** The root of a tab: no way back, and the tab bar keeps clear of the home bar. */
   isTab?: boolean
@@ -30,7 +32,7 @@ type ScreenProps = {
   tone?: Tone
 }
 
-/** The frame of every screen. It keeps content clear of the system bars and the keyboard, and adds no margins. */
+/** The frame of every screen. It keeps content clear of the system bars, and adds no margins. */
 export function Screen({
   actions,
   banner,
@@ -52,26 +54,22 @@ export function Screen({
   return (
     <ToneContext value={tone}>
       {isFocused && <StatusBar style={tone === 'dark' ? 'light' : 'dark'} />}
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-clearance.paddingBottom}
-        style={[styles.fill, { backgroundColor: tones[tone].ground }]}
-      >
+      <View style={[styles.fill, { backgroundColor: tones[tone].ground }]}>
         <View role="main" style={[styles.fill, clearance, !isFullWidth && styles.column]}>
           {(hasBack || !!title) && (
             <Header actions={actions} onBack={hasBack ? onBack : undefined} subtitle={subtitle} title={title} />
           )}
-          {banner}
+          <HiddenWhileTyping isEnabled={!isScrollable}>{banner}</HiddenWhileTyping>
           {isScrollable ? (
-            <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            <ScrollArea contentContainerStyle={styles.content}>
               {children}
-            </ScrollView>
+            </ScrollArea>
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
-          {!!footer && <Footer>{footer}</Footer>}
+          {!!footer && <HiddenWhileTyping isEnabled={!isScrollable}><Footer>{footer}</Footer></HiddenWhileTyping>}
         </View>
-      </KeyboardAvoidingView>
+      </View>
     </ToneContext>
   )
 }

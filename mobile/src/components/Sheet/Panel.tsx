@@ -1,14 +1,17 @@
 import { colors, sizes, space } from '@constants/theme'
 import BottomSheet, { BottomSheetView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet'
+import { useKeyboard } from '@hooks/useKeyboard'
 import { ToneContext } from '@hooks/useTone'
 import { useState, type ReactNode } from 'react'
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Footer } from '../Screen/Footer'
+import { ScrollArea } from '../ScrollArea'
 import { Text } from '../Text'
 import { Tile } from '../Tile'
 
 const TALLEST = 0.88
+const HANDLE_HEIGHT = 20
 const SLIDE = { duration: 180 }
 
 export type PanelProps = {
@@ -52,7 +55,7 @@ export function Panel({
 }: PanelProps & { bottomInset?: number }) {
   // With no height until it is measured, a long list within would mount every row.
   const [room, setRoom] = useState(useWindowDimensions().height)
-  const tallest = room * TALLEST
+  const tallest = useKeyboard().isCramped ? room - HANDLE_HEIGHT : room * TALLEST
 
   return (
     <View onLayout={event => setRoom(event.nativeEvent.layout.height)} style={styles.layer}>
@@ -91,7 +94,7 @@ export function Panel({
                   <Tile icon="close" isBare label="Close" onPress={onClose} />
                 </View>
                 {isScrollable ? (
-                  <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+                  <ScrollArea>{children}</ScrollArea>
                 ) : (
                   <View style={styles.fill}>{children}</View>
                 )}
@@ -111,7 +114,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   grip: { backgroundColor: colors.hairline, borderRadius: space.xxs, height: space.xs, width: 36 },
   ground: { backgroundColor: colors.white, borderTopLeftRadius: space.lg, borderTopRightRadius: space.lg },
-  handle: { alignItems: 'center', paddingVertical: space.sm },
+  handle: { alignItems: 'center', height: HANDLE_HEIGHT, justifyContent: 'center' },
   header: {
     alignItems: 'center',
     borderBottomWidth: sizes.hairline,

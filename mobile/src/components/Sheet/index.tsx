@@ -1,5 +1,5 @@
 import { colors } from '@constants/theme'
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Layer } from '../Layer'
@@ -18,16 +18,12 @@ export function Sheet({ onClose, ...panel }: PanelProps) {
 
   return (
     <Layer label={panel.title} onClose={close}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-bottom}
-        style={[styles.scrim, { paddingTop: top }]}
-      >
+      <View style={[styles.scrim, { paddingTop: top }]}>
         <View style={styles.fill}>
           <View onResponderRelease={close} onStartShouldSetResponder={() => true} style={styles.fill} />
           <Panel {...panel} bottomInset={bottom} onClose={close} />
         </View>
-      </KeyboardAvoidingView>
+      </View>
       <Overlays />
     </Layer>
   )

@@ -1,4 +1,5 @@
 import { Footer } from '@components/Screen/Footer'
+import { ScrollArea } from '@components/ScrollArea'
 import { colors, sizes } from '@constants/theme'
 import { usePosition } from '@modules/location/usePosition'
 import { MapCanvas } from '@modules/map/MapCanvas'
@@ -6,7 +7,7 @@ import type { MapRoute } from '@modules/map/types'
 import type { Directions } from '@pli/domain/api/roads'
 import { distanceM, type Fix, type Point } from '@pli/domain/location/geo'
 import { useMemo } from 'react'
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { HandOff } from './HandOff'
 import { NoPosition } from './NoPosition'
@@ -52,11 +53,11 @@ export function RouteView({ from, to }: RouteViewProps) {
         route={route}
       />
       <View style={isWide ? styles.side : styles.foot}>
-        <ScrollView>
+        <ScrollArea>
           {!from && <NoPosition />}
           {from && directions && <RouteSummary directions={directions} from={from} to={to} />}
           {from && !directions && <StraightLine from={position ?? from} request={request} to={to} />}
-        </ScrollView>
+        </ScrollArea>
         <Footer>
           <HandOff to={to} />
         </Footer>

@@ -11,6 +11,7 @@ import { useEffect, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 
+import { AboveKeyboard } from './AboveKeyboard'
 import { useArea } from './areas'
 import { BesideRail } from './BesideRail'
 import { RouteGuard } from './RouteGuard'
@@ -46,7 +47,7 @@ export function AppFrame({ rail, waiting }: AppFrameProps) {
 
   return (
     <GestureHandlerRootView style={styles.fill}>
-      <LayerHost>
+      <AboveKeyboard><LayerHost>
         {/* The navigator waits as a whole: tabs that mount later than their stack report the wrong address. */}
         {area === 'company' && !isReady ? (
           waiting
@@ -60,7 +61,7 @@ export function AppFrame({ rail, waiting }: AppFrameProps) {
         )}
         {isReady && <PhotoRecovery />}
         <Overlays />
-      </LayerHost>
+      </LayerHost></AboveKeyboard>
     </GestureHandlerRootView>
   )
 }

@@ -1,4 +1,5 @@
 import { colors } from '@constants/theme'
+import { useKeyboard } from '@hooks/useKeyboard'
 import { useCan } from '@modules/workspace/useWorkspace'
 import { Redirect } from 'expo-router'
 import { Tabs } from 'expo-router/js-tabs'
@@ -17,6 +18,7 @@ const SETTLED_AFTER_MS = 1000
 /** The tabs' screens, with a bar under the thumb where there is no rail. */
 export function HomeTabs({ waitingRepairs }: HomeTabsProps) {
   const hasRail = useHasRail()
+  const { isCramped } = useKeyboard()
   const tabs = useTabs()
   // An inspector's next tap is on Inspect, which is slow to draw the first time, so it is drawn ahead.
   const canInspect = useCan('inspect')
@@ -39,7 +41,7 @@ export function HomeTabs({ waitingRepairs }: HomeTabsProps) {
         sceneStyle: styles.scene
       })}
       tabBar={({ navigation, state }) =>
-        !hasRail && (
+        !hasRail && !isCramped && (
           <TabStrip
             current={state.routes[state.index]?.name}
             onChoose={name => navigation.navigate(name, state.routes.find(route => route.name === name)?.params)}

@@ -1,5 +1,6 @@
 import { Chip } from '@components/Chip'
 import { EmptyState } from '@components/EmptyState'
+import { HiddenWhileTyping } from '@components/HiddenWhileTyping'
 import { ListRow } from '@components/ListRow'
 import { LongList } from '@components/LongList'
 import { Screen } from '@components/Screen'
@@ -93,7 +94,7 @@ export function InspectScreen() {
     >
       {!openLine && (
         <>
-          <PositionPrompt purpose="to see the nearest poles first" />
+          <HiddenWhileTyping><PositionPrompt purpose="to see the nearest poles first" /></HiddenWhileTyping>
           <View style={styles.search}>
             <SearchField
               label="Search assets"

@@ -1,8 +1,8 @@
 import { Footer } from '@components/Screen/Footer'
 import { Header } from '@components/Screen/Header'
+import { ScrollArea } from '@components/ScrollArea'
 import { Tile } from '@components/Tile'
 import { useRecord } from '@modules/workspace/useRecords'
-import { ScrollView } from 'react-native'
 
 import { useShortcuts } from '../hooks/useShortcuts'
 import { MissingRepair } from '../MissingRepair'
@@ -22,9 +22,9 @@ export function RepairPane({ onOpen, repairId }: RepairPaneProps) {
   return (
     <>
       <Header actions={<Tile icon="close" isBare label="Close repair" onPress={close} />} title={repairTitle(repair)} />
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollArea>
         <RepairDetail onOpen={onOpen} repair={repair} />
-      </ScrollView>
+      </ScrollArea>
       <Footer>
         <MainActions onNext={onOpen} repair={repair} />
       </Footer>

@@ -1,4 +1,5 @@
 import { Chip } from '@components/Chip'
+import { ScrollArea } from '@components/ScrollArea'
 import { Text } from '@components/Text'
 import { Touchable } from '@components/Touchable'
 import { colors, sizes, space } from '@constants/theme'
@@ -7,7 +8,7 @@ import { formatDistance } from '@modules/location/formatDistance'
 import { useAllRecords } from '@modules/workspace/useRecords'
 import { RATING_LABELS } from '@pli/domain/inspections/ratings'
 import { STATUS_LABELS } from '@pli/domain/repairs/records'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import type { ChangeFilter } from '../hooks/useRepairFilter'
 import { AGE_BANDS, SORT_LABELS, UNASSIGNED, type RepairFilter } from '../query/filter'
@@ -56,7 +57,7 @@ export function FilterChips({ filter, onChange, onEdit }: FilterChipsProps) {
 
   return (
     <View style={styles.bar}>
-      <ScrollView contentContainerStyle={styles.content} horizontal showsHorizontalScrollIndicator={false}>
+      <ScrollArea contentContainerStyle={styles.content} horizontal showsHorizontalScrollIndicator={false}>
         {chips.map(({ key, label, without }) => (
           <Chip key={key} label={label} onPress={() => onChange(without)} />
         ))}
@@ -65,7 +66,7 @@ export function FilterChips({ filter, onChange, onEdit }: FilterChipsProps) {
             {filter.sort === 'line' ? `Sorted ${sort}` : `Sorted by ${sort}`}
           </Text>
         </Touchable>
-      </ScrollView>
+      </ScrollArea>
     </View>
   )
 }

@@ -1,10 +1,10 @@
 import { Block } from '@components/Block'
 import { EmptyState } from '@components/EmptyState'
 import { Header } from '@components/Screen/Header'
+import { ScrollArea } from '@components/ScrollArea'
 import { Text } from '@components/Text'
 import { useCan } from '@modules/workspace/useWorkspace'
 import { useDeferredValue } from 'react'
-import { ScrollView } from 'react-native'
 
 import { BacklogChart } from '../BacklogChart'
 import type { ChangeFilter } from '../hooks/useRepairFilter'
@@ -22,7 +22,7 @@ export function IdlePane({ filter, onChange }: IdlePaneProps) {
   }
 
   return (
-    <ScrollView>
+    <ScrollArea>
       <Header subtitle="Unclosed repairs by age. Choose a bar to list them." title="Backlog" />
       <BacklogChart filter={charted} onChange={onChange} />
       <Block>
@@ -30,6 +30,6 @@ export function IdlePane({ filter, onChange }: IdlePaneProps) {
           The arrow keys open a repair, Ctrl+Enter assigns or verifies it, X selects it, and the slash key searches.
         </Text>
       </Block>
-    </ScrollView>
+    </ScrollArea>
   )
 }

@@ -1,3 +1,4 @@
+import { HiddenWhileTyping } from '@components/HiddenWhileTyping'
 import { Header } from '@components/Screen/Header'
 import { SearchField } from '@components/SearchField'
 import { Tile } from '@components/Tile'
@@ -95,7 +96,7 @@ export function WorkList({ filter, onChange, onOpen, openId }: WorkListProps) {
   return (
     <>
       <Header actions={tiles} title="Repairs" />
-      <SyncBand />
+      <HiddenWhileTyping><SyncBand /></HiddenWhileTyping>
       {hasSearch && (
         <SearchField
           autoFocus={isSearching}
@@ -116,7 +117,7 @@ export function WorkList({ filter, onChange, onOpen, openId }: WorkListProps) {
       {(isWide || criteria > 0 || filter.sort !== 'priority') && (
         <FilterChips filter={filter} onChange={onChange} onEdit={() => setSheet('filter')} />
       )}
-      {needsPosition(filter) && <PositionPrompt purpose="to filter and sort by distance" />}
+      <HiddenWhileTyping>{needsPosition(filter) && <PositionPrompt purpose="to filter and sort by distance" />}</HiddenWhileTyping>
       {isMap ? (
         <RepairsMap {...shared} repairs={repairs} />
       ) : (
@@ -129,7 +130,7 @@ export function WorkList({ filter, onChange, onOpen, openId }: WorkListProps) {
           steady={steady}
         />
       )}
-      {isCoordinator && !isMap && <AssignBar onAssign={setToAssign} repairs={repairs} selection={selection} />}
+      <HiddenWhileTyping>{isCoordinator && !isMap && <AssignBar onAssign={setToAssign} repairs={repairs} selection={selection} />}</HiddenWhileTyping>
       {sheet === 'filter' && (
         <FilterSheet
           count={repairs.length}
