@@ -22,8 +22,8 @@ export function Field({
   isLabelHidden = false,
   label,
   messageId,
-  style
-  ,ref
+  style,
+  ref
 }: FieldProps & { messageId?: string; ref?: Ref<View> }) {
   return (
     <View ref={ref} style={[styles.field, style]}>

@@ -48,7 +48,15 @@ export function TextField({
   const restingRule = error ? tone.danger : tone.muted
 
   return (
-    <Field error={error} hint={hint} isLabelHidden={isLabelHidden} label={label} messageId={messageId} ref={field} style={style}>
+    <Field
+      error={error}
+      hint={hint}
+      isLabelHidden={isLabelHidden}
+      label={label}
+      messageId={messageId}
+      ref={field}
+      style={style}
+    >
       <View style={[styles.box, { backgroundColor: tone.field, borderColor: restingRule }]}>
         {leading}
         <TextInput
@@ -60,17 +68,17 @@ export function TextField({
           {...input}
           onBlur={event => {
             setIsFocused(false)
-reportFocus?.(null)
+            reportFocus?.(null)
             onBlur?.(event)
           }}
           onChangeText={typed => {
             if (hasLayer) setText({ given: value, shown: typed })
             onChangeText?.(typed)
-if (isFocused) keepInView()
+            if (isFocused) keepInView()
           }}
           onFocus={event => {
             setIsFocused(true)
-keepInView()
+            keepInView()
             onFocus?.(event)
           }}
           style={[styles.input, { color: tone.text }, input.multiline && styles.multiline, inputStyle]}

@@ -3,7 +3,10 @@ import { useForm, useWatch, type DefaultValues, type FieldPathByValue, type Fiel
 import type * as z from 'zod'
 
 /** react-hook-form, fitted to the kit's fields. Errors appear at the first submit and then follow the typing. */
-export function useZodForm<Values extends FieldValues, Output>(schema: z.ZodType<Output, FieldValues>, initial: Values) {
+export function useZodForm<Values extends FieldValues, Output>(
+  schema: z.ZodType<Output, FieldValues>,
+  initial: Values
+) {
   // The library changes `dirtyFields` and `errors` in place, which the React Compiler would not notice.
   'use no memo'
   const form = useForm({
@@ -29,4 +32,7 @@ export function useZodForm<Values extends FieldValues, Output>(schema: z.ZodType
   return { ...form, changed: Object.keys(dirtyFields) as (keyof Values & string)[], field, isDirty, set, values }
 }
 
-export type Form<Values extends FieldValues> = Pick<ReturnType<typeof useZodForm<Values, unknown>>, 'field' | 'set' | 'values'>
+export type Form<Values extends FieldValues> = Pick<
+  ReturnType<typeof useZodForm<Values, unknown>>,
+  'field' | 'set' | 'values'
+>

@@ -61,13 +61,15 @@ export function Screen({
           )}
           <HiddenWhileTyping isEnabled={!isScrollable}>{banner}</HiddenWhileTyping>
           {isScrollable ? (
-            <ScrollArea contentContainerStyle={styles.content}>
-              {children}
-            </ScrollArea>
+            <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
-          {!!footer && <HiddenWhileTyping isEnabled={!isScrollable}><Footer>{footer}</Footer></HiddenWhileTyping>}
+          {!!footer && (
+            <HiddenWhileTyping isEnabled={!isScrollable}>
+              <Footer>{footer}</Footer>
+            </HiddenWhileTyping>
+          )}
         </View>
       </View>
     </ToneContext>

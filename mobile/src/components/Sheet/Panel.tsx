@@ -93,11 +93,7 @@ export function Panel({
                   {accessory}
                   <Tile icon="close" isBare label="Close" onPress={onClose} />
                 </View>
-                {isScrollable ? (
-                  <ScrollArea>{children}</ScrollArea>
-                ) : (
-                  <View style={styles.fill}>{children}</View>
-                )}
+                {isScrollable ? <ScrollArea>{children}</ScrollArea> : <View style={styles.fill}>{children}</View>}
                 {!!footer && <Footer>{footer}</Footer>}
               </View>
             </ToneContext>

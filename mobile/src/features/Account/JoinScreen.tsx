@@ -20,7 +20,10 @@ export function JoinScreen() {
   const account = useAccount()
   const { deletion, signOut } = useLeaving()
   const form = useZodForm(inviteSchema, { inviteCode: '' })
-  const join = useAction(form.handleSubmit(values => joinCompany(values.inviteCode)), { isInline: true })
+  const join = useAction(
+    form.handleSubmit(values => joinCompany(values.inviteCode)),
+    { isInline: true }
+  )
   if (!account) return null
 
   return (

@@ -11,7 +11,10 @@ import { createCompany } from './useCases/manageAccount'
 
 export function NewCompanyScreen() {
   const form = useZodForm(newCompanySchema, { name: '' })
-  const create = useAction(form.handleSubmit(values => createCompany(values.name)), { isInline: true })
+  const create = useAction(
+    form.handleSubmit(values => createCompany(values.name)),
+    { isInline: true }
+  )
 
   return (
     <Step

@@ -19,7 +19,12 @@ const formSchema = profileSchema
 
 export function SignUpScreen() {
   const proven = usePendingSignIn(({ pending }) => (pending?.provenCode ? pending : null))
-  const form = useZodForm(formSchema, { countryCode: deviceCountry().code, email: proven?.email ?? '', name: '', phone: '' })
+  const form = useZodForm(formSchema, {
+    countryCode: deviceCountry().code,
+    email: proven?.email ?? '',
+    name: '',
+    phone: ''
+  })
   const provenCode = proven?.email === form.values.email ? proven.provenCode : undefined
 
   async function askForCode(signUp: SignUp): Promise<void> {

@@ -19,10 +19,12 @@ type EditSheetProps = { document: LineDocument; onClose: () => void }
 export function EditSheet({ document: { id: documentId, title }, onClose }: EditSheetProps) {
   const { issue } = useWorkspace()
   const form = useZodForm(schema, { title })
-  const save = useAction(form.handleSubmit(async values => {
-    if (form.isDirty) await issue('renameDocument', { documentId, ...values })
-    onClose()
-  }))
+  const save = useAction(
+    form.handleSubmit(async values => {
+      if (form.isDirty) await issue('renameDocument', { documentId, ...values })
+      onClose()
+    })
+  )
   const remove = useAction(async () => {
     const message = 'It goes for everyone in the company.'
     const question = { confirmLabel: 'Delete document', isDestructive: true, message, title: `Delete ${title}?` }

@@ -65,13 +65,15 @@ export function MemberForm({ member }: MemberFormProps) {
     return askToConfirm({ ...question, message: describeConsequences(member, unfinished, now, false) })
   }
 
-  const save = useAction(form.handleSubmit(async values => {
-    if (!(await confirmNewRole())) return
-    // Only what was changed here, so that another coordinator's change stands.
-    const body = Object.fromEntries(form.changed.map(key => [key, values[key]]))
-    await request(`/members/${member.id}`, { body, method: 'PATCH' })
-    finish(`${member.name} saved.`)
-  }))
+  const save = useAction(
+    form.handleSubmit(async values => {
+      if (!(await confirmNewRole())) return
+      // Only what was changed here, so that another coordinator's change stands.
+      const body = Object.fromEntries(form.changed.map(key => [key, values[key]]))
+      await request(`/members/${member.id}`, { body, method: 'PATCH' })
+      finish(`${member.name} saved.`)
+    })
+  )
   const remove = useAction(async () => {
     const message = describeConsequences(member, unfinished, now, true)
     const title = `Remove ${member.name}?`

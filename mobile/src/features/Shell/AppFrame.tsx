@@ -1,6 +1,6 @@
 import { LayerHost } from '@components/Layer/LayerHost'
 import { Overlays } from '@components/Overlays'
-import { colors, fonts } from '@constants/theme'
+import { fonts } from '@constants/theme'
 import { PhotoRecovery } from '@modules/attachments/capture/PhotoRecovery'
 import { restoreSession, useSession } from '@modules/session/session'
 import { useWorkspaceState } from '@modules/workspace/workspaceState'
@@ -12,9 +12,8 @@ import { StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 
 import { AboveKeyboard } from './AboveKeyboard'
-import { useArea } from './areas'
+import { STACK_OPTIONS } from './AreaStack'
 import { BesideRail } from './BesideRail'
-import { RouteGuard } from './RouteGuard'
 import { useHasRail } from './useHasRail'
 
 const FONT_FILES = {
@@ -33,7 +32,7 @@ export function AppFrame({ rail, waiting }: AppFrameProps) {
   const [hasFonts, fontError] = useFonts(FONT_FILES)
   const isRestored = useSession(session => session.isRestored)
   const isReady = useWorkspaceState(state => state.phase === 'ready')
-  const area = useArea()
+  const area = useSession(({ account }) => (!account ? 'welcome' : account.companyId ? 'company' : 'join'))
   const hasRail = useHasRail()
   const canShow = isRestored && (hasFonts || fontError !== null)
 
@@ -47,26 +46,35 @@ export function AppFrame({ rail, waiting }: AppFrameProps) {
 
   return (
     <GestureHandlerRootView style={styles.fill}>
-      <AboveKeyboard><LayerHost>
-        {/* The navigator waits as a whole: tabs that mount later than their stack report the wrong address. */}
-        {area === 'company' && !isReady ? (
-          waiting
-        ) : (
-          <BesideRail rail={area === 'company' && hasRail && rail}>
-            <Stack
-              screenLayout={({ children, route }) => <RouteGuard routeName={route.name}>{children}</RouteGuard>}
-              screenOptions={{ contentStyle: styles.ground, headerShown: false }}
-            />
-          </BesideRail>
-        )}
-        {isReady && <PhotoRecovery />}
-        <Overlays />
-      </LayerHost></AboveKeyboard>
+      <AboveKeyboard>
+        <LayerHost>
+          {/* The navigator waits as a whole: tabs that mount later than their stack report the wrong address. */}
+          {area === 'company' && !isReady ? (
+            waiting
+          ) : (
+            <BesideRail rail={area === 'company' && hasRail && rail}>
+              <Stack screenOptions={STACK_OPTIONS}>
+                <Stack.Protected guard={area === 'company'}>
+                  <Stack.Screen name="(company)" />
+                  <Stack.Screen name="+not-found" />
+                </Stack.Protected>
+                <Stack.Protected guard={area === 'join'}>
+                  <Stack.Screen name="join" />
+                </Stack.Protected>
+                <Stack.Protected guard={area === 'welcome'}>
+                  <Stack.Screen name="welcome" />
+                </Stack.Protected>
+              </Stack>
+            </BesideRail>
+          )}
+          {isReady && <PhotoRecovery />}
+          <Overlays />
+        </LayerHost>
+      </AboveKeyboard>
     </GestureHandlerRootView>
   )
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  ground: { backgroundColor: colors.white }
+  fill: { flex: 1 }
 })

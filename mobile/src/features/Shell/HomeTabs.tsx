@@ -41,7 +41,8 @@ export function HomeTabs({ waitingRepairs }: HomeTabsProps) {
         sceneStyle: styles.scene
       })}
       tabBar={({ navigation, state }) =>
-        !hasRail && !isCramped && (
+        !hasRail &&
+        !isCramped && (
           <TabStrip
             current={state.routes[state.index]?.name}
             onChoose={name => navigation.navigate(name, state.routes.find(route => route.name === name)?.params)}

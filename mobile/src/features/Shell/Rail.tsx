@@ -7,7 +7,7 @@ type RailProps = { waitingRepairs: number }
 
 /** The tabs at the side, beside every screen. It marks the tab from which the open screen was reached. */
 export function Rail({ waitingRepairs }: RailProps) {
-  const [group, tab] = useSegments() as string[]
+  const [, group, tab] = useSegments() as string[]
   const isOnTab = group === '(tabs)'
   const [lastTab, setLastTab] = useState<string>()
   if (isOnTab && tab !== lastTab) setLastTab(tab)

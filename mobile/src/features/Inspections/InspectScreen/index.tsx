@@ -94,7 +94,9 @@ export function InspectScreen() {
     >
       {!openLine && (
         <>
-          <HiddenWhileTyping><PositionPrompt purpose="to see the nearest poles first" /></HiddenWhileTyping>
+          <HiddenWhileTyping>
+            <PositionPrompt purpose="to see the nearest poles first" />
+          </HiddenWhileTyping>
           <View style={styles.search}>
             <SearchField
               label="Search assets"

@@ -23,14 +23,16 @@ type AssetFormProps<Output> = {
 export function AssetForm<Output>({ asset, assetType, children, form, onCreate, onEdit }: AssetFormProps<Output>) {
   const allowLeaving = useUnsavedGuard(form.isDirty)
 
-  const save = useAction(form.handleSubmit(async values => {
-    if (asset && form.isDirty) await onEdit(asset.id, values)
-    const id = asset?.id ?? (await onCreate(values))
-    allowLeaving()
-    // A new line opens, since its poles come next.
-    if (!asset && assetType === 'line') router.replace(`/line/${id}`)
-    else goBack('/lines')
-  }))
+  const save = useAction(
+    form.handleSubmit(async values => {
+      if (asset && form.isDirty) await onEdit(asset.id, values)
+      const id = asset?.id ?? (await onCreate(values))
+      allowLeaving()
+      // A new line opens, since its poles come next.
+      if (!asset && assetType === 'line') router.replace(`/line/${id}`)
+      else goBack('/lines')
+    })
+  )
 
   function leaveDeleted(): void {
     allowLeaving()

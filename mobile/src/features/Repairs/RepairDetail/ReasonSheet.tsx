@@ -35,10 +35,12 @@ export function ReasonSheet({
   title
 }: ReasonSheetProps) {
   const form = useZodForm(isOptional ? OPTIONAL : REQUIRED, { reason: '' })
-  const save = useAction(form.handleSubmit(async values => {
-    await onSave(values.reason)
-    onClose()
-  }))
+  const save = useAction(
+    form.handleSubmit(async values => {
+      await onSave(values.reason)
+      onClose()
+    })
+  )
 
   return (
     <Sheet

@@ -96,7 +96,9 @@ export function WorkList({ filter, onChange, onOpen, openId }: WorkListProps) {
   return (
     <>
       <Header actions={tiles} title="Repairs" />
-      <HiddenWhileTyping><SyncBand /></HiddenWhileTyping>
+      <HiddenWhileTyping>
+        <SyncBand />
+      </HiddenWhileTyping>
       {hasSearch && (
         <SearchField
           autoFocus={isSearching}
@@ -117,7 +119,9 @@ export function WorkList({ filter, onChange, onOpen, openId }: WorkListProps) {
       {(isWide || criteria > 0 || filter.sort !== 'priority') && (
         <FilterChips filter={filter} onChange={onChange} onEdit={() => setSheet('filter')} />
       )}
-      <HiddenWhileTyping>{needsPosition(filter) && <PositionPrompt purpose="to filter and sort by distance" />}</HiddenWhileTyping>
+      <HiddenWhileTyping>
+        {needsPosition(filter) && <PositionPrompt purpose="to filter and sort by distance" />}
+      </HiddenWhileTyping>
       {isMap ? (
         <RepairsMap {...shared} repairs={repairs} />
       ) : (
@@ -130,7 +134,9 @@ export function WorkList({ filter, onChange, onOpen, openId }: WorkListProps) {
           steady={steady}
         />
       )}
-      <HiddenWhileTyping>{isCoordinator && !isMap && <AssignBar onAssign={setToAssign} repairs={repairs} selection={selection} />}</HiddenWhileTyping>
+      <HiddenWhileTyping>
+        {isCoordinator && !isMap && <AssignBar onAssign={setToAssign} repairs={repairs} selection={selection} />}
+      </HiddenWhileTyping>
       {sheet === 'filter' && (
         <FilterSheet
           count={repairs.length}
