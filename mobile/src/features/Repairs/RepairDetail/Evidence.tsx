@@ -19,29 +19,30 @@ type SideProps = { blank: string; note: string | null; now: number; photoIds: st
 function Side({ blank, note, now, photoIds, title }: SideProps) {
   const [openId, setOpenId] = useState<string>()
   const takenAt = useRecord('photos', photoIds[0])?.takenAt
+  const [first, ...others] = photoIds.map((id, index) => (
+    <PhotoThumbnail
+      isLarge={index === 0}
+      key={id}
+      label={`${title} photo ${index + 1}`}
+      onPress={() => setOpenId(id)}
+      photoId={id}
+      style={index === 0 ? styles.large : undefined}
+    />
+  ))
 
   return (
     <View style={styles.side}>
       <Text variant="captionStrong">{title}</Text>
-      <View style={styles.photos}>
-        {photoIds.map((id, index) => (
-          <PhotoThumbnail
-            isLarge={index === 0}
-            key={id}
-            label={`${title} photo ${index + 1}`}
-            onPress={() => setOpenId(id)}
-            photoId={id}
-            style={index === 0 ? styles.large : undefined}
-          />
-        ))}
-        {photoIds.length === 0 && (
-          <View style={[styles.large, styles.blank]}>
-            <Text color="muted" variant="caption">
-              {blank}
-            </Text>
-          </View>
-        )}
-      </View>
+      {photoIds.length === 0 && (
+        <View style={[styles.large, styles.blank]}>
+          <Text color="muted" variant="caption">
+            {blank}
+          </Text>
+        </View>
+      )}
+      {/* Outside the row, where Yoga would stretch it to its line and lose the aspect ratio. */}
+      {first}
+      {others.length > 0 && <View style={styles.photos}>{others}</View>}
       {!!note && <Text selectable>{note}</Text>}
       {!!takenAt && <Text color="muted" variant="caption">{`Taken ${formatMoment(takenAt, now)}`}</Text>}
       {openId && photoIds.includes(openId) && (
