@@ -1,7 +1,10 @@
+import { Notice } from '@components/Notice'
 import { Footer } from '@components/Screen/Footer'
 import { ScrollArea } from '@components/ScrollArea'
 import { colors, sizes } from '@constants/theme'
-import { usePosition } from '@modules/location/usePosition'
+import { canLocate } from '@modules/location/position'
+import { PositionPrompt } from '@modules/location/PositionPrompt'
+import { useLocationAccess, usePosition } from '@modules/location/usePosition'
 import { MapCanvas } from '@modules/map/MapCanvas'
 import type { MapRoute } from '@modules/map/types'
 import type { Directions } from '@pli/domain/api/roads'
@@ -10,11 +13,17 @@ import { useMemo } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { HandOff } from './HandOff'
-import { NoPosition } from './NoPosition'
 import { RouteSummary } from './RouteSummary'
 import { StraightLine } from './StraightLine'
 import type { Destination } from './useDestination'
 import { REROUTE_M, useDirections } from './useDirections'
+
+function NoPosition() {
+  const access = useLocationAccess()
+  if (access && !canLocate(access)) return <PositionPrompt purpose="to see the route from where you are" />
+
+  return <Notice icon="locate" message="Finding your position…" />
+}
 
 type RouteViewProps = { from: Fix | null; to: Destination }
 

@@ -8,6 +8,7 @@ import { Tile } from '@components/Tile'
 import { useAction } from '@hooks/useAction'
 import { describeRole } from '@modules/members/describeRole'
 import { useRecord } from '@modules/workspace/useRecords'
+import { useSyncSummary } from '@modules/workspace/useSyncSummary'
 import { useCan, useMe, useWorkspace } from '@modules/workspace/useWorkspace'
 import { formatPhone } from '@pli/domain/members/phone'
 import { router } from 'expo-router'
@@ -20,7 +21,12 @@ import { addPasskey } from '../useCases/manageAccount'
 import { useLeaving } from '../useLeaving'
 import { useServerInfo } from '../useServerInfo'
 import { DetailsSheet } from './DetailsSheet'
-import { SyncRow } from './SyncRow'
+
+function SyncRow() {
+  const { icon, message } = useSyncSummary()
+
+  return <ListRow icon={icon} onPress={() => router.push('/sync-status')} subtitle={message} title="Sync status" />
+}
 
 type ProfileScreenProps = {
   /** The background location toggle. */

@@ -6,14 +6,16 @@ import { colors, space } from '@constants/theme'
 import { useSession } from '@modules/session/session'
 import { router } from 'expo-router'
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 
-import { CAN_CHOOSE_SERVER } from '../serverChoice'
 import { SignInScreen } from '../SignInScreen'
 import { Step } from '../Step'
 import { useServerInfo } from '../useServerInfo'
 import { SampleEntry } from './SampleEntry'
 import { ServerSheet } from './ServerSheet'
+
+/** A browser talks to the server that served it. */
+const CAN_CHOOSE_SERVER = Platform.OS !== 'web'
 
 export function WelcomeScreen() {
   const serverUrl = useSession(session => session.serverUrl)

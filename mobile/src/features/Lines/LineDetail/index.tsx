@@ -2,6 +2,7 @@ import { Button } from '@components/Button'
 import { ButtonRow } from '@components/ButtonRow'
 import { CountTabs } from '@components/CountTabs'
 import { EmptyState } from '@components/EmptyState'
+import { ListRow } from '@components/ListRow'
 import { LongList } from '@components/LongList'
 import { Notice } from '@components/Notice'
 import { Screen } from '@components/Screen'
@@ -14,7 +15,7 @@ import { distanceUnit } from '@modules/location/distanceUnit'
 import { formatDistance } from '@modules/location/formatDistance'
 import { RefusalNotice } from '@modules/workspace/RefusalNotice'
 import { SyncBanner } from '@modules/workspace/SyncBanner'
-import { useDerived, useIsLoaded, useRecord, useRecordsWhere } from '@modules/workspace/useRecords'
+import { useAllRecords, useDerived, useIsLoaded, useRecord, useRecordsWhere } from '@modules/workspace/useRecords'
 import { useCan } from '@modules/workspace/useWorkspace'
 import type { Line, Pole } from '@pli/domain/assets/records'
 import type { Hazard, Inspection } from '@pli/domain/inspections/records'
@@ -24,12 +25,30 @@ import { formatCount } from '@utils/formatCount'
 import { router } from 'expo-router'
 import { useCallback, useState, type ReactNode } from 'react'
 
+import { SubstationRow } from '../SubstationRow'
 import { usePolesOfLine } from '../usePolesOfLine'
-import { EndRow } from './EndRow'
 import { HazardRow, placeOn } from './HazardRow'
-import { InspectorsRow } from './InspectorsRow'
 import { LineMap } from './LineMap'
 import { PoleRow } from './PoleRow'
+
+function InspectorsRow({ line }: { line: Line }) {
+  const names = useAllRecords('members')
+    .filter(member => member.removedAt === null && line.inspectorIds.includes(member.id))
+    .map(member => member.name)
+
+  return (
+    <ListRow icon="users" title={names.length > 0 ? `Patrolled by ${names.join(', ')}` : 'No inspector assigned'} />
+  )
+}
+
+type EndRowProps = { end: 'End' | 'Start'; substationId: string | null }
+
+/** The substation before the first pole or after the last, if the line has one. */
+function EndRow({ end, substationId }: EndRowProps) {
+  const substation = useRecord('substations', substationId)
+
+  return substation && isLive(substation) && <SubstationRow substation={substation} subtitle={`${end} of the line`} />
+}
 
 type LineDetailScreenProps = { attachButton: ReactNode; documents: ReactNode; lineId: string }
 type Tab = 'documents' | keyof typeof EMPTY

@@ -2,17 +2,20 @@ import { Tag } from '@components/Tag'
 import { Text } from '@components/Text'
 import { colors, space } from '@constants/theme'
 import { SeverityTag } from '@modules/evidence/SeverityTag'
+import { Distance } from '@modules/location/Distance'
+import { useWorkspace } from '@modules/workspace/useWorkspace'
 import { STATUS_LABELS, type Repair } from '@pli/domain/repairs/records'
 import { isUnassignedTooLong } from '@pli/domain/repairs/status'
 import { formatDuration } from '@utils/formatTime'
 import { StyleSheet, View } from 'react-native'
 
-import { RepairDistance } from './RepairDistance'
+import { placeOf } from '../query/places'
 
 type StatusLineProps = { now: number; repair: Repair }
 
 /** Severity, status and distance. The red badge takes the status’s place and stays short, so that it adds no line. */
 export function StatusLine({ now, repair }: StatusLineProps) {
+  const { records } = useWorkspace()
   // A row that is held still has no room for the reason, and must not pass for an ordinary job meanwhile.
   const isSentBack = repair.status === 'assigned' && !!repair.sentBackReason
 
@@ -28,7 +31,7 @@ export function StatusLine({ now, repair }: StatusLineProps) {
           </Text>
         )}
       </View>
-      <RepairDistance repair={repair} />
+      <Distance to={from => placeOf(records, repair, from)} />
     </View>
   )
 }
