@@ -1,0 +1,2 @@
+export { chooseDevice, DEVICES } from './devices'
+export { focusField, layOut } from './layOut'
