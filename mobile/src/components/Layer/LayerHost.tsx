@@ -23,9 +23,9 @@ function OpenLayer({ children, isTopmost, label, onClose }: LayerProps & { isTop
 
   return (
     <View
+      accessibilityViewIsModal={isTopmost}
       aria-hidden={!isTopmost}
       aria-label={label}
-      aria-modal={isTopmost}
       collapsable={false}
       onAccessibilityEscape={onClose}
       ref={view}
