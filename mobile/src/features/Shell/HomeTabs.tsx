@@ -4,7 +4,7 @@ import { useCan } from '@modules/workspace/useWorkspace'
 import { Redirect } from 'expo-router'
 import { Tabs } from 'expo-router/js-tabs'
 import { useEffect, useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { TabStrip } from './TabStrip'
 import { useHasRail } from './useHasRail'
@@ -19,6 +19,7 @@ const SETTLED_AFTER_MS = 1000
 export function HomeTabs({ waitingRepairs }: HomeTabsProps) {
   const hasRail = useHasRail()
   const { isCramped } = useKeyboard()
+  const { bottom } = useSafeAreaInsets()
   const tabs = useTabs()
   // An inspector's next tap is on Inspect, which is slow to draw the first time, so it is drawn ahead.
   const canInspect = useCan('inspect')
@@ -38,7 +39,8 @@ export function HomeTabs({ waitingRepairs }: HomeTabsProps) {
       screenOptions={({ route }) => ({
         headerShown: false,
         lazy: !(isSettled && canInspect && route.name === 'inspect'),
-        sceneStyle: styles.scene
+        // Beside a rail there is no tab bar to keep the screens clear of the home bar.
+        sceneStyle: { backgroundColor: colors.white, paddingBottom: hasRail ? bottom : 0 }
       })}
       tabBar={({ navigation, state }) =>
         !hasRail &&
@@ -53,7 +55,3 @@ export function HomeTabs({ waitingRepairs }: HomeTabsProps) {
     />
   )
 }
-
-const styles = StyleSheet.create({
-  scene: { backgroundColor: colors.white }
-})
