@@ -58,7 +58,8 @@ export function layOutBoxes(Yoga, root, { fontScale, height, scale, width }) {
     all.push(box)
     box.yoga = Yoga.Node.create(config)
     applyStyle(Yoga, box.yoga, box.style)
-    if (['Text', 'TextInput'].includes(box.node.type)) box.yoga.setMeasureFunc(textMeasure(box.node, box.style, fontScale))
+    if (['Text', 'TextInput'].includes(box.node.type))
+      box.yoga.setMeasureFunc(textMeasure(box.node, box.style, fontScale))
     else box.children.forEach((child, index) => box.yoga.insertChild(build(child), index))
 
     return box.yoga

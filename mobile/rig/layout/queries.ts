@@ -22,14 +22,20 @@ const describe = ({ layout, node }) =>
 /** Questions about one laid-out screen. Elements are those of Testing Library's queries, and frames are in the window. */
 export function describeLayout(boxes, offsets, { height, insets, width }) {
   const covered = Math.max(insets.bottom, phone.keyboardHeight)
-  const clear = { height: height - insets.top - covered, width: width - insets.left - insets.right, x: insets.left, y: insets.top }
+  const clear = {
+    height: height - insets.top - covered,
+    width: width - insets.left - insets.right,
+    x: insets.left,
+    y: insets.top
+  }
   for (const box of boxes) {
     const { clip = clear, frame = { x: 0, y: 0 }, node, style } = box.parent ?? {}
     box.frame = { ...box.layout, x: frame.x + box.layout.x, y: frame.y + box.layout.y - (offsets.get(node) ?? 0) }
     box.clip = ['hidden', 'scroll'].includes(style?.overflow) ? overlap(clip, frame) : clip
     box.seen = overlap(box.clip, box.frame)
   }
-  const reachable = () => boxes.filter(({ node }) => typeof node.type === 'string' && !isHiddenFromAccessibility(node, { cache }))
+  const reachable = () =>
+    boxes.filter(({ node }) => typeof node.type === 'string' && !isHiddenFromAccessibility(node, { cache }))
   const cache = new WeakMap()
 
   function boxOf(element) {
@@ -62,7 +68,10 @@ export function describeLayout(boxes, offsets, { height, insets, width }) {
     spills: () =>
       reachable()
         .filter(({ node, style }) => (node.type === 'Text' || node.props.onClick) && style.position !== 'absolute')
-        .filter(({ layout, parent }) => layout.x + layout.width > parent.layout.width + 1 || layout.y + layout.height > parent.layout.height + 1)
+        .filter(
+          ({ layout, parent }) =>
+            layout.x + layout.width > parent.layout.width + 1 || layout.y + layout.height > parent.layout.height + 1
+        )
         .filter(({ style }) => !(style.marginRight < 0))
         .map(describe),
     /** With the keyboard up, ScrollView.js spends a tap on lowering it, unless each scroller above says otherwise. */
