@@ -171,3 +171,17 @@ describe.each([
     await expectTyping('Phone number', 'Save')
   })
 })
+
+test('the less used screens and a question fit a small phone', async () => {
+  const { poleId, server } = startBusyCompany()
+  const hazardId = server.records.all('hazards')[0].id
+  chooseDevice('smallPhone')
+  await openApp(server, { as: 'tlc', url: `/asset/pole/${poleId}` })
+  const records = [`/hazard/${hazardId}`, `/team/${server.members.lineman.id}`]
+  for (const url of [...records, '/import-assets', '/location', '/location/consent', '/sync-status', '/profile']) {
+    await go(url)
+    await expectFit(url)
+  }
+  await press('Delete account')
+  await expectFit('question', 'Delete account')
+})
