@@ -11,3 +11,4 @@ if (!existsSync(resolve(folder, 'area/poles.csv'))) {
 
 run('node scripts/build.js')
 run('npx playwright test --project field', { env: { FIELD_DATA: folder } })
+run('npm run test:phone', { env: { FIELD_DATA: folder } })

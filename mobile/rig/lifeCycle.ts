@@ -79,9 +79,8 @@ export async function launch(url) {
 
 /** The screen goes off. Android stops the app's timers, and iOS suspends it unless it is tracking. */
 export async function pocket() {
-  phone.process.isLeaving = true
   await happen(() => setOnScreen(false))
-  phone.process.isLeaving = false
+  await wait(1)
 }
 
 export const takeOut = () => launch()

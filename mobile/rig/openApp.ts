@@ -5,7 +5,6 @@ import { phone } from './phone'
 /** Stores a session by the app's own code, as if the member had signed in on this phone some time ago. */
 async function signIn(server, member) {
   startProcess()
-  phone.process.isLeaving = true
   const session = inApp('@modules/session/session')
   await happen(async () => {
     await session.restoreSession()

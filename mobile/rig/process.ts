@@ -5,10 +5,10 @@ import { isAndroid, isIos, phone } from './phone'
 
 export function newProcess() {
   return {
+    /** When iOS last had a reason to let the app run. It finishes that instant's work, short of a request. */
+    awakeAt: Date.now(),
     /** Answers and events that wait for the end of a suspension. */
     held: [],
-    /** iOS gives an app a moment after it leaves the screen. */
-    isLeaving: false,
     listeners: new Map(),
     /** Those on screen or being dismissed. */
     modals: 0,
@@ -24,9 +24,10 @@ export function newProcess() {
 }
 
 function isAwake() {
-  const { isLeaving, runningTasks } = phone.process
+  const { process, task } = phone
+  if (isAndroid || phone.isOnScreen || process.runningTasks.size > 0 || task?.isRunning) process.awakeAt = Date.now()
 
-  return isAndroid || phone.isOnScreen || isLeaving || runningTasks.size > 0 || phone.task?.isRunning === true
+  return process.awakeAt === Date.now()
 }
 
 /** Off screen, Android runs timers only while a task's event is unfinished (expo-task-manager's TaskService.java). */
@@ -57,6 +58,8 @@ export function native(work) {
   return (...args) => {
     const owner = phone.process
     if (!owner) return never()
+    // The call may end the app's reason to be awake.
+    isAwake()
 
     return new Promise((resolve, reject) => {
       new Promise(start => start(work(...args))).then(

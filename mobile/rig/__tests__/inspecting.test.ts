@@ -55,3 +55,35 @@ test('check 5: an offline inspection makes a repair, and its photos follow on re
   }
   expect(repair.photoIds).toHaveLength(2)
 })
+
+test('check 6: a bulk hazard on 3 lines makes 3 hazards and 3 repairs in one group', async () => {
+  const server = startCompany()
+  for (const name of ['Lake', 'Quarry', 'Ridge', 'Valley']) seedLine(server, 2, { name })
+  await openApp(server, { as: 'inspector', url: '/lines' })
+  await press('Select lines')
+  for (const name of [/Lake/, /Ridge/, /Valley/]) await press(name, 'checkbox')
+  await press('Add hazard to selected')
+  await rate('Type', 'Vegetation')
+  await rate('Severity', 'Major')
+  await press('Save 3 hazards')
+  await press(/Repairs/, 'tab')
+  expect(screen.getAllByTestId('repair-row')).toHaveLength(3)
+
+  const records = [...server.records.all('hazards'), ...server.records.all('repairs')]
+  expect(records.map(record => record.lineName).join()).toBe('Lake,Ridge,Valley,Lake,Ridge,Valley')
+  expect(records).toMatchObject(Array(6).fill({ bulkGroupId: records[0].id.split('-')[0], severity: 'major' }))
+})
+
+test('check 11: with location denied, a healthy pole is saved in two taps with "no position"', async () => {
+  const server = startCompany()
+  phone.permission = 'denied'
+  await openApp(server, { as: 'inspector', url: `/inspect/pole/${seedLine(server).poleIds[0]}` })
+  await receive({ lat: 50, lon: 11 })
+  await press('Rest are OK')
+  await press('Save and next')
+  const inspections = server.records.all('inspections')
+  expect(inspections).toMatchObject([{ lat: null, lon: null, worst: 'ok' }])
+
+  await openApp(server, { as: 'tlc', on: "the coordinator's", url: `/inspection/${inspections[0].id}` })
+  expect(screen.getByText('No position')).toBeOnTheScreen()
+})

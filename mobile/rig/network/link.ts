@@ -82,6 +82,7 @@ export async function exchange(request, options = {}) {
   const standIn = await (network.proxies.get(seen.route) ?? network.proxies.get('*'))?.(seen)
   const reply = standIn ? fromProxy(standIn) : await track(askServer(request, url))
   seen.status = reply.status
+  if (phone.process) phone.process.awakeAt = null
   await carry(reply.body.length, moved => onReceived?.(reply, moved), link.silenceMs)
 
   return reply

@@ -34,7 +34,10 @@ function connect() {
   return message => {
     Atomics.store(answered, 0, 0)
     port1.postMessage(message)
-    if (Atomics.wait(answered, 0, 0, PATIENCE_MS) === 'timed-out') throw new Error('The server did not answer.')
+    // A loop, since the last call's notice may come late.
+    while (Atomics.load(answered, 0) === 0) {
+      if (Atomics.wait(answered, 0, 0, PATIENCE_MS) === 'timed-out') throw new Error('The server did not answer.')
+    }
 
     return receiveMessageOnPort(port1).message
   }

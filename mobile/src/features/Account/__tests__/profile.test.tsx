@@ -1,25 +1,26 @@
-import { useSession } from '@modules/session/session'
-import { Refusal } from '@pli/domain/api/errors'
 import { moveOn } from '@pli/domain/repairs/moves'
-import { fireEvent, screen } from '@testing-library/react-native'
-
-import { accountOf, happen, openApp, press, startFakeServer, typeInto, wait, workspace } from '../../../../jest/openApp'
-import { startRepairServer } from '../../../../jest/repairs'
-import { seedLine } from '../../../../jest/seedLine'
+import {
+  happen,
+  inApp,
+  loseSignal,
+  openApp,
+  press,
+  pressLast,
+  regainSignal,
+  seedLine,
+  startCompany,
+  startRepairCompany,
+  typeInto,
+  workspace
+} from '@rig'
+import { screen } from '@testing-library/react-native'
 
 const LINE = { endSubstationId: null, inspectorIds: [], name: 'North', startSubstationId: null, voltageKv: 138 }
 let server
 
 beforeEach(() => {
-  server = startFakeServer()
+  server = startCompany()
 })
-
-/** The dialog's button has the name of the one that opened it. */
-async function confirm(name) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1))
-  await wait()
-  await wait()
-}
 
 describe('Profile', () => {
   it.each([
@@ -33,34 +34,33 @@ describe('Profile', () => {
   })
 
   it('saves a new name, and keeps it on screen if the save fails', async () => {
-    server.routes['PATCH /me'] = ({ profile }) => ({ ...accountOf(server, server.members.lineman), name: profile.name })
     await openApp(server, { as: 'lineman', url: '/profile' })
     await press('Edit your details')
     await typeInto('Full name', 'Lineman B')
-    server.isOffline = true
+    await loseSignal()
     await press('Save')
     expect(screen.getByText(/Check your connection/)).toBeOnTheScreen()
-    server.isOffline = false
+    await regainSignal()
     await press('Save')
     expect(screen.getByText('Lineman B')).toBeOnTheScreen()
   })
 
   it('signs out offline, says what stays unsent, and sends it at the next sign-in', async () => {
     const app = await openApp(server, { as: 'tlc', url: '/profile' })
-    server.isOffline = true
+    await loseSignal()
     await happen(() => workspace().issue('createLine', LINE))
     await press('Sign out')
     expect(screen.getByText(/Not sent yet: 1 change\. This work stays on this device/)).toBeOnTheScreen()
-    await confirm('Sign out')
+    await pressLast('Sign out')
     expect(app.getPathname()).toBe('/welcome')
 
-    server.isOffline = false
+    await regainSignal()
     await openApp(server, { as: 'tlc', url: '/profile' })
     expect(server.records.all('lines')).toMatchObject([{ name: 'North' }])
   })
 
   it("counts a crew's unfinished Done form among the drafts", async () => {
-    const repairs = startRepairServer()
+    const repairs = startRepairCompany()
     const id = repairs.assign(repairs.report('1'))
     repairs.run(repairs.members.lineman, 'startRepair', moveOn(repairs.get(id)))
     await openApp(repairs, { as: 'lineman', url: `/repair/${id}/done` })
@@ -84,16 +84,15 @@ describe('Profile', () => {
   })
 
   it('keeps the account when its deletion is refused, and leaves when it goes through', async () => {
-    server.routes['DELETE /me'] = () => Promise.reject(new Refusal('last_tlc'))
     const app = await openApp(server, { as: 'tlc', url: '/profile' })
     await press('Delete account')
-    await confirm('Delete account')
+    await pressLast('Delete account')
     expect(screen.getByText(/A company needs a coordinator/)).toBeOnTheScreen()
-    expect(useSession.getState().account).not.toBeNull()
+    expect(inApp('@modules/session/session').useSession.getState().account).not.toBeNull()
 
-    server.routes['DELETE /me'] = () => undefined
+    server.call(server.members.tlc, 'PATCH', `/members/${server.members.lineman.id}`, { role: 'tlc' })
     await press('Delete account')
-    await confirm('Delete account')
+    await pressLast('Delete account')
     expect(app.getPathname()).toBe('/welcome')
   })
 })

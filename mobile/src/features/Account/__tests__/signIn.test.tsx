@@ -1,37 +1,37 @@
-import { setServerUrl, useSession } from '@modules/session/session'
-import { Refusal } from '@pli/domain/api/errors'
+import {
+  DEPLOYED,
+  happen,
+  inApp,
+  loseSignal,
+  newId,
+  openApp,
+  phone,
+  press,
+  regainSignal,
+  startCompany,
+  syncNow,
+  typeInto,
+  wait
+} from '@rig'
 import { screen } from '@testing-library/react-native'
-import { Platform } from 'react-native'
-import * as passkeys from 'react-native-passkeys'
 
-import { accountOf, happen, openApp, press, startFakeServer, syncNow, typeInto, wait } from '../../../../jest/openApp'
 import { searchCountries } from '../PhoneField/countries'
 import { flagOf } from '../PhoneField/Flag'
 
-let server, info, newcomer
+let email, server
 
-const bodyOf = route => server.requests.findLast(request => request.route === route)?.body
+const bodyOf = route => server.sent(route).at(-1)?.body
+const session = () => inApp('@modules/session/session')
 
 beforeEach(() => {
-  server = startFakeServer()
-  info = { codeDelivery: 'email', hasSample: false, passkeys: { host: 'server.test', platforms: ['web'] } }
-  newcomer = { ...accountOf(server, server.members.inspector), companyId: null }
-  passkeys.isSupported.mockReturnValue(true)
-  Object.assign(server.routes, {
-    'GET /auth/info': () => info,
-    'POST /auth/otp/request': () => undefined,
-    'POST /auth/otp/verify': ({ code }) => {
-      if (code !== '123456') throw new Refusal('bad_code')
-
-      return { account: newcomer, token: 'token' }
-    }
-  })
+  server = startCompany(DEPLOYED)
+  email = `inspector.${newId()}@example.com`
 })
 
 async function fillSignUp() {
   await press('Sign up')
   await typeInto('Full name', 'Inspector A')
-  await typeInto('Email', 'Inspector@Example.com ')
+  await typeInto('Email', `${email.toUpperCase()} `)
   await typeInto('Phone number', '030 123456')
 }
 
@@ -67,25 +67,22 @@ describe('signing up', () => {
 
     await typeInto('Phone number', '506 234 5678')
     await press('Send me a code')
-    await typeInto('Code', '000000')
+    const code = server.codeFor(email)
+    await typeInto('Code', code === '000000' ? '000001' : '000000')
     expect(screen.getByText(/wrong or has expired/)).toBeOnTheScreen()
-    await typeInto('Code', '123 456')
+    await typeInto('Code', `${code.slice(0, 3)} ${code.slice(3)}`)
     expect(bodyOf('POST /auth/otp/verify')).toEqual({
-      code: '123456',
-      email: 'inspector@example.com',
+      code,
+      email,
       profile: { countryCode: 'CA', name: 'Inspector A', phone: '+15062345678' }
     })
     expect(app.getPathname()).toBe('/join')
 
-    server.routes['POST /companies/join'] = ({ inviteCode }) => {
-      if (inviteCode !== 'ABCD2345') throw new Refusal('bad_invite')
-
-      return accountOf(server, server.members.inspector)
-    }
+    const { inviteCode } = server.call(server.members.tlc, 'GET', '/companies/invite')
     await typeInto('Invite code', 'WRONG234')
     await press('Join company')
     expect(screen.getByText(/No company has that invite code/)).toBeOnTheScreen()
-    await typeInto('Invite code', 'abcd 2345')
+    await typeInto('Invite code', `${inviteCode.slice(0, 4)} ${inviteCode.slice(4)}`.toLowerCase())
     await press('Join company')
     await wait()
     expect(screen.getByRole('tab', { name: /Profile/ })).toBeOnTheScreen()
@@ -94,35 +91,34 @@ describe('signing up', () => {
   it('keeps what was typed when the server is out of reach', async () => {
     await openApp(server)
     await fillSignUp()
-    server.isOffline = true
+    await loseSignal()
     await press('Send me a code')
     expect(screen.getByText(/Check your connection/)).toBeOnTheScreen()
     expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Inspector A')
   })
 
   it('offers a passkey only where the server vouches for this app', async () => {
-    await openApp(server)
+    await openApp(startCompany())
     await press('Sign up')
     expect(screen.queryByRole('button', { name: 'Use passkey' })).toBeNull()
   })
 
   it('with a passkey survives a cancelled prompt, and then asks to confirm the address', async () => {
-    info.passkeys.platforms.push(Platform.OS)
-    server.routes['POST /auth/passkey/options'] = () => ({ challenge: 'abc' })
-    server.routes['POST /auth/passkey'] = () => ({ account: { ...newcomer, isEmailConfirmed: false }, token: 'token' })
-    server.routes['POST /me/email'] = () => newcomer
-    passkeys.create.mockRejectedValueOnce(new Error('UserCancelled')).mockResolvedValueOnce({ id: 'key' })
+    phone.passkeys.isCancelled = true
     await openApp(server)
     await fillSignUp()
     await press('Use passkey')
     expect(screen.getByText(/You can use a code instead/)).toBeOnTheScreen()
+    phone.passkeys.isCancelled = false
     await press('Use passkey')
-    expect(bodyOf('POST /auth/passkey')).toEqual({ registration: { id: 'key' } })
+    expect(server.sent('POST /auth/passkey')).toMatchObject([
+      { body: { registration: { type: 'public-key' } }, status: 200 }
+    ])
 
     await press(/Confirm your email address/)
     await press('Send me a code')
-    await typeInto('Code', '123456')
-    expect(bodyOf('POST /me/email')).toEqual({ code: '123456', email: 'inspector@example.com' })
+    await typeInto('Code', server.codeFor(email))
+    expect(bodyOf('POST /me/email')).toEqual({ code: server.codeFor(email), email })
     expect(screen.queryByText(/Confirm your email/)).toBeNull()
   })
 })
@@ -130,18 +126,18 @@ describe('signing up', () => {
 describe('the welcome screen', () => {
   it('asks a phone for its server, and keeps only an address at which one answers', async () => {
     await openApp(server)
-    await happen(() => setServerUrl(''))
+    await happen(() => session().setServerUrl(''))
     expect(screen.queryByRole('button', { name: 'Sign up' })).toBeNull()
     await press("Connect to your company's server")
-    await typeInto('Server address', ' Lines.example.com/repairs ')
-    server.isOffline = true
+    await typeInto('Server address', ' Server.test/repairs ')
+    await loseSignal()
     await press('Connect')
-    expect(screen.getByText(/No Power Line Inspection server answers at https:\/\/lines.example.com/)).toBeOnTheScreen()
-    expect(useSession.getState().serverUrl).toBe('')
+    expect(screen.getByText(/No Power Line Inspection server answers at https:\/\/server.test/)).toBeOnTheScreen()
+    expect(session().useSession.getState().serverUrl).toBe('')
 
-    server.isOffline = false
+    await regainSignal()
     await press('Connect')
-    expect(useSession.getState().serverUrl).toBe('https://lines.example.com')
+    expect(session().useSession.getState().serverUrl).toBe('https://server.test')
     expect(screen.getByRole('button', { name: 'Sign up' })).toBeOnTheScreen()
   })
 
@@ -149,18 +145,17 @@ describe('the welcome screen', () => {
     await openApp(server)
     expect(screen.queryByText(/sample company/)).toBeNull()
 
-    info = { ...info, codeDelivery: 'terminal', hasSample: true }
-    await openApp(server)
+    await openApp(startCompany(), { on: 'another' })
     expect(screen.getByRole('button', { name: 'Contractor' })).toBeOnTheScreen()
     await press('Sign in')
-    await typeInto('Email', 'a@example.com')
+    await typeInto('Email', email)
     await press('Send me a code')
     expect(screen.getByText(/printed in the terminal/)).toBeOnTheScreen()
   })
 
   it('gives way to Sign in when the token is refused', async () => {
     await openApp(server, { as: 'tlc', url: '/profile' })
-    server.routes['POST /sync'] = () => Promise.reject(new Refusal('unauthenticated'))
+    server.call(server.members.tlc, 'POST', '/auth/sign-out')
     await syncNow()
     await wait()
     expect(screen.getByText(/Your session has ended/)).toBeOnTheScreen()

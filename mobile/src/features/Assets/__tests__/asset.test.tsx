@@ -1,9 +1,7 @@
 import { assetRefOf } from '@pli/domain/assets/assetRef'
 import { CHECKLISTS } from '@pli/domain/inspections/checklists'
+import { loseSignal, openApp, press, seedHazard, seedLine, startCompany } from '@rig'
 import { screen } from '@testing-library/react-native'
-
-import { openApp, press, startFakeServer } from '../../../../jest/openApp'
-import { seedHazard, seedLine } from '../../../../jest/seedLine'
 
 const offered = () =>
   ['Inspect', 'Add hazard', 'Directions', 'Edit pole'].filter(name => screen.queryByRole('button', { name }))
@@ -27,7 +25,7 @@ function inspect(server, poleId, rating, madeAt) {
 }
 
 it('shows coordinates, open work and the last inspection', async () => {
-  const server = startFakeServer()
+  const server = startCompany()
   const [poleId] = seedLine(server).poleIds
   const last = inspect(server, poleId, 'critical', Date.now() - 1000)
   inspect(server, poleId, 'ok', Date.now() - 2000)
@@ -44,7 +42,7 @@ it('shows coordinates, open work and the last inspection', async () => {
 })
 
 it('offers each role its actions, and only Directions once the pole is deleted', async () => {
-  const server = startFakeServer()
+  const server = startCompany()
   const [poleId] = seedLine(server).poleIds
   const url = `/asset/pole/${poleId}`
 
@@ -60,24 +58,22 @@ it('offers each role its actions, and only Directions once the pole is deleted',
 })
 
 it('remembers an address for offline, and says when it has none', async () => {
-  const server = startFakeServer()
+  const server = startCompany({ DIRECTIONS: 'stand-in' })
   const { poleIds } = seedLine(server)
-  server.routes['GET /reverse'] = () => ({ address: 'Mill Road' })
   await openApp(server, { as: 'lineman', url: `/asset/pole/${poleIds[0]}` })
 
-  server.isOffline = true
+  await loseSignal()
   await openApp(server, { as: 'lineman', url: `/asset/pole/${poleIds[0]}` })
-  expect(screen.getByText('Mill Road')).toBeTruthy()
+  expect(screen.getByText('1 Stand-in Road')).toBeTruthy()
   await openApp(server, { as: 'lineman', url: `/asset/pole/${poleIds[1]}` })
   expect(screen.getByText('Address unavailable offline')).toBeTruthy()
 })
 
 it("shows a substation's typed address without asking, and the lines that end there", async () => {
-  const server = startFakeServer()
+  const server = startCompany()
   const site = { address: 'Gate 2, Quarry Lane', name: 'North', place: { lat: 50.1, lon: 11 } }
   const id = server.run(server.members.tlc, 'createSubstation', site)
   seedLine(server, 3, { endSubstationId: id })
-  server.routes['GET /reverse'] = () => ({ address: 'Mill Road' })
   await openApp(server, { as: 'lineman', url: `/asset/substation/${id}` })
 
   expect(screen.getByText('Gate 2, Quarry Lane')).toBeTruthy()

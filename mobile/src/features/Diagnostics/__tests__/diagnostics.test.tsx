@@ -1,8 +1,18 @@
 import { formatPhone } from '@pli/domain/members/phone'
+import {
+  happen,
+  inApp,
+  kill,
+  loseSignal,
+  openApp,
+  press,
+  regainSignal,
+  startCompany,
+  syncNow,
+  wait,
+  workspace
+} from '@rig'
 import { screen } from '@testing-library/react-native'
-
-import { happen, openApp, press, startFakeServer, syncNow, wait, workspace } from '../../../../jest/openApp'
-import { recordError, useErrorLog } from '../errorLog'
 
 jest.mock('@pli/domain/members/phone', () => ({
   ...jest.requireActual('@pli/domain/members/phone'),
@@ -11,27 +21,24 @@ jest.mock('@pli/domain/members/phone', () => ({
 
 let server
 
-const reported = () =>
-  server.requests.filter(({ route }) => route === 'POST /diagnostics').flatMap(({ body }) => body.entries)
+const recordError = error => inApp('@features/Diagnostics/errorLog').recordError(error)
+const reported = () => server.sent('POST /diagnostics').flatMap(({ body }) => body.entries)
 
 beforeEach(() => {
-  useErrorLog.setState(useErrorLog.getInitialState())
-  server = startFakeServer()
-  server.routes['POST /diagnostics'] = () => undefined
+  server = startCompany()
 })
 
 describe('diagnostics', () => {
   it('keep the last 50 errors through a restart, and send them once, without positions', async () => {
     await openApp(server, { as: 'lineman', url: '/profile' })
-    server.isOffline = true
+    await loseSignal()
     await happen(async () => {
       for (let count = 0; count < 60; count++) await recordError(new Error(`Failure ${count} at 49.95666, 11.54828`))
     })
-    useErrorLog.setState(useErrorLog.getInitialState())
     await openApp(server, { as: 'lineman', url: '/error-log' })
     expect(screen.getAllByText(/Not sent yet/)).toHaveLength(50)
 
-    server.isOffline = false
+    await regainSignal()
     await syncNow()
     await syncNow()
     expect(reported()).toHaveLength(50)
@@ -41,9 +48,10 @@ describe('diagnostics', () => {
 
   it("neither show nor send one user's errors as another's", async () => {
     await openApp(server, { as: 'lineman', url: '/profile' })
-    server.isOffline = true
+    await loseSignal()
     await happen(() => recordError(new Error('Private')))
-    server.isOffline = false
+    await kill()
+    await regainSignal()
     await openApp(server, { as: 'contractor', url: '/error-log' })
     expect(screen.getByText('No errors')).toBeOnTheScreen()
     expect(reported()).toEqual([])
@@ -52,7 +60,7 @@ describe('diagnostics', () => {
   it('stand in for a screen that crashes, and lose no queued work', async () => {
     const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined)
     await openApp(server, { as: 'tlc', url: '/lines' })
-    server.isOffline = true
+    await loseSignal()
     await happen(() =>
       workspace().issue('createSubstation', { address: null, name: 'North', place: { lat: 40, lon: -77 } })
     )
@@ -62,7 +70,7 @@ describe('diagnostics', () => {
     await press(/Profile/, 'tab')
     expect(screen.getByText('This screen could not be shown')).toBeOnTheScreen()
 
-    server.isOffline = false
+    await regainSignal()
     await syncNow()
     await wait()
     expect(server.records.all('substations')).toMatchObject([{ name: 'North' }])

@@ -1,12 +1,6 @@
+import { openApp, phone, press, receive, seedHazard, seedLine, startCompany, wait } from '@rig'
 import { screen } from '@testing-library/react-native'
-import { openURL } from 'expo-linking'
 import { Platform } from 'react-native'
-
-import { phone, receive } from '../../../../jest/location/phone'
-import { happen, openApp, press, startFakeServer, wait } from '../../../../jest/openApp'
-import { seedHazard, seedLine } from '../../../../jest/seedLine'
-
-jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn(async () => true) }))
 
 const HERE = { lat: 50.1, lon: 11 }
 const ROUTE = {
@@ -17,14 +11,11 @@ const ROUTE = {
   path: [HERE, { lat: 50, lon: 11.002 }]
 }
 
+/** The road's figures are put in the server's place, which has no roads here. */
 function setUp(answer = ROUTE) {
-  const server = startFakeServer()
-  const asked = []
-  server.routes['GET /route'] = (_, url) => {
-    asked.push(url.search)
-
-    return answer
-  }
+  const server = startCompany()
+  server.proxy('GET /route', () => ({ body: answer }))
+  const asked = () => server.sent('GET /route').map(request => request.query)
 
   return { asked, server, ...seedLine(server) }
 }
@@ -32,7 +23,7 @@ function setUp(answer = ROUTE) {
 async function openDirections(server, query) {
   phone.permission = 'whenInUse'
   await openApp(server, { as: 'lineman', url: `/directions?${query}` })
-  await happen(() => receive(HERE))
+  await receive(HERE)
   await wait()
 }
 
@@ -40,7 +31,7 @@ it('shows the drive, its ETA, and the last stretch apart', async () => {
   const { asked, poleIds, server } = setUp()
   await openDirections(server, `assetType=pole&assetId=${poleIds[0]}`)
 
-  expect(asked).toEqual(['?from=50.100000,11.000000&to=50.000000,11.000000'])
+  expect(asked()).toEqual([{ from: '50.100000,11.000000', to: '50.000000,11.000000' }])
   expect(screen.getByText('1 h 5 min · 14 km')).toBeTruthy()
   expect(screen.getByText(/^ETA \w+ \d\d:\d\d$/)).toBeTruthy()
   expect(screen.getByText('Then 143 m W off the road.')).toBeTruthy()
@@ -50,21 +41,20 @@ it('calls an estimate an estimate, and leads to the nearest pole of a line', asy
   const { asked, lineId, server } = setUp({ ...ROUTE, isEstimate: true, lastStretchM: 0 })
   await openDirections(server, `assetType=line&assetId=${lineId}`)
 
-  expect(asked[0]).toContain('to=50.002000,11.000000')
+  expect(asked()[0].to).toBe('50.002000,11.000000')
   expect(screen.getByText('About 1 h 5 min · 14 km')).toBeTruthy()
   expect(screen.getByText(/^Estimate from the direct line/)).toBeTruthy()
 })
 
 it('gives the straight line and bearing when the call fails, and the route on trying again', async () => {
   const { poleIds, server } = setUp()
-  const answer = server.routes['GET /route']
-  delete server.routes['GET /route']
+  server.proxy('GET /route', () => ({ body: '<h1>Bad gateway</h1>', status: 502 }))
   await openDirections(server, `assetType=pole&assetId=${poleIds[0]}`)
   expect(screen.getByText('Directions unavailable offline')).toBeTruthy()
   expect(screen.getByText('11 km S')).toBeTruthy()
   expect(screen.getByText('Straight line, bearing 180°')).toBeTruthy()
 
-  server.routes['GET /route'] = answer
+  server.proxy('GET /route', () => ({ body: ROUTE }))
   await press('Try again')
   expect(screen.getByText('1 h 5 min · 14 km')).toBeTruthy()
 })
@@ -72,7 +62,7 @@ it('gives the straight line and bearing when the call fails, and the route on tr
 it('follows each fix on the last steps, and gives no bearing within the fix’s accuracy', async () => {
   const { poleIds, server } = setUp()
   await openDirections(server, `assetType=pole&assetId=${poleIds[0]}`)
-  const walkTo = lat => happen(() => receive({ at: Date.now() + 1, lat, lon: 11 }))
+  const walkTo = lat => wait(1).then(() => receive({ lat, lon: 11 }))
 
   await walkTo(50.001)
   expect(screen.getByText('111 m S')).toBeTruthy()
@@ -89,7 +79,7 @@ it("leads to a repair's own position once its pole is purged", async () => {
   const { asked, poleIds, server } = setUp()
   const repair = server.put('repairs', { ...seedHazard(server, 'pole', poleIds[1], 'major'), assetId: 'purged' })
   await openDirections(server, `assetType=pole&assetId=purged&repairId=${repair.id}`)
-  expect(asked[0]).toContain('to=50.001000,11.000000')
+  expect(asked()[0].to).toBe('50.001000,11.000000')
 
   await openDirections(server, 'assetType=pole&assetId=purged')
   expect(screen.getByText('This has no position')).toBeTruthy()
@@ -102,14 +92,14 @@ it('hands over to the navigation app without permission, and says when there is 
   expect(screen.getByText(/^Allow location.* to see the route/)).toBeTruthy()
 
   await press('Open in navigation app')
-  expect(openURL).toHaveBeenLastCalledWith(
+  expect(phone.openedLinks.at(-1)).toBe(
     {
       android: 'geo:50.000000,11.000000?q=50.000000,11.000000',
       ios: 'https://maps.apple.com/?daddr=50.000000,11.000000&dirflg=d'
     }[Platform.OS]
   )
-  openURL.mockRejectedValueOnce(new Error('No activity'))
+  phone.hasAppForLinks = false
   await press('Open in navigation app')
   expect(screen.getByText(/^No navigation app was found/)).toBeTruthy()
-  expect(asked).toEqual([])
+  expect(asked()).toEqual([])
 })

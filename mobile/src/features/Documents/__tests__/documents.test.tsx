@@ -1,77 +1,34 @@
-import { screen } from '@testing-library/react-native'
-import { getDocumentAsync } from 'expo-document-picker'
-import { shareAsync } from 'expo-sharing'
+import { statSync } from 'node:fs'
 
-import { openApp, press, startFakeServer, typeInto, workspace } from '../../../../jest/openApp'
-import { seedLine } from '../../../../jest/seedLine'
+import {
+  loseSignal,
+  openApp,
+  pathOf,
+  pdfOf,
+  phone,
+  press,
+  seedDocument,
+  seedLine,
+  startCompany,
+  typeInto,
+  workspace
+} from '@rig'
+import { screen } from '@testing-library/react-native'
 
 const MB = 1024 * 1024
-/** Each file's size, by address. */
-const mockDisk = new Map()
 
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }))
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
-jest.mock('expo-file-system', () => {
-  const uriOf = parts => parts.map(part => part.uri ?? part).join('/')
+const TIFF = Buffer.from('49492a000800000000000000000000000000', 'hex')
 
-  class File {
-    static async downloadFileAsync(_, target) {
-      mockDisk.set(target.uri, 1000)
-    }
-    constructor(...parts) {
-      this.uri = uriOf(parts)
-      this.name = this.uri.split('/').at(-1)
-    }
-    get exists() {
-      return mockDisk.has(this.uri)
-    }
-    get size() {
-      return mockDisk.get(this.uri)
-    }
-    async copy(target) {
-      mockDisk.set(target.uri, this.size)
-    }
-    async move(target) {
-      await this.copy(target)
-      mockDisk.delete(this.uri)
-      this.uri = target.uri
-    }
-  }
-
-  class Directory {
-    constructor(...parts) {
-      this.uri = uriOf(parts)
-    }
-    get exists() {
-      return this.list().length > 0
-    }
-    create() {}
-    delete() {
-      for (const file of this.list()) mockDisk.delete(file.uri)
-    }
-    list() {
-      return [...mockDisk.keys()].filter(uri => uri.startsWith(`${this.uri}/`)).map(uri => new File(uri))
-    }
-  }
-
-  return { Directory, File, Paths: { cache: 'file://cache', document: 'file://documents' } }
-})
-
-beforeEach(() => mockDisk.clear())
-
-async function attach(name, mimeType, bytes) {
-  mockDisk.set(`file://picked/${name}`, bytes)
+async function attach(name, mimeType, size) {
   // The provider's own figure is not to be trusted.
-  getDocumentAsync.mockResolvedValueOnce({ assets: [{ mimeType, name, size: 1, uri: `file://picked/${name}` }] })
+  phone.nextDocument = { bytes: pdfOf(size), mimeType, name, size: 1 }
   await press('Attach a document')
 }
 
-function setUp(details = {}) {
-  const server = startFakeServer()
+function setUp(details) {
+  const server = startCompany()
   const { lineId } = seedLine(server)
-  const file = { lineId, mimeType: 'application/pdf', sizeBytes: 1000, title: 'Plan' }
-  const id = server.run(server.members.tlc, 'attachDocument', file)
-  server.put('documents', { ...server.records.get('documents', id), isUploaded: true, ...details })
+  const id = seedDocument(server, lineId, details)
 
   return { id, lineId, server, url: `/viewer/${id}` }
 }
@@ -82,7 +39,7 @@ it('attaches a file of 25 MB offline and opens it at once, and refuses what is o
   const { lineId, server } = setUp()
   await openApp(server, { as: 'tlc', url: `/line/${lineId}` })
   await press(/Documents/, 'tab')
-  server.isOffline = true
+  await loseSignal()
 
   await attach('Survey.pdf', 'application/pdf', 25 * MB + 1)
   expect(screen.getByText('This file is over the limit of 25 MB.')).toBeTruthy()
@@ -93,14 +50,14 @@ it('attaches a file of 25 MB offline and opens it at once, and refuses what is o
   await attach('Profile.pdf', 'application/pdf', 25 * MB)
   expect(screen.getByText('Upload pending')).toBeTruthy()
   await press(/^Profile/)
-  expect(mockDisk.get(previewed())).toBe(25 * MB)
+  expect(statSync(pathOf(previewed())).size).toBe(25 * MB)
 })
 
 it.each(['image/heic', 'image/heif'])('attaches a HEIC file that the system calls %s', async mimeType => {
   const { lineId, server } = setUp()
   await openApp(server, { as: 'tlc', url: `/line/${lineId}` })
   await press(/Documents/, 'tab')
-  server.isOffline = true
+  await loseSignal()
   await attach('Nameplate.heic', mimeType, 1000)
 
   expect(screen.getByRole('button', { name: /^Nameplate/ })).toBeTruthy()
@@ -109,14 +66,14 @@ it.each(['image/heic', 'image/heif'])('attaches a HEIC file that the system call
 it('opens a document again offline, once it has been opened online', async () => {
   const { server, url } = setUp()
   await openApp(server, { as: 'inspector' })
-  server.isOffline = true
+  await loseSignal()
   await openApp(server, { as: 'inspector', url })
   expect(screen.getByText('Not on this device yet')).toBeTruthy()
 
-  server.isOffline = false
+  phone.link.hasSignal = true
   await press('Try again')
   const uri = previewed()
-  server.isOffline = true
+  await loseSignal()
   await openApp(server, { as: 'inspector', url })
 
   expect(previewed()).toBe(uri)
@@ -124,15 +81,12 @@ it('opens a document again offline, once it has been opened online', async () =>
 })
 
 it('hands a file with no preview to the system, under a name that stays in its folder', async () => {
-  const { server, url } = setUp({ mimeType: 'image/tiff', title: '../Übersicht 1:500' })
+  const { server, url } = setUp({ bytes: TIFF, mimeType: 'image/tiff', title: '../Übersicht 1:500' })
   await openApp(server, { as: 'lineman', url })
   expect(screen.getByText('No preview of this file')).toBeTruthy()
 
   await press('Open in system viewer')
-  expect(shareAsync).toHaveBeenCalledWith(
-    'file://cache/opened/___Übersicht 1_500.tiff',
-    expect.objectContaining({ mimeType: 'image/tiff' })
-  )
+  expect(phone.shared).toEqual([{ bytes: TIFF, mimeType: 'image/tiff', name: '___Übersicht 1_500.tiff' }])
 })
 
 it('says that another device has yet to upload a document', async () => {

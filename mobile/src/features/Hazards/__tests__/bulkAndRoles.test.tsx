@@ -1,11 +1,8 @@
+import { openApp, press, rate, seedHazard, seedLine, startCompany, syncNow, typeInto } from '@rig'
 import { screen } from '@testing-library/react-native'
 
-import { openApp, press, startFakeServer, syncNow, typeInto } from '../../../../jest/openApp'
-import { rate } from '../../../../jest/rate'
-import { seedHazard, seedLine } from '../../../../jest/seedLine'
-
 async function openHazard(severity, as) {
-  const server = startFakeServer()
+  const server = startCompany()
   seedHazard(server, 'pole', seedLine(server).poleIds[0], severity)
   await openApp(server, { as, url: `/hazard/${server.records.all('hazards')[0].id}` })
 
@@ -13,7 +10,7 @@ async function openHazard(severity, as) {
 }
 
 it('saves one hazard and one repair for each line of a bulk hazard, from a draft that outlived a kill', async () => {
-  const server = startFakeServer()
+  const server = startCompany()
   const lineIds = ['Hill', 'Dale'].map(name => seedLine(server, 1, { name }).lineId)
   await openApp(server, { as: 'inspector', url: `/hazard/new?assetType=line&assetIds=${lineIds.join()}` })
   await press('Save 2 hazards')

@@ -1,6 +1,5 @@
+import { openApp, press, startCompany, syncNow, typeInto } from '@rig'
 import { screen } from '@testing-library/react-native'
-
-import { openApp, press, startFakeServer, syncNow, typeInto } from '../../../../jest/openApp'
 
 function formFor(server, count) {
   const line = { endSubstationId: null, inspectorIds: [], startSubstationId: null, voltageKv: 138 }
@@ -12,7 +11,7 @@ function formFor(server, count) {
 }
 
 test('a hazard survives a kill, and a minor one is resolved without a repair', async () => {
-  const server = startFakeServer()
+  const server = startCompany()
   await openApp(server, { as: 'inspector', url: formFor(server, 1) })
   await press('Encroachment', 'radio')
   await press('Minor', 'radio')
@@ -33,7 +32,7 @@ test('a hazard survives a kill, and a minor one is resolved without a repair', a
 })
 
 test('51 lines are refused before anything is typed', async () => {
-  const server = startFakeServer()
+  const server = startCompany()
   await openApp(server, { as: 'inspector', url: formFor(server, 51) })
 
   expect(screen.getByText('The limit is 50 lines at a time.')).toBeTruthy()

@@ -1,15 +1,24 @@
 import { MINUTE } from '@pli/domain/time'
+import {
+  choiceOf,
+  loseSignal,
+  openApp,
+  phone,
+  press,
+  rate,
+  receive,
+  regainSignal,
+  seedLine,
+  startCompany,
+  syncNow,
+  typeInto
+} from '@rig'
 import { screen } from '@testing-library/react-native'
-
-import { phone, receive } from '../../../../jest/location/phone'
-import { happen, openApp, press, startFakeServer, syncNow, typeInto } from '../../../../jest/openApp'
-import { choiceOf, rate } from '../../../../jest/rate'
-import { seedLine } from '../../../../jest/seedLine'
 
 const AT_POLE_1 = { accuracyM: 4, lat: 50.0001, lon: 11 }
 
 function setUp() {
-  const server = startFakeServer()
+  const server = startCompany()
   const { lineId, poleIds } = seedLine(server)
   const substation = server.run(server.members.tlc, 'createSubstation', { name: 'East', place: { lat: 51, lon: 11 } })
   const ids = { line: lineId, pole: poleIds[0], substation }
@@ -42,7 +51,7 @@ it('saves a healthy pole in two taps with its position, and opens the next one u
   const { all, open } = setUp()
   phone.permission = 'whenInUse'
   await open()
-  await happen(() => receive(AT_POLE_1))
+  await receive(AT_POLE_1)
   await press('Rest are OK')
   await press('Save and next')
 
@@ -53,9 +62,9 @@ it('saves a healthy pole in two taps with its position, and opens the next one u
 })
 
 it('creates a repair for Major and for Critical, offline too', async () => {
-  const { all, open, server } = setUp()
+  const { all, open } = setUp()
   await open()
-  server.isOffline = true
+  await loseSignal()
   await rate('Structure', 'Minor')
   await rate('Crossarm', 'Major')
   await typeInto('Crossarm note', 'Split at the bolt')
@@ -65,7 +74,7 @@ it('creates a repair for Major and for Critical, offline too', async () => {
   await press('Save and close')
   expect(screen.getByText(/2 repairs created\.$/)).toBeOnTheScreen()
 
-  server.isOffline = false
+  await regainSignal()
   await syncNow()
   expect(all('repairs')).toMatchObject([
     { item: 'crossarm', note: 'Split at the bolt', severity: 'major', status: 'open' },
@@ -80,7 +89,7 @@ it.each([
   const { all, open, server } = setUp()
   phone.permission = permission
   await open()
-  await happen(() => receive({ ...AT_POLE_1, at: Date.now() - age }))
+  await receive({ ...AT_POLE_1, at: Date.now() - age })
   expect(screen.getByText('No position')).toBeOnTheScreen()
   await press('Rest are OK')
   await press('Save and close')
@@ -97,7 +106,7 @@ it('keeps a draft through a kill, lists it, and discards it only after a questio
   await open()
   await rate('Crossarm', 'Major')
   await typeInto('Crossarm note', 'Split')
-  server.isOffline = true
+  await loseSignal()
   await openApp(server, { as: 'inspector', url: '/inspect' })
   expect(screen.getByText(/1 of 6 rated/)).toBeOnTheScreen()
   await press(/^Pole 1/)

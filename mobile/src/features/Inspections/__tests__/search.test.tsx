@@ -1,16 +1,13 @@
+import { openApp, phone, receive, seedLine, startCompany, typeInto } from '@rig'
 import { screen } from '@testing-library/react-native'
 
-import { phone, receive } from '../../../../jest/location/phone'
-import { happen, openApp, startFakeServer, typeInto } from '../../../../jest/openApp'
-import { seedLine } from '../../../../jest/seedLine'
-
 it('finds a far substation by name, ahead of the nearer poles of a line that is named after it', async () => {
-  const server = startFakeServer()
+  const server = startCompany()
   seedLine(server, 40, { name: 'Quarry–Ridge' })
   server.run(server.members.tlc, 'createSubstation', { name: 'Quarry', place: { lat: 51, lon: 11 } })
   phone.permission = 'whenInUse'
   await openApp(server, { as: 'inspector', url: '/inspect' })
-  await happen(() => receive({ lat: 50, lon: 11 }))
+  await receive({ lat: 50, lon: 11 })
   await typeInto('Search assets', 'quarry')
 
   expect(screen.getByText('Substation · not inspected yet')).toBeOnTheScreen()

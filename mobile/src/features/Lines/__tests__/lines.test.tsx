@@ -1,14 +1,14 @@
 import { assetRefOf } from '@pli/domain/assets/assetRef'
 import { polesOfLine } from '@pli/domain/assets/poleRules'
-import { fireEvent, screen } from '@testing-library/react-native'
+import { openApp, press, pressLast, startCompany, syncNow, typeInto } from '@rig'
+import { screen } from '@testing-library/react-native'
 
-import { openApp, press, startFakeServer, syncNow, typeInto, wait } from '../../../../jest/openApp'
 import { nextPoleNumber } from '../useCases/nextPoleNumber'
 
 const poleAt = (number, lat = 40) => ({ number, place: { lat, lon: -77 } })
 
-function startCompany() {
-  const server = startFakeServer()
+function setUp() {
+  const server = startCompany()
   const { inspector, tlc } = server.members
   const addLine = (name, inspectorIds = []) =>
     server.run(tlc, 'createLine', {
@@ -33,7 +33,7 @@ function startCompany() {
 }
 
 test('an empty list offers "Add line" to a coordinator alone', async () => {
-  const server = startFakeServer()
+  const server = startCompany()
   await openApp(server, { as: 'tlc', url: '/lines' })
   expect(screen.getByText('No lines yet')).toBeOnTheScreen()
   expect(screen.getByRole('button', { name: 'Add line' })).toBeOnTheScreen()
@@ -43,7 +43,7 @@ test('an empty list offers "Add line" to a coordinator alone', async () => {
 })
 
 test('an inspector starts on their lines, searches all, and selects some for a hazard', async () => {
-  const { lineId, otherId, server } = startCompany()
+  const { lineId, otherId, server } = setUp()
   const app = await openApp(server, { as: 'inspector', url: '/lines' })
   expect(screen.getByText('138 kV · 2 poles · 1 open hazard')).toBeOnTheScreen()
   expect(screen.getByText('Critical')).toBeOnTheScreen()
@@ -60,7 +60,7 @@ test('an inspector starts on their lines, searches all, and selects some for a h
 })
 
 test('an inspector gets no edit controls, even by address', async () => {
-  const { lineId, server } = startCompany()
+  const { lineId, server } = setUp()
   await openApp(server, { as: 'inspector', url: `/line/${lineId}` })
   expect(screen.getByRole('button', { name: 'Inspect line' })).toBeOnTheScreen()
   expect(screen.queryByRole('button', { name: /Edit line|Add pole|Reorder/ })).toBeNull()
@@ -69,7 +69,7 @@ test('an inspector gets no edit controls, even by address', async () => {
 })
 
 test("editing a line's name keeps a voltage that someone else changed meanwhile", async () => {
-  const { lineId, server } = startCompany()
+  const { lineId, server } = setUp()
   await openApp(server, { as: 'tlc', url: `/line/${lineId}/edit` })
   await typeInto('Name', 'Ridge East')
   server.run(server.members.tlc, 'editLine', { changes: { voltageKv: 230 }, lineId })
@@ -79,7 +79,7 @@ test("editing a line's name keeps a voltage that someone else changed meanwhile"
 })
 
 test('a pole needs a real position and a free number, and goes where it is put', async () => {
-  const { lineId, numbers, server } = startCompany()
+  const { lineId, numbers, server } = setUp()
   await openApp(server, { as: 'tlc', url: `/pole/new?lineId=${lineId}` })
   await typeInto('Latitude', '0')
   await typeInto('Longitude', '0')
@@ -100,7 +100,7 @@ test('a pole needs a real position and a free number, and goes where it is put',
 })
 
 test('a refused renumbering opens as it was asked for, and is corrected under the same command', async () => {
-  const { lineId, numbers, poleId, server } = startCompany()
+  const { lineId, numbers, poleId, server } = setUp()
   await openApp(server, { as: 'tlc', url: `/pole/${poleId}` })
   server.run(server.members.tlc, 'addPoles', { lineId, poles: [poleAt('3')] })
   await typeInto('Pole number', '3')
@@ -116,12 +116,11 @@ test('a refused renumbering opens as it was asked for, and is corrected under th
 })
 
 test('deleting a line names its unclosed repairs, and its history can still be read', async () => {
-  const { lineId, server } = startCompany()
+  const { lineId, server } = setUp()
   await openApp(server, { as: 'tlc', url: `/line/${lineId}/edit` })
   await press('Delete line')
   expect(screen.getByText(/It has 1 unclosed repair/)).toBeOnTheScreen()
-  fireEvent.press(screen.getAllByRole('button', { name: 'Delete line' }).at(-1))
-  await wait()
+  await pressLast('Delete line')
   expect(screen.getByText('Quarry')).toBeOnTheScreen()
   expect(screen.queryByText('Ridge–Valley')).toBeNull()
 
@@ -132,7 +131,7 @@ test('deleting a line names its unclosed repairs, and its history can still be r
 })
 
 test('a substation is added, linked to a line and renamed', async () => {
-  const { lineId, server } = startCompany()
+  const { lineId, server } = setUp()
   await openApp(server, { as: 'tlc', url: '/substation/new' })
   await typeInto('Name', 'North')
   await typeInto('Latitude', '40.1')

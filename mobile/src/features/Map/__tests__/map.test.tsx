@@ -1,9 +1,5 @@
-import { camera, TransformRequestManager } from '@maplibre/maplibre-react-native'
+import { loseSignal, openApp, phone, press, receive, seedHazard, seedLine, startCompany, syncNow, wait } from '@rig'
 import { fireEvent, screen } from '@testing-library/react-native'
-
-import { phone, receive } from '../../../../jest/location/phone'
-import { happen, openApp, press, startFakeServer, syncNow, wait } from '../../../../jest/openApp'
-import { seedHazard, seedLine } from '../../../../jest/seedLine'
 
 const sourceOf = id => screen.UNSAFE_getAllByType('GeoJSONSource').find(source => source.props.id === id)
 const sent = id => sourceOf(id).props.data
@@ -16,7 +12,7 @@ async function tapAt(lat, lon) {
 }
 
 it('draws pins by their worst open severity, joined by a path', async () => {
-  const server = startFakeServer()
+  const server = startCompany()
   const { poleIds } = seedLine(server, 4)
   seedHazard(server, 'pole', poleIds[0], 'critical')
   seedHazard(server, 'pole', poleIds[0], 'minor')
@@ -35,7 +31,7 @@ it('draws pins by their worst open severity, joined by a path', async () => {
 })
 
 it('sends one changed pin to the renderer without the rest', async () => {
-  const server = startFakeServer()
+  const server = startCompany()
   const { poleIds } = seedLine(server, 200)
   for (const id of poleIds.slice(0, 10)) seedHazard(server, 'pole', id, 'major')
   await openApp(server, { as: 'lineman', url: '/map' })
@@ -50,7 +46,7 @@ it('sends one changed pin to the renderer without the rest', async () => {
 })
 
 it('opens a sheet on a pin, which leads to Asset Detail', async () => {
-  const server = startFakeServer()
+  const server = startCompany()
   const { poleIds } = seedLine(server)
   seedHazard(server, 'pole', poleIds[1], 'critical', 'washout')
   const app = await openApp(server, { as: 'inspector', url: '/map' })
@@ -68,7 +64,7 @@ it('opens a sheet on a pin, which leads to Asset Detail', async () => {
 })
 
 it('calls no pole OK before it is inspected, and states its line’s voltage once', async () => {
-  const server = startFakeServer()
+  const server = startCompany()
   const { lineId } = seedLine(server)
   server.put('lines', { ...server.records.get('lines', lineId), name: 'Hill 138kV feeder' })
   await openApp(server, { as: 'inspector', url: '/map' })
@@ -79,9 +75,9 @@ it('calls no pole OK before it is inspected, and states its line’s voltage onc
 })
 
 it('says when it is offline, and leads to the Sync screen', async () => {
-  const server = startFakeServer()
+  const server = startCompany()
   const app = await openApp(server, { as: 'lineman', url: '/map' })
-  server.isOffline = true
+  await loseSignal()
   await syncNow()
 
   await press(/^Offline/)
@@ -90,29 +86,29 @@ it('says when it is offline, and leads to the Sync screen', async () => {
 
 it('says where to allow a location that was refused', async () => {
   phone.permission = 'denied'
-  await openApp(startFakeServer(), { as: 'lineman', url: '/map' })
+  await openApp(startCompany(), { as: 'lineman', url: '/map' })
 
   await press('Show my position')
   expect(screen.getByText('Allow location in Settings to see where you are.')).toBeTruthy()
 })
 
 it('shows the own position, and moves there and zooms by button', async () => {
-  const server = startFakeServer()
+  const server = startCompany()
   seedLine(server)
   phone.permission = 'whenInUse'
   await openApp(server, { as: 'lineman', url: '/map' })
   fireEvent(screen.getByTestId('map-surface'), 'didFinishLoadingStyle')
-  await happen(() => receive({ lat: 50.2, lon: 11.3 }))
+  await receive({ lat: 50.2, lon: 11.3 })
 
   await press('Show my position')
   await press('Zoom out')
 
   expect(featuresOf('position')[0].geometry.coordinates).toEqual([11.3, 50.2])
-  expect(camera.easeTo).toHaveBeenLastCalledWith(expect.objectContaining({ center: [11.3, 50.2], zoom: 15 }))
+  expect(phone.map.moves.at(-1)).toMatchObject({ center: [11.3, 50.2], zoom: 15 })
 })
 
 it('says what to do with an empty map, by role', async () => {
-  const server = startFakeServer()
+  const server = startCompany()
   await openApp(server, { as: 'lineman', url: '/map' })
   expect(screen.getByText('Nothing on the map yet')).toBeTruthy()
   expect(screen.queryByText('Add line')).toBeNull()
@@ -123,7 +119,7 @@ it('says what to do with an empty map, by role', async () => {
 })
 
 it('asks the backend for tiles with the session, and for the same ones after a restart offline', async () => {
-  const server = startFakeServer()
+  const server = startCompany()
   const tileSet = {
     attribution: 'Survey office',
     layers: ['roads'],
@@ -132,11 +128,11 @@ it('asks the backend for tiles with the session, and for the same ones after a r
     type: 'vector',
     version: 'a1'
   }
-  server.routes['GET /tiles'] = () => ({ tileSet })
+  server.proxy('GET /tiles', () => ({ body: { tileSet } }))
   await openApp(server, { as: 'lineman', url: '/map' })
-  expect(TransformRequestManager.addHeader.mock.lastCall).toMatchObject([{ value: 'Bearer token' }])
+  expect(phone.map.headers).toEqual({ authorization: `Bearer ${server.sessionOf(server.members.lineman).token}` })
 
-  server.isOffline = true
+  await loseSignal()
   await openApp(server, { as: 'lineman', url: '/map' })
 
   expect(screen.getByTestId('tiles').props.tiles).toEqual(['https://server.test/tiles/{z}/{x}/{y}?v=a1'])

@@ -1,16 +1,15 @@
 import { assetRefOf } from '@pli/domain/assets/assetRef'
 import { moveOn } from '@pli/domain/repairs/moves'
 import { HOUR } from '@pli/domain/time'
+import { loseSignal, openApp, press, startCompany, typeInto, wait } from '@rig'
 import { screen } from '@testing-library/react-native'
-
-import { openApp, press, startFakeServer, typeInto, wait } from '../../../../jest/openApp'
 
 let server, lineman
 
-const sent = method => server.requests.filter(({ route }) => route.startsWith(`${method} /members`))
+const sent = method => server.sent(`${method} /members/{id}`)
 
 beforeEach(() => {
-  server = startFakeServer()
+  server = startCompany()
   const { inspector, tlc } = server.members
   lineman = server.put('members', { ...server.members.lineman, crew: 'Crew 2', lastSyncAt: Date.now() - 3.5 * HOUR })
   const lineId = server.run(tlc, 'createLine', {
@@ -23,28 +22,23 @@ beforeEach(() => {
   const assets = [assetRefOf(server.records, 'line', lineId)]
   server.run(inspector, 'reportHazard', { assets, description: '', photos: [], severity: 'major', type: 'washout' })
   server.run(tlc, 'assignRepairs', { assigneeId: lineman.id, moves: server.records.all('repairs').map(moveOn) })
-  let inviteCode = 'ABCD2345'
-  server.routes['GET /companies/invite'] = () => ({ inviteCode })
-  server.routes['POST /companies/invite'] = () => ({ inviteCode: (inviteCode = 'WXYZ6789') })
-  for (const { id } of Object.values(server.members)) {
-    const write = changes => void server.put('members', { ...server.records.get('members', id), ...changes })
-    server.routes[`PATCH /members/${id}`] = write
-    server.routes[`DELETE /members/${id}`] = () => write({ removedAt: Date.now() })
-  }
 })
 
 describe('Members', () => {
   it('shows the invite code, and replaces it after a question', async () => {
     await openApp(server, { as: 'tlc', url: '/team' })
-    expect(screen.getByText('ABCD2345')).toBeOnTheScreen()
+    const inviteCode = () => server.call(server.members.tlc, 'GET', '/companies/invite').inviteCode
+    const first = inviteCode()
+    expect(screen.getByText(first)).toBeOnTheScreen()
     await press('Replace')
     await press('Replace code')
-    expect(screen.getByText('WXYZ6789')).toBeOnTheScreen()
+    expect(inviteCode()).not.toBe(first)
+    expect(screen.getByText(inviteCode())).toBeOnTheScreen()
   })
 
   it('lists members offline, and says that the code needs a connection', async () => {
     await openApp(server, { as: 'tlc', url: '/profile' })
-    server.isOffline = true
+    await loseSignal()
     await press(/Members/)
     expect(screen.getByText(/Inviting or changing a member needs a connection/)).toBeOnTheScreen()
     expect(screen.getByText('Lineman, Crew 2 · Last synced 3 h ago')).toBeOnTheScreen()

@@ -1,8 +1,8 @@
 import { assetRefOf } from '@pli/domain/assets/assetRef'
 import { DAY } from '@pli/domain/time'
+import { startRepairCompany } from '@rig'
 import Papa from 'papaparse'
 
-import { startRepairServer } from '../../../../jest/repairs'
 import { DEFAULT_FILTER, filterFromParams, filterToParams } from '../query/filter'
 import { openRepairQuery } from '../query/repairQuery'
 import { spotsOf } from '../query/spots'
@@ -31,7 +31,7 @@ function ask(server, filter = {}, { as = server.members.tlc, position = null } =
 }
 
 it('counts each queue of the role, and the red badges', () => {
-  const server = startRepairServer()
+  const server = startRepairCompany()
   server.report('1', { madeAt: Date.now() - 2 * DAY, severity: 'critical' })
   server.assign(server.report('2'))
   server.finish(server.report('3'))
@@ -51,7 +51,7 @@ it('counts each queue of the role, and the red badges', () => {
 })
 
 it('pins a whole line’s repair at the nearest pole, together with that pole’s own', () => {
-  const server = startRepairServer()
+  const server = startRepairCompany()
   server.report('4')
   server.report('1', { assets: [assetRefOf(server.records, 'line', server.lineId)], severity: 'critical' })
   const spotsFrom = position =>
@@ -76,14 +76,14 @@ it.each([
   ['(', []]
 ])('searches for %s', (search, poles) => {
   const numbers = ['41', '141', '410', '041A']
-  const server = startRepairServer(numbers)
+  const server = startRepairCompany(numbers)
   for (const number of numbers) server.report(number, { description: number === '410' ? 'Erode' : '' })
 
   expect(ask(server, { search, sort: 'line' }).poles()).toEqual(poles)
 })
 
 it('sorts four ways, and filters by distance only with a position', () => {
-  const server = startRepairServer()
+  const server = startRepairCompany()
   server.report('3', { madeAt: Date.now() - 3 * DAY })
   server.report('1', { madeAt: Date.now() - 2 * DAY })
   server.report('2', { madeAt: Date.now() - DAY, severity: 'critical' })
@@ -98,7 +98,7 @@ it('sorts four ways, and filters by distance only with a position', () => {
 })
 
 it('lists a substation’s repair under the line that ends there', () => {
-  const server = startRepairServer()
+  const server = startRepairCompany()
   server.put('lines', { ...server.records.get('lines', server.lineId), endSubstationId: 'north' })
   for (const site of ['north', 'south']) {
     server.put('repairs', {
@@ -115,7 +115,7 @@ it('lists a substation’s repair under the line that ends there', () => {
 })
 
 it('takes in a changed repair without reading the rest, and agrees with a fresh answer', () => {
-  const server = startRepairServer()
+  const server = startRepairCompany()
   const ids = ['1', '2', '3'].map(number => server.report(number))
   const live = ask(server, { queue: 'all' })
   live.read()
@@ -140,9 +140,10 @@ it('carries a filter through the address, and drops what it cannot use', () => {
 })
 
 it('tells a repeat from a defect that came back, and finds work nearby', () => {
-  const server = startRepairServer()
+  const server = startRepairCompany()
   const closed = server.get(server.close(server.report('1')))
-  const [back, again] = [1, 2].map(days => server.get(server.report('1', { madeAt: Date.now() + days * DAY })))
+  jest.setSystemTime(Date.now() + DAY)
+  const [back, again] = [1, 2].map(() => server.get(server.report('1')))
   const other = server.get(server.report('1', { type: 'vegetation' }))
   server.report('2')
   server.report('4')
@@ -162,7 +163,7 @@ it('gives the backlog by age and the median time to close', () => {
 })
 
 it('exports people and dates, and keeps a formula of several lines as text', () => {
-  const server = startRepairServer(['007'])
+  const server = startRepairCompany(['007'])
   const repair = server.get(server.close(server.report('007', { description: '=1+1\n"two", three' })))
   const [row] = Papa.parse(repairsCsv(server.records, [repair]), { header: true }).data
 

@@ -1,12 +1,21 @@
 import { moveOn } from '@pli/domain/repairs/moves'
 import { DAY } from '@pli/domain/time'
-import { fireEvent, screen } from '@testing-library/react-native'
-import { openURL } from 'expo-linking'
-
-import { happen, openApp, press, syncNow, typeInto, wait, workspace } from '../../../../jest/openApp'
-import { startRepairServer } from '../../../../jest/repairs'
-
-jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn(async () => true) }))
+import {
+  happen,
+  loseSignal,
+  openApp,
+  phone,
+  press,
+  pressLast,
+  regainSignal,
+  seedDocument,
+  startRepairCompany,
+  syncNow,
+  typeInto,
+  wait,
+  workspace
+} from '@rig'
+import { screen } from '@testing-library/react-native'
 
 const REPAIRS = { url: '/repairs' }
 
@@ -15,7 +24,7 @@ function listed() {
 }
 
 it('holds the rows through a sync, until the user updates the list', async () => {
-  const server = startRepairServer()
+  const server = startRepairCompany()
   const first = server.assign(server.report('1', { madeAt: Date.now() - DAY }))
   server.assign(server.report('2'))
   await openApp(server, { ...REPAIRS, as: 'lineman' })
@@ -30,13 +39,13 @@ it('holds the rows through a sync, until the user updates the list', async () =>
 })
 
 it('says whether a change has reached the office, and keeps a typed note through a kill', async () => {
-  const server = startRepairServer()
+  const server = startRepairCompany()
   const id = server.assign(server.report('1'))
   await openApp(server, { ...REPAIRS, as: 'lineman' })
-  server.isOffline = true
+  await loseSignal()
   await press('Start')
   expect(screen.getByText('Not sent')).toBeOnTheScreen()
-  server.isOffline = false
+  await regainSignal()
   await syncNow()
   expect(screen.getByText('Sent')).toBeOnTheScreen()
 
@@ -49,10 +58,10 @@ it('says whether a change has reached the office, and keeps a typed note through
 })
 
 it('says on a held row that a job was sent back, and no longer that it was sent', async () => {
-  const server = startRepairServer()
+  const server = startRepairCompany()
   const id = server.assign(server.report('1'))
   await openApp(server, { ...REPAIRS, as: 'lineman' })
-  server.isOffline = true
+  await loseSignal()
   await press('Start')
   await press('Mark done')
   await press('Mark done')
@@ -60,7 +69,7 @@ it('says on a held row that a job was sent back, and no longer that it was sent'
   await typeInto('What was done', 'Backfilled')
   expect(screen.queryByText('Add a note or a photo of the repair.')).toBeNull()
   await press('Mark done')
-  server.isOffline = false
+  await regainSignal()
   await syncNow()
   expect(screen.getByText('Sent')).toBeOnTheScreen()
 
@@ -71,7 +80,7 @@ it('says on a held row that a job was sent back, and no longer that it was sent'
 })
 
 it('tells a lineman what became of a job that was taken from them, and counts it for the coordinator', async () => {
-  const server = startRepairServer()
+  const server = startRepairCompany()
   const id = server.assign(server.report('1'))
   const move = moveOn(server.get(id))
   server.assign(id, server.members.contractor)
@@ -90,7 +99,7 @@ it('tells a lineman what became of a job that was taken from them, and counts it
 })
 
 it('leads to Members when nobody takes repairs', async () => {
-  const server = startRepairServer()
+  const server = startRepairCompany()
   for (const role of ['contractor', 'lineman']) server.put('members', { ...server.members[role], role: 'inspector' })
   server.report('1')
   const app = await openApp(server, { ...REPAIRS, as: 'tlc' })
@@ -100,19 +109,19 @@ it('leads to Members when nobody takes repairs', async () => {
 })
 
 it('offers a call when a critical finding has not left the phone', async () => {
-  const server = startRepairServer()
+  const server = startRepairCompany()
   await openApp(server, { ...REPAIRS, as: 'inspector' })
-  server.isOffline = true
+  await loseSignal()
   await happen(() => workspace().issue('reportHazard', server.hazardAt('1', { severity: 'critical' })))
   await wait()
 
   expect(screen.getByText('This critical finding has not left this device')).toBeOnTheScreen()
   await press('Call a coordinator')
-  expect(openURL).toHaveBeenCalledWith('tel:+18145550101')
+  expect(phone.openedLinks).toEqual(['tel:+18145550101'])
 })
 
 it('assigns a selection, from a picker that shows crew and load', async () => {
-  const server = startRepairServer()
+  const server = startRepairCompany()
   const mate = server.addMember('lineman', { crew: 'Crew 2', name: 'Lineman B' })
   server.assign(server.report('4'), mate)
   const ids = ['1', '2', '3'].map(number => server.report(number))
@@ -132,13 +141,12 @@ it('assigns a selection, from a picker that shows crew and load', async () => {
 })
 
 it('puts a job on hold, and moves its due date only with a reason', async () => {
-  const server = startRepairServer()
+  const server = startRepairCompany()
   const id = server.report('1')
   await openApp(server, { as: 'tlc', url: `/repair/${id}` })
   await press('Put on hold')
   await press('Parts', 'radio')
-  fireEvent.press(screen.getAllByRole('button', { name: 'Put on hold' }).at(-1))
-  await wait()
+  await pressLast('Put on hold')
   expect(screen.getByText('On hold: parts')).toBeOnTheScreen()
 
   await press(/^Due date/)
@@ -152,7 +160,7 @@ it('puts a job on hold, and moves its due date only with a reason', async () => 
 })
 
 it('filters the list from a bar of the backlog, and sets the days to repair', async () => {
-  const server = startRepairServer()
+  const server = startRepairCompany()
   server.report('1')
   server.assign(server.report('2', { madeAt: Date.now() - 40 * DAY }))
   await openApp(server, { ...REPAIRS, as: 'tlc' })
@@ -170,12 +178,12 @@ it('filters the list from a bar of the backlog, and sets the days to repair', as
 })
 
 it('marks a likely repeat, assigns a hazard’s group, and lists the line’s documents', async () => {
-  const server = startRepairServer()
+  const server = startRepairCompany()
   const [first, second] = ['1', '4'].map(
     number => server.put('repairs', { ...server.get(server.report(number)), bulkGroupId: 'storm' }).id
   )
   const repeat = server.report('1')
-  server.put('documents', { deletedAt: null, id: 'sagchart', lineId: server.lineId, title: 'Sag chart' })
+  seedDocument(server, server.lineId, { title: 'Sag chart' })
   await openApp(server, { as: 'tlc', url: `/repair/${first}` })
 
   expect(screen.getByText('Likely a repeat')).toBeOnTheScreen()

@@ -1,11 +1,10 @@
+import { happen, loseSignal, openApp, press, regainSignal, startCompany, syncNow, workspace } from '@rig'
 import { screen } from '@testing-library/react-native'
-
-import { happen, openApp, press, startFakeServer, syncNow, workspace } from '../../../../jest/openApp'
 
 const LINE = { endSubstationId: null, inspectorIds: [], name: 'Ridge', startSubstationId: null, voltageKv: 138 }
 
 it('sends someone who is signed out to the welcome screen', async () => {
-  const app = await openApp(startFakeServer(), { url: '/profile' })
+  const app = await openApp(startCompany(), { url: '/profile' })
 
   expect(app.getPathname()).toBe('/welcome')
 })
@@ -14,7 +13,7 @@ it.each([
   ['inspector', true],
   ['lineman', false]
 ])('opens the map for the %s, with the Inspect tab only if they inspect', async (role, canInspect) => {
-  const server = startFakeServer()
+  const server = startCompany()
   server.run(server.members.tlc, 'createLine', LINE)
   await openApp(server, { as: role, url: '/profile' })
   await press('Map', 'tab')
@@ -24,23 +23,23 @@ it.each([
 })
 
 it('starts offline from what it holds, and sends its work on reconnection', async () => {
-  const server = startFakeServer()
+  const server = startCompany()
   await openApp(server, { as: 'tlc', url: '/profile' })
-  server.isOffline = true
+  await loseSignal()
   await happen(() => workspace().issue('createLine', LINE))
 
   await openApp(server, { as: 'tlc', url: '/profile' })
   expect(screen.getByText('Test Power')).toBeOnTheScreen()
   expect(server.records.all('lines')).toEqual([])
 
-  server.isOffline = false
+  await regainSignal()
   await syncNow()
   expect(server.records.all('lines')).toMatchObject([{ name: 'Ridge' }])
   expect(workspace().outbox.waiting()).toEqual([])
 })
 
 test('an inspector who is made a lineman leaves the Inspect tab for their repairs', async () => {
-  const server = startFakeServer()
+  const server = startCompany()
   await openApp(server, { as: 'inspector', url: '/inspect' })
   server.put('members', { ...server.members.inspector, role: 'lineman' })
   await syncNow()

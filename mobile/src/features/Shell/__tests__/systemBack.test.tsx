@@ -1,15 +1,11 @@
+import { isAndroid, openApp, press, pressBackKey, seedLine, startCompany } from '@rig'
 import { screen } from '@testing-library/react-native'
-import { DeviceEventEmitter, Platform } from 'react-native'
-
-import { happen, openApp, press, startFakeServer } from '../../../../jest/openApp'
-import { seedLine } from '../../../../jest/seedLine'
 
 /** Android's key, or the button that an iPhone has in its place. */
-const stepBack = button =>
-  Platform.OS === 'android' ? happen(() => DeviceEventEmitter.emit('hardwareBackPress')) : press(button)
+const stepBack = button => (isAndroid ? pressBackKey() : press(button))
 
 it("steps back from a line's poles to Inspect, and not out of the tab", async () => {
-  const server = startFakeServer()
+  const server = startCompany()
   seedLine(server)
   const app = await openApp(server, { as: 'inspector', url: '/map' })
   await press('Inspect', 'tab')

@@ -1,18 +1,13 @@
-import { OfflineManager } from '@maplibre/maplibre-react-native'
-import { openSessionWorkspace } from '@modules/workspace/followSession'
-import { Refusal } from '@pli/domain/api/errors'
-
-import { happen, openApp, startFakeServer, syncNow, workspace } from '../../../../jest/openApp'
+import { openApp, phone, startCompany, syncNow, workspace } from '@rig'
 
 it('clears the map tiles at a removal, and not again at each later start', async () => {
-  const clear = jest.spyOn(OfflineManager, 'clearAmbientCache')
-  const server = startFakeServer()
+  const server = startCompany()
   await openApp(server, { as: 'contractor', url: '/profile' })
-  expect(clear).not.toHaveBeenCalled()
+  expect(phone.map.cacheClearings).toBe(0)
 
-  server.routes['POST /sync'] = () => Promise.reject(new Refusal('member_removed'))
+  server.call(server.members.tlc, 'DELETE', `/members/${server.members.contractor.id}`)
   await syncNow()
   expect(workspace()).toBeNull()
-  await happen(openSessionWorkspace)
-  expect(clear).toHaveBeenCalledTimes(1)
+  await openApp(server)
+  expect(phone.map.cacheClearings).toBe(1)
 })

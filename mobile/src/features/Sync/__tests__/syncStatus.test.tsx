@@ -1,10 +1,9 @@
 import { polesOfLine } from '@pli/domain/assets/poleRules'
+import { happen, loseSignal, openApp, press, regainSignal, startCompany, syncNow, typeInto, workspace } from '@rig'
 import { screen } from '@testing-library/react-native'
 
-import { happen, openApp, press, startFakeServer, syncNow, typeInto, workspace } from '../../../../jest/openApp'
-
 test('a pole saved offline waits, is refused for its number, and is corrected from the list', async () => {
-  const server = startFakeServer()
+  const server = startCompany()
   const { tlc } = server.members
   const ends = { endSubstationId: null, startSubstationId: null }
   const lineId = server.run(tlc, 'createLine', { ...ends, inspectorIds: [], name: 'Quarry', voltageKv: 138 })
@@ -12,14 +11,14 @@ test('a pole saved offline waits, is refused for its number, and is corrected fr
   await openApp(server, { as: 'tlc', url: '/sync-status' })
   expect(screen.getByText('Nothing is waiting')).toBeOnTheScreen()
 
-  server.isOffline = true
+  await loseSignal()
   await happen(() => workspace().issue('addPoles', input))
   await syncNow()
   expect(screen.getByText('Offline. 1 change pending.')).toBeOnTheScreen()
   expect(screen.getByText('Add pole 1 to Quarry')).toBeOnTheScreen()
 
   server.run(tlc, 'addPoles', input)
-  server.isOffline = false
+  await regainSignal()
   await syncNow()
   expect(screen.getByText(/already has a pole numbered 1/)).toBeOnTheScreen()
 

@@ -1,48 +1,67 @@
-import { Unreachable } from '@api/client'
+import { basename } from 'node:path'
 
-import { startFakeServer } from '../../../../../jest/fakeServer'
-import { createDownloads, remotePhoto } from '../downloads'
+import { assetRefOf } from '@pli/domain/assets/assetRef'
+import { happen, inApp, loseSignal, newId, openApp, seedLine, startCompany, workspace } from '@rig'
 
-function setUp() {
-  const server = startFakeServer()
-  const [files, fetched] = [new Set(), []]
-  const folder = {
-    list: async () => [],
-    remove: async name => void files.delete(name),
-    async save(name) {
-      fetched.push(name)
-      files.add(name)
+/** Four photos fit. */
+async function setUp() {
+  const server = startCompany()
+  const create = { background: 'red', channels: 3, height: 8, width: 8 }
+  const bytes = await outsideJest.require('sharp')({ create }).jpeg().toBuffer()
+  const ids = Array.from({ length: 6 }, () => String(newId()))
+  const photos = ids.map(id => ({ id, place: null, takenAt: null }))
+  const assets = [assetRefOf(server.records, 'line', seedLine(server).lineId)]
+  const { inspector } = server.members
+  server.run(inspector, 'reportHazard', { assets, description: '', photos, severity: 'minor', type: 'washout' })
+  const [unsent, ...sent] = ids
+  for (const id of sent) server.upload(inspector, 'photos', id, bytes)
+  await openApp(server, { as: 'tlc', url: '/profile' })
 
-      return 10
-    },
-    uriOf: async name => (files.has(name) ? `file:///${name}` : null)
-  }
-  const downloads = createDownloads(() => folder, server.records, { photos: { bytes: 40, files: 100 } })
+  const { createDownloads, remotePhoto } = inApp('@modules/attachments/downloads/downloads')
+  const { openDownloadFolder } = inApp('@modules/attachments/downloads/downloadFolder')
+  const folder = openDownloadFolder('test', 'photos')
+  const downloads = createDownloads(() => folder, workspace().records, {
+    photos: { bytes: 4 * bytes.length, files: 100 }
+  })
+  const obtain = id => inApp('@api/queryClient').queryClient.fetchQuery(downloads.queryOf(remotePhoto(id, 'full')))
+  const fetched = () => server.requests.map(request => request.path).filter(path => path.startsWith('/photos/'))
 
-  return { downloads, fetched, files, obtain: id => downloads.obtain(remotePhoto(id, 'full')), server }
+  return { downloads, fetched, folder, obtain, sent, unsent }
 }
 
 test('a file is fetched once, and then opens offline', async () => {
-  const { fetched, obtain, server } = setUp()
-  await Promise.all([obtain('a'), obtain('a')])
-  server.isOffline = true
+  const {
+    fetched,
+    obtain,
+    sent: [a, b]
+  } = await setUp()
+  await happen(() => Promise.all([obtain(a), obtain(a)]))
+  await loseSignal()
 
-  expect(await obtain('a')).toBe('file:///a.full.jpg')
-  await expect(obtain('b')).rejects.toBeInstanceOf(Unreachable)
-  expect(fetched).toEqual(['a.full.jpg'])
+  expect(basename(await happen(() => obtain(a)))).toBe(`${a}.full.jpg`)
+  await expect(happen(() => obtain(b))).rejects.toThrow('The server cannot be reached')
+  expect(fetched()).toEqual([`/photos/${a}`])
 })
 
 test('past the cap, the file used longest ago goes', async () => {
-  const { files, obtain } = setUp()
-  for (const id of 'abcdae') await obtain(id)
+  const {
+    folder,
+    obtain,
+    sent: [a, b, c, d, e]
+  } = await setUp()
+  for (const id of [a, b, c, d, a, e]) await happen(() => obtain(id))
 
-  expect([...files].map(name => name[0])).toEqual(['a', 'c', 'd', 'e'])
+  expect(new Set((await folder.list()).map(file => file.name.split('.')[0]))).toEqual(new Set([a, c, d, e]))
 })
 
 test('fetching ahead skips what is not uploaded, and stops at half the cap', async () => {
-  const { downloads, fetched, server } = setUp()
-  for (const id of 'abc') server.put('photos', { id, isUploaded: id !== 'a' })
-  await downloads.prefetchPhotos(['a', 'b', 'c'])
+  const {
+    downloads,
+    fetched,
+    sent: [a, b],
+    unsent
+  } = await setUp()
+  await happen(() => downloads.prefetchPhotos([unsent, a, b]))
 
-  expect(fetched).toEqual(['b.thumbnail.jpg', 'b.full.jpg'])
+  expect(fetched()).toEqual([`/photos/${a}/thumbnail`, `/photos/${a}`])
 })
