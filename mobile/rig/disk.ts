@@ -23,6 +23,16 @@ export function writeToCache(name, bytes) {
   return uriOf(path)
 }
 
+/** By `content:` address, the files that other Android apps let this one read. */
+export const contentFiles = new Map()
+
+export function offerContent(bytes) {
+  const uri = `content://media/${contentFiles.size}`
+  contentFiles.set(uri, bytes)
+
+  return uri
+}
+
 /** The paths of the files under 'cache' or 'documents', or under a folder of theirs. */
 export function filesIn(place, folder = '') {
   const top = join(folders()[place], folder)

@@ -3,7 +3,7 @@
 import { cpSync, existsSync, mkdirSync, readdirSync, readFileSync, renameSync, rmSync, statSync } from 'node:fs'
 import { basename, dirname, join } from 'node:path'
 
-import { isInContainer, pathOf, uriOf, writeFile } from '../disk'
+import { contentFiles, isInContainer, pathOf, uriOf, writeFile } from '../disk'
 import { folders, isIos, phone } from '../phone'
 import { native } from '../process'
 import { transfers } from './transfers'
@@ -32,6 +32,8 @@ class FileSystemPath {
   }
   delete() {
     if (!phone.process) return
+    // A document provider would instead delete the user's file.
+    if (contentFiles.has(this.address)) throw new Error('Cannot delete from generic content provider')
     if (!existsSync(this.ownPath)) throw new Error('Unable to delete file or directory: path does not exist')
     rmSync(this.path, { recursive: true })
   }
@@ -72,7 +74,7 @@ class FileSystemFile extends FileSystemPath {
     return this.address.replace(/\/$/, '')
   }
   get exists() {
-    return this.stats?.isFile() ?? false
+    return this.stats?.isFile() ?? contentFiles.has(this.address)
   }
   get size() {
     return this.stats?.size ?? null

@@ -6,14 +6,14 @@ import { randomUUID } from 'node:crypto'
 import { readFileSync } from 'node:fs'
 
 import { track } from '../clock'
-import { pathOf, writeToCache } from '../disk'
+import { contentFiles, pathOf, writeToCache } from '../disk'
 import { phone } from '../phone'
 import { native, never } from '../process'
 
 const sharp = input => outsideJest.require('sharp')(input)
 
 async function load(uri) {
-  const bytes = readFileSync(pathOf(uri))
+  const bytes = contentFiles.get(uri) ?? readFileSync(pathOf(uri))
   const { autoOrient, compression } = await sharp(bytes).metadata()
   const grey = { create: { ...autoOrient, background: 'grey', channels: 3 } }
 

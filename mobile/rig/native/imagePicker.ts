@@ -1,13 +1,13 @@
 // expo-image-picker: ImagePickerModule and MediaHandler, each in Swift and Kotlin, and ImagePickerUtils.kt.
 //
-// A photo in `phone.camera.next` is `{ bytes, height, name, tags, width }`, all optional. Without `bytes` it is a JPEG
+// A photo in `phone.camera.next` is `{ bytes, hasNoType, height, name, tags, width }`, all optional. Without `bytes` it is a JPEG
 // of its own colour. Without `tags` it has those in its bytes.
 
 import { randomBytes, randomUUID } from 'node:crypto'
 import { extname } from 'node:path'
 
 import { track } from '../clock'
-import { writeToCache } from '../disk'
+import { offerContent, writeToCache } from '../disk'
 import { isAndroid, isIos, phone } from '../phone'
 import { native, never, setOnScreen } from '../process'
 
@@ -44,6 +44,8 @@ async function readTags(bytes) {
 async function toAsset(photo, source, options) {
   const { name = 'IMG_0001.jpg' } = photo
   const bytes = photo.bytes ?? (await draw(photo))
+  // Android copies nothing when the file's provider gives no type, and hands over the original's address.
+  if (isAndroid && photo.hasNoType) return { type: null, uri: offerContent(bytes) }
   const extension = extname(name)
   const tags = Object.entries(photo.tags ?? (photo.bytes ? await readTags(bytes) : {}))
   const hasPosition = isAndroid || source === 'library'

@@ -17,20 +17,23 @@ function prompt() {
   if (phone.passkeys.isCancelled) throw new Error('UserCancelled')
 }
 
+/** The field is null for a hardware key on iOS, and on Android whenever the provider leaves it out. */
+const asLibraryGives = credential => ({ ...credential, clientExtensionResults: null })
+
 export const ReactNativePasskeys = {
   create: native(options => {
     prompt()
     const { credential, handle } = callServer({}, 'createPasskey', { options, origin: originFor(options.rp.id) })
     phone.passkeys.kept.push({ handle, host: options.rp.id })
 
-    return credential
+    return asLibraryGives(credential)
   }),
   get: native(options => {
     prompt()
     const passkey = phone.passkeys.kept.findLast(({ host }) => host === options.rpId)
     if (!passkey) throw new Error('NoCredentials')
 
-    return callServer({}, 'presentPasskey', { handle: passkey.handle, options })
+    return asLibraryGives(callServer({}, 'presentPasskey', { handle: passkey.handle, options }))
   }),
   isSupported: () => true
 }

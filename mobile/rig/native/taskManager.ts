@@ -3,6 +3,7 @@
 
 import { randomUUID } from 'node:crypto'
 
+import { fault } from '../faults'
 import { phone } from '../phone'
 import { catchUp, emit, listen, native } from '../process'
 
@@ -16,6 +17,7 @@ export function sendTaskEvent(taskName, body) {
   const eventId = randomUUID()
   const finished = new Promise(resolve => listen(`finished ${eventId}`, resolve))
   phone.process.runningTasks.add(eventId)
+  if (taskName === phone.backgroundTask?.name) phone.process.workerEventId = eventId
   catchUp()
   const appState = phone.isOnScreen ? 'active' : 'background'
   emit(`ExpoTaskManager.${EVENT_NAME}`, { ...body, executionInfo: { appState, eventId, taskName } })
@@ -24,6 +26,9 @@ export function sendTaskEvent(taskName, body) {
 }
 
 function unregister(name) {
+  if (phone.backgroundTask?.name === name && phone.process.runningTasks.has(phone.process.workerEventId)) {
+    fault('The background task was unregistered while it ran: Android cancels it, and iOS never hears of its end.')
+  }
   if (phone.task?.name === name) phone.task = null
   else if (phone.backgroundTask?.name === name) phone.backgroundTask = null
   else throw new Error(`Task '${name}' not found`)

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto'
 import { existsSync, mkdirSync, readFileSync } from 'node:fs'
 import { basename, dirname } from 'node:path'
 
+import { sleep } from '../clock'
 import { writeFile } from '../disk'
 import { exchange } from '../network/link'
 import { isAndroid, isIos, phone } from '../phone'
@@ -74,6 +75,11 @@ class FileSystemUploadTask extends Task {
   /** It resolves whatever the status. */
   start = native(async (url, file, options) => {
     if (!file.exists) throw new Error('Unable to upload a file: File does not exist')
+    // iOS treats a background transfer that starts off screen as discretionary, and may hold it for Wi-Fi and power.
+    while (isIos && options.sessionType !== 'foreground' && !phone.isOnScreen) {
+      await sleep(1000)
+      this.cancelling.signal.throwIfAborted()
+    }
     const content = options.uploadType === MULTIPART ? asForm(file, options) : { body: readFileSync(file.ownPath) }
     const reply = await exchange(
       { body: content.body, headers: { ...options.headers, ...content.headers }, method: options.httpMethod, url },
