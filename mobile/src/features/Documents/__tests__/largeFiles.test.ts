@@ -14,7 +14,9 @@ it('finishes a download that is silent for 20 s', async () => {
 
 it('opens a scan of 35 megapixels, with enough of them left to zoom in', async () => {
   const server = startCompany()
-  const sheet = outsideJest.require('sharp')({ create: { background: 'white', channels: 3, height: 5000, width: 7000 } })
+  const sheet = outsideJest.require('sharp')({
+    create: { background: 'white', channels: 3, height: 5000, width: 7000 }
+  })
   const bytes = await sheet.jpeg({ optimiseCoding: false }).toBuffer()
   const id = seedDocument(server, seedLine(server).lineId, { bytes, mimeType: 'image/jpeg', title: 'Scan' })
   await openApp(server, { as: 'inspector', url: `/viewer/${id}` })
