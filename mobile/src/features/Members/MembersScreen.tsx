@@ -5,6 +5,8 @@ import { LongList } from '@components/LongList'
 import { Screen } from '@components/Screen'
 import { SearchField } from '@components/SearchField'
 import { Section } from '@components/Section'
+import { Tag } from '@components/Tag'
+import { colors } from '@constants/theme'
 import { useNow } from '@hooks/useNow'
 import { byName } from '@modules/members/byName'
 import { describeRole } from '@modules/members/describeRole'
@@ -62,8 +64,9 @@ export function MembersScreen() {
             onPress={() => router.push(`/team/${item.id}`)}
             subtitle={`${describeRole(item)} · ${describeLastSync(item, now)}`}
             title={item.id === me.id ? `${item.name} (you)` : item.name}
-            value={item.outdatedDevices?.length ? 'App needs updating' : undefined}
-          />
+          >
+{!!item.outdatedDevices?.length && <Tag fill={colors.warningFill} label="App needs updating" />}
+</ListRow>
         )}
       />
     </Screen>

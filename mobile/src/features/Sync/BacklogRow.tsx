@@ -1,5 +1,5 @@
 import { ListRow } from '@components/ListRow'
-import { Notice } from '@components/Notice'
+import { Text } from '@components/Text'
 import { useNow } from '@hooks/useNow'
 import { RefusedChange } from '@modules/workspace/RefusedChange'
 import { useSyncStatus } from '@modules/workspace/syncStatus'
@@ -9,8 +9,6 @@ import { View } from 'react-native'
 
 import { FailedFile } from './FailedFile'
 import type { BacklogItem } from './useBacklog'
-
-const HELD = 'It is kept here, and goes by itself once whoever runs the server has upgraded it.'
 
 type BacklogRowProps = { item: BacklogItem }
 
@@ -31,9 +29,10 @@ export function BacklogRow({ item: { entry, file, isHeld, title } }: BacklogRowP
         subtitle={`${file ? (isPhoto ? 'Photo' : 'File') : 'Change'} saved ${formatMoment(entry.command.madeAt, now)}`}
         title={title}
         value={progress === null ? state : `${Math.round(progress * 100)}%`}
-      />
+      >
+{isHeld && <Text variant="caption">It is sent by itself once the server is upgraded.</Text>}
+</ListRow>
       {refusal && <RefusedChange commandId={entry.command.id} onCorrect={correct} reason={refusal} />}
-      {isHeld && <Notice icon="warning" kind="warning" message={HELD} />}
       {file?.hasFailed && <FailedFile file={file} />}
     </View>
   )
