@@ -133,13 +133,14 @@ export async function takePhone(name) {
 /** Picks up a new phone that was set up from this one's backup. */
 export async function restoreOnto(name) {
   const { cache } = folders()
-  const { backgroundTask, container, task } = phone
+  const { backgroundTask, container, notBackedUp, task } = phone
+  const leftOut = [cache, ...['tmp', ...notBackedUp].map(path => join(container, path))]
   const items = itemsInBackup()
   await takePhone(name)
   if (isAndroid && expo.android.allowBackup === false) return
   folders()
   cpSync(container, phone.container, {
-    filter: path => ![cache, join(container, 'tmp')].includes(path),
+    filter: path => !leftOut.includes(path),
     recursive: true
   })
   // expo-task-manager keeps its tasks in the app's preferences, which are backed up.

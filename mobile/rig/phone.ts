@@ -41,6 +41,8 @@ function newPhone(name) {
     name,
     /** The file that the user will pick next: `{ bytes, mimeType, name }`, or null to back out. */
     nextDocument: null,
+    /** The folders that iOS leaves out of backups, by their path in the container. */
+    notBackedUp: new Set(),
     /** Android's notification permission: 'granted', 'denied' or 'never_ask_again'. */
     notice: 'denied',
     openedLinks: [],

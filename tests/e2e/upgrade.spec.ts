@@ -40,7 +40,9 @@ test('a browser that the first release filled opens whole, and delivers its work
   const server = await startServer({ DATA_DIR: dataDir })
   // The stores are named after the server's address.
   const port = url => new RegExp(`(?<=localhost[:_])${new URL(url).port}`, 'g')
-  const stored = JSON.parse(read('browser.json').replace(port(JSON.parse(read('browser.json')).serverUrl), new URL(server.url).port))
+  const stored = JSON.parse(
+    read('browser.json').replace(port(JSON.parse(read('browser.json')).serverUrl), new URL(server.url).port)
+  )
   const geolocation = { accuracy: 5, latitude: 40, longitude: -77 }
   const page = await openApp(null, { geolocation, path: '/auth/info', permissions: ['geolocation'], server })
   await page.clock.setSystemTime(madeAt)
@@ -52,7 +54,14 @@ test('a browser that the first release filled opens whole, and delivers its work
 
   const tlc = createTestClient(server.url, tlcToken)
   const owner = { companyId, userId: (await tlc.call('GET', '/me')).id }
-  const { changes } = await tlc.call('POST', '/sync', { ...owner, commands: [], cursor: 0, deviceId: companyId, epoch: null, sentAt: 0 })
+  const { changes } = await tlc.call('POST', '/sync', {
+    ...owner,
+    commands: [],
+    cursor: 0,
+    deviceId: companyId,
+    epoch: null,
+    sentAt: 0
+  })
   const repair = fromTable('repairs', changes.repairs).find(each => each.note === 'Queued in the browser')
   expect(fromTable('photos', changes.photos).find(photo => photo.id === repair.photoIds[0]).isUploaded).toBe(true)
 

@@ -59,6 +59,7 @@ jest.mock('react-native/Libraries/PermissionsAndroid/NativePermissionsAndroid', 
 jest.mock('react-native/Libraries/ReactNative/AppRegistry', () => ({ AppRegistry: require('./system').AppRegistry }))
 jest.mock('@react-native/assets-registry/registry', () => require('./asset').registry)
 jest.mock('@maplibre/maplibre-react-native', () => require('./mapLibre'))
+jest.mock('react-native-blob-util', () => ({ __esModule: true, default: require('./blobUtil').BlobUtil }))
 jest.mock('react-native-keyboard-controller', () => require('./keyboard').keyboardController())
 jest.mock('react-native-nitro-modules', () => ({ NitroModules: require('./mmkv').NitroModules }))
 // Under Jest, the library would keep its values in memory.

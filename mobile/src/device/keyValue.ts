@@ -1,9 +1,29 @@
 import type { KeyValue } from '@utils/keyValue'
-import { createMMKV } from 'react-native-mmkv'
+import { Platform } from 'react-native'
+import { createMMKV, deleteMMKV, existsMMKV, type MMKV } from 'react-native-mmkv'
 
-export async function openKeyValue(name: string): Promise<KeyValue> {
+import { excludeFoldersFromBackups, folderOutsideBackups } from './backups'
+
+function openStorage(id: string, path?: string): MMKV {
   // By default MMKV discards the whole file when part of it is corrupt.
-  const storage = createMMKV({ id: name, recoveryStrategy: 'recover-on-error' })
+  return createMMKV({ id, path, recoveryStrategy: 'recover-on-error' })
+}
+
+/** iOS backs up MMKV's default folder, where the first release kept every store. */
+async function openOutsideBackups(id: string): Promise<MMKV> {
+  // The user's work must open all the same, and the next launch tries again.
+  await excludeFoldersFromBackups().catch(() => undefined)
+  const storage = openStorage(id, decodeURIComponent(folderOutsideBackups('stores').uri.replace('file://', '')))
+  if (existsMMKV(id)) {
+    storage.importAllFrom(openStorage(id))
+    deleteMMKV(id)
+  }
+
+  return storage
+}
+
+export async function openKeyValue(name: string, { isBackedUp } = { isBackedUp: true }): Promise<KeyValue> {
+  const storage = isBackedUp || Platform.OS !== 'ios' ? openStorage(name) : await openOutsideBackups(name)
 
   return {
     get: key => storage.getString(key),

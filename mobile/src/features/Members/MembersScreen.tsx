@@ -65,8 +65,8 @@ export function MembersScreen() {
             subtitle={`${describeRole(item)} · ${describeLastSync(item, now)}`}
             title={item.id === me.id ? `${item.name} (you)` : item.name}
           >
-{!!item.outdatedDevices?.length && <Tag fill={colors.warningFill} label="App needs updating" />}
-</ListRow>
+            {!!item.outdatedDevices?.length && <Tag fill={colors.warningFill} label="App needs updating" />}
+          </ListRow>
         )}
       />
     </Screen>

@@ -30,8 +30,8 @@ export function BacklogRow({ item: { entry, file, isHeld, title } }: BacklogRowP
         title={title}
         value={progress === null ? state : `${Math.round(progress * 100)}%`}
       >
-{isHeld && <Text variant="caption">It is sent by itself once the server is upgraded.</Text>}
-</ListRow>
+        {isHeld && <Text variant="caption">It is sent by itself once the server is upgraded.</Text>}
+      </ListRow>
       {refusal && <RefusedChange commandId={entry.command.id} onCorrect={correct} reason={refusal} />}
       {file?.hasFailed && <FailedFile file={file} />}
     </View>

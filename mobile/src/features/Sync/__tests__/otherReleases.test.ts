@@ -37,7 +37,14 @@ test('a coordinator sees whose app needs updating', async () => {
   const server = startCompany()
   const { lineman } = server.members
   const owner = { companyId: server.companyId, userId: lineman.id }
-  server.call(lineman, 'POST', '/sync', { ...owner, commands: [], cursor: null, deviceId: newId(), epoch: null, sentAt: 0 })
+  server.call(lineman, 'POST', '/sync', {
+    ...owner,
+    commands: [],
+    cursor: null,
+    deviceId: newId(),
+    epoch: null,
+    sentAt: 0
+  })
   await openApp(server, { as: 'tlc', url: '/team' })
 
   expect(screen.getAllByText('App needs updating')).toHaveLength(1)
@@ -49,8 +56,19 @@ test('a status, hold, item, role and timeline entry from a newer server break no
   const { inspector, lineman, tlc } = server.members
   const { lineId, poleIds } = seedLine(server)
   const asset = assetRefOf(server.records, 'pole', poleIds[0])
-  const findings = CHECKLISTS.pole.map((item, index) => ({ item, note: '', photos: [], rating: index ? 'ok' : 'major' }))
-  const inspectionId = server.run(inspector, 'submitInspection', { asset, findings, hazards: [], position: null, startedAt: 0 })
+  const findings = CHECKLISTS.pole.map((item, index) => ({
+    item,
+    note: '',
+    photos: [],
+    rating: index ? 'ok' : 'major'
+  }))
+  const inspectionId = server.run(inspector, 'submitInspection', {
+    asset,
+    findings,
+    hazards: [],
+    position: null,
+    startedAt: 0
+  })
   const [{ id }] = server.records.all('repairs')
   server.run(tlc, 'assignRepairs', { assigneeId: lineman.id, moves: [{ repairId: id, turnId: null }] })
   const change = (kind, changes) => server.put(kind, { ...server.records.all(kind)[0], ...changes })
@@ -70,7 +88,14 @@ test('a status, hold, item, role and timeline entry from a newer server break no
   expect(screen.getByText(/^Auditor · /)).toBeOnTheScreen()
   for (const as of ['inspector', 'lineman']) {
     await openApp(server, { as, on: as })
-    for (const url of ['/map', '/repairs', '/profile', `/line/${lineId}`, `/asset/pole/${poleIds[0]}`, `/repair/${id}`]) {
+    for (const url of [
+      '/map',
+      '/repairs',
+      '/profile',
+      `/line/${lineId}`,
+      `/asset/pole/${poleIds[0]}`,
+      `/repair/${id}`
+    ]) {
       await launch(url)
       expect(screen.queryByText('This screen could not be shown')).toBeNull()
     }

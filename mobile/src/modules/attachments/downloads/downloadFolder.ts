@@ -1,10 +1,10 @@
-import { Directory, File, Paths } from 'expo-file-system'
+import { folderOutsideBackups } from '@device/backups'
+import { Directory, File } from 'expo-file-system'
 
 import type { DownloadFolder } from './downloadFolder.types'
 
-// Not in the cache folder: the system may empty that one on the day that there is no signal.
 function rootOf(workspaceName: string): Directory {
-  return new Directory(Paths.document, 'downloads', workspaceName)
+  return new Directory(folderOutsideBackups('downloads'), workspaceName)
 }
 
 function removeIfThere(entry: Directory | File): void {
