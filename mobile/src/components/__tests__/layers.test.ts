@@ -1,4 +1,15 @@
-import { isAndroid, happen, openApp, press, pressBackKey, seedLine, startCompany, typeInto } from '@rig'
+import {
+  happen,
+  isAndroid,
+  openApp,
+  phone,
+  press,
+  pressBackKey,
+  raiseKeyboard,
+  seedLine,
+  startCompany,
+  typeInto
+} from '@rig'
 import { fireEvent, screen } from '@testing-library/react-native'
 
 /** Android's back key, or the escape gesture of VoiceOver. */
@@ -10,7 +21,9 @@ test('sheets and a question stack with no native Modal, and only the topmost can
   await press('Edit your details')
   await typeInto('Full name', 'Coordinator B')
   expect(screen.queryByRole('tab', { name: 'Lines' })).toBeNull()
+  await raiseKeyboard()
   await press(/^Country/)
+  expect(phone.keyboardHeight).toBe(0)
   expect(screen.queryByLabelText('Full name')).toBeNull()
 
   await stepBack('Country')

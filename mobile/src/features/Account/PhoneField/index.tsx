@@ -5,7 +5,7 @@ import { Touchable } from '@components/Touchable'
 import { sizes, space } from '@constants/theme'
 import { useTone } from '@hooks/useTone'
 import { useState } from 'react'
-import { Keyboard, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { findCountry } from './countries'
 import { CountrySheet } from './CountrySheet'
@@ -25,11 +25,6 @@ export function PhoneField({ countryCode, onChangeCountry, ...field }: PhoneFiel
   const [isPicking, setIsPicking] = useState(false)
   const { dialingCode, name } = findCountry(countryCode)
 
-  function openPicker(): void {
-    Keyboard.dismiss()
-    setIsPicking(true)
-  }
-
   function choose(code: string): void {
     onChangeCountry(code)
     setIsPicking(false)
@@ -47,7 +42,7 @@ export function PhoneField({ countryCode, onChangeCountry, ...field }: PhoneFiel
           <Touchable
             aria-label={`Country: ${name} ${dialingCode}`}
             isFilled
-            onPress={openPicker}
+            onPress={() => setIsPicking(true)}
             style={[styles.country, { borderColor: tone.hairline }]}
           >
             <Flag code={countryCode} />
