@@ -1,8 +1,39 @@
 import { foldText } from '@pli/domain/text'
 
-/** Those whose text has every word of the search. A typed hyphen also finds a dash. */
-export function matching<T>(items: readonly T[], search: string, textOf: (item: T) => string): readonly T[] {
-  const words = foldText(search).match(/[^\s\u2013-]+/g)
+// How every search in the app reads what was typed: it is split into words, and each word must be found.
 
-  return words ? items.filter(item => words.every(word => foldText(textOf(item)).includes(word))) : items
+/** Names often hold a dash that no phone keyboard offers, so all dashes and spaces count as one space. */
+const SEPARATORS = /[\s\u2010-\u2015-]+/g
+/** "ridge-valley" is two words, but a pole number such as "12-3" or "AC-100" is one. */
+const DASH_BETWEEN_LETTERS = /(\D)[\u2010-\u2015-](?=\D)/g
+
+/** Works on each distinct text once. Pole numbers, line names and stock phrases repeat over thousands of records. */
+function memoized(convert: (text: string) => string): (text: string) => string {
+  const results = new Map<string, string>()
+
+  return text => {
+    if (!results.has(text)) results.set(text, convert(text))
+
+    return results.get(text)!
+  }
+}
+
+/** Stored or typed text, in the form in which the two are compared. */
+export const searchText = memoized(text => foldText(text).replace(SEPARATORS, ' ').trim())
+
+/** The same with each number in brackets, so that it only matches whole: "41" finds 41, 41A and 041, but not 141. */
+export const withWholeNumbers = memoized(text => searchText(text).replace(/0*(\d+)/g, '<$1>'))
+
+/** The words of a search. "pole 41" stays together, so that it does not also find the poles of line 41. */
+export function searchWords(search: string): string[] {
+  const words = search.replace(DASH_BETWEEN_LETTERS, '$1 ').match(/pole\s+[1-9]\S*|\S+/gi) ?? []
+
+  return words.map(searchText).filter(word => word !== '')
+}
+
+/** The items whose text has every word of the search. */
+export function matching<T>(items: readonly T[], search: string, textOf: (item: T) => string): readonly T[] {
+  const words = searchWords(search)
+
+  return items.filter(item => words.every(word => searchText(textOf(item)).includes(word)))
 }
