@@ -12,7 +12,7 @@ import { useSystemBack } from '@hooks/useSystemBack'
 import { liveByName } from '@modules/members/byName'
 import { SyncBanner } from '@modules/workspace/SyncBanner'
 import { useAllRecords, useIsLoaded } from '@modules/workspace/useRecords'
-import { useCan, useMe } from '@modules/workspace/useWorkspace'
+import { useCan, useMe, useWorkspace } from '@modules/workspace/useWorkspace'
 import { LIMITS } from '@pli/domain/api/limits'
 import type { Line, Substation } from '@pli/domain/assets/records'
 import { formatCount } from '@utils/formatCount'
@@ -22,28 +22,30 @@ import { useState } from 'react'
 
 import { LineRow } from './LineRow'
 import { SubstationRow } from './SubstationRow'
+import { findLines } from './useCases/findLines'
 
-type Shelf = 'lines' | 'mine' | 'substations'
+type Tab = 'lines' | 'mine' | 'substations'
 
 export function LinesScreen() {
+  const { records } = useWorkspace()
   const me = useMe()
   const [canEdit, canInspect] = [useCan('editAssets'), useCan('inspect')]
   const lines = liveByName(useAllRecords('lines'))
   const substations = liveByName(useAllRecords('substations'))
-  const [chosenShelf, setShelf] = useState<Shelf>('mine')
+  const [chosenTab, setTab] = useState<Tab>('mine')
   const [search, setSearch] = useState('')
   const [ticked, setTicked] = useState<string[]>()
 
   const mine = canInspect ? lines.filter(line => line.inspectorIds.includes(me.id)) : []
-  const shelf = chosenShelf === 'mine' && mine.length === 0 ? 'lines' : chosenShelf
-  const isOfLines = shelf !== 'substations'
+  const tab = chosenTab === 'mine' && mine.length === 0 ? 'lines' : chosenTab
+  const isOfLines = tab !== 'substations'
   const isLoaded = useIsLoaded(isOfLines ? 'lines' : 'substations')
-  const all: readonly (Line | Substation)[] = { lines, mine, substations }[shelf]
-  const shown = matching(all, search, asset =>
-    'voltageKv' in asset ? `${asset.name} ${asset.voltageKv} kV` : asset.name
-  )
+  const all: readonly (Line | Substation)[] = { lines, mine, substations }[tab]
+  const shown: typeof all = isOfLines
+    ? findLines(records, tab === 'mine' ? mine : lines, search)
+    : matching(substations, search, substation => substation.name)
   const selected = canInspect && isOfLines ? ticked?.filter(id => lines.some(line => line.id === id)) : undefined
-  const tabs: CountTab<Shelf>[] = [
+  const tabs: CountTab<Tab>[] = [
     ...(mine.length > 0 ? [{ count: mine.length, label: 'My lines', value: 'mine' as const }] : []),
     { count: lines.length, label: 'All lines', value: 'lines' },
     { count: substations.length, label: 'Substations', value: 'substations' }
@@ -123,7 +125,7 @@ export function LinesScreen() {
       subtitle={selected && `${formatCount(selected.length, 'line')} selected`}
       title="Lines"
     >
-      <CountTabs onChange={setShelf} tabs={tabs} value={shelf} />
+      <CountTabs onChange={setTab} tabs={tabs} value={tab} />
       {all.length > 0 && (
         <Block>
           <SearchField
@@ -139,7 +141,7 @@ export function LinesScreen() {
         <LongList
           data={shown}
           extraData={selected}
-          key={shelf}
+          key={tab}
           keyExtractor={asset => asset.id}
           renderItem={({ item }) =>
             'voltageKv' in item ? (

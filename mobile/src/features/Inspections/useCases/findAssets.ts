@@ -2,7 +2,7 @@ import type { LiveRecords } from '@database/liveRecords'
 import type { Line, Pole, Substation } from '@pli/domain/assets/records'
 import type { Point } from '@pli/domain/location/geo'
 import { isLive } from '@pli/domain/sync/fields'
-import { searchText, searchWords } from '@utils/matching'
+import { isVoltage, poleNumberIn, searchText, searchWords } from '@utils/matching'
 
 export type Site = Pole | Substation
 export type AssetQuery = { from: Point | null; inspectorId: string | null; text: string }
@@ -63,10 +63,9 @@ export function findAssets(
   records: LiveRecords,
   { from, inspectorId, text }: AssetQuery
 ): { lines: Line[]; sites: Site[] } {
-  const words = searchWords(text)
-    .filter(word => word !== 'pole')
-    .map(word => word.replace(/^pole /, ''))
+  const words = searchWords(text).filter(word => word !== 'pole')
   const wordsNotIn = (name: string) => words.filter(word => !searchText(name).includes(word))
+  const wordsNotOf = (line: Line) => wordsNotIn(line.name).filter(word => !isVoltage(word, line.voltageKv))
   const inScope = records
     .all('lines')
     .filter(line => isLive(line) && (!inspectorId || line.inspectorIds.includes(inspectorId)))
@@ -74,21 +73,24 @@ export function findAssets(
   const substations = records
     .all('substations')
     .filter(site => (!inspectorId || ends.has(site.id)) && wordsNotIn(site.name).length === 0)
-  const lines = inScope.filter(line => wordsNotIn(line.name).length === 0).sort((a, b) => a.name.localeCompare(b.name))
+  const lines = inScope.filter(line => wordsNotOf(line).length === 0).sort((a, b) => a.name.localeCompare(b.name))
   if (!from && words.length === 0) return { lines, sites: substations.filter(isLive) }
 
   // What the line does not account for must be in the pole's number.
   const poles = inScope.map(line =>
-    wordsNotIn(line.name).reduce(
-      (left, word) => polesWhose(left, number => number.includes(word)),
-      records.where('poles', 'lineId', line.id)
-    )
+    wordsNotOf(line)
+      .map(poleNumberIn)
+      .reduce(
+        (left, word) => polesWhose(left, number => number.includes(word)),
+        records.where('poles', 'lineId', line.id)
+      )
   )
   const first = (groups: readonly (readonly Site[])[]) =>
     from ? nearestSites(from, groups, MOST_SITES) : groups.flat().filter(isLive).slice(0, MOST_SITES)
   if (words.length === 0) return { lines, sites: first([substations, ...poles]) }
 
-  const typedInFull = poles.map(group => polesWhose(group, number => words.includes(number)))
+  const typedNumbers = words.map(poleNumberIn)
+  const typedInFull = poles.map(group => polesWhose(group, number => typedNumbers.includes(number)))
   // Lines are named after their substations, so their poles would crowd out the one that is searched for.
   const sites = new Set([typedInFull, [substations], poles].flatMap(first))
 

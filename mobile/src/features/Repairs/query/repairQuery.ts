@@ -19,13 +19,11 @@ export type Answer = {
   repairs: readonly Repair[]
 }
 
-type Source = Pick<LiveRecords, 'all' | 'get' | 'revision' | 'subscribe' | 'where'>
-
 /** Past this many changes at once, starting over is quicker than moving rows one by one. */
 const MOST_PATCHED = 200
 
 /** Answers a question, and keeps what it needs to take in a changed repair without looking at the others. */
-function answerAfresh(records: Source, { filter, position, viewer }: Question) {
+function answerAfresh(records: LiveRecords, { filter, position, viewer }: Question) {
   const distanceOf = position && createRuler(records, position)
   const criteria = criteriaOf(records, filter, viewer.now, distanceOf)
   const chosenLines = filter.lines.flatMap(id => records.get('lines', id) ?? [])
@@ -81,7 +79,7 @@ export function needsPosition({ sort, withinM }: RepairFilter): boolean {
 }
 
 /** A live answer, in the shape that `useSyncExternalStore` takes. It does no work until it is read. */
-export function openRepairQuery(records: Source, question: Question) {
+export function openRepairQuery(records: LiveRecords, question: Question) {
   const readsPoles = question.filter.sort === 'line' || needsPosition(question.filter)
   const kinds: Kind[] = ['repairs', 'lines', 'members', ...(readsPoles ? (['poles'] as const) : [])]
   let state: { answer: Answer; revision: number; table: ReturnType<typeof answerAfresh> } | undefined
