@@ -7,15 +7,19 @@ const START_AFTER_MS = 500
 const KINDS_AHEAD = ['poles', 'inspections', 'hazards'] as const
 
 /**
- * Reads what the other screens need whole, a bucket at a time, so that the first tap on each does not wait for it.
- * Returns the function that ends this.
+ * Stored records are parsed when first read, which for a large company holds the first tap on Map, Lines or Inspect
+ * for 140 ms (docs/performance.md). This reads them beforehand, one bucket of about 2 ms at a time, so that the screen
+ * answers in between. Returns the function that ends it.
  */
 export function readAhead(records: LiveRecords): () => void {
-  const steps = KINDS_AHEAD.filter(kind => records.isLoaded(kind)).flatMap(kind => [
-    ...Array.from(ID_ALPHABET, bucket => () => records.get(kind, bucket)),
-    () => records.where(kind, 'lineId', ''),
-    () => kind !== 'poles' && records.where(kind, 'assetId', '')
-  ])
+  const steps: (() => unknown)[] = []
+  for (const kind of KINDS_AHEAD.filter(each => records.isLoaded(each))) {
+    // A bucket holds the ids that start with one character, and asking for any such id parses it.
+    for (const character of ID_ALPHABET) steps.push(() => records.get(kind, character))
+    // The first lookup by a field builds its index.
+    steps.push(() => records.where(kind, 'lineId', ''))
+    if (kind !== 'poles') steps.push(() => records.where(kind, 'assetId', ''))
+  }
   let timer = setTimeout(step, START_AFTER_MS)
 
   function step(): void {

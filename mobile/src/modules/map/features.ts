@@ -4,7 +4,6 @@ import type { Point } from '@pli/domain/location/geo'
 import type { Feature, FeatureCollection, GeoJsonProperties } from 'geojson'
 
 import type { MapPath, MapPin } from './types'
-import { degreesEast } from './viewport'
 
 export type NumberedPath = { id: string; points: MapPath }
 
@@ -21,7 +20,8 @@ export function unbroken(points: MapPath): number[][] {
   let lon = points[0]?.lon ?? 0
 
   return points.map(point => {
-    lon = point.lon + 360 * Math.round((lon + degreesEast(lon, point.lon) - point.lon) / 360)
+    const turnsOfTheWorld = Math.round((lon - point.lon) / 360)
+    lon = point.lon + 360 * turnsOfTheWorld
 
     return [lon, point.lat]
   })

@@ -1,38 +1,39 @@
-/** `base` stays the same object while `changed` overrides it. `hiddenIds` are those of `base` that no longer hold. */
+/** What to draw: `base` without the items in `hiddenIds`, and `changed` over it. */
 export type Patched<T> = { base: readonly T[]; changed: T[]; hiddenIds: string[] }
 
 /**
- * MapLibre takes a source's data only whole. So what differs from the large set that it already has goes into a second,
- * small source, until that has grown past `limit` and the two are merged.
+ * MapLibre takes a source's data only whole, so one changed pin would resend all 7,400 of a large company: 1.2 MB of
+ * JSON (docs/performance.md). In place of that, `base` stays the list that was sent, and what differs from it goes into
+ * a second, small source. Once more than `limit` items differ, the whole list becomes the new base.
  */
 export function createPatcher<T extends { id: string }>(isSame: (a: T, b: T) => boolean, limit: number) {
   let base: readonly T[] = []
-  let byId = new Map<string, T>()
+  let sentById = new Map<string, T>()
 
   return (items: readonly T[]): Patched<T> => {
     const changed: T[] = []
     const hiddenIds: string[] = []
-    let known = 0
+    let keptCount = 0
     for (const item of items) {
-      const sent = byId.get(item.id)
-      if (sent) known++
+      const sent = sentById.get(item.id)
+      if (sent) keptCount++
       if (sent && (sent === item || isSame(sent, item))) continue
       changed.push(item)
       if (sent) hiddenIds.push(item.id)
     }
-    const gone = byId.size - known
+    const goneCount = sentById.size - keptCount
 
-    if (changed.length + gone > Math.min(limit, base.length / 2)) {
+    if (changed.length + goneCount > Math.min(limit, base.length / 2)) {
       base = items
-      byId = new Map()
-      for (const item of items) byId.set(item.id, item)
+      sentById = new Map()
+      for (const item of items) sentById.set(item.id, item)
 
       return { base, changed: [], hiddenIds: [] }
     }
 
-    if (gone > 0) {
+    if (goneCount > 0) {
       const present = new Set(items.map(item => item.id))
-      hiddenIds.push(...[...byId.keys()].filter(id => !present.has(id)))
+      hiddenIds.push(...[...sentById.keys()].filter(id => !present.has(id)))
     }
 
     return { base, changed, hiddenIds }

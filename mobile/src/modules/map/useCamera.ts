@@ -15,7 +15,7 @@ function pointsOf({ paths = [], picked, pins = [], position, route }: MapContent
 }
 
 /** What there is to look at. A picked point is left out, or the first tap would move the map under the finger. */
-function subjectOf({ fit, paths, pins, position, route }: Framing & MapContent): string {
+function whatIsShown({ fit, paths, pins, position, route }: Framing & MapContent): string {
   if (fit?.length || pins?.length || paths?.some(path => path.length > 0) || route) return 'content'
 
   return position ? 'position' : 'nothing'
@@ -27,17 +27,19 @@ export function useCamera(content: Framing & MapContent, size: Size) {
   const overview = () => viewpointOver(fit?.length ? fit : pointsOf(content), size) ?? WHOLE_WORLD
   const [target, setTarget] = useState<SurfaceProps['target']>(() => ({ ...overview(), durationMs: 0 }))
   const [viewpoint, setViewpoint] = useState<Viewpoint>(target)
-  const occasion = `${subjectOf(content)} ${size.width} ${size.height}`
-  const [framed, setFramed] = useState({ fitKey, occasion, viewpoint })
+  const layoutKey = `${whatIsShown(content)} ${size.width} ${size.height}`
+  const [framed, setFramed] = useState({ fitKey, layoutKey, viewpoint })
 
   function goTo(next: Viewpoint, durationMs = GLIDE_MS): void {
     setTarget({ ...next, durationMs })
     setViewpoint(next)
   }
 
-  if (!Object.is(fitKey, framed.fitKey) || occasion !== framed.occasion) {
-    const next = isAt(viewpoint, framed.viewpoint) || !Object.is(fitKey, framed.fitKey) ? overview() : undefined
-    setFramed({ fitKey, occasion, viewpoint: next ?? framed.viewpoint })
+  const hasNewFitKey = !Object.is(fitKey, framed.fitKey)
+  if (hasNewFitKey || layoutKey !== framed.layoutKey) {
+    // A new size, or the first content, does not take the map from where the user has moved it.
+    const next = hasNewFitKey || isAt(viewpoint, framed.viewpoint) ? overview() : undefined
+    setFramed({ fitKey, layoutKey, viewpoint: next ?? framed.viewpoint })
     if (next) goTo(next, 0)
   }
 

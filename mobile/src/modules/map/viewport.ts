@@ -19,6 +19,7 @@ const MARGINS = { height: 112, width: 72 }
 const SHEET = { height: 380, share: 0.65 }
 /** Half of a target for a gloved finger. */
 const REACH = 28
+/** How many pixels nearer a pin counts for each step in its drawn size. */
 const PULL_PER_RANK = 4
 
 /** From 0 at the top of the world to 1 at its foot. */
@@ -33,7 +34,7 @@ function toLat(y: number): number {
 }
 
 /** The short way round, so that a line may cross the date line. */
-export function degreesEast(from: number, to: number): number {
+function degreesEast(from: number, to: number): number {
   return to - from - 360 * Math.round((to - from) / 360)
 }
 
@@ -84,13 +85,15 @@ export function pointsInView<T extends Point>(points: readonly T[], { centre, zo
 
 /** The nearest of the pins that a finger covers. One that is drawn larger is the likelier target. */
 export function pinUnderFinger(pins: readonly MapPin[], touch: Point, zoom: number): MapPin | undefined {
-  const gap = ({ isSubstation, lat, lon, rating }: MapPin) =>
-    Math.hypot(degreesEast(touch.lon, lon) / 360, toY(lat) - toY(touch.lat)) * pixelsAround(zoom) -
-    (RATINGS.indexOf(rating) + Number(!!isSubstation)) * PULL_PER_RANK
-  const covered = pointsInView(pins, { centre: touch, zoom }, { height: 2 * REACH, width: 2 * REACH })
-  const gaps = covered.map(gap)
+  function pixelsAway({ isSubstation, lat, lon, rating }: MapPin): number {
+    const pixels = Math.hypot(degreesEast(touch.lon, lon) / 360, toY(lat) - toY(touch.lat)) * pixelsAround(zoom)
 
-  return covered[gaps.indexOf(gaps.reduce((least, each) => Math.min(least, each), Infinity))]
+    return pixels - (RATINGS.indexOf(rating) + (isSubstation ? 1 : 0)) * PULL_PER_RANK
+  }
+  const covered = pointsInView(pins, { centre: touch, zoom }, { height: 2 * REACH, width: 2 * REACH })
+  const distances = covered.map(pixelsAway)
+
+  return covered[distances.indexOf(distances.reduce((least, each) => Math.min(least, each), Infinity))]
 }
 
 /** How many pixels a distance spans at zoom 0. */

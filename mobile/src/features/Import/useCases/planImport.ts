@@ -28,19 +28,12 @@ type Known = Point & { id: string }
 /** Files round differently, and that is not a move. */
 const SAME_PLACE_M = 0.1
 
-/** Sorts a point into the changes. Returns it if it is new. */
-function compare(changes: Changes, [label, lat, lon]: ImportedPoint, known: Known | undefined): NewPoint | undefined {
+/** Counts a point of the file as added, moved or unchanged. */
+function compare(changes: Changes, [label, lat, lon]: ImportedPoint, known: Known | undefined): void {
   const place = { lat, lon }
-  if (!known) {
-    changes.added.push({ label, place })
-
-    return changes.added.at(-1)
-  }
-  const distance = distanceM(known, place)
-  if (distance < SAME_PLACE_M) changes.unchangedCount++
-  else changes.moved.push({ distanceM: distance, id: known.id, place })
-
-  return undefined
+  if (!known) changes.added.push({ label, place })
+  else if (distanceM(known, place) < SAME_PLACE_M) changes.unchangedCount++
+  else changes.moved.push({ distanceM: distanceM(known, place), id: known.id, place })
 }
 
 function planPoles(points: readonly ImportedPoint[], current: readonly Pole[]): Changes & { runs: Run[] } {
@@ -50,9 +43,12 @@ function planPoles(points: readonly ImportedPoint[], current: readonly Pole[]): 
   let run: Run = { afterPoleId: undefined, poles: [] }
   for (const point of points) {
     const known = byNumber.get(poleNumberKey(point[0]))
-    const added = compare(changes, point, known)
-    if (added && run.poles.push(added) === 1) runs.push(run)
-    if (!known) continue
+    compare(changes, point, known)
+    if (!known) {
+      if (run.poles.length === 0) runs.push(run)
+      run.poles.push(changes.added.at(-1)!)
+      continue
+    }
     // What the file lists before its first known pole goes just before that pole.
     if (run.afterPoleId === undefined) run.afterPoleId = current[current.indexOf(known) - 1]?.id ?? null
     run = { afterPoleId: known.id, poles: [] }
@@ -70,8 +66,10 @@ export function planImport(records: LiveRecords, preview: Preview, givenLineName
 
   function finder<T extends { deletedAt: number | null; name: string }>(all: readonly T[], things: string) {
     const byName = new Map<string, T[]>()
-    for (const each of all.filter(isLive))
-      byName.set(nameKey(each.name), [...(byName.get(nameKey(each.name)) ?? []), each])
+    for (const each of all.filter(isLive)) {
+      const key = nameKey(each.name)
+      byName.set(key, [...(byName.get(key) ?? []), each])
+    }
 
     return (name: string): T | undefined => {
       const [match, another] = byName.get(nameKey(name)) ?? []

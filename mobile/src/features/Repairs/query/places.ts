@@ -13,7 +13,7 @@ export function placeOf(records: Records, repair: Repair, from: Point | null): P
   return repair.assetLat === null ? undefined : { lat: repair.assetLat, lon: repair.assetLon! }
 }
 
-/** Places many repairs from one position, and walks each line only once. */
+/** `placeOf` for many repairs. Finding a whole line's nearest pole reads all its poles, so that is done once a line. */
 export function createLocator(records: Records, from: Point | null): (repair: Repair) => Point | undefined {
   const linePlaces = new Map<string, Point | undefined>()
 
@@ -25,8 +25,8 @@ export function createLocator(records: Records, from: Point | null): (repair: Re
   }
 }
 
-/** A repair with no place is infinitely far. */
-export function createRuler(records: Records, from: Point): (repair: Repair) => number {
+/** Measures the distance to many repairs. One with no place is infinitely far. */
+export function distanceFrom(records: Records, from: Point): (repair: Repair) => number {
   const locate = createLocator(records, from)
 
   return repair => {

@@ -6,9 +6,9 @@ import type { Kind } from '@pli/domain/sync/records'
 
 import { criteriaOf } from './criteria'
 import type { RepairFilter } from './filter'
-import { createRuler } from './places'
+import { distanceFrom } from './places'
 import { queueFor, queuesOf, queueTests, type Queue, type Viewer } from './queues'
-import { positionAmong, rankerOf, sortRanked } from './sorting'
+import { byRank, positionAmong, rankerOf } from './sorting'
 
 export type Question = { filter: RepairFilter; position: Point | null; viewer: Viewer }
 
@@ -24,7 +24,7 @@ const MOST_PATCHED = 200
 
 /** Answers a question, and keeps what it needs to take in a changed repair without looking at the others. */
 function answerAfresh(records: LiveRecords, { filter, position, viewer }: Question) {
-  const distanceOf = position && createRuler(records, position)
+  const distanceOf = position && distanceFrom(records, position)
   const criteria = criteriaOf(records, filter, viewer.now, distanceOf)
   const chosenLines = filter.lines.flatMap(id => records.get('lines', id) ?? [])
   const rankOf = rankerOf(records, filter.sort, chosenLines.length > 0 ? chosenLines : records.all('lines'), distanceOf)
@@ -35,7 +35,7 @@ function answerAfresh(records: LiveRecords, { filter, position, viewer }: Questi
 
   const passing = criteria.reduce((left, test) => left.filter(test), records.all('repairs'))
   const counts = Object.fromEntries(tallies.map(tally => [tally, passing.filter(tests[tally]).length]))
-  const rows = sortRanked(passing.filter(isListed).map(repair => ({ rank: rankOf(repair), repair })))
+  const rows = passing.filter(isListed).map(rankOf).sort(byRank)
   const repairs = rows.map(row => row.repair)
   // Made at the first change, since most answers give way to the next question before any comes.
   let passed: Map<string, Repair> | undefined
@@ -57,7 +57,7 @@ function answerAfresh(records: LiveRecords, { filter, position, viewer }: Questi
     passed!.set(repair.id, repair)
     count(repair, 1)
     if (!isListed(repair)) return
-    const row = { rank: rankOf(repair), repair }
+    const row = rankOf(repair)
     const at = positionAmong(rows, row)
     rows.splice(at, 0, row)
     repairs.splice(at, 0, repair)

@@ -6,38 +6,41 @@ import type { Records } from '@pli/domain/sync/records'
 import type { DistanceOf } from './criteria'
 import type { Sort } from './filter'
 
-/** A repair with its place in one sort, worked out once and not in each comparison. */
-export type Ranked = { rank: number | string; repair: Repair }
+/**
+ * A repair with its place in one sort: by `group`, then by `value`. It is worked out once for each repair, since
+ * doing so in each comparison makes a sort of 10,000 take 39 ms in place of 10 (docs/performance.md).
+ */
+export type Ranked = { group: number; repair: Repair; value: number | string }
 
-/** Larger than any time, so that a band and a time fit in one number. */
-const BAND = 2 ** 48
-
-/** A rank along the line starts with this many digits for the line. */
-const PREFIX_LENGTH = 6
+/** The order within one line. */
+const ALONG = { endSubstation: 4, pole: 2, purgedPole: 3, startSubstation: 1, wholeLine: 0 }
+const GROUPS_PER_LINE = Object.keys(ALONG).length
 
 /** Work that remains, critical first, held jobs after the others, by due date; then done; then the latest closed. */
-function priorityOf(repair: Repair): number {
-  if (repair.status === 'verified') return 9 * BAND - repair.verifiedAt!
-  const band = (repair.status === 'done' ? 4 : 0) + (repair.severity === 'critical' ? 0 : 2)
+function rankByPriority(repair: Repair): Ranked {
+  if (repair.status === 'verified') return { group: Infinity, repair, value: -repair.verifiedAt! }
+  const group =
+    (repair.status === 'done' ? 4 : 0) + (repair.severity === 'critical' ? 0 : 2) + (repair.holdReason ? 1 : 0)
 
-  return (band + (repair.holdReason ? 1 : 0)) * BAND + repair.dueAt
+  return { group, repair, value: repair.dueAt }
 }
 
-/** Line by line: whole-line work, the first substation, the poles in order, the last substation. */
-function alongLines(records: Records, lines: readonly Line[]): (repair: Repair) => string {
-  const prefixes = new Map<string | null, string>()
-  const sorted = [...lines].sort(byName)
-  sorted.forEach(({ endSubstationId, id, startSubstationId }, index) => {
-    const prefix = String(index).padStart(PREFIX_LENGTH, '0')
-    prefixes.set(id, prefix)
-    if (!prefixes.has(startSubstationId)) prefixes.set(startSubstationId, `${prefix}!`)
-    if (!prefixes.has(endSubstationId)) prefixes.set(endSubstationId, `${prefix}~`)
-  })
+/** Line by line, in the order of their names. A substation goes with the first line that ends there. */
+function rankAlong(records: Records, lines: readonly Line[]): (repair: Repair) => Ranked {
+  const groups = new Map<string | null, number>()
+  for (const [index, line] of [...lines].sort(byName).entries()) {
+    const first = index * GROUPS_PER_LINE
+    groups.set(line.id, first + ALONG.wholeLine)
+    if (!groups.has(line.startSubstationId)) groups.set(line.startSubstationId, first + ALONG.startSubstation)
+    if (!groups.has(line.endSubstationId)) groups.set(line.endSubstationId, first + ALONG.endSubstation)
+  }
 
   return repair => {
-    const prefix = prefixes.get(repair.lineId ?? repair.assetId) ?? '~'
+    const group = groups.get(repair.lineId ?? repair.assetId) ?? lines.length * GROUPS_PER_LINE
+    if (repair.assetType !== 'pole') return { group, repair, value: '' }
+    const pole = records.get('poles', repair.assetId)
 
-    return repair.assetType === 'pole' ? prefix + (records.get('poles', repair.assetId)?.position ?? '}') : prefix
+    return { group: group + (pole ? ALONG.pole : ALONG.purgedPole), repair, value: pole?.position ?? '' }
   }
 }
 
@@ -47,34 +50,27 @@ export function rankerOf(
   sort: Sort,
   lines: readonly Line[],
   distanceOf: DistanceOf | null
-): (repair: Repair) => Ranked['rank'] {
-  if (sort === 'oldest') return repair => repair.createdAt
-  if (sort === 'line') return alongLines(records, lines)
+): (repair: Repair) => Ranked {
+  if (sort === 'oldest') return repair => ({ group: 0, repair, value: repair.createdAt })
+  if (sort === 'line') return rankAlong(records, lines)
+  if (sort === 'nearest' && distanceOf) return repair => ({ group: 0, repair, value: distanceOf(repair) })
 
-  return sort === 'nearest' && distanceOf ? distanceOf : priorityOf
+  return rankByPriority
 }
 
 /** Ties go by id, which unlike the number is there before the server has seen the repair. */
-function byRank(a: Ranked, b: Ranked): number {
-  if (a.rank !== b.rank) return a.rank < b.rank ? -1 : 1
+export function byRank(a: Ranked, b: Ranked): number {
+  if (a.group !== b.group) return a.group < b.group ? -1 : 1
+  if (a.value !== b.value) return a.value < b.value ? -1 : 1
 
   return a.repair.id < b.repair.id ? -1 : 1
 }
 
-/** In the order of `byRank`. Text is left to the engine's own comparison, which an interpreter runs far faster. */
-export function sortRanked(rows: Ranked[]): Ranked[] {
-  if (typeof rows[0]?.rank !== 'string') return rows.sort(byRank)
-  // A space sorts before every character of a rank or an id.
-  const keys = rows.map((row, index) => `${row.rank} ${row.repair.id} ${index}`)
-
-  return keys.sort().map(key => rows[Number(key.slice(key.lastIndexOf(' ') + 1))]!)
-}
-
-/** Where a row stands, or would stand, among sorted rows. */
+/** Where a row would stand among sorted rows, by binary search. */
 export function positionAmong(rows: readonly Ranked[], row: Ranked): number {
   let [low, high] = [0, rows.length]
   while (low < high) {
-    const middle = (low + high) >>> 1
+    const middle = Math.floor((low + high) / 2)
     if (byRank(rows[middle]!, row) < 0) low = middle + 1
     else high = middle
   }
@@ -83,5 +79,5 @@ export function positionAmong(rows: readonly Ranked[], row: Ranked): number {
 }
 
 export function byPriority(a: Repair, b: Repair): number {
-  return byRank({ rank: priorityOf(a), repair: a }, { rank: priorityOf(b), repair: b })
+  return byRank(rankByPriority(a), rankByPriority(b))
 }

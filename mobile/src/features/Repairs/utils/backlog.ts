@@ -16,6 +16,7 @@ export type Backlog = Record<
 
 function medianOf(values: readonly number[]): number | null {
   if (values.length === 0) return null
+  // Unlike a plain array, a typed one sorts as numbers.
   const sorted = Float64Array.from(values).sort()
   const middle = (sorted.length - 1) / 2
 

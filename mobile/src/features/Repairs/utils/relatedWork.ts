@@ -31,6 +31,7 @@ export function workNearby(records: LiveRecords, repair: Repair): { metres: numb
   const { assetId, assetLat: lat, assetLon: lon, assetType } = repair
   if (assetType === 'line' || lat === null || lon === null) return []
 
+  // Comparing latitudes first spares most repairs the slower, true distance.
   return records
     .all('repairs')
     .filter(
