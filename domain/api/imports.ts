@@ -1,9 +1,7 @@
 import * as z from 'zod'
 
 import { Refusal } from './errors'
-import { megabytes } from './limits'
-
-const MB = 1024 * 1024
+import { MB, megabytes } from './limits'
 
 export const IMPORT_LIMITS = {
   bytes: 25 * MB,

@@ -1,4 +1,4 @@
-const MB = 1024 * 1024
+export const MB = 1024 * 1024
 
 /** Limits that the app and the server both enforce. The app splits its own work to stay under them. */
 export const LIMITS = {

@@ -1,18 +1,16 @@
 import * as z from 'zod'
 
 import type { Point } from '../location/geo'
-import { latitudeSchema, longitudeSchema } from '../location/schemas'
+import { coordinatesSchema } from '../location/schemas'
 
 // What the server answers about roads: directions, addresses and map tiles.
-
-const pointSchema = z.object({ lat: latitudeSchema, lon: longitudeSchema })
 
 export const directionsSchema = z.object({
   distanceM: z.number().describe('Of the drive, without the stretches off the road'),
   durationS: z.number(),
   isEstimate: z.boolean().describe('No road leads there: the path is the direct line, and the figures come from it'),
   lastStretchM: z.number().describe('From the end of the path, where the road is left, to the destination'),
-  path: z.array(pointSchema).describe('What is driven')
+  path: z.array(coordinatesSchema).describe('What is driven')
 })
 export type Directions = z.output<typeof directionsSchema>
 

@@ -57,3 +57,14 @@ export function currentAsset(context: Context, described: AssetRef): AssetRef {
 export function assetLabel({ assetName, assetType }: Pick<AssetRef, 'assetName' | 'assetType'>): string {
   return assetType === 'pole' ? `Pole ${assetName}` : assetName
 }
+
+/** Gives an asset's new name or position to its repairs, since crews navigate by the repair. */
+export function updateRepairsOf(
+  context: Context,
+  assetId: string,
+  current: Pick<AssetRef, 'assetLat' | 'assetLon' | 'assetName'>
+): void {
+  for (const repair of context.records.where('repairs', 'assetId', assetId)) {
+    context.put('repairs', { ...repair, ...current })
+  }
+}

@@ -24,7 +24,7 @@ export function polesOfLine(records: Records, lineId: string): Pole[] {
   return records.where('poles', 'lineId', lineId).filter(isLive).sort(byPosition)
 }
 
-/** In no order: an import runs these rules many times over a long line, and they need no sorting. */
+/** Unlike `polesOfLine`, in no order: the rules need none, and an import runs them many times over a long line. */
 export function livePoles(context: Context, lineId: string): Pole[] {
   return context.records.where('poles', 'lineId', lineId).filter(isLive)
 }
@@ -41,7 +41,10 @@ export function checkUniqueNumbers(context: Context, others: readonly Numbered[]
   }
 }
 
-/** Position keys among poles: after the one named, at the start for null, at the end for undefined. */
+/**
+ * Positions for new or moved poles: after the pole named, at the start for null, at the end for undefined. A position
+ * is text that sorts between its neighbours' (fractional indexing), so no other pole has to change.
+ */
 export function positionsAfter(
   context: Context,
   poles: readonly Pole[],

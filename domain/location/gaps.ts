@@ -6,7 +6,7 @@ import type { Fix } from './geo'
 const GAP_MS = 10 * MINUTE
 const GAP_M = 2000
 
-export type Gap = { from: number; to: number }
+type Gap = { from: number; to: number }
 
 /** The first stretch travelled with no fix, between two believed fixes and among the batch that led from one to the other. */
 export function findGap(before: Fix, after: Fix, batch: readonly Fix[]): Gap | null {

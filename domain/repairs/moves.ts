@@ -6,7 +6,10 @@ import { idSchema, rootIdSchema } from '../schemas'
 import { findRecord, type Context } from '../sync/rules'
 import type { Repair, RepairEvent } from './records'
 
-/** A repair, and the assignment or attempt that the author saw. */
+// A move is a step in a repair's life, such as starting or verifying it. Each assignment and each sending back begins
+// a new turn, and a move names the turn that its author saw. If the repair has gone on to a later turn by the time the
+// move arrives, the move is stale: it is recorded on the timeline, and changes nothing.
+
 export const moveSchema = z.object({ repairId: idSchema, turnId: rootIdSchema.nullable() })
 export type Move = z.output<typeof moveSchema>
 

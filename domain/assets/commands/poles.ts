@@ -3,9 +3,9 @@ import * as z from 'zod'
 import { LIMITS } from '../../api/limits'
 import { childId } from '../../ids'
 import { placeSchema } from '../../location/schemas'
-import { followAsset } from '../../repairs/followAsset'
 import { areDistinct, idSchema, listSchema } from '../../schemas'
 import { defineCommand, findLive, softDelete, withEdits } from '../../sync/rules'
+import { updateRepairsOf } from '../assetRef'
 import { checkUniqueNumbers, livePoles, positionsAfter } from '../poleRules'
 import { addressSchema, poleNumberSchema } from '../schemas'
 
@@ -58,7 +58,7 @@ export const editPoles = defineCommand({
     }
     for (const pole of poles) {
       context.put('poles', pole)
-      followAsset(context, pole.id, { assetLat: pole.lat, assetLon: pole.lon, assetName: pole.number })
+      updateRepairsOf(context, pole.id, { assetLat: pole.lat, assetLon: pole.lon, assetName: pole.number })
     }
   },
   schema: z.object({

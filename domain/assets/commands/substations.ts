@@ -1,9 +1,9 @@
 import * as z from 'zod'
 
 import { placeSchema } from '../../location/schemas'
-import { followAsset } from '../../repairs/followAsset'
 import { idSchema, nameSchema } from '../../schemas'
 import { defineCommand, findLive, softDelete, withEdits } from '../../sync/rules'
+import { updateRepairsOf } from '../assetRef'
 import { addressSchema } from '../schemas'
 
 const substationSchema = z.object({ address: addressSchema.optional(), name: nameSchema, place: placeSchema })
@@ -22,7 +22,7 @@ export const editSubstation = defineCommand({
   run(context, { changes: { place, ...changes }, substationId }) {
     const site = withEdits(context, findLive(context, 'substations', substationId), { ...changes, ...place })
     context.put('substations', site)
-    followAsset(context, site.id, { assetLat: site.lat, assetLon: site.lon, assetName: site.name })
+    updateRepairsOf(context, site.id, { assetLat: site.lat, assetLon: site.lon, assetName: site.name })
   },
   schema: z.object({ changes: substationSchema.partial(), substationId: idSchema })
 })

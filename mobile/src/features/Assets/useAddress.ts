@@ -2,7 +2,7 @@ import { useStoredQuery } from '@modules/workspace/useStoredQuery'
 import type { Reverse } from '@pli/domain/api/roads'
 import type { Point } from '@pli/domain/location/geo'
 
-export type Address = { status: 'known'; text: string } | { status: 'loading' | 'none' | 'offline'; text: null }
+type Address = { status: 'known'; text: string } | { status: 'loading' | 'none' | 'offline'; text: null }
 
 /** An asset's address: the one that was typed for it, or else the nearest road, which is remembered for offline. */
 export function useAddress({ address: typed, lat, lon }: Point & { address: string | null }): Address {

@@ -37,7 +37,7 @@ function readDestination(records: LiveRecords, target: Target, from: Point | nul
 export function useDestination({ assetId, assetType, repairId }: Target, from: Point | null): Destination | undefined {
   return useDerived(
     useCallback(
-      (records: LiveRecords) => readDestination(records, { assetId, assetType, repairId }, from),
+      records => readDestination(records, { assetId, assetType, repairId }, from),
       [assetId, assetType, from, repairId]
     )
   )

@@ -1,10 +1,11 @@
 import type { LiveRecords } from '@database/liveRecords'
+import { pathsOfAllLines } from '@modules/assets/places'
 import { useWorkspace } from '@modules/workspace/useWorkspace'
 import type { Kind } from '@pli/domain/sync/records'
 import { useIsFocused } from 'expo-router'
 import { useMemo, useSyncExternalStore } from 'react'
 
-import { readPaths, readPins } from './useCases/readNetwork'
+import { readPins } from './useCases/readNetwork'
 
 const PATH_KINDS: Kind[] = ['lines', 'poles', 'substations']
 const PIN_KINDS: Kind[] = ['hazards', 'poles', 'repairs', 'substations']
@@ -31,5 +32,5 @@ function useWhileFocused<T>(kinds: Kind[], read: (records: LiveRecords) => T): T
 
 /** The company's lines and assets, as the map draws them. */
 export function useNetwork() {
-  return { paths: useWhileFocused(PATH_KINDS, readPaths), pins: useWhileFocused(PIN_KINDS, readPins) }
+  return { paths: useWhileFocused(PATH_KINDS, pathsOfAllLines), pins: useWhileFocused(PIN_KINDS, readPins) }
 }

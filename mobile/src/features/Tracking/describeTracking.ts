@@ -6,7 +6,7 @@ import { trackingState, type TrackingFacts, type TrackingState } from '@modules/
 import { formatAgo, formatMoment } from '@utils/formatTime'
 import { Platform } from 'react-native'
 
-export type TrackingStatus = {
+type TrackingStatus = {
   action?: { label: string; remedy: Remedy }
   detail: string
   icon: IconName

@@ -1,3 +1,4 @@
+import type { LiveRecords } from '@database/liveRecords'
 import { polesOfLine } from '@pli/domain/assets/poleRules'
 import type { AssetRef, AssetType, Pole, Substation } from '@pli/domain/assets/records'
 import { nearestOf, type Point } from '@pli/domain/location/geo'
@@ -43,4 +44,11 @@ export function pathOfLine(records: Records, lineId: string): (Pole | Substation
   }
 
   return [...end(line?.startSubstationId), ...polesOfLine(records, lineId), ...end(line?.endSubstationId)]
+}
+
+export function pathsOfAllLines(records: LiveRecords): (Pole | Substation)[][] {
+  return records
+    .all('lines')
+    .filter(isLive)
+    .map(line => pathOfLine(records, line.id))
 }

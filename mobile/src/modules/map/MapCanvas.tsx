@@ -1,14 +1,15 @@
 import { Text } from '@components/Text'
 import { Tile } from '@components/Tile'
 import { space } from '@constants/theme'
+import { SEVERITIES } from '@pli/domain/inspections/ratings'
 import type { Point } from '@pli/domain/location/geo'
+import { formatCount } from '@utils/formatCount'
 import { useImperativeHandle, useMemo, useState, type ReactNode, type Ref } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { describePins } from './describePins'
 import { MAP_COLORS } from './mapColors'
 import { Surface } from './Surface'
-import type { MapContent, MapHandle, Size } from './types'
+import type { MapContent, MapHandle, MapPin, Size } from './types'
 import { useBaseTiles } from './useBaseTiles'
 import { useCamera } from './useCamera'
 import { useDrawings } from './useDrawings'
@@ -35,6 +36,19 @@ type MapCanvasProps = MapContent & {
   onPick?: (point: Point) => void
   onPinPress?: (id: string) => void
   ref?: Ref<MapHandle>
+}
+
+/** What a screen reader says in place of the picture. */
+function describePins(inView: readonly MapPin[]): string {
+  if (inView.length === 0) return 'No pins in view.'
+
+  const trouble = [...SEVERITIES].reverse().flatMap(severity => {
+    const count = inView.filter(pin => pin.rating === severity).length
+
+    return count > 0 ? [`${count} ${severity}`] : []
+  })
+
+  return `${formatCount(inView.length, 'pin')} in view: ${trouble.join(', ') || 'all OK'}.`
 }
 
 /** The one map of the app. It works with no connection, and without gestures. */

@@ -5,7 +5,7 @@ import type { Pole } from '@pli/domain/assets/records'
 import { childId } from '@pli/domain/ids'
 import type { InputOf } from '@pli/domain/sync/commands'
 
-export type PoleChanges = InputOf<'editPoles'>['edits'][number]['changes']
+type PoleChanges = InputOf<'editPoles'>['edits'][number]['changes']
 
 /** The command about this pole that the server refused, and what it asked for. */
 export function findRefused({ entryOf }: Workspace, poleId: string) {

@@ -1,16 +1,8 @@
 import type { LiveRecords } from '@database/liveRecords'
-import { pathOfLine } from '@modules/assets/places'
 import { worstOpenRating } from '@modules/evidence/severity'
-import type { MapPath, MapPin } from '@modules/map/types'
+import type { MapPin } from '@modules/map/types'
 import type { Rating } from '@pli/domain/inspections/ratings'
 import { isLive } from '@pli/domain/sync/fields'
-
-export function readPaths(records: LiveRecords): MapPath[] {
-  return records
-    .all('lines')
-    .filter(isLive)
-    .map(line => pathOfLine(records, line.id))
-}
 
 /** Only assets that have ever had work are looked up, which is few of a company's poles. */
 function readRatings(records: LiveRecords): Map<string, Rating> {

@@ -1,26 +1,17 @@
 import { Panel } from '@components/Sheet/Panel'
-import type { LiveRecords } from '@database/liveRecords'
 import { useSystemBack } from '@hooks/useSystemBack'
-import { pathOfLine } from '@modules/assets/places'
+import { pathsOfAllLines } from '@modules/assets/places'
 import { usePosition, useSteadyPosition } from '@modules/location/usePosition'
 import { MapCanvas } from '@modules/map/MapCanvas'
 import { useDerived } from '@modules/workspace/useRecords'
 import { assetLabel } from '@pli/domain/assets/assetRef'
 import type { Repair } from '@pli/domain/repairs/records'
-import { isLive } from '@pli/domain/sync/fields'
 import { formatCount } from '@utils/formatCount'
 import { useCallback, useState } from 'react'
 
 import { POSITION_STEP_M } from '../query/places'
 import { spotsOf } from '../query/spots'
 import { RepairRow } from '../RepairRow'
-
-function allPaths(records: LiveRecords) {
-  return records
-    .all('lines')
-    .filter(isLive)
-    .map(line => pathOfLine(records, line.id))
-}
 
 type RepairsMapProps = {
   filterKey: string
@@ -32,10 +23,10 @@ type RepairsMapProps = {
 
 export function RepairsMap({ filterKey, repairs, ...row }: RepairsMapProps) {
   const position = usePosition()
-  const paths = useDerived(allPaths)
+  const paths = useDerived(pathsOfAllLines)
   const [assetId, setAssetId] = useState<string | null>(null)
   const from = useSteadyPosition(POSITION_STEP_M)
-  const pins = useDerived(useCallback((records: LiveRecords) => spotsOf(records, repairs, from), [from, repairs]))
+  const pins = useDerived(useCallback(records => spotsOf(records, repairs, from), [from, repairs]))
   const chosen = pins.find(pin => pin.repairs.some(repair => repair.assetId === assetId))
   const here = chosen?.repairs ?? []
   useSystemBack(!!chosen, () => setAssetId(null))

@@ -1,4 +1,3 @@
-import type { LiveRecords } from '@database/liveRecords'
 import type { Member } from '@pli/domain/members/records'
 import { can, type Role } from '@pli/domain/members/rights'
 import type { Repair } from '@pli/domain/repairs/records'
@@ -60,14 +59,4 @@ export function queueTests(records: Records, { crew, id, now }: Viewer): Record<
     overdue: repair => isOverdue(repair, now),
     verify: needsReview
   }
-}
-
-/** What waits for this user: their own jobs, or for a coordinator whatever is to assign or to verify. */
-export function countWaiting(
-  records: Pick<LiveRecords, 'all' | 'where'>,
-  { id, role }: Pick<Member, 'id' | 'role'>
-): number {
-  return can(role, 'coordinateRepairs')
-    ? records.all('repairs').filter(repair => repair.status === 'open' || needsReview(repair)).length
-    : records.where('repairs', 'assigneeId', id).filter(isInField).length
 }

@@ -6,7 +6,7 @@ import type { Records } from '@pli/domain/sync/records'
 
 import { createLocator } from './places'
 
-export type Spot = MapPin & { repairs: Repair[] }
+type Spot = MapPin & { repairs: Repair[] }
 
 /** One pin for each place, in the colour of its worst unclosed repair. A whole line's joins its nearest pole. */
 export function spotsOf(records: Records, repairs: readonly Repair[], from: Point | null): Spot[] {

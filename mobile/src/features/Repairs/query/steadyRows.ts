@@ -42,15 +42,3 @@ export function holdRows(
 
   return [...rows, ...unplaced.values()]
 }
-
-/** Whether taking the answer as it is would move anything. */
-export function wouldShift(
-  shown: readonly Repair[],
-  answer: readonly Repair[],
-  hasSameLayout: (a: Repair, b: Repair) => boolean
-): boolean {
-  return (
-    shown.length !== answer.length ||
-    shown.some((row, at) => row !== answer[at] && (row.id !== answer[at]!.id || !hasSameLayout(row, answer[at]!)))
-  )
-}

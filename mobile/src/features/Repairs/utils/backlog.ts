@@ -3,7 +3,7 @@ import type { Repair } from '@pli/domain/repairs/records'
 
 import { AGE_BANDS, ageBandOf, type AgeBand } from '../query/filter'
 
-export type Backlog = Record<
+type Backlog = Record<
   RepairSeverity,
   {
     /** Repairs that are not verified yet. */

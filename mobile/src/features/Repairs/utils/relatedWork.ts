@@ -9,7 +9,7 @@ const MOST_NEARBY = 5
 const METRES_PER_DEGREE_NORTH = 111_000
 
 /** `repeat`: both are unclosed, so probably one defect reported twice. `recurrence`: it was closed and is back. */
-export type Likeness = 'recurrence' | 'repeat' | null
+type Likeness = 'recurrence' | 'repeat' | null
 
 export function likenessOf(repair: Repair, other: Repair): Likeness {
   if (other.assetId !== repair.assetId || other.item !== repair.item || other.item === 'other') return null

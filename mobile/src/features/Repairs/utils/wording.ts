@@ -42,7 +42,7 @@ export function describeDue(repair: Repair, now: number): string {
   return days > 1 ? `due in ${formatCount(days, 'day')}` : `due ${formatDay(dueAt, now)}`
 }
 
-export type Flag = { icon: IconName; kind: 'danger' | 'info' | 'warning'; message: string }
+type Flag = { icon: IconName; kind: 'danger' | 'info' | 'warning'; message: string }
 
 export function sentBackFlag(repair: Repair): Flag | null {
   return repair.sentBackReason && isUnfinished(repair)
