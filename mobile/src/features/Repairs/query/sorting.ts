@@ -7,40 +7,46 @@ import type { DistanceOf } from './criteria'
 import type { Sort } from './filter'
 
 /**
- * A repair with its place in one sort: by `group`, then by `value`. It is worked out once for each repair, since
- * doing so in each comparison makes a sort of 10,000 take 39 ms in place of 10 (docs/performance.md).
+ * A repair with its place in one sort: by `rank`, then along a line by its pole's `position`. This is worked out once
+ * for each repair. Doing it in each comparison, a sort of 10,000 takes 39 ms in place of 10 (docs/performance.md).
  */
-export type Ranked = { group: number; repair: Repair; value: number | string }
+export type Ranked = { position?: string; rank: number; repair: Repair }
+
+/** Larger than any time, so that `group * GROUP + time` orders by group first and by time second. */
+const GROUP = 2 ** 48
+const CLOSED_GROUP = 9
 
 /** The order within one line. */
 const ALONG = { endSubstation: 4, pole: 2, purgedPole: 3, startSubstation: 1, wholeLine: 0 }
-const GROUPS_PER_LINE = Object.keys(ALONG).length
+const RANKS_PER_LINE = Object.keys(ALONG).length
 
 /** Work that remains, critical first, held jobs after the others, by due date; then done; then the latest closed. */
 function rankByPriority(repair: Repair): Ranked {
-  if (repair.status === 'verified') return { group: Infinity, repair, value: -repair.verifiedAt! }
+  if (repair.status === 'verified') return { rank: CLOSED_GROUP * GROUP - repair.verifiedAt!, repair }
   const group =
     (repair.status === 'done' ? 4 : 0) + (repair.severity === 'critical' ? 0 : 2) + (repair.holdReason ? 1 : 0)
 
-  return { group, repair, value: repair.dueAt }
+  return { rank: group * GROUP + repair.dueAt, repair }
 }
 
 /** Line by line, in the order of their names. A substation goes with the first line that ends there. */
 function rankAlong(records: Records, lines: readonly Line[]): (repair: Repair) => Ranked {
-  const groups = new Map<string | null, number>()
+  const ranks = new Map<string | null, number>()
   for (const [index, line] of [...lines].sort(byName).entries()) {
-    const first = index * GROUPS_PER_LINE
-    groups.set(line.id, first + ALONG.wholeLine)
-    if (!groups.has(line.startSubstationId)) groups.set(line.startSubstationId, first + ALONG.startSubstation)
-    if (!groups.has(line.endSubstationId)) groups.set(line.endSubstationId, first + ALONG.endSubstation)
+    const first = index * RANKS_PER_LINE
+    ranks.set(line.id, first + ALONG.wholeLine)
+    if (!ranks.has(line.startSubstationId)) ranks.set(line.startSubstationId, first + ALONG.startSubstation)
+    if (!ranks.has(line.endSubstationId)) ranks.set(line.endSubstationId, first + ALONG.endSubstation)
   }
 
   return repair => {
-    const group = groups.get(repair.lineId ?? repair.assetId) ?? lines.length * GROUPS_PER_LINE
-    if (repair.assetType !== 'pole') return { group, repair, value: '' }
+    const rank = ranks.get(repair.lineId ?? repair.assetId) ?? lines.length * RANKS_PER_LINE
+    if (repair.assetType !== 'pole') return { rank, repair }
     const pole = records.get('poles', repair.assetId)
 
-    return { group: group + (pole ? ALONG.pole : ALONG.purgedPole), repair, value: pole?.position ?? '' }
+    return pole
+      ? { position: pole.position, rank: rank + ALONG.pole, repair }
+      : { rank: rank + ALONG.purgedPole, repair }
   }
 }
 
@@ -51,17 +57,17 @@ export function rankerOf(
   lines: readonly Line[],
   distanceOf: DistanceOf | null
 ): (repair: Repair) => Ranked {
-  if (sort === 'oldest') return repair => ({ group: 0, repair, value: repair.createdAt })
+  if (sort === 'oldest') return repair => ({ rank: repair.createdAt, repair })
   if (sort === 'line') return rankAlong(records, lines)
-  if (sort === 'nearest' && distanceOf) return repair => ({ group: 0, repair, value: distanceOf(repair) })
+  if (sort === 'nearest' && distanceOf) return repair => ({ rank: distanceOf(repair), repair })
 
   return rankByPriority
 }
 
 /** Ties go by id, which unlike the number is there before the server has seen the repair. */
 export function byRank(a: Ranked, b: Ranked): number {
-  if (a.group !== b.group) return a.group < b.group ? -1 : 1
-  if (a.value !== b.value) return a.value < b.value ? -1 : 1
+  if (a.rank !== b.rank) return a.rank < b.rank ? -1 : 1
+  if (a.position !== b.position) return a.position! < b.position! ? -1 : 1
 
   return a.repair.id < b.repair.id ? -1 : 1
 }
