@@ -12,12 +12,13 @@ export type { Changes }
 /** What screens show: the confirmed records with the outbox replayed over them. Soft-deleted ones are included. */
 export type LiveRecords = Records & {
   all<K extends Kind>(kind: K): readonly RecordOf[K][]
-  /** Gives a reader of the query's result, which runs it again only once a kind that it read has changed. */
-  derive<T>(query: (records: LiveRecords) => T): () => T
+  /**
+   * Gives a function that returns the query's result. The query runs again only once a kind that it read has changed.
+   * If there has been just one change since, `patch` may first try to mend the result; undefined says that it cannot.
+   */
+  derive<T>(query: (records: LiveRecords) => T, patch?: (changes: Changes) => T | undefined): () => T
   /** False while the first sync has yet to bring all of this kind. */
   isLoaded(kind: Kind): boolean
-  /** Grows whenever a record of one of these kinds changes. */
-  revision(kinds: readonly Kind[]): number
   subscribe: (listener: (changes: Changes) => void) => () => void
 }
 
@@ -25,9 +26,18 @@ function isSame(a: AnyRecord, b: AnyRecord | undefined): boolean {
   return JSON.stringify(a) === JSON.stringify(b)
 }
 
+/** zustand's `shallow` copies arrays into maps to compare them, which takes 10 ms for the map's 50,000 pins. */
+function isSameResult<T>(a: T, b: T): boolean {
+  if (!Array.isArray(a) || !Array.isArray(b)) return shallow(a, b)
+
+  return a.length === b.length && a.every((item, index) => item === b[index])
+}
+
 export function createLiveRecords(confirmed: ConfirmedRecords, replayer: Replayer) {
   const events = createNanoEvents<{ change(changes: Changes): void }>()
-  const revisions = new Map<Kind, number>()
+  /** Changes are numbered as they are announced. This holds the last number at which each kind changed. */
+  const changedAt = new Map<Kind, number>()
+  let latest: { changes: Changes; number: number } = { changes: new Map(), number: 0 }
   const lists = new Map<Kind, readonly AnyRecord[]>()
   let replay = replayer.replayAll()
   let loadedKinds = new Set(KINDS.filter(confirmed.isLoaded))
@@ -35,11 +45,13 @@ export function createLiveRecords(confirmed: ConfirmedRecords, replayer: Replaye
   let kindsRead: Set<Kind> | undefined
 
   function announce(changes: Changes): void {
+    if (changes.size === 0) return
+    latest = { changes, number: latest.number + 1 }
     for (const kind of changes.keys()) {
-      revisions.set(kind, (revisions.get(kind) ?? 0) + 1)
+      changedAt.set(kind, latest.number)
       lists.delete(kind)
     }
-    if (changes.size > 0) events.emit('change', changes)
+    events.emit('change', changes)
   }
 
   function listOf(kind: Kind): AnyRecord[] {
@@ -87,29 +99,39 @@ export function createLiveRecords(confirmed: ConfirmedRecords, replayer: Replaye
     return kind
   }
 
-  function derive<T>(query: (records: LiveRecords) => T): () => T {
-    let last: { kinds: Kind[]; revision: number; value: T } | undefined
+  /** Runs `work`, and adds the kinds that it reads to `kinds`. */
+  function notingReads<T>(kinds: Set<Kind>, work: () => T): T {
+    const outer = kindsRead
+    kindsRead = kinds
+    try {
+      return work()
+    } finally {
+      kindsRead = outer
+    }
+  }
 
-    function run() {
-      const outer = kindsRead
-      kindsRead = new Set()
-      try {
-        const value = query(records)
-        const kinds = [...kindsRead]
+  function derive<T>(query: (records: LiveRecords) => T, patch?: (changes: Changes) => T | undefined): () => T {
+    let last: { kinds: Set<Kind>; value: T } | undefined
+    /** The number of the latest change when the result was last asked for. */
+    let readAt = 0
+    const hasChanged = (kind: Kind) => (changedAt.get(kind) ?? 0) > readAt
 
-        // An equal result keeps its identity, so that its screen does not draw again.
-        return {
-          kinds,
-          revision: records.revision(kinds),
-          value: last && shallow(last.value, value) ? last.value : value
-        }
-      } finally {
-        kindsRead = outer
+    function workOut(): NonNullable<typeof last> {
+      if (last && patch && latest.number === readAt + 1) {
+        const { kinds } = last
+        const value = notingReads(kinds, () => patch(new Map([...latest.changes].filter(([kind]) => kinds.has(kind)))))
+        if (value !== undefined) return { kinds, value }
       }
+      const kinds = new Set<Kind>()
+      const value = notingReads(kinds, () => query(records))
+
+      // An equal result keeps its identity, so that its screen does not draw again.
+      return { kinds, value: last && isSameResult(last.value, value) ? last.value : value }
     }
 
     return () => {
-      if (!last || last.revision !== records.revision(last.kinds)) last = run()
+      if (!last || [...last.kinds].some(hasChanged)) last = workOut()
+      readAt = latest.number
       // A query that reads this one depends on the same kinds.
       last.kinds.forEach(noteRead)
 
@@ -126,7 +148,6 @@ export function createLiveRecords(confirmed: ConfirmedRecords, replayer: Replaye
     derive,
     get: (kind, id) => replay.overlay.get(noteRead(kind), id),
     isLoaded: kind => loadedKinds.has(noteRead(kind)),
-    revision: kinds => kinds.reduce((sum, kind) => sum + (revisions.get(kind) ?? 0), 0),
     subscribe: listener => events.on('change', listener),
     where: (kind, field, value) => replay.overlay.where(noteRead(kind), field, value)
   }

@@ -1,36 +1,47 @@
 import type { LiveRecords } from '@database/liveRecords'
 import { pathsOfAllLines } from '@modules/assets/places'
+import { worstOpenRating } from '@modules/evidence/severity'
+import type { MapPin } from '@modules/map/types'
 import { useWorkspace } from '@modules/workspace/useWorkspace'
-import type { Kind } from '@pli/domain/sync/records'
+import type { Rating } from '@pli/domain/inspections/ratings'
+import { isLive } from '@pli/domain/sync/fields'
 import { useIsFocused } from 'expo-router'
-import { useMemo, useSyncExternalStore } from 'react'
+import { useMemo, useState, useSyncExternalStore } from 'react'
 
-import { readPins } from './useCases/readNetwork'
-
-const PATH_KINDS: Kind[] = ['lines', 'poles', 'substations']
-const PIN_KINDS: Kind[] = ['hazards', 'poles', 'repairs', 'substations']
-
-function createReader<T>(records: LiveRecords, kinds: Kind[], read: (records: LiveRecords) => T) {
-  let last: { revision: number; value: T } | undefined
-
-  return (isFollowing: boolean): T => {
-    const revision = records.revision(kinds)
-    if (!last || (isFollowing && last.revision !== revision)) last = { revision, value: read(records) }
-
-    return last.value
+function readPins(records: LiveRecords): MapPin[] {
+  // Only assets that have ever had work are looked up, which is few of a company's poles.
+  const ratings = new Map<string, Rating>()
+  for (const { assetId } of [...records.all('repairs'), ...records.all('hazards')]) {
+    if (!ratings.has(assetId)) ratings.set(assetId, worstOpenRating(records, assetId))
   }
+
+  const pins: MapPin[] = []
+  for (const { id, lat, lon, name } of records.all('substations').filter(isLive)) {
+    pins.push({ id, isSubstation: true, label: name, lat, lon, rating: ratings.get(id) ?? 'ok' })
+  }
+  for (const { id, lat, lon, number } of records.all('poles').filter(isLive)) {
+    pins.push({ id, isSubstation: false, label: number, lat, lon, rating: ratings.get(id) ?? 'ok' })
+  }
+
+  return pins
 }
 
-/** The tab stays mounted behind the others, where a change to one repair must not cost a pass over every pole. */
-function useWhileFocused<T>(kinds: Kind[], read: (records: LiveRecords) => T): T {
+/**
+ * Like `useDerived`, but keeps its last result while another screen is in front. The Map tab stays mounted there, and
+ * each changed repair would cost it 43 ms for a large company's pins (docs/performance.md).
+ */
+function useDerivedWhileFocused<T extends object>(query: (records: LiveRecords) => T): T {
   const { records } = useWorkspace()
   const isFocused = useIsFocused()
-  const reader = useMemo(() => createReader(records, kinds, read), [kinds, read, records])
+  const read = useMemo(() => records.derive(query), [query, records])
+  const [kept, setKept] = useState(read)
+  const result = useSyncExternalStore(records.subscribe, () => (isFocused ? read() : kept))
+  if (result !== kept) setKept(result)
 
-  return useSyncExternalStore(records.subscribe, () => reader(isFocused))
+  return result
 }
 
 /** The company's lines and assets, as the map draws them. */
 export function useNetwork() {
-  return { paths: useWhileFocused(PATH_KINDS, pathsOfAllLines), pins: useWhileFocused(PIN_KINDS, readPins) }
+  return { paths: useDerivedWhileFocused(pathsOfAllLines), pins: useDerivedWhileFocused(readPins) }
 }

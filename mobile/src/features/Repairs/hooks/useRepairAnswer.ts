@@ -15,10 +15,10 @@ export function useRepairAnswer(filter: RepairFilter): Answer & { now: number; p
   const now = useNow()
   const fix = useSteadyPosition(POSITION_STEP_M)
   const position = needsPosition(filter) ? fix : null
-  const query = useMemo(
+  const read = useMemo(
     () => openRepairQuery(records, { filter, position, viewer: { crew, id, now, role } }),
     [crew, filter, id, now, position, records, role]
   )
 
-  return { ...useSyncExternalStore(query.subscribe, query.read), now, position }
+  return { ...useSyncExternalStore(records.subscribe, read), now, position }
 }
