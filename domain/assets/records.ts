@@ -27,18 +27,23 @@ export const ASSET_REF = {
   lineName: 'text'
 } as const
 
-export type Line = Deletable & {
-  createdBy: string
-  endSubstationId: string | null
-  inspectorIds: string[]
-  name: string
-  startSubstationId: string | null
-  updatedAt: number
-  voltageKv: number
-}
+/** How to get there: the gate, the key, the landowner. */
+type Access = { accessNote?: string | null }
+
+export type Line = Deletable &
+  Access & {
+    createdBy: string
+    endSubstationId: string | null
+    inspectorIds: string[]
+    name: string
+    startSubstationId: string | null
+    updatedAt: number
+    voltageKv: number
+  }
 
 export const LINE_FIELDS = {
   ...DELETABLE,
+  accessNote: 'text',
   createdBy: 'text',
   endSubstationId: 'text',
   inspectorIds: 'json',
@@ -48,30 +53,33 @@ export const LINE_FIELDS = {
   voltageKv: 'real'
 } as const satisfies FieldsOf<Line>
 
-export type Pole = Deletable & {
-  address: string | null
-  lat: number
-  lineId: string
-  lon: number
-  number: string
-  /** Sorts the poles along their line. */
-  position: string
-}
+export type Pole = Deletable &
+  Access & {
+    address: string | null
+    lat: number
+    lineId: string
+    lon: number
+    number: string
+    /** Sorts the poles along their line. */
+    position: string
+  }
 
 export const POLE_FIELDS = {
   ...DELETABLE,
   ...PLACE,
+  accessNote: 'text',
   address: 'text',
   lineId: 'text',
   number: 'text',
   position: 'text'
 } as const satisfies FieldsOf<Pole>
 
-export type Substation = Deletable & { address: string | null; lat: number; lon: number; name: string }
+export type Substation = Deletable & Access & { address: string | null; lat: number; lon: number; name: string }
 
 export const SUBSTATION_FIELDS = {
   ...DELETABLE,
   ...PLACE,
+  accessNote: 'text',
   address: 'text',
   name: 'text'
 } as const satisfies FieldsOf<Substation>

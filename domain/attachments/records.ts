@@ -5,11 +5,19 @@ export type AttachmentKind = 'documents' | 'photos'
 /** A record whose file travels apart from it. */
 type Attachment = { isUploaded: boolean; uploadedBy: string }
 
-export type Photo = Synced & Attachment & { lat: number | null; lon: number | null; takenAt: number | null }
+export type Photo = Synced &
+  Attachment & {
+    /** The same for two photos with the same file. The server sets it at the upload. */
+    contentHash?: string | null
+    lat: number | null
+    lon: number | null
+    takenAt: number | null
+  }
 
 export const PHOTO_FIELDS = {
   ...SYNCED,
   ...PLACE,
+  contentHash: 'text',
   isUploaded: 'boolean',
   takenAt: 'integer',
   uploadedBy: 'text'

@@ -57,13 +57,18 @@ export function putEntry(context: Context, repair: Repair, entry: Entry): void {
     actorId: context.actor.id,
     assigneeId: null,
     at: context.at,
+    cause: null,
+    crew: null,
     dueAt: null,
     holdReason: null,
     id: eventIdOf(repair.id, context.commandId),
     isStale: false,
     note: '',
+    otherRepairId: null,
     photoIds: [],
     repairId: repair.id,
+    severity: null,
+    withdrawnReason: null,
     ...entry
   })
 }

@@ -2,6 +2,7 @@ import type { Line, Pole, Substation } from '../assets/records'
 import type { LineDocument, Photo } from '../attachments/records'
 import type { Finding, Hazard, Inspection } from '../inspections/records'
 import type { Company, Member } from '../members/records'
+import type { Notice } from '../notices/records'
 import type { Repair, RepairEvent } from '../repairs/records'
 
 export type RecordOf = {
@@ -13,6 +14,7 @@ export type RecordOf = {
   inspections: Inspection
   lines: Line
   members: Member
+  notices: Notice
   photos: Photo
   poles: Pole
   repairs: Repair

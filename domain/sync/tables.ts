@@ -2,6 +2,7 @@ import { LINE_FIELDS, POLE_FIELDS, SUBSTATION_FIELDS } from '../assets/records'
 import { DOCUMENT_FIELDS, PHOTO_FIELDS } from '../attachments/records'
 import { FINDING_FIELDS, HAZARD_FIELDS, INSPECTION_FIELDS } from '../inspections/records'
 import { COMPANY_FIELDS, MEMBER_FIELDS } from '../members/records'
+import { NOTICE_FIELDS } from '../notices/records'
 import { EVENT_FIELDS, REPAIR_FIELDS } from '../repairs/records'
 import type { Kind, RecordOf } from './records'
 
@@ -13,6 +14,7 @@ export const FIELDS = {
   lines: LINE_FIELDS,
   substations: SUBSTATION_FIELDS,
   repairs: REPAIR_FIELDS,
+  notices: NOTICE_FIELDS,
   hazards: HAZARD_FIELDS,
   documents: DOCUMENT_FIELDS,
   poles: POLE_FIELDS,

@@ -17,7 +17,7 @@ export const clean = text => text.replaceAll('\0', '').toWellFormed().trim()
 /** Plain data, so that a backup is a clone. A record lists only the fields that the model has a view on. */
 export function createModel() {
   const kinds = ['companies', 'documents', 'events', 'findings', 'hazards', 'inspections']
-  kinds.push('lines', 'members', 'photos', 'poles', 'repairs', 'substations')
+  kinds.push('lines', 'members', 'notices', 'photos', 'poles', 'repairs', 'substations')
 
   return {
     /** The counter value of each applied command. */

@@ -65,15 +65,20 @@ export const submitInspection = defineCommand({
       const [id, photoIds] = [childId(inspectionId, index), idsOf(photos)]
       context.put('findings', { id, inspectionId, item, note, photoIds, rating })
       if (!needsRepair(rating)) return
-      openRepair(context, asset, {
-        bulkGroupId: null,
-        item,
-        note,
-        photoIds,
-        severity: rating,
-        sourceId: id,
-        sourceType: 'finding'
-      })
+      openRepair(
+        context,
+        asset,
+        {
+          bulkGroupId: null,
+          item,
+          note,
+          photoIds,
+          severity: rating,
+          sourceId: id,
+          sourceType: 'finding'
+        },
+        fix
+      )
     })
     hazards.forEach((hazard, index) => {
       putHazard(context, asset, hazard, { bulkGroupId: null, id: hazardIdOf(inspectionId, index), inspectionId })

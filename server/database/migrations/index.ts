@@ -2,3 +2,4 @@
 export { createRecords as '001_records' } from './001_records'
 export { createAccounts as '002_accounts' } from './002_accounts'
 export { addOutdatedDevices as '003_outdated_devices' } from './003_outdated_devices'
+export { addRepairProgramme as '004_repair_programme' } from './004_repair_programme'

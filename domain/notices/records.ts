@@ -1,0 +1,34 @@
+import { SYNCED, type FieldsOf, type Synced } from '../sync/fields'
+
+/**
+ * - `overtaken`: the member's own action came too late, and changed nothing.
+ * - `under_hold`: their work was recorded, on a job that is on hold.
+ * - `held`, `withdrawn`, `taken`: someone did that to a job of theirs.
+ */
+export type NoticeCause = 'held' | 'overtaken' | 'taken' | 'under_hold' | 'withdrawn'
+
+/** A record that a notice is about. Of an edit that lost, also the field and the value that was entered. */
+export type NoticeSubject = { field?: string; id: string; value?: unknown }
+
+/** Something that one member must be told. It shows on their devices until they have seen it. */
+export type Notice = Synced & {
+  actorId: string
+  at: number
+  cause: NoticeCause
+  /** The command that it came of. */
+  commandType: string
+  seenAt: number | null
+  subjects: NoticeSubject[]
+  userId: string
+}
+
+export const NOTICE_FIELDS = {
+  ...SYNCED,
+  actorId: 'text',
+  at: 'integer',
+  cause: 'text',
+  commandType: 'text',
+  seenAt: 'integer',
+  subjects: 'json',
+  userId: 'text'
+} as const satisfies FieldsOf<Notice>
