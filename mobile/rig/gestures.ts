@@ -8,6 +8,15 @@ export async function tap(element) {
   await wait()
 }
 
+/** Two taps on one spot. The second lands on what `findNext` finds there once the first has done its work. */
+export async function doubleTap(element, findNext) {
+  const timestamp = Date.now()
+  fireEvent.press(element, { nativeEvent: { pageX: 200, pageY: 700, timestamp } })
+  await wait(250)
+  fireEvent.press(findNext(), { nativeEvent: { pageX: 208, pageY: 706, timestamp: timestamp + 250 } })
+  await wait(500)
+}
+
 export function press(name, role = 'button') {
   return tap(screen.getByRole(role, { name }))
 }

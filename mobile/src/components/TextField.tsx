@@ -1,4 +1,5 @@
 import { sizes, space, typography } from '@constants/theme'
+import { outdateFailures } from '@hooks/useFailure'
 import { FocusContext } from '@hooks/useKeyboard'
 import { useTone } from '@hooks/useTone'
 import { use, useId, useRef, useState, type ReactNode, type Ref } from 'react'
@@ -73,6 +74,7 @@ export function TextField({
           }}
           onChangeText={typed => {
             if (hasLayer) setText({ given: value, shown: typed })
+            outdateFailures()
             onChangeText?.(typed)
             if (isFocused) keepInView()
           }}

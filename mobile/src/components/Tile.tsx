@@ -14,13 +14,24 @@ type TileProps = {
   /** No border or fill, as for back and close. */
   isBare?: boolean
   isDisabled?: boolean
+  isRepeatable?: boolean
   label: string
   onPress: () => void
   style?: StyleProp<ViewStyle>
 }
 
 /** A square icon button, for headers and for floating on the map. */
-export function Tile({ count = 0, icon, isActive = false, isBare, isDisabled, label, onPress, style }: TileProps) {
+export function Tile({
+  count = 0,
+  icon,
+  isActive = false,
+  isBare,
+  isDisabled,
+  isRepeatable,
+  label,
+  onPress,
+  style
+}: TileProps) {
   const tone = useTone()
   const surface = isActive
     ? { backgroundColor: tone.primary, borderColor: tone.primary }
@@ -31,6 +42,7 @@ export function Tile({ count = 0, icon, isActive = false, isBare, isDisabled, la
       aria-label={count > 0 ? `${label}, ${count}` : label}
       disabled={isDisabled}
       isFilled={isActive}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[styles.tile, !isBare && [styles.bordered, surface], count > 0 && styles.raised, style]}
     >

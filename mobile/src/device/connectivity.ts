@@ -1,9 +1,10 @@
 import NetInfo from '@react-native-community/netinfo'
 
+// Left alone, NetInfo polls a Google host, which keeps the radio awake.
+NetInfo.configure({ reachabilityShouldRun: () => false })
+
 /** Calls back when the network comes or goes. It is a hint to try a sync, never a reason not to. */
 export function watchConnectivity(onChange: () => void): () => void {
-  // Left alone, NetInfo polls a Google host, which keeps the radio awake.
-  NetInfo.configure({ reachabilityShouldRun: () => false })
   let known: string | undefined
 
   // Android also reports each change in the signal's strength.
@@ -11,5 +12,15 @@ export function watchConnectivity(onChange: () => void): () => void {
     const network = `${type} ${isConnected} ${isInternetReachable}`
     if (network !== known) onChange()
     known = network
+  })
+}
+
+/** Calls back when a network returns after there was none. */
+export function watchReconnection(onReturn: () => void): () => void {
+  let wasConnected: boolean | null = null
+
+  return NetInfo.addEventListener(({ isConnected }) => {
+    if (isConnected && wasConnected === false) onReturn()
+    wasConnected = isConnected
   })
 }

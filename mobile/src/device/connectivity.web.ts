@@ -5,3 +5,9 @@ export function watchConnectivity(onChange: () => void): () => void {
 
   return () => watch.abort()
 }
+
+export function watchReconnection(onReturn: () => void): () => void {
+  window.addEventListener('online', onReturn)
+
+  return () => window.removeEventListener('online', onReturn)
+}

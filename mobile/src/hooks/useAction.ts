@@ -2,7 +2,9 @@ import { showToast } from '@components/Overlays/overlays'
 import { messageOf } from '@utils/messageOf'
 import { useRef, useState } from 'react'
 
-type ActionOptions = {
+import { outdateFailures, useFailure } from './useFailure'
+
+export type ActionOptions = {
   /** The caller shows `error` in place, so no toast is needed. */
   isInline?: boolean
 }
@@ -13,18 +15,18 @@ export function useAction<Args extends unknown[]>(
   { isInline = false }: ActionOptions = {}
 ) {
   const [isBusy, setIsBusy] = useState(false)
-  const [error, setError] = useState<string>()
+  const [error, showFailure] = useFailure()
   // A second tap can arrive before the busy state is drawn.
   const isRunning = useRef(false)
 
   async function perform(args: Args): Promise<void> {
     isRunning.current = true
     setIsBusy(true)
-    setError(undefined)
+    outdateFailures()
     try {
       await action(...args)
     } catch (failure) {
-      setError(messageOf(failure))
+      showFailure(failure)
       if (!isInline) showToast(messageOf(failure), 'danger')
     }
     isRunning.current = false

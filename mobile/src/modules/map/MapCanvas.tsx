@@ -100,8 +100,20 @@ export function MapCanvas(props: MapCanvasProps) {
         <View style={styles.controls}>
           {controls}
           <View style={styles.zoom}>
-            <Tile icon="add" isDisabled={viewpoint.zoom >= MAX_ZOOM} label="Zoom in" onPress={() => zoomBy(1)} />
-            <Tile icon="minus" isDisabled={viewpoint.zoom <= MIN_ZOOM} label="Zoom out" onPress={() => zoomBy(-1)} />
+            <Tile
+              icon="add"
+              isDisabled={viewpoint.zoom >= MAX_ZOOM}
+              isRepeatable
+              label="Zoom in"
+              onPress={() => zoomBy(1)}
+            />
+            <Tile
+              icon="minus"
+              isDisabled={viewpoint.zoom <= MIN_ZOOM}
+              isRepeatable
+              label="Zoom out"
+              onPress={() => zoomBy(-1)}
+            />
           </View>
         </View>
         {children}

@@ -48,8 +48,8 @@ export function PhotoViewer({ drafts, onClose, onRemove, photoIds, startId, titl
           {typeof lat === 'number' && typeof lon === 'number' ? formatCoordinates({ lat, lon }) : 'No position'}
         </Text>
       </View>
-      {photoIds.length > 1 && <Tile icon="chevronLeft" label="Previous photo" onPress={() => step(-1)} />}
-      {photoIds.length > 1 && <Tile icon="chevronRight" label="Next photo" onPress={() => step(1)} />}
+      {photoIds.length > 1 && <Tile icon="chevronLeft" isRepeatable label="Previous photo" onPress={() => step(-1)} />}
+      {photoIds.length > 1 && <Tile icon="chevronRight" isRepeatable label="Next photo" onPress={() => step(1)} />}
     </View>
   )
 

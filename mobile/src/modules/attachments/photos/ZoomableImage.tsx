@@ -70,8 +70,8 @@ export function ZoomableImage({ label, uri }: ZoomableImageProps) {
         </View>
       </GestureDetector>
       <View style={styles.buttons}>
-        <Tile icon="zoomIn" label="Zoom in" onPress={() => zoomBy(ZOOM_STEP)} />
-        <Tile icon="zoomOut" label="Zoom out" onPress={() => zoomBy(1 / ZOOM_STEP)} />
+        <Tile icon="zoomIn" isRepeatable label="Zoom in" onPress={() => zoomBy(ZOOM_STEP)} />
+        <Tile icon="zoomOut" isRepeatable label="Zoom out" onPress={() => zoomBy(1 / ZOOM_STEP)} />
       </View>
     </View>
   )
