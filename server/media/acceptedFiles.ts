@@ -1,6 +1,6 @@
 import { Refusal } from '@pli/domain/api/errors'
 import { LIMITS, megabytes } from '@pli/domain/api/limits'
-import { DOCUMENT_TYPES } from '@pli/domain/attachments/commands/attachDocument'
+import { DOCUMENT_TYPES } from '@pli/domain/attachments/commands/documents'
 import type { AttachmentKind } from '@pli/domain/attachments/records'
 import { fileTypeFromFile } from 'file-type/node'
 

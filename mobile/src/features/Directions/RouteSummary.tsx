@@ -7,17 +7,23 @@ import { distanceUnit } from '@modules/location/distanceUnit'
 import { formatDistance, formatOffset } from '@modules/location/formatDistance'
 import type { Directions } from '@pli/domain/api/roads'
 import { distanceM, type Point } from '@pli/domain/location/geo'
-import { SECOND } from '@pli/domain/time'
+import { MINUTE, SECOND } from '@pli/domain/time'
 import { formatMoment } from '@utils/formatTime'
 import { StyleSheet } from 'react-native'
-
-import { formatDrive } from './utils/formatDrive'
 
 /** Closer than these, the destination is at the roadside and the user is on the road. */
 const ROADSIDE_M = 20
 const ON_THE_ROAD_M = 250
 
 type RouteSummaryProps = { directions: Directions; from: Point; to: Point }
+
+/** "1 min", "45 min", "2 h 5 min". */
+function formatDrive(seconds: number): string {
+  const total = Math.max(1, Math.round((seconds * SECOND) / MINUTE))
+  const [hours, minutes] = [Math.floor(total / 60), total % 60]
+
+  return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ')
+}
 
 export function RouteSummary({ directions, from, to }: RouteSummaryProps) {
   const { distanceM: drivenM, durationS, isEstimate, lastStretchM, path } = directions

@@ -5,8 +5,10 @@ import { ButtonRow } from '@components/ButtonRow'
 import { EmptyState } from '@components/EmptyState'
 import { Notice } from '@components/Notice'
 import { Screen } from '@components/Screen'
+import { request } from '@modules/session/request'
 import { Refusal } from '@pli/domain/api/errors'
-import type { ImportChoices, ImportKind } from '@pli/domain/api/imports'
+import type { ImportChoices, ImportKind, Preview } from '@pli/domain/api/imports'
+import { MINUTE } from '@pli/domain/time'
 import { useQuery } from '@tanstack/react-query'
 import { messageOf } from '@utils/messageOf'
 import { useState, type ReactNode } from 'react'
@@ -15,7 +17,6 @@ import { ColumnChoices } from './ColumnChoices'
 import { PreviewForm, type Answers } from './PreviewForm'
 import type { ImportFile } from './useCases/pickImportFile'
 import type { ImportPlan } from './useCases/planImport'
-import { requestPreview } from './useCases/requestPreview'
 
 type ImportReviewProps = {
   answers: Answers
@@ -27,16 +28,23 @@ type ImportReviewProps = {
   onPick: () => void
 }
 
+/** Long enough to send the largest file over a weak signal. */
+const PATIENCE = 5 * MINUTE
+
+function requestPreview(bytes: Uint8Array, choices: ImportChoices): Promise<Preview> {
+  const query = new URLSearchParams(Object.entries(choices).filter(([, value]) => value !== undefined))
+
+  return request<Preview>(`/imports/preview?${query.toString()}`, { body: bytes, timeoutMs: PATIENCE })
+}
+
 /** Has the server read the file, again whenever a column is corrected. */
 export function ImportReview({ answers, file, kind, kindChoice, onAnswer, onConfirm, onPick }: ImportReviewProps) {
   const [choices, setChoices] = useState<ImportChoices>({ kind })
   const { data, error, isFetching, refetch } = useQuery(
     {
       gcTime: 0,
-      networkMode: 'always',
       queryFn: () => requestPreview(file.bytes, choices),
       queryKey: ['import', file.id, choices],
-      retry: false,
       staleTime: Infinity,
       structuralSharing: false
     },

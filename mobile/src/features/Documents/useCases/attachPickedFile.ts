@@ -2,7 +2,7 @@ import type { Workspace } from '@database/workspace'
 import { newId } from '@device/randomId'
 import { keepAttachment, removeAttachment } from '@modules/attachments/ownFiles'
 import { LIMITS } from '@pli/domain/api/limits'
-import { DOCUMENT_TYPES } from '@pli/domain/attachments/commands/attachDocument'
+import { DOCUMENT_TYPES } from '@pli/domain/attachments/commands/documents'
 import { parseInput } from '@pli/domain/sync/commands'
 import { getDocumentAsync } from 'expo-document-picker'
 

@@ -10,22 +10,32 @@ import { space } from '@constants/theme'
 import type { LiveRecords } from '@database/liveRecords'
 import { useNow } from '@hooks/useNow'
 import { useSystemBack } from '@hooks/useSystemBack'
+import { listDrafts, type Draft } from '@modules/evidence/drafts'
 import { PositionPrompt } from '@modules/location/PositionPrompt'
 import { useSteadyPosition } from '@modules/location/usePosition'
 import { SyncBanner } from '@modules/workspace/SyncBanner'
 import { useLocalValue } from '@modules/workspace/useLocalValue'
 import { useAllRecords, useDerived, useIsLoaded } from '@modules/workspace/useRecords'
-import { useMe } from '@modules/workspace/useWorkspace'
+import { useMe, useWorkspace } from '@modules/workspace/useWorkspace'
 import { isLive } from '@pli/domain/sync/fields'
+import { useFocusEffect } from 'expo-router'
 import { useCallback, useDeferredValue, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { headed, itemsFound, itemsOfLine, type Item } from './listItems'
 import { DraftRow, SiteRow, WholeLineRow } from './rows'
-import { useDrafts } from './useDrafts'
 
 /** The order holds still until the inspector has walked this far. */
 const REORDER_AFTER_M = 30
+
+/** Unsaved inspections and hazards, newest first. Read on coming to the front, not at each keystroke in a form above. */
+function useDrafts(): Draft[] {
+  const workspace = useWorkspace()
+  const [drafts, setDrafts] = useState(() => listDrafts(workspace))
+  useFocusEffect(useCallback(() => setDrafts(listDrafts(workspace)), [workspace]))
+
+  return drafts
+}
 
 export function InspectScreen() {
   const { id: myId } = useMe()

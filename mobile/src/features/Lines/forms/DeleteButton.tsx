@@ -1,13 +1,33 @@
 import { Block } from '@components/Block'
 import { Button } from '@components/Button'
-import { showToast } from '@components/Overlays/overlays'
+import { askToConfirm, showToast } from '@components/Overlays/overlays'
 import { useAction } from '@hooks/useAction'
 import { useWorkspace } from '@modules/workspace/useWorkspace'
 import type { AssetType } from '@pli/domain/assets/records'
-
-import { confirmDeletion } from '../useCases/confirmDeletion'
+import type { Records } from '@pli/domain/sync/records'
+import { formatCount } from '@utils/formatCount'
 
 type DeleteButtonProps = { assetId: string; assetType: AssetType; name: string; onDeleted: () => void }
+
+const CONSEQUENCES: Record<AssetType, string> = {
+  line: 'Its poles and documents go with it. Its inspection history stays.',
+  pole: 'Its inspection history stays.',
+  substation: 'Its inspection history stays, and so do the lines that end there.'
+}
+
+function confirmDeletion(records: Records, assetType: AssetType, assetId: string, name: string): Promise<boolean> {
+  const repairs = records.where('repairs', assetType === 'line' ? 'lineId' : 'assetId', assetId)
+  const unclosed = repairs.filter(repair => repair.status !== 'verified').length
+  const work =
+    unclosed > 0 ? `It has ${formatCount(unclosed, 'unclosed repair')}, which can still be closed from Repairs. ` : ''
+
+  return askToConfirm({
+    confirmLabel: `Delete ${assetType}`,
+    isDestructive: true,
+    message: work + CONSEQUENCES[assetType],
+    title: `Delete ${name}?`
+  })
+}
 
 export function DeleteButton({ assetId, assetType, name, onDeleted }: DeleteButtonProps) {
   const { issue, records } = useWorkspace()

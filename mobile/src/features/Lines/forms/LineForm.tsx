@@ -7,7 +7,7 @@ import { typedVoltageSchema } from '@modules/assets/typedVoltage'
 import { byName, liveByName } from '@modules/members/byName'
 import { useAllRecords } from '@modules/workspace/useRecords'
 import { useWorkspace } from '@modules/workspace/useWorkspace'
-import { lineSchema } from '@pli/domain/assets/commands/createLine'
+import { lineSchema } from '@pli/domain/assets/commands/lines'
 import type { Line } from '@pli/domain/assets/records'
 import { can } from '@pli/domain/members/rights'
 

@@ -1,1 +1,0 @@
-export { lineSchema } from './lines'

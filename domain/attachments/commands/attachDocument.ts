@@ -1,1 +1,0 @@
-export { DOCUMENT_TYPES } from './documents'
