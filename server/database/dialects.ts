@@ -30,6 +30,9 @@ const POSTGRES: Dialect = {
 
 function sqliteJsonValue([name, type]: readonly [string, FieldType]): string {
   if (type === 'boolean') return `json(iif("${name}", 'true', 'false'))`
+  // SQLite may round a number to 15 digits in JSON. Those that need more get all 17, and the rest stay short.
+  if (type === 'real')
+    return `iif(round("${name}" * 1e9) / 1e9 <> "${name}", json(printf('%!.17g', "${name}")), "${name}")`
 
   return type === 'json' ? `json("${name}")` : `"${name}"`
 }

@@ -55,7 +55,9 @@ export function InspectionDetail({ id }: InspectionDetailProps) {
         title="Inspection not found"
       />
     )
-  const ordered = CHECKLISTS[inspection.assetType].flatMap(item => findings.filter(finding => finding.item === item))
+  const checklist: readonly string[] = CHECKLISTS[inspection.assetType]
+  // An item from a newer release comes first, and is not hidden.
+  const ordered = [...findings].sort((a, b) => checklist.indexOf(a.item) - checklist.indexOf(b.item))
 
   return (
     <Screen
