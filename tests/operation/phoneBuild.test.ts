@@ -79,6 +79,7 @@ describe('a build for a deployed server', () => {
       'INTERNET',
       'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
+      'VIBRATE',
       'WAKE_LOCK',
       'WRITE_EXTERNAL_STORAGE'
     ])
@@ -89,6 +90,19 @@ describe('a build for a deployed server', () => {
         'tools:replace': 'android:maxSdkVersion'
       }
     })
+  })
+
+  it('shows notifications with no push service and no exact alarm', () => {
+    const gradleFiles = Object.keys(readJson(join(APP, 'package.json')).dependencies)
+      .map(name => join(MODULES, name, 'android/build.gradle'))
+      .filter(file => existsSync(file))
+    const notifications = join(MODULES, 'react-native-notify-kit')
+
+    expect(gradleFiles).toContain(join(notifications, 'android/build.gradle'))
+    expect(gradleFiles.filter(file => readFileSync(file, 'utf8').includes('com.google.firebase'))).toEqual([])
+    expect(readFileSync(join(notifications, 'RNNotifee.podspec'), 'utf8')).not.toMatch(/firebase/i)
+    expect(JSON.stringify(built)).not.toMatch(/firebase|aps-environment|remote-notification/i)
+    expect(mergedPermissions(built.manifest).filter(name => /ALARM|C2DM|POLICY/i.test(name))).toEqual([])
   })
 
   it('keeps the app’s files out of Android’s backups and phone-to-phone transfers', () => {
