@@ -2,6 +2,7 @@ import * as z from 'zod'
 
 import type { AssetRef } from '../assets/records'
 import { idsOf, photosSchema } from '../attachments/photos'
+import type { Point } from '../location/geo'
 import { openRepair } from '../repairs/openRepair'
 import { noteSchema } from '../schemas'
 import type { Context } from '../sync/rules'
@@ -21,7 +22,8 @@ export function putHazard(
   context: Context,
   asset: AssetRef,
   input: HazardInput,
-  links: Pick<Hazard, 'bulkGroupId' | 'id' | 'inspectionId'>
+  links: Pick<Hazard, 'bulkGroupId' | 'id' | 'inspectionId'>,
+  position: Point | null = null
 ): void {
   const { description, severity, type } = input
   const photoIds = idsOf(input.photos)
@@ -32,18 +34,20 @@ export function putHazard(
     createdBy: context.actor.id,
     description,
     photoIds,
+    resolvedAt: null,
+    resolvedBy: null,
     severity,
     status: 'open',
     type
   })
   if (!needsRepair(severity)) return
-  openRepair(context, asset, {
+  const source = {
     bulkGroupId: links.bulkGroupId,
     item: type,
     note: description,
     photoIds,
     severity,
-    sourceId: links.id,
-    sourceType: 'hazard'
-  })
+    sourceId: links.id
+  }
+  openRepair(context, asset, { ...source, sourceType: 'hazard' }, position)
 }

@@ -8,11 +8,14 @@ export type Inspection = Synced &
   AssetRef & {
     accuracyM: number | null
     completedAt: number
+    /** Null if an earlier release saved it. */
+    hasMinorFinding: boolean | null
     inspectorId: string
     lat: number | null
     lon: number | null
     positionAt: number | null
     startedAt: number
+    /** Of its findings and its hazards. Read it with `ratingOf`, since the first release left the hazards out. */
     worst: Rating
   }
 
@@ -22,6 +25,7 @@ export const INSPECTION_FIELDS = {
   ...PLACE,
   accuracyM: 'real',
   completedAt: 'integer',
+  hasMinorFinding: 'boolean',
   inspectorId: 'text',
   positionAt: 'integer',
   startedAt: 'integer',
@@ -53,6 +57,9 @@ export type Hazard = Synced &
     description: string
     inspectionId: string | null
     photoIds: string[]
+    /** Of a minor hazard. A worse one is resolved by its repair, which says when and by whom. */
+    resolvedAt: number | null
+    resolvedBy: string | null
     severity: Severity
     status: 'open' | 'resolved'
     type: HazardType
@@ -67,6 +74,8 @@ export const HAZARD_FIELDS = {
   description: 'text',
   inspectionId: 'text',
   photoIds: 'json',
+  resolvedAt: 'integer',
+  resolvedBy: 'text',
   severity: 'text',
   status: 'text',
   type: 'text'

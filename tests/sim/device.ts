@@ -73,7 +73,8 @@ export async function createDevice({ clock, newId, serverUrl, user }) {
       const id = newId()
       disk.files.add(id)
 
-      return { id, place: null, takenAt: clock() }
+      // About half are from the camera, without a draw that would shift the seed's history.
+      return { id, isDeviceTime: id < 'U', place: null, takenAt: clock() }
     },
     /** Told of each request. What it returns gets each answer of the server, also one that the network then loses. */
     onRequest:

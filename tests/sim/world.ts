@@ -108,7 +108,7 @@ export async function createWorld(seed) {
         // What a phone had seen before a restore says nothing about the records of today, and a phone that
         // has lost its copy cannot tell whether there was one.
         const seen = made.epoch === answer.epoch && args[0].epoch !== null ? made.cursor : 0
-        const act = { at, counter: result.counter, deviceId, id, seen, userId }
+        const act = { at, clockOffset: time - phoneTime, counter: result.counter, deviceId, id, seen, userId }
         noteResult(world.model, { command: SIMULATED[type], input, type }, act, result)
       }
       for (const [kind, table] of Object.entries(answer.changes))

@@ -39,7 +39,12 @@ export const resolveHazard = defineCommand({
     const hazard = findRecord(context, 'hazards', hazardId)
     const message = 'This hazard is resolved when its repair is verified.'
     context.check(!needsRepair(hazard.severity), 'illegal_move', { message, recordId: hazardId })
-    context.put('hazards', { ...hazard, status: 'resolved' })
+    if (hazard.status === 'resolved') {
+      const name = (hazard.resolvedBy && context.records.get('members', hazard.resolvedBy)?.name) ?? 'Someone else'
+
+      return context.check(false, 'illegal_move', { message: `${name} had already resolved it.`, recordId: hazardId })
+    }
+    context.put('hazards', { ...hazard, resolvedAt: context.at, resolvedBy: context.actor.id, status: 'resolved' })
   },
   schema: z.object({ hazardId: idSchema })
 })

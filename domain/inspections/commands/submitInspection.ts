@@ -3,7 +3,7 @@ import * as z from 'zod'
 import { LIMITS } from '../../api/limits'
 import { currentAsset } from '../../assets/assetRef'
 import { assetRefSchema } from '../../assets/schemas'
-import { idsOf, photosSchema, putPhotos } from '../../attachments/photos'
+import { correctedTime, idsOf, photosSchema, putPhotos } from '../../attachments/photos'
 import { childId, hazardIdOf } from '../../ids'
 import { realPlace } from '../../location/geo'
 import { fixSchema } from '../../location/schemas'
@@ -43,19 +43,20 @@ export const submitInspection = defineCommand({
     const { at, commandId: inspectionId } = context
     const asset = currentAsset(context, described)
     const fix = realPlace(position)
-    const corrected = (time: number) => Math.min(at, time + context.clockOffset)
+    const ratings = findings.map(finding => finding.rating)
 
     context.put('inspections', {
       accuracyM: fix?.accuracyM ?? null,
       ...asset,
       completedAt: at,
+      hasMinorFinding: ratings.includes('minor'),
       id: inspectionId,
       inspectorId: context.actor.id,
       lat: fix?.lat ?? null,
       lon: fix?.lon ?? null,
-      positionAt: fix && corrected(fix.at),
-      startedAt: corrected(startedAt),
-      worst: worstOf(findings.map(finding => finding.rating))
+      positionAt: fix && correctedTime(context, fix.at),
+      startedAt: correctedTime(context, startedAt),
+      worst: worstOf([...ratings, ...hazards.map(hazard => hazard.severity)])
     })
     putPhotos(
       context,
@@ -65,23 +66,11 @@ export const submitInspection = defineCommand({
       const [id, photoIds] = [childId(inspectionId, index), idsOf(photos)]
       context.put('findings', { id, inspectionId, item, note, photoIds, rating })
       if (!needsRepair(rating)) return
-      openRepair(
-        context,
-        asset,
-        {
-          bulkGroupId: null,
-          item,
-          note,
-          photoIds,
-          severity: rating,
-          sourceId: id,
-          sourceType: 'finding'
-        },
-        fix
-      )
+      const source = { bulkGroupId: null, item, note, photoIds, severity: rating, sourceId: id }
+      openRepair(context, asset, { ...source, sourceType: 'finding' }, fix)
     })
     hazards.forEach((hazard, index) => {
-      putHazard(context, asset, hazard, { bulkGroupId: null, id: hazardIdOf(inspectionId, index), inspectionId })
+      putHazard(context, asset, hazard, { bulkGroupId: null, id: hazardIdOf(inspectionId, index), inspectionId }, fix)
     })
   },
   schema

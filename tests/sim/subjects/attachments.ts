@@ -4,7 +4,10 @@ const roles = ['tlc']
 
 /** Records the photos of a piece of evidence, and gives their ids. */
 export function putPhotos(model, photos, act) {
-  for (const { id, takenAt } of photos) put(model, 'photos', { id, isUploaded: false, takenAt, uploadedBy: act.userId })
+  for (const { id, isDeviceTime, takenAt: given } of photos) {
+    const takenAt = isDeviceTime ? Math.min(act.at, given + act.clockOffset) : given
+    put(model, 'photos', { id, isUploaded: false, takenAt, uploadedBy: act.userId })
+  }
 
   return photos.map(photo => photo.id)
 }

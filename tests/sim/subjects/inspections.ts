@@ -46,10 +46,11 @@ export const inspections = {
   },
 
   resolveHazard: {
-    apply(model, { hazardId }) {
+    apply(model, { hazardId }, act) {
       const hazard = find(model, 'hazards', hazardId)
       refuseUnless(hazard.severity === 'minor', 'illegal_move')
-      hazard.status = 'resolved'
+      refuseUnless(hazard.status === 'open', 'illegal_move')
+      Object.assign(hazard, { resolvedAt: act.at, resolvedBy: act.userId, status: 'resolved' })
     },
     choose: user => ({ hazardId: user.one('hazards', each => each.severity === 'minor').id }),
     roles: ['inspector', 'tlc']
@@ -58,7 +59,8 @@ export const inspections = {
   submitInspection: {
     apply(model, { asset: described, findings, hazards }, act) {
       const asset = nameAsset(model, described)
-      const worst = RATINGS.findLast(rating => findings.some(finding => finding.rating === rating))
+      const seen = [...findings.map(finding => finding.rating), ...hazards.map(hazard => hazard.severity)]
+      const worst = RATINGS.findLast(rating => seen.includes(rating))
       put(model, 'inspections', { ...asset, completedAt: act.at, id: act.id, inspectorId: act.userId, worst })
       findings.forEach(({ item, note, photos, rating }, index) => {
         const [id, found] = [`${act.id}-${index}`, { item, note: clean(note), photoIds: putPhotos(model, photos, act) }]
