@@ -27,9 +27,29 @@ export type Connection = { serverUrl: string; token: string | null }
 
 /** No answer came from our server: there is no signal, or a proxy or a captive portal answered in its place. */
 export class Unreachable extends Error {
-  constructor() {
-    super('The server cannot be reached. Check your connection and try again.')
+  constructor(message = 'The server cannot be reached. Check your connection and try again.') {
+    super(message)
   }
+}
+
+/** The device has a connection, and a proxy answered with an error in our server's place. */
+export class ProxyFailure extends Unreachable {
+  constructor(status: number) {
+    const cause = status >= 500 ? 'The server is not answering' : 'A proxy refused to pass this on to the server'
+    super(`${cause} (error ${status}). Your connection works.`)
+  }
+}
+
+/** What a captive portal answers, if it does not pass its page off as a success. */
+const NETWORK_SIGN_IN = 511
+
+/** Whether the cause is the device's connection. Any other error's message names its own cause. */
+export function isOffline(error: unknown): boolean {
+  return error instanceof Unreachable && !(error instanceof ProxyFailure)
+}
+
+function answeredByOther(status: number): Unreachable {
+  return status >= 400 && status !== NETWORK_SIGN_IN ? new ProxyFailure(status) : new Unreachable()
 }
 
 export function bearerHeaders({ token }: Connection): Record<string, string> {
@@ -43,12 +63,12 @@ export function readReply<T>({ body, status }: RawReply): T {
   try {
     parsed = JSON.parse(body)
   } catch {
-    throw new Unreachable()
+    throw answeredByOther(status)
   }
   if (status >= 200 && status < 300) return parsed as T
   const reason = reasonBodySchema.safeParse(parsed).data
 
-  throw reason ? new Refusal(reason.code, reason) : new Unreachable()
+  throw reason ? new Refusal(reason.code, reason) : answeredByOther(status)
 }
 
 export async function send<T>(connection: Connection, path: string, options: RequestOptions = {}): Promise<T> {

@@ -1,4 +1,4 @@
-import { Unreachable } from '@api/http'
+import { isOffline, Unreachable } from '@api/http'
 import type { Transport } from '@api/transport'
 import type { Workspace } from '@database/workspace'
 import { Refusal } from '@pli/domain/api/errors'
@@ -73,9 +73,9 @@ export function startSyncLoop(workspace: Workspace, transport: Transport, listen
   }
 
   function reportFailure(error: unknown): void {
-    const isOffline = error instanceof Unreachable
-    const failure = error instanceof Refusal ? error.message : `This device could not store an update: ${String(error)}`
-    report({ failure: isOffline ? null : failure, isOffline, isSyncing: false })
+    const isAnswer = error instanceof Refusal || error instanceof Unreachable
+    const failure = isAnswer ? error.message : `This device could not store an update: ${String(error)}`
+    report({ failure: isOffline(error) ? null : failure, isOffline: isOffline(error), isSyncing: false })
     if (error instanceof Refusal) listeners.onRefused(error)
   }
 

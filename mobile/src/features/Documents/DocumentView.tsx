@@ -1,4 +1,4 @@
-import { Unreachable } from '@api/http'
+import { isOffline } from '@api/http'
 import { Button } from '@components/Button'
 import { EmptyState } from '@components/EmptyState'
 import { ProgressBar } from '@components/ProgressBar'
@@ -49,12 +49,14 @@ export function DocumentView({ document }: DocumentViewProps) {
       )
     }
     if (download.error) {
-      const isOffline = download.error instanceof Unreachable
+      const lacksSignal = isOffline(download.error)
 
       return (
         <EmptyState
-          icon={isOffline ? 'cloudOff' : 'alert'}
-          message={isOffline ? 'Open it once with a connection, and it stays for offline use.' : download.error.message}
+          icon={lacksSignal ? 'cloudOff' : 'alert'}
+          message={
+            lacksSignal ? 'Open it once with a connection, and it stays for offline use.' : download.error.message
+          }
           title="Not on this device yet"
         >
           <Button icon="refresh" label="Try again" onPress={download.retry} variant="secondary" />

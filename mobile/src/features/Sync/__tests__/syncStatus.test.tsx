@@ -29,3 +29,12 @@ test('a pole saved offline waits, is refused for its number, and is corrected fr
   expect(screen.getByText('Nothing is waiting')).toBeOnTheScreen()
   expect(new Set(polesOfLine(server.records, lineId).map(pole => pole.number))).toEqual(new Set(['1', '2']))
 })
+
+test('a proxy’s error is named, and is not taken for a lack of signal', async () => {
+  const server = startCompany()
+  await openApp(server, { as: 'inspector', url: '/sync-status' })
+  server.proxy('POST /sync', () => ({ body: '<h1>Bad Gateway</h1>', status: 502 }))
+  await syncNow()
+
+  expect(screen.getByText(/^Sync failed\. The server is not answering \(error 502\)/)).toBeOnTheScreen()
+})

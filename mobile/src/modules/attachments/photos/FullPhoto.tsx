@@ -1,4 +1,4 @@
-import { Unreachable } from '@api/http'
+import { isOffline } from '@api/http'
 import { Button } from '@components/Button'
 import { EmptyState } from '@components/EmptyState'
 import { Notice } from '@components/Notice'
@@ -17,7 +17,7 @@ export function FullPhoto({ label, photoId }: FullPhotoProps) {
   const { state } = useUpload('photos', photoId)
   const { error, progress, retry, uri } = usePhotoUri(photoId, true)
   const look = UPLOAD_LOOKS[state]
-  const reason = error instanceof Unreachable ? 'It will load when there is a signal.' : error?.message
+  const reason = isOffline(error) ? 'It will load when there is a signal.' : error?.message
 
   if (!uri && look) return <EmptyState icon={look.icon} message="It shows here once it arrives." title={look.message} />
   if (!uri && reason) {
