@@ -21,6 +21,7 @@ import { ROUTES } from './routes'
 import type { Services } from './services'
 import type { Settings } from './settings'
 import { findCaller } from './useCases/accounts/sessions'
+import { newTypedCode } from './useCases/companies/manageMembers'
 import { dropExpired, purgeDeleted } from './useCases/purgeDeleted'
 
 type AppOptions = {
@@ -39,7 +40,7 @@ function guardRoutes(app: App, services: Services): void {
     if (request.is404 || request.routeOptions.config.isPublic) return
     void reply.header('cache-control', 'no-store')
     const [, token = ''] = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '') ?? []
-    request.caller = await findCaller(services, token)
+    request.caller = await findCaller(services, token, request.routeOptions.config)
   })
 }
 
@@ -66,6 +67,7 @@ export async function createApp(
     mailer: createMailer(settings, output),
     media,
     now,
+    sampleCode: newTypedCode(),
     settings
   }
 

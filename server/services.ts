@@ -12,6 +12,8 @@ export type Services = {
   mailer: Mailer
   media: Media
   now: () => number
+  /** Lets another machine into a local server's sample company. It is printed at start. */
+  sampleCode: string
   settings: Settings
 }
 

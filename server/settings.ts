@@ -56,7 +56,7 @@ const settingsSchema = z
       .refine(url => url.protocol === 'https:' || url.hostname === 'localhost', 'must start with https://')
       .transform(url => url.origin)
       .optional(),
-    /** The ids of the companies that may use the roads and tiles. Unset, all may. */
+    /** The ids of the companies that may use the roads and tiles. Unset, all may on a local server. */
     ROADS_COMPANIES: commaSeparated(z.string().regex(/^[0-9a-z]+$/, 'must list company ids')).optional(),
     ROADS_FILE: fileSchema.optional(),
     S3_ACCESS_KEY_ID: z.string().optional(),
@@ -66,6 +66,12 @@ const settingsSchema = z
     S3_URL: urlSchema(/^https?$/, 'https://objects.example.com/bucket').optional(),
     SMTP_URL: urlSchema(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
     TILES_FILE: fileSchema.optional(),
+    /** The room that all companies on trial have together. */
+    TRIALS_GB: z
+      .string()
+      .regex(/^\d+(\.\d+)?$/, 'must be a number of gigabytes')
+      .transform(Number)
+      .optional(),
     /** Whose X-Forwarded-For is believed. */
     TRUST_PROXY: commaSeparated(
       z.string().refine(isProxyRange, `must list addresses, CIDR ranges or ${PROXY_RANGES.join(', ')}`)

@@ -7,9 +7,14 @@ import { LIMITS } from './limits'
 
 export const CODE_LENGTH = 6
 export const CODE_MINUTES = 10
+/** How long a code or a passkey counts as just given. */
+export const PROOF_MINUTES = 10
 export const INVITE_LENGTH = 8
 /** Without 0, O, 1, I and L, which are misread when a code is passed on by hand. */
 export const INVITE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ'
+
+/** What a company on trial has used of `TRIAL_LIMITS`. */
+const trialSchema = z.object({ fileBytes: z.number(), recordBytes: z.number() })
 
 /** The signed-in user, as the server tells it to their own device. */
 export const accountSchema = z.object({
@@ -23,15 +28,38 @@ export const accountSchema = z.object({
   name: z.string(),
   phoneE164: z.string(),
   /** The companies that removed this user. A device wipes what it holds of them. */
-  removedFrom: z.array(z.string())
+  removedFrom: z.array(z.string()),
+  /** Present until the server's operator approves the company. */
+  trial: trialSchema.optional()
 })
 
-export const sessionSchema = z.object({ account: accountSchema, token: z.string() })
+export const sessionSchema = z.object({
+  account: accountSchema,
+  /** True if a profile was sent for an address that has an account. That account keeps its own. */
+  hadAccount: z.boolean().optional(),
+  token: z.string()
+})
+
+/** A session from before a removal is replaced by this one. Any other goes on as it is. */
+export const proofReplySchema = z.object({ session: sessionSchema.nullable() })
+
+/** The date and the name are null for what the first release made. */
+const listedSchema = z.object({ createdAt: z.number().nullable(), id: z.string(), name: z.string().nullable() })
+
+export const devicesSchema = z.object({
+  /** `lastUsedAt` can be an hour behind. */
+  devices: z.array(listedSchema.extend({ isCurrent: z.boolean(), lastUsedAt: z.number() })),
+  passkeys: z.array(listedSchema)
+})
+
+/** What a device calls itself in its user's list, such as "iPhone". */
+export const deviceNameSchema = nameSchema.optional()
 
 /** What the sign-in screens need to know of a server. */
 export const serverInfoSchema = z.object({
   codeDelivery: z.enum(['email', 'terminal']),
   hasSample: z.boolean(),
+  hasTrials: z.boolean().optional(),
   /** Passkeys work only through this host name, and on the platforms that the operator has set up. */
   passkeys: z.object({ host: z.string(), platforms: z.array(z.string()) })
 })
@@ -48,7 +76,7 @@ export const codeSchema = z
   .overwrite(typed => typed.replace(/\s/g, ''))
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `Enter the ${CODE_LENGTH} digits of the code.`)
 
-const inviteCodeSchema = z
+export const inviteCodeSchema = z
   .string()
   .overwrite(typed => typed.replace(/[\s-]/g, '').toUpperCase())
   .regex(new RegExp(`^[0-9A-Z]{${INVITE_LENGTH}}$`), `An invite code has ${INVITE_LENGTH} letters and digits.`)
@@ -65,7 +93,7 @@ export const profileSchema = z
 export const codeRequestSchema = z.object({ email: emailSchema })
 export const codeProofSchema = z.object({ code: codeSchema, email: emailSchema })
 /** The profile opens a new account, and is ignored if the address already has one. */
-export const codeSignInSchema = codeProofSchema.extend({ profile: profileSchema.optional() })
+export const codeSignInSchema = codeProofSchema.extend({ device: deviceNameSchema, profile: profileSchema.optional() })
 export const signUpSchema = z.object({ email: emailSchema, profile: profileSchema })
 export const accountChangesSchema = z.object({ bgLocationEnabled: z.boolean(), profile: profileSchema }).partial()
 
@@ -77,6 +105,8 @@ export const memberChangesSchema = z
   .partial()
 
 export type Account = z.output<typeof accountSchema>
+export type Devices = z.output<typeof devicesSchema>
+export type Trial = z.output<typeof trialSchema>
 export type Session = z.output<typeof sessionSchema>
 export type ServerInfo = z.output<typeof serverInfoSchema>
 export type Profile = z.output<typeof profileSchema>

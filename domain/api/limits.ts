@@ -1,4 +1,5 @@
 export const MB = 1024 * 1024
+export const GB = 1024 * MB
 
 /** Limits that the app and the server both enforce. The app splits its own work to stay under them. */
 export const LIMITS = {
@@ -19,6 +20,9 @@ export const LIMITS = {
   repairsPerCommand: 1000,
   syncBytes: 4 * MB
 } as const
+
+/** For a company that the server's operator has not approved yet. Each write of a record counts, as its JSON. */
+export const TRIAL_LIMITS = { fileBytes: GB, recordBytes: 200 * MB } as const
 
 export const PURGE_AFTER_DAYS = 30
 

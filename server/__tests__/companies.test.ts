@@ -144,10 +144,11 @@ describe('members', () => {
     expect((await user.send('POST', '/sync', request)).headers.get('clear-site-data')).toBe('"cache"')
     const removed = { companyId: null, removedFrom: [tlc.companyId] }
     expect(await user.call('GET', '/me')).toMatchObject(removed)
-    expect((await server.signUp({ email: user.account.email })).account).toMatchObject(removed)
-    await expect(user.call('POST', '/companies/join', { inviteCode: known })).rejects.toEqual(refusal('bad_invite'))
+    const again = await server.signUp({ email: user.account.email })
+    expect(again.account).toMatchObject(removed)
+    await expect(again.call('POST', '/companies/join', { inviteCode: known })).rejects.toEqual(refusal('bad_invite'))
 
-    expect(await user.call('POST', '/companies/join', { inviteCode: await inviteOf(tlc) })).toMatchObject({
+    expect(await again.call('POST', '/companies/join', { inviteCode: await inviteOf(tlc) })).toMatchObject({
       companyId: tlc.companyId,
       removedFrom: []
     })
@@ -192,8 +193,9 @@ describe('an account', () => {
     const [former, current] = [await server.createCompany(), await server.createCompany()]
     const user = await server.join(former, 'lineman', 'Lineman A')
     await former.call('DELETE', `/members/${user.id}`)
-    await user.call('POST', '/companies/join', { inviteCode: await inviteOf(current) })
-    await user.call('DELETE', '/me')
+    const again = await server.signUp({ email: user.account.email })
+    await again.call('POST', '/companies/join', { inviteCode: await inviteOf(current) })
+    await again.call('DELETE', '/me')
 
     for (const { companyId } of [former, current]) {
       expect(await memberOf({ companyId, id: user.id })).toMatchObject({

@@ -56,6 +56,7 @@ describe('a deployed server', () => {
     expect(await server.call('GET', '/auth/info')).toEqual({
       codeDelivery: 'email',
       hasSample: false,
+      hasTrials: true,
       passkeys: { host: 'lines.example.com', platforms: ['web', 'ios', 'android'] }
     })
     expect((await server.send('POST', '/sample/enter', { role: 'tlc' })).status).toBe(404)

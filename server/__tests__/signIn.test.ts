@@ -157,6 +157,7 @@ describe('sessions', () => {
     clock += 60 * DAY
     await expect(user.call('GET', '/me')).rejects.toEqual(refusal('unauthenticated'))
 
+    clock += 730 * DAY
     await dropExpired(server.services)
     for (const table of ['attempts', 'codes', 'sessions']) {
       expect(await server.services.database.selectFrom(table).selectAll().execute()).toEqual([])

@@ -6,6 +6,7 @@ import { description, name, version } from '../../package.json'
 import { openDatabase } from '../database/openDatabase'
 import { readSettings, type Settings } from '../settings'
 import { addBackupCommands } from './backupCommands'
+import { addCompanyCommands } from './companyCommands'
 import { previewImport } from './previewImport'
 import { serve } from './serve'
 
@@ -66,6 +67,7 @@ program
   .option('--sheet <name>', 'the sheet of a workbook')
   .action(previewImport)
 
+addCompanyCommands(program)
 addBackupCommands(program)
 
 try {

@@ -3,6 +3,7 @@ import type { AddressInfo } from 'node:net'
 import { SECOND } from '@pli/domain/time'
 
 import { describeFailure } from '../describeFailure'
+import { isLoopback } from '../http/isLoopback'
 import { isDeployed, type Settings } from '../settings'
 
 const DRAIN_TIME = 25 * SECOND
@@ -35,12 +36,14 @@ export async function serve(settings: Settings): Promise<void> {
       void app.close()
     })
   }
+  const listening = app.server.address() as AddressInfo
   const mode = isDeployed(settings)
     ? `Users reach it at ${settings.PUBLIC_URL}`
     : 'Local mode: sign-in codes are printed here.'
-  process.stdout.write(
-    `Power Line Inspection is at ${addressOf(settings, app.server.address() as AddressInfo)}\n${mode}\n`
-  )
+  process.stdout.write(`Power Line Inspection is at ${addressOf(settings, listening)}\n${mode}\n`)
+  if (!isDeployed(settings) && !isLoopback(listening.address)) {
+    process.stdout.write(`From another machine, the sample company needs this code: ${services.sampleCode}\n`)
+  }
   // Sessions and passkeys work without mail, so the server goes on.
   await services.mailer.check().catch((error: Error) => {
     process.stderr.write(`Sign-in codes cannot be mailed through SMTP_URL: ${describeFailure(error)}\n`)

@@ -1,6 +1,9 @@
 /** SQLite binds no booleans. */
 type Flag = 0 | 1
 
+/** When and on what it was made. The first release kept neither. */
+type Origin = { createdAt: number | null; device: string | null }
+
 export type UserRow = {
   bgLocationEnabled: Flag
   companyId: string | null
@@ -30,7 +33,22 @@ export type AccountTables = {
   }
   /** Deleting a row retires the code: the next coordinator to look gets a new one. */
   invites: { code: string; companyId: string }
-  passkeys: { counter: number; id: string; publicKey: string; userId: string }
-  sessions: { expiresAt: number; tokenHash: string; userId: string }
+  passkeys: Origin & { counter: number; id: string; publicKey: string; userId: string }
+  /** The sessions that a user had when they were removed. Kept for good, also once the account is deleted. */
+  removedSessions: { tokenHash: string }
+  /** The companies from before roads had to be granted by name. See `findRoadHeir`. */
+  roadHeirs: { companyId: string; isKept: Flag }
+  /** `endedAt` is set by a sign-out from afar, and `provedAt` by each code or passkey that the device gives. */
+  sessions: Origin & {
+    endedAt: number | null
+    expiresAt: number
+    provedAt: number | null
+    tokenHash: string
+    userId: string
+  }
+  /** A stored file of a trial or, with an expiry, one that is still arriving. */
+  trialFiles: { bytes: number; companyId: string; expiresAt: number | null; id: string }
+  /** A company is on trial for as long as it has a row here. */
+  trials: { companyId: string; recordBytes: number }
   users: UserRow
 }

@@ -7,6 +7,7 @@ import { fileTypeStream } from 'file-type/node'
 import * as z from 'zod'
 
 import { NO_CONTENT } from '../http/describeApi'
+import { rateLimit } from '../http/rateLimit'
 import type { App } from '../http/types'
 import { uploadedFile } from '../http/uploadedFile'
 import { checkSize } from '../media/acceptedFiles'
@@ -36,17 +37,23 @@ function asDownload(title: string): string {
   return contentDisposition(name, { fallback: name.replaceAll(/[^ -~]/g, '_') })
 }
 
-function addUploadRoute(app: App, services: Services, kind: AttachmentKind): void {
+function addUploadRoute(
+  app: App,
+  services: Services,
+  kind: AttachmentKind,
+  onRequest: ReturnType<typeof rateLimit>
+): void {
   const schema = {
     description: 'The body is multipart/form-data with one part, named `file`. A repeat changes nothing.',
     querystring: idOnly,
     response: NO_CONTENT,
     summary: `Upload the file of one of your ${kind}`
   }
-  app.post(`/${kind}`, { schema }, async (request, reply) => {
+  app.post(`/${kind}`, { onRequest, schema }, async (request, reply) => {
     const { companyId, member } = await requireMember(services, request.caller)
-    checkSize(kind, Number(request.headers['content-length'] ?? 0) - FORM_BYTES)
-    const upload = { content: uploadedFile(request), id: request.query.id, kind }
+    const mostBytes = Number(request.headers['content-length']) || undefined
+    checkSize(kind, (mostBytes ?? 0) - FORM_BYTES)
+    const upload = { content: uploadedFile(request), id: request.query.id, kind, mostBytes }
     await storeAttachment(services, { companyId, userId: member.id }, upload)
 
     return reply.code(204).send()
@@ -56,8 +63,9 @@ function addUploadRoute(app: App, services: Services, kind: AttachmentKind): voi
 export async function attachmentRoutes(app: App, services: Services): Promise<void> {
   await app.register(async (forms: App) => {
     await forms.register(fastifyMultipart)
-    addUploadRoute(forms, services, 'photos')
-    addUploadRoute(forms, services, 'documents')
+    const limit = rateLimit(services, 'uploads')
+    addUploadRoute(forms, services, 'photos', limit)
+    addUploadRoute(forms, services, 'documents', limit)
   })
 
   // These files are compressed already, and their length drives the app's progress bars.

@@ -18,6 +18,7 @@ export function authRoutes(app: App, services: Services): void {
     () => ({
       codeDelivery: services.mailer.delivery,
       hasSample: !isDeployed(services.settings),
+      hasTrials: isDeployed(services.settings),
       passkeys: describePasskeys(services.settings)
     })
   )

@@ -10,16 +10,17 @@ import { NO_CONTENT } from '../http/describeApi'
 import type { App } from '../http/types'
 import type { Services } from '../services'
 import { readAccount } from '../useCases/accounts/readAccount'
-import { createCompany } from '../useCases/companies/createCompany'
+import { createOwnCompany } from '../useCases/companies/createCompany'
 import { joinCompany } from '../useCases/companies/joinCompany'
-import { dismissMember, editMember, giveInviteCode } from '../useCases/companies/manageMembers'
+import { leaveCompany } from '../useCases/companies/leaveCompany'
+import { dismissMember, editMember, giveInviteCode, signOutMember } from '../useCases/companies/manageMembers'
 
 export function companyRoutes(app: App, services: Services): void {
   app.post(
     '/companies',
     { schema: { body: newCompanySchema, response: { 200: accountSchema }, summary: 'Create a company' } },
     async ({ body, caller }) => {
-      await createCompany(services, caller.userId, body.name)
+      await createOwnCompany(services, caller, body.name)
 
       return readAccount(services.database, caller.userId)
     }
@@ -30,6 +31,16 @@ export function companyRoutes(app: App, services: Services): void {
     { schema: { body: inviteSchema, response: { 200: accountSchema }, summary: 'Join a company as an inspector' } },
     async ({ body, caller, ip }) => {
       await joinCompany(services, caller, body.inviteCode, ip)
+
+      return readAccount(services.database, caller.userId)
+    }
+  )
+
+  app.post(
+    '/companies/leave',
+    { schema: { response: { 200: accountSchema }, summary: 'Leave the company that you coordinate' } },
+    async ({ caller }) => {
+      await leaveCompany(services, caller)
 
       return readAccount(services.database, caller.userId)
     }
@@ -59,6 +70,16 @@ export function companyRoutes(app: App, services: Services): void {
     },
     async ({ body, caller, params }, reply) => {
       await editMember(services, caller, params.id, body)
+
+      return reply.code(204).send()
+    }
+  )
+
+  app.delete(
+    '/members/:id/devices',
+    { schema: { params: memberParamsSchema, response: NO_CONTENT, summary: "Sign out a member's devices" } },
+    async ({ caller, params }, reply) => {
+      await signOutMember(services, caller, params.id)
 
       return reply.code(204).send()
     }

@@ -4,6 +4,7 @@ import { NO_CONTENT } from '../http/describeApi'
 import type { App } from '../http/types'
 import type { Services, Store } from '../services'
 import { countAttempt } from '../useCases/countAttempt'
+import { requireRoomForErrors } from '../useCases/storage/room'
 
 const ERRORS_PER_USER = 200
 
@@ -30,6 +31,7 @@ export function diagnosticsRoutes(app: App, services: Services): void {
     '/diagnostics',
     { schema: { body: errorReportSchema, response: NO_CONTENT, summary: "Report the app's errors" } },
     async ({ body, caller }, reply) => {
+      await requireRoomForErrors(services, caller.companyId)
       await keepDiagnostics(services, caller.userId, body.entries)
 
       return reply.code(204).send()

@@ -4,11 +4,13 @@ import { pageRequestSchema, syncReplySchema, syncRequestSchema, tableSchema } fr
 import type { FastifyReply } from 'fastify'
 import * as z from 'zod'
 
+import { rateLimit } from '../http/rateLimit'
 import type { App } from '../http/types'
 import type { Services } from '../services'
 import { answerSync } from '../sync/answerSync'
 import { readSyncState } from '../sync/readSyncState'
 import { readCopyPage } from '../sync/readTables'
+import { requireRoomForRecords } from '../useCases/storage/room'
 
 /** Text bypasses the serializer, so the response schemas here only describe. Tests hold the replies to them. */
 function sendJsonText(reply: FastifyReply, text: string): FastifyReply {
@@ -16,9 +18,12 @@ function sendJsonText(reply: FastifyReply, text: string): FastifyReply {
 }
 
 export function syncRoutes(app: App, services: Services): void {
+  const shared = { config: { tellsRemoval: true }, onRequest: rateLimit(services, 'syncs') }
+
   app.post(
     '/sync',
     {
+      ...shared,
       bodyLimit: LIMITS.syncBytes,
       schema: {
         body: z.compile(syncRequestSchema),
@@ -26,12 +31,20 @@ export function syncRoutes(app: App, services: Services): void {
         summary: 'Apply queued commands and get the changes since a cursor'
       }
     },
-    async ({ body, caller }, reply) => sendJsonText(reply, await answerSync(services, caller, body))
+    async ({ body, caller }, reply) => {
+      if (body.commands.length > 0 && body.companyId === caller.companyId)
+        await requireRoomForRecords(services, body.companyId)
+
+      return sendJsonText(reply, await answerSync(services, caller, body))
+    }
   )
 
   app.post(
     '/sync/copy',
-    { schema: { body: pageRequestSchema, response: { 200: tableSchema }, summary: 'Get one page of a fresh copy' } },
+    {
+      ...shared,
+      schema: { body: pageRequestSchema, response: { 200: tableSchema }, summary: 'Get one page of a fresh copy' }
+    },
     async ({ body, caller }, reply) => {
       const { epoch } = await readSyncState(services.database, caller, body)
       if (epoch !== body.epoch) throw new Refusal('copy_outdated')

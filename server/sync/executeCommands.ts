@@ -4,6 +4,7 @@ import type { CommandResult, Envelope, Owner } from '@pli/domain/sync/protocol'
 
 import { dialectOf } from '../database/dialects'
 import type { Database } from '../database/schema'
+import { chargeRecords } from '../useCases/storage/trials'
 import { parseInputs } from './parseInputs'
 import { readActor, runBatch, type AppliedCommand } from './runBatch'
 import { withCompanyLock } from './withCompanyLock'
@@ -87,6 +88,7 @@ export function executeCommands(
 
       return { faults: failed, results: envelopes.map(attempt) }
     })
+    await chargeRecords(transaction, companyId, counters.counter)
     for (const [error, type] of faults) onFault?.(error, type)
 
     return results

@@ -42,6 +42,9 @@ export async function startTestServer({ env, now = Date.now }: Options = {}) {
 
   return {
     ...createTestAccounts(url, async email => findPrintedCode(printed, email), now),
+    get app() {
+      return running.app
+    },
     async close(): Promise<void> {
       await running.app.close()
       await testDatabase.drop()

@@ -13,7 +13,8 @@ export const ATTEMPT_LIMITS = {
   diagnosticsPerUser: { most: 60, period: HOUR, what: 'error reports an hour' },
   invitesPerNetwork: { most: 1000, period: HOUR, what: 'invite codes an hour from one network' },
   invitesPerUser: { most: 10, period: HOUR, what: 'invite codes an hour' },
-  passkeysPerNetwork: { most: 2000, period: HOUR, what: 'passkey attempts an hour from one network' }
+  passkeysPerNetwork: { most: 2000, period: HOUR, what: 'passkey attempts an hour from one network' },
+  sampleCodesPerNetwork: { most: 20, period: HOUR, what: 'wrong sample codes an hour from one network' }
 } as const
 
 type LimitName = keyof typeof ATTEMPT_LIMITS

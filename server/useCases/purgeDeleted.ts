@@ -6,6 +6,7 @@ import { dialectOf } from '../database/dialects'
 import { mediaKey } from '../media/mediaKey'
 import type { Services, Store } from '../services'
 import { withCompanyLock } from '../sync/withCompanyLock'
+import { uncountFile } from './storage/room'
 
 const DELETABLE_KINDS: readonly DeletableKind[] = ['documents', 'lines', 'poles', 'substations']
 
@@ -20,7 +21,12 @@ async function purgeKind({ database, media }: Stores, companyId: string, kind: D
     .execute()
   const ids = expired.map(record => record.id)
   // Files go first: a row that a crash leaves is found again, and a file without its row never would be.
-  if (kind === 'documents') for (const id of ids) await media.remove(mediaKey(companyId, kind, id))
+  if (kind === 'documents') {
+    for (const id of ids) {
+      await media.remove(mediaKey(companyId, kind, id))
+      await uncountFile(database, companyId, `${kind}/${id}`)
+    }
+  }
 
   await withCompanyLock(database, companyId, async (transaction, counters) => {
     const purgeHorizon = expired.reduce((highest, { version }) => Math.max(highest, version), counters.purgeHorizon)
@@ -50,9 +56,15 @@ export async function purgeDeleted(stores: Stores): Promise<void> {
   }
 }
 
-/** Only frees space: every read checks the expiry itself. */
+/** A lost phone may be found long after its session lapsed, and must still hear of a removal. */
+const LAPSED_SESSIONS_KEPT = 730 * DAY
+
 export async function dropExpired({ database, now }: Store): Promise<void> {
-  for (const table of ['attempts', 'challenges', 'codes', 'sessions'] as const) {
+  for (const table of ['attempts', 'challenges', 'codes', 'trialFiles'] as const) {
     await database.deleteFrom(table).where('expiresAt', '<=', now()).execute()
   }
+  await database
+    .deleteFrom('sessions')
+    .where('expiresAt', '<=', now() - LAPSED_SESSIONS_KEPT)
+    .execute()
 }

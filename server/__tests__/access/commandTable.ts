@@ -69,6 +69,7 @@ export const COMMAND_TABLE = {
     input: (world, role) => ({ ...world.repairsOf(role).assigned, holdReason: 'parts', note: '' })
   },
   movePole: { roles: TLC, input: ({ poleIds }) => ({ afterPoleId: poleIds[1], poleId: poleIds[0] }) },
+  renameCompany: { roles: TLC, input: () => ({ name: 'Ridge Power' }) },
   renameDocument: { roles: TLC, input: ({ documentId }) => ({ documentId, title: 'Plan' }) },
   reportHazard: {
     roles: ['inspector'],

@@ -3,6 +3,7 @@ import { ID_ALPHABET } from '@pli/domain/ids'
 import { newId } from '../../database/newId'
 import { newLine } from '../../sync/__tests__/field'
 import { TEST_PROFILE } from '../../testing/startTestServer'
+import { openSession } from '../../useCases/accounts/sessions'
 import { createAuthenticator } from '../softAuthenticator'
 
 // What each caller gets: "ok", or the refusal's code. The outsider coordinates another company, and the newcomer has none.
@@ -24,8 +25,16 @@ const OUR_RECORD = { outsider: 'missing_record' }
 const OUR_DEVICES = { ...SIGNED_IN, newcomer: 'wrong_account', outsider: 'wrong_account', removed: 'member_removed' }
 const WITHOUT_COMPANY = {
   ...SIGNED_IN,
-  ...Object.fromEntries(['contractor', 'inspector', 'lineman', 'outsider', 'tlc'].map(each => [each, 'already_member']))
+  ...Object.fromEntries(
+    ['contractor', 'inspector', 'lineman', 'outsider', 'tlc'].map(each => [each, 'already_member'])
+  ),
+  // Their session is from before the removal.
+  removed: 'forbidden'
 }
+// For what belongs to the coordinator's own account.
+const TLC_ALONE = Object.fromEntries(
+  Object.entries(SIGNED_IN).map(([name, gets]) => [name, gets === 'ok' && name !== 'tlc' ? 'missing_record' : gets])
+)
 
 const newEmail = () => `${newId()}@example.com`
 const ownerOf = ({ tlc }, user) => ({ companyId: tlc.companyId, epoch: tlc.epoch, userId: user.id ?? tlc.id })
@@ -39,6 +48,27 @@ const signUp = () => ({ signUp: { email: newEmail(), profile: TEST_PROFILE } })
  */
 export const ROUTE_TABLE = {
   'DELETE /me': { gives: SIGNED_IN },
+  'DELETE /me/devices/{id}': {
+    gives: TLC_ALONE,
+    async path({ server, tlc }) {
+      await openSession(server.services, tlc.id)
+
+      return `/me/devices/${(await tlc.call('GET', '/me/devices')).devices.find(each => !each.isCurrent).id}`
+    }
+  },
+  'DELETE /me/passkeys/{id}': {
+    gives: TLC_ALONE,
+    async path(world) {
+      const registration = authenticatorFor(world).create(await world.tlc.call('POST', '/me/passkeys/options'))
+      await world.tlc.call('POST', '/me/passkeys', { registration })
+
+      return `/me/passkeys/${(await world.tlc.call('GET', '/me/devices')).passkeys[0].id}`
+    }
+  },
+  'DELETE /members/{id}/devices': {
+    gives: { ...COORDINATORS, ...OUR_RECORD },
+    path: world => `/members/${world.colleague.id}/devices`
+  },
   'DELETE /members/{id}': {
     gives: { ...COORDINATORS, ...OUR_RECORD },
     path: world => `/members/${world.colleague.id}`
@@ -51,6 +81,7 @@ export const ROUTE_TABLE = {
   'GET /health': { gives: PUBLIC },
   'GET /ready': { gives: PUBLIC },
   'GET /me': { gives: SIGNED_IN },
+  'GET /me/devices': { gives: SIGNED_IN },
   'GET /openapi.json': { gives: PUBLIC },
   'GET /photos/{id}': { gives: { ...MEMBERS, ...OUR_RECORD }, path: world => `/photos/${world.photoId}` },
   'GET /photos/{id}/thumbnail': {
@@ -84,6 +115,7 @@ export const ROUTE_TABLE = {
   'POST /companies': { gives: WITHOUT_COMPANY, body: () => ({ name: 'New Power' }) },
   'POST /companies/invite': { gives: COORDINATORS },
   'POST /companies/join': { gives: WITHOUT_COMPANY, body: world => world.tlc.call('GET', '/companies/invite') },
+  'POST /companies/leave': { gives: COORDINATORS },
   'POST /diagnostics': {
     gives: SIGNED_IN,
     body: () => ({ entries: [{ appVersion: '1', at: 1, id: newId(), message: 'Failed', platform: 'ios', stack: '' }] })
@@ -108,6 +140,10 @@ export const ROUTE_TABLE = {
     })
   },
   'POST /me/passkeys/options': { gives: SIGNED_IN },
+  'POST /me/proof': {
+    gives: SIGNED_IN,
+    body: async (world, user) => ({ code: await world.server.requestCode((user.account ?? world.tlc.account).email) })
+  },
   'POST /photos': {
     gives: { ...COORDINATORS, ...OUR_RECORD, inspector: 'ok', tlc: 'forbidden' },
     path: world => `/photos?id=${world.photoId}`,
@@ -135,5 +171,5 @@ export async function requestFor(route, world, user) {
   const [method, plainPath] = route.split(' ')
   const { body, path } = ROUTE_TABLE[route]
 
-  return [method, path?.(world) ?? plainPath, await body?.(world, user)]
+  return [method, (await path?.(world)) ?? plainPath, await body?.(world, user)]
 }

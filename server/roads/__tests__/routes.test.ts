@@ -141,13 +141,41 @@ describe('by its settings', () => {
     expect((await theirs.send('GET', TILE)).status).toBe(204)
   })
 
-  it('keeps them to the first company when deployed, since anyone can create another', async () => {
+  const DEPLOYED = { PUBLIC_URL: 'https://lines.example.com', SMTP_URL: 'smtp://127.0.0.1:1' }
+  /** Leaves the companies as the upgrade from the first release does. */
+  const markAsUpgraded = users =>
+    server.services.database
+      .insertInto('roadHeirs')
+      .values(users.map(({ companyId }) => ({ companyId, isKept: 0 })))
+      .execute()
+
+  it('gives a deployed server’s roads to nobody who is not named, not even to the first company', async () => {
+    const first = await start({ ROADS_FILE })
+    await server.restart({ env: DEPLOYED })
+
+    expect(await first.call('GET', REVERSE)).toEqual({ address: null })
+    expect((await first.send('GET', TILE)).status).toBe(204)
+    expect(server.printed.join()).toContain('Name yours in ROADS_COMPANIES')
+  })
+
+  it('leaves them with the company that had them before the upgrade, and with no other', async () => {
     const [ours, theirs] = [await start({ ROADS_FILE }), await server.createCompany('Other Power')]
-    await server.restart({ env: { PUBLIC_URL: 'https://lines.example.com', SMTP_URL: 'smtp://127.0.0.1:1' } })
+    await markAsUpgraded([ours, theirs])
+    await server.restart({ env: DEPLOYED })
+    await server.restart({ env: { ...DEPLOYED, ROADS_FILE: '' } })
+    await server.restart({ env: DEPLOYED })
 
     expect(await theirs.call('GET', REVERSE)).toEqual({ address: null })
-    expect((await theirs.send('GET', TILE)).status).toBe(204)
     expect(await ours.call('GET', REVERSE)).toEqual({ address: 'Mill Road' })
+  })
+
+  it('does not give the oldest company roads that were added after the upgrade', async () => {
+    const oldest = await start({})
+    await markAsUpgraded([oldest])
+    await server.restart({ env: DEPLOYED })
+    await server.restart({ env: { ...DEPLOYED, ROADS_FILE } })
+
+    expect(await oldest.call('GET', REVERSE)).toEqual({ address: null })
   })
 
   it('gives the fixed route and address as the stand-in, or is unavailable', async () => {

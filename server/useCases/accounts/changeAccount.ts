@@ -8,6 +8,7 @@ import type { Store } from '../../services'
 import { runServerRule } from '../../sync/runServerRule'
 import { withCompanyLock } from '../../sync/withCompanyLock'
 import { checkCode, spendCode } from './proveAddress'
+import { requireRecentProof } from './proveIdentity'
 import { readAccount, readUser } from './readAccount'
 
 /** What the company sees of a user. An address that was only claimed could be anyone's, so it is left out. */
@@ -61,6 +62,8 @@ export async function changeAccount(
 }
 
 export async function confirmEmail(store: Store, caller: Caller, proof: CodeProof): Promise<Account> {
+  // A code sent to a new address says nothing of who holds the phone.
+  if (proof.email !== (await readUser(store.database, caller.userId)).email) requireRecentProof(store, caller)
   await checkCode(store, proof)
   await changeContact(store, caller, async transaction => {
     const ownerId = await spendCode(transaction, proof)

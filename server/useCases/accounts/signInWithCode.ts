@@ -8,17 +8,18 @@ import { openSession } from './sessions'
 
 export async function signInWithCode(
   store: Store,
-  { profile, ...proof }: CodeProof & { profile?: Profile }
+  { device, profile, ...proof }: CodeProof & { device?: string; profile?: Profile }
 ): Promise<Session> {
   await checkCode(store, proof)
 
   return store.database.transaction().execute(async database => {
     const inside = { ...store, database }
     const userId = await spendCode(database, proof)
-    if (userId) return openSession(inside, userId)
+    if (userId) return { ...(await openSession(inside, userId, device)), ...(profile && { hadAccount: true }) }
     // Only the address's owner hears this, and the rollback leaves them the code to sign up with.
     if (!profile) throw new Refusal('missing_record', { message: 'No account uses this address yet.' })
+    const newUserId = await createUser(inside, { email: proof.email, isEmailConfirmed: true, profile })
 
-    return openSession(inside, await createUser(inside, { email: proof.email, isEmailConfirmed: true, profile }))
+    return openSession(inside, newUserId, device)
   })
 }

@@ -1,6 +1,7 @@
 import { stat, writeFile } from 'node:fs/promises'
 
 import { Refusal } from '@pli/domain/api/errors'
+import { LIMITS } from '@pli/domain/api/limits'
 import type { AttachmentKind } from '@pli/domain/attachments/records'
 import type { Owner } from '@pli/domain/sync/protocol'
 import { findRecord } from '@pli/domain/sync/rules'
@@ -12,9 +13,16 @@ import { mediaKey } from '../../media/mediaKey'
 import { storeBytes, withPartialFile } from '../../media/partialFiles'
 import type { Services } from '../../services'
 import { runServerRule } from '../../sync/runServerRule'
+import { countFile, withRoomForFile } from '../storage/room'
 
 type Chunks = AsyncIterable<Uint8Array> | Iterable<Uint8Array>
-type Upload = { content: Chunks; id: string; kind: AttachmentKind }
+type Upload = {
+  content: Chunks
+  id: string
+  kind: AttachmentKind
+  /** The most that `content` can hold, if the sender has said. */
+  mostBytes?: number
+}
 
 async function* withinLimit(kind: AttachmentKind, content: Chunks): AsyncIterable<Uint8Array> {
   let bytes = 0
@@ -32,7 +40,7 @@ async function* withinLimit(kind: AttachmentKind, content: Chunks): AsyncIterabl
 export async function storeAttachment(
   services: Services,
   { companyId, userId }: Owner,
-  { content, id, kind }: Upload
+  { content, id, kind, mostBytes = LIMITS.documentBytes }: Upload
 ): Promise<void> {
   const { database, media, now, settings } = services
   const record = await readRecord(database, companyId, kind, id)
@@ -42,14 +50,21 @@ export async function storeAttachment(
   }
   if (record.isUploaded) return
 
-  const actual = await withPartialFile(settings.DATA_DIR, async path => {
+  async function receive(path: string): Promise<{ mimeType: string; sizeBytes: number }> {
     await writeFile(path, withinLimit(kind, content))
     const mimeType = await acceptedTypeOf(kind, path)
-    if (kind === 'photos') await storeBytes(services, mediaKey(companyId, 'thumbnails', id), await makeThumbnail(path))
+    const thumbnail = kind === 'photos' ? await makeThumbnail(path) : undefined
+    const { size } = await stat(path)
+    await countFile(database, { bytes: size + (thumbnail?.length ?? 0), companyId, id: `${kind}/${id}` })
+    if (thumbnail) await storeBytes(services, mediaKey(companyId, 'thumbnails', id), thumbnail)
     await media.write(mediaKey(companyId, kind, id), path)
 
-    return { mimeType, sizeBytes: (await stat(path)).size }
-  })
+    return { mimeType, sizeBytes: size }
+  }
+
+  const actual = await withRoomForFile(services, companyId, mostBytes, () =>
+    withPartialFile(settings.DATA_DIR, receive)
+  )
 
   await runServerRule(database, { actor: userId, companyId, now: now() }, context => {
     const current = findRecord(context, kind, id)

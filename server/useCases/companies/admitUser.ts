@@ -6,6 +6,7 @@ import { readRecord } from '../../database/readRecords'
 import type { Store } from '../../services'
 import { runServerRule } from '../../sync/runServerRule'
 import { contactOf } from '../accounts/changeAccount'
+import { closeRemovedSessions } from '../accounts/sessions'
 
 /** Makes a user with no company a member of this one. Run it under the company's lock. */
 export async function admitUser(
@@ -22,6 +23,7 @@ export async function admitUser(
     .returningAll()
     .executeTakeFirst()
   if (!user) throw new Refusal('already_member')
+  await closeRemovedSessions(database, userId)
   const former = await readRecord(database, companyId, 'members', userId)
   const pastRoles = former ? [...former.pastRoles, { role: former.role, until: former.removedAt ?? now() }] : []
   const actor: Member = {

@@ -4,6 +4,7 @@ import type { Database } from '../../database/schema'
 import type { Caller } from '../../http/types'
 import type { Store } from '../../services'
 import { withCompanyLock } from '../../sync/withCompanyLock'
+import { requireSessionSinceRemoval } from '../accounts/proveIdentity'
 import { countAttempt } from '../countAttempt'
 import { admitUser } from './admitUser'
 
@@ -16,6 +17,7 @@ async function findInviter(database: Database, code: string): Promise<string> {
 
 export async function joinCompany(store: Store, caller: Caller, code: string, network: string): Promise<void> {
   if (caller.companyId) throw new Refusal('already_member')
+  requireSessionSinceRemoval(caller)
   await countAttempt(store, 'invitesPerUser', caller.userId)
   await countAttempt(store, 'invitesPerNetwork', network)
   const companyId = await findInviter(store.database, code)

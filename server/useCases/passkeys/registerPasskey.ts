@@ -13,6 +13,7 @@ import type { Registration } from './credential'
 import type { RelyingParty } from './relyingParty'
 
 type Passkey = AccountTables['passkeys']
+type NewPasskey = { device?: string; registration: Registration }
 
 const PASSKEYS_PER_USER = 20
 
@@ -27,13 +28,14 @@ async function verify(party: RelyingParty, response: Registration, expectedChall
   return (await verifyRegistrationResponse({ ...party, expectedChallenge, response })).registrationInfo?.credential
 }
 
-async function readPasskey(store: Store, party: RelyingParty, registration: Registration) {
+async function readPasskey(store: Store, party: RelyingParty, { device, registration }: NewPasskey) {
   const { challenge, signUp, userId } = await spendChallenge(store, registration)
   const credential = await verify(party, registration, challenge).catch(() => undefined)
   if (!userId || credential?.id !== registration.id) throw new Refusal('bad_passkey')
   const publicKey = Buffer.from(credential.publicKey).toString('base64url')
+  const { counter, id } = credential
 
-  return { passkey: { counter: credential.counter, id: credential.id, publicKey, userId }, signUp }
+  return { passkey: { counter, createdAt: store.now(), device: device ?? null, id, publicKey, userId }, signUp }
 }
 
 async function keep(database: Database, passkey: Passkey): Promise<void> {
@@ -46,12 +48,8 @@ async function keep(database: Database, passkey: Passkey): Promise<void> {
   if (!kept) throw new Refusal('bad_passkey')
 }
 
-export async function signUpWithPasskey(
-  store: Store,
-  party: RelyingParty,
-  registration: Registration
-): Promise<Session> {
-  const { passkey, signUp } = await readPasskey(store, party, registration)
+export async function signUpWithPasskey(store: Store, party: RelyingParty, offered: NewPasskey): Promise<Session> {
+  const { passkey, signUp } = await readPasskey(store, party, offered)
   if (!signUp) throw new Refusal('bad_passkey')
 
   return store.database.transaction().execute(async database => {
@@ -59,17 +57,17 @@ export async function signUpWithPasskey(
     await createUser(inside, { ...(JSON.parse(signUp) as SignUp), id: passkey.userId, isEmailConfirmed: false })
     await keep(database, passkey)
 
-    return openSession(inside, passkey.userId)
+    return openSession(inside, passkey.userId, offered.device)
   })
 }
 
 export async function addPasskey(
   store: Store,
   party: RelyingParty,
-  registration: Registration,
+  offered: NewPasskey,
   userId: string
 ): Promise<void> {
-  const { passkey } = await readPasskey(store, party, registration)
+  const { passkey } = await readPasskey(store, party, offered)
   if (passkey.userId !== userId) throw new Refusal('bad_passkey')
   const held = await store.database.selectFrom('passkeys').select('id').where('userId', '=', userId).execute()
   if (held.length >= PASSKEYS_PER_USER) {

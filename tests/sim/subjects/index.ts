@@ -1,6 +1,7 @@
 import { assets } from './assets'
 import { attachments } from './attachments'
 import { inspections } from './inspections'
+import { members } from './members'
 import { repairs } from './repairs'
 
 /**
@@ -10,4 +11,4 @@ import { repairs } from './repairs'
  * - `apply(model, input, act)`: what it should do to the records, or why it should be refused. See `../model.ts`.
  * - `weight`: how often it is chosen, if not 1. With `isContested`, coordinators also race each other to issue it.
  */
-export const SIMULATED = { ...assets, ...attachments, ...inspections, ...repairs }
+export const SIMULATED = { ...assets, ...attachments, ...inspections, ...members, ...repairs }

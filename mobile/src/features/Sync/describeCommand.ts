@@ -55,6 +55,7 @@ const WORDING: Wording = {
   editSubstation: onSubstation('Edit'),
   holdRepair: (input, records) => onRepair(input.holdReason ? 'Hold' : 'Resume')(input, records),
   movePole: onPole('Reorder'),
+  renameCompany: ({ name }) => `Rename the company to ${name}`,
   renameDocument: ({ title }) => `Rename a document to ${title}`,
   reportHazard: ({ assets }) =>
     `Hazard on ${assets.length === 1 ? assetLabel(assets[0]!) : formatCount(assets.length, 'line')}`,

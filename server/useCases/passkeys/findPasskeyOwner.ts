@@ -1,14 +1,13 @@
-import type { Session } from '@pli/domain/api/accounts'
 import { Refusal } from '@pli/domain/api/errors'
 import { verifyAuthenticationResponse } from '@simplewebauthn/server'
 
 import type { Store } from '../../services'
-import { openSession } from '../accounts/sessions'
 import { spendChallenge } from './challenges'
 import type { Assertion } from './credential'
 import type { RelyingParty } from './relyingParty'
 
-export async function signInWithPasskey(store: Store, party: RelyingParty, response: Assertion): Promise<Session> {
+/** Verifies an answer to a sign-in challenge, and gives the id of the user whose passkey made it. */
+export async function findPasskeyOwner(store: Store, party: RelyingParty, response: Assertion): Promise<string> {
   const { challenge } = await spendChallenge(store, response)
   const passkey = await store.database
     .selectFrom('passkeys')
@@ -30,5 +29,5 @@ export async function signInWithPasskey(store: Store, party: RelyingParty, respo
     .where('id', '=', passkey.id)
     .execute()
 
-  return openSession(store, passkey.userId)
+  return passkey.userId
 }
