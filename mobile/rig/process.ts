@@ -18,6 +18,8 @@ export function newProcess() {
     runningTasks: new Set(),
     stores: new Map(),
     timers: new Set(),
+    /** When Android stops the timers though a task is unfinished. */
+    timersKeptUntil: 0,
     /** The options of each location watch, by id. */
     watches: new Map()
   }
@@ -32,7 +34,9 @@ function isAwake() {
 
 /** Off screen, Android runs timers only while a task's event is unfinished (expo-task-manager's TaskService.java). */
 export function areTimersRunning() {
-  return isIos ? isAwake() : phone.isOnScreen || phone.process.runningTasks.size > 0
+  const { runningTasks, timersKeptUntil } = phone.process
+
+  return isIos ? isAwake() : phone.isOnScreen || (runningTasks.size > 0 && Date.now() < timersKeptUntil)
 }
 
 /** Overdue timers go first, which is the worse order for a timer that guards a transfer. */

@@ -14,12 +14,17 @@ const MOST_BITMAP_BYTES = 100 * 1024 * 1024
 const readSize = native(uri => track(outsideJest.require('sharp')(pathOf(uri), { limitInputPixels: false }).metadata()))
 
 /** Android scales down to the source's stated size, or else the view's, which is taken to be the screen's. iOS to the view's. */
-function scaleOf({ allowDownscaling, source }, image) {
+function scaleOf({ allowDownscaling, contentFit, source }, image) {
   if (allowDownscaling === false) return 1
+  if (isAndroid && ['fill', 'none'].includes(contentFit)) {
+    return Math.min(1, Math.sqrt((MOST_BITMAP_BYTES - 1) / (image.width * image.height * 4)))
+  }
   const { height, scale, width } = phone.window
   const box = isAndroid && source[0].width ? source[0] : { height: height * scale, width: width * scale }
+  // The default covers the box, so a long picture stays far larger than it.
+  const fit = ['contain', 'scale-down'].includes(contentFit) ? Math.min : Math.max
 
-  return Math.min(1, box.width / image.width, box.height / image.height)
+  return Math.min(1, fit(box.width / image.width, box.height / image.height))
 }
 
 /** `decodedWidth` tells a test how many pixels wide the drawn bitmap is. */

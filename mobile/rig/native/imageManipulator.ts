@@ -22,8 +22,10 @@ async function load(uri) {
 
 function resized(image, { height, width }) {
   const ratio = image.width / image.height
+  const size = { height: Math.trunc(height ?? width / ratio), width: Math.trunc(width ?? height * ratio) }
+  if (!(size.height > 0 && size.width > 0)) throw new Error('width and height must be > 0')
 
-  return { ...image, height: Math.trunc(height ?? width / ratio), width: Math.trunc(width ?? height * ratio) }
+  return { ...image, ...size }
 }
 
 /** A shared object throws once it is released. */

@@ -38,10 +38,11 @@ function foregroundPermission() {
 
 export const ExpoLocation = {
   getForegroundPermissionsAsync: native(foregroundPermission),
-  getLastKnownPositionAsync: native(() => {
+  getLastKnownPositionAsync: native(({ maxAge = Infinity, requiredAccuracy = Infinity } = {}) => {
     requirePermission()
+    const last = phone.lastKnown
 
-    return phone.lastKnown
+    return last && Date.now() - last.timestamp <= maxAge && last.coords.accuracy <= requiredAccuracy ? last : null
   }),
   hasServicesEnabledAsync: native(() => phone.isServiceOn),
   hasStartedLocationUpdatesAsync: native(name => phone.task?.name === name),
@@ -81,6 +82,11 @@ export const ExpoLocation = {
   }),
   watchPositionImplAsync: native((id, options) => {
     requirePermission()
+    // Unless told not to, Android asks the user to turn location on.
+    if (isAndroid && !phone.isServiceOn && options.mayShowUserSettingsDialog !== false) {
+      phone.prompts.push('locationSettings')
+      throw new Error('Location request failed due to unsatisfied device settings')
+    }
     phone.process.watches.set(id, options)
   })
 }

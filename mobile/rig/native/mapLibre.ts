@@ -1,13 +1,21 @@
 // @maplibre/maplibre-react-native: MLRNMapView and the sources and layers, in Objective-C and Kotlin. Each part renders
 // as a host element of its own name, so that a test can read what the map was asked to draw.
 
-import { createElement, useImperativeHandle } from 'react'
+import { createElement, useImperativeHandle, useState } from 'react'
 
 import { fault } from '../faults'
 import { phone } from '../phone'
 import { native } from '../process'
 
-const host = name => props => createElement(name, { testID: props.id ?? name, ...props })
+function host(name) {
+  return function Part(props) {
+    // The library's useFrozenId.ts.
+    const [firstId] = useState(props.id)
+    if (props.id && props.id !== firstId) throw new Error('`id` cannot be changed')
+
+    return createElement(name, { testID: props.id ?? name, ...props })
+  }
+}
 
 export function Camera({ ref, ...props }) {
   useImperativeHandle(ref, () => ({ easeTo: move => void phone.map.moves.push(move) }))

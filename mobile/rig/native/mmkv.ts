@@ -1,17 +1,20 @@
-// react-native-mmkv: HybridMMKV.cpp, and HybridMMKVPlatformContext in Swift and Kotlin. Like the real one, a store is a
-// log that keeps removed values until it is cleared or trimmed, with a .crc file beside it.
+// react-native-mmkv: HybridMMKV.cpp, and HybridMMKVPlatformContext in Swift and Kotlin. MMKV's own MMKV_IO.cpp. Like the real
+// one, a store is a log that keeps removed values, with a .crc file beside it. Clearing cuts it to one page, whose old
+// bytes stay until new ones are written over them. Here they are a first line that starts with "~".
 
-import { appendFileSync, existsSync, mkdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs'
+import { appendFileSync, existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { basename, join } from 'node:path'
 
 import { filesIn, isInContainer } from '../disk'
 import { folders, isAndroid, phone } from '../phone'
 
+const PAGE_BYTES = 16_384
+
 const defaultFolder = () => join(folders().documents, 'mmkv')
 
 function readLog(path) {
   const values = new Map()
-  for (const line of readFileSync(path, 'utf8').split('\n').filter(Boolean)) {
+  for (const line of readFileSync(path, 'utf8').split('\n').filter(each => each.startsWith('['))) {
     const [key, value] = JSON.parse(line)
     if (value === undefined) values.delete(key)
     else values.set(key, value)
@@ -34,18 +37,31 @@ function openStore(id, path) {
   const values = readLog(path)
   const lineOf = entry => `${JSON.stringify(entry)}\n`
   // A file that is deleted while open takes writes that nobody will read.
-  const log = entry => isAlive() && existsSync(path) && appendFileSync(path, lineOf(entry))
-  const rewrite = () => isAlive() && existsSync(path) && writeFileSync(path, [...values].map(lineOf).join(''))
+  const isWritable = () => isAlive() && existsSync(path)
+  let leftOver = /^~(.*)/.exec(readFileSync(path, 'utf8'))?.[1] ?? ''
+  const liveLines = () => readFileSync(path, 'utf8').replace(/^~.*\n/, '')
+  const rewrite = lines => writeFileSync(path, (leftOver && `~${leftOver}\n`) + lines)
+
+  function log(entry) {
+    if (!isWritable()) return
+    const line = lineOf(entry)
+    if (!leftOver) return appendFileSync(path, line)
+    leftOver = leftOver.slice(line.length)
+    rewrite(liveLines() + line)
+  }
+
   const getter = type => key => (typeof values.get(key) === type ? values.get(key) : undefined)
 
   const store = {
     get byteSize() {
-      return statSync(path).size
+      return Buffer.byteLength(liveLines())
     },
     checkContentChanged: () => undefined,
     clearAll() {
       values.clear()
-      rewrite()
+      if (!isWritable()) return
+      leftOver = (liveLines() + leftOver).slice(0, PAGE_BYTES).replaceAll('\n', ' ')
+      rewrite('')
     },
     contains: key => values.has(key),
     getAllKeys: () => [...values.keys()],
@@ -74,7 +90,8 @@ function openStore(id, path) {
       values.set(key, value)
       log([key, value])
     },
-    trim: rewrite,
+    // It may shorten the file, but need not remove any old value.
+    trim: () => undefined,
     values
   }
 

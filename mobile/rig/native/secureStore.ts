@@ -1,6 +1,6 @@
 // expo-secure-store: SecureStoreModule.swift and SecureStoreModule.kt.
 
-import { isIos, phone } from '../phone'
+import { isAndroid, isIos, phone } from '../phone'
 import { native } from '../process'
 
 const ACCESS = {
@@ -36,6 +36,12 @@ function write(value, key, { keychainAccessible = ACCESS.WHEN_UNLOCKED }) {
   if (phone.process) phone.keychain.items.set(key, { access, value })
 }
 
+/** Android reports a failure to delete. iOS ignores the keychain's answer. */
+function remove(key) {
+  if (isAndroid && phone.isDiskFull) throw new Error('Could not delete the item from SecureStore')
+  phone.keychain.items.delete(key)
+}
+
 /** Android's keys never leave the phone. */
 export function itemsInBackup() {
   return new Map([...phone.keychain.items].filter(([, { access }]) => isIos && !nameOf(access).endsWith('DEVICE_ONLY')))
@@ -43,7 +49,7 @@ export function itemsInBackup() {
 
 export const ExpoSecureStore = {
   ...(isIos && ACCESS),
-  deleteValueWithKeyAsync: native(key => void phone.keychain.items.delete(key)),
+  deleteValueWithKeyAsync: native(remove),
   getValueWithKeyAsync: native(read),
   getValueWithKeySync: read,
   setValueWithKeyAsync: native(write),

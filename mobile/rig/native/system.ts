@@ -63,7 +63,12 @@ export const NativePermissionsAndroid = {
 
 export const ExpoClipboard = {
   getStringAsync: native(() => phone.clipboard),
-  setStringAsync: native(text => Boolean((phone.clipboard = text)))
+  setStringAsync: native(text => {
+    if (isAndroid && typeof text !== 'string') throw new Error('Cannot cast to String')
+    phone.clipboard = text
+
+    return true
+  })
 }
 
 export const ExponentConstants = {

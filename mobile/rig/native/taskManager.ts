@@ -9,13 +9,17 @@ import { catchUp, emit, listen, native } from '../process'
 
 const EVENT_NAME = 'TaskManager.executeTask'
 const AVAILABLE = 2
+const HEADLESS_TASK_TIMEOUT_MS = 600_000
 
 const registered = () => [phone.task, phone.backgroundTask].filter(Boolean)
 
-/** Resolves to the task's result. Until then iOS lets the app run, and Android runs its timers. */
+/** Resolves to the task's result. Until then iOS lets the app run, and Android runs its timers, for ten minutes. */
 export function sendTaskEvent(taskName, body) {
   const eventId = randomUUID()
   const finished = new Promise(resolve => listen(`finished ${eventId}`, resolve))
+  if (phone.process.runningTasks.size === 0 || Date.now() >= phone.process.timersKeptUntil) {
+    phone.process.timersKeptUntil = Date.now() + HEADLESS_TASK_TIMEOUT_MS
+  }
   phone.process.runningTasks.add(eventId)
   if (taskName === phone.backgroundTask?.name) phone.process.workerEventId = eventId
   catchUp()

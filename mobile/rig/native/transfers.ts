@@ -21,6 +21,7 @@ function limitsOf({ sessionType }) {
 function asForm(file, { fieldName, mimeType, parameters }) {
   const [boundary, name] = [randomUUID(), basename(file.path)]
   const head = field => `--${boundary}\r\nContent-Disposition: form-data; name="${field}"`
+  if (Object.values(parameters ?? {}).some(value => typeof value !== 'string')) throw new Error('Cannot cast to String')
   const fields = Object.entries(parameters ?? {}).map(([key, value]) => `${head(key)}\r\n\r\n${String(value)}\r\n`)
   // With no fieldName, both systems name the part after the file.
   const part = `${head(fieldName ?? name)}; filename="${name}"\r\nContent-Type: ${mimeType ?? 'application/octet-stream'}`

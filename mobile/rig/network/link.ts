@@ -3,7 +3,7 @@ import { URL } from 'node:url'
 
 import { sleep, track } from '../clock'
 import { fault } from '../faults'
-import { phone } from '../phone'
+import { isAndroid, phone } from '../phone'
 import { holdToApi } from './contract'
 
 /** The one name that resolves. It leads to the real server, on a loopback port. */
@@ -42,6 +42,15 @@ function askServer({ body, headers, method }, url) {
   }).finally(network.server.prepare)
 }
 
+/** Both systems take only text for a header, and Android's OkHttp only ASCII. */
+function checkHeaders(headers) {
+  for (const [name, value] of Object.entries(headers ?? {})) {
+    if (typeof value !== 'string' || (isAndroid && /[^\t\x20-\x7e]/.test(value))) {
+      throw new Error(`Unexpected value of the header ${name}`)
+    }
+  }
+}
+
 function fromProxy({ body = '', headers = {}, status = 200 }) {
   return { body: Buffer.from(typeof body === 'string' ? body : JSON.stringify(body)), headers, status }
 }
@@ -53,6 +62,7 @@ function fromProxy({ body = '', headers = {}, status = 200 }) {
 export async function exchange(request, options = {}) {
   const { onReceived, onSent, signal, silenceLimitMs = Infinity, waitsForSignal = false } = options
   const { link } = phone
+  checkHeaders(request.headers)
   const url = new URL(request.url)
   if (url.origin !== SERVER_URL) fault(`The app called a host that is not its server: ${url.origin}`)
   if (url.origin !== SERVER_URL || !network.server) throw new Error(`Unable to resolve host "${url.hostname}"`)

@@ -118,9 +118,12 @@ if (isAndroid) {
     ])('sends as soon as the signal returns %s', async (_, leave) => {
       await saveWithNoSignal()
       await leave()
+      const timer = jest.fn()
+      setTimeout(() => timer())
       await regainSignal()
 
       expectDelivered()
+      expect(timer).not.toHaveBeenCalled()
       expect(phone.backgroundTask).toBeNull()
     })
 
