@@ -7,7 +7,7 @@ NetInfo.configure({ reachabilityShouldRun: () => false })
 export function watchConnectivity(onChange: () => void): () => void {
   let known: string | undefined
 
-  // Android also reports each change in the signal's strength.
+  // Android also reports a change between 3G, 4G and 5G.
   return NetInfo.addEventListener(({ isConnected, isInternetReachable, type }) => {
     const network = `${type} ${isConnected} ${isInternetReachable}`
     if (network !== known) onChange()

@@ -3,6 +3,7 @@ import { Platform } from 'react-native'
 import { createMMKV, deleteMMKV, existsMMKV, type MMKV } from 'react-native-mmkv'
 
 import { excludeFoldersFromBackups, folderOutsideBackups } from './backups'
+import { eraseStorage } from './eraseStorage'
 
 function openStorage(id: string, path?: string): MMKV {
   // By default MMKV discards the whole file when part of it is corrupt.
@@ -30,8 +31,7 @@ export async function openKeyValue(name: string, { isBackedUp } = { isBackedUp: 
     keys: () => storage.getAllKeys(),
     async remove(keys) {
       for (const key of keys) storage.remove(key)
-      // The file is an append-only log, which holds removed values until it is rewritten.
-      if (keys.length > 0 && storage.length === 0) storage.clearAll()
+      if (keys.length > 0 && storage.length === 0) eraseStorage(storage)
     },
     async set(entries) {
       for (const [key, value] of Object.entries(entries)) storage.set(key, value)

@@ -1,4 +1,5 @@
 import { EMPTY_FILTER, type Filter } from '@pli/domain/location/filter'
+import { forgetOld } from '@pli/domain/location/retention'
 import { fixSchema } from '@pli/domain/location/schemas'
 import * as z from 'zod'
 
@@ -71,11 +72,19 @@ export function loadTrackingRecord(): TrackingRecord {
   return head ? { ...head, filter: { ...head.filter, pings: read('pings', z.array(fixSchema)) ?? [] } } : NO_TRACKING
 }
 
+function hasExpiredPositions(filter: Filter): boolean {
+  const kept = forgetOld(filter, Date.now())
+
+  return (['lastPing', 'pings', 'position', 'rival', 'track'] as const).some(part => kept[part] !== filter[part])
+}
+
 /** The head goes first, so that dying between the two writes loses a ping and never records one twice. */
 export function saveTrackingRecord(record: TrackingRecord, previous: TrackingRecord): void {
   const { pings, ...filter } = record.filter
   const isErased = record.filter === EMPTY_FILTER
-  if (isErased) clearTrackingValues()
+  // Writing over a value leaves the old one in the file.
+  const isRewritten = isErased || hasExpiredPositions(previous.filter)
+  if (isRewritten) clearTrackingValues()
   write('head', { ...record, filter })
-  if (!isErased && pings !== previous.filter.pings) write('pings', pings)
+  if (!isErased && (isRewritten || pings !== previous.filter.pings)) write('pings', pings)
 }

@@ -1,3 +1,4 @@
+import { eraseStorage } from '@device/eraseStorage'
 import { Directory, Paths } from 'expo-file-system'
 import { Platform } from 'react-native'
 import { createMMKV, type MMKV } from 'react-native-mmkv'
@@ -29,7 +30,7 @@ export function writeTrackingValue(key: string, value: string): void {
 
 /** MMKV appends, so overwritten values stay in its file until it is cleared. */
 export function clearTrackingValues(): void {
-  open().clearAll()
+  eraseStorage(open())
 }
 
 /** Only a browser has a second writer: another tab. */

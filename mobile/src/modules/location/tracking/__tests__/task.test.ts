@@ -252,7 +252,7 @@ describe('across the death of the process', () => {
     jest.setSystemTime(Date.now() + DAY + MINUTE)
     await reopen()
 
-    expect([...storedValues('tracking').values()].join()).not.toContain('lat')
+    expect(trackingFile()).not.toContain('lat')
   })
 
   it.each([
