@@ -57,6 +57,23 @@ describe('diagnostics', () => {
     expect(reported()).toEqual([])
   })
 
+  it('report a rejected promise that nothing handles', async () => {
+    const enablePromiseRejectionTracker = jest.fn()
+    const standardHandler = jest.fn()
+    await openApp(server, { as: 'lineman', url: '/profile' })
+    globalThis.HermesInternal = { enablePromiseRejectionTracker }
+    ErrorUtils.setGlobalHandler(standardHandler)
+    inApp('@features/Diagnostics/uncaughtErrors').watchUncaughtErrors(recordError)
+    delete globalThis.HermesInternal
+    const [{ allRejections, onUnhandled }] = enablePromiseRejectionTracker.mock.lastCall
+    await happen(() => onUnhandled(1, new Error('Forgotten')))
+    await syncNow()
+
+    expect(allRejections).toBe(true)
+    expect(reported()).toMatchObject([{ message: 'Error: Forgotten' }])
+    expect(standardHandler).toHaveBeenCalledWith(new Error('Forgotten'), false)
+  })
+
   it('stand in for a screen that crashes, and lose no queued work', async () => {
     const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined)
     await openApp(server, { as: 'tlc', url: '/lines' })
