@@ -23,9 +23,10 @@ export const ExpoDocumentPicker = {
     // On Android, the type and the size are whatever the file's provider says, if it says anything.
     const { bytes, mimeType, name, size = bytes.length } = phone.nextDocument
     // iOS always hands over a copy.
-    const uri = copyToCacheDirectory || isIos
-      ? writeToCache(`DocumentPicker/${randomUUID()}${extname(name)}`, bytes)
-      : `content://documents/${randomUUID()}`
+    const uri =
+      copyToCacheDirectory || isIos
+        ? writeToCache(`DocumentPicker/${randomUUID()}${extname(name)}`, bytes)
+        : `content://documents/${randomUUID()}`
     const details = isIos
       ? { mimeType: mimeType ?? 'application/octet-stream', size: bytes.length }
       : { mimeType: mimeType ?? null, size }

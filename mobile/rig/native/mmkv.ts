@@ -14,7 +14,9 @@ const defaultFolder = () => join(folders().documents, 'mmkv')
 
 function readLog(path) {
   const values = new Map()
-  for (const line of readFileSync(path, 'utf8').split('\n').filter(each => each.startsWith('['))) {
+  for (const line of readFileSync(path, 'utf8')
+    .split('\n')
+    .filter(each => each.startsWith('['))) {
     const [key, value] = JSON.parse(line)
     if (value === undefined) values.delete(key)
     else values.set(key, value)

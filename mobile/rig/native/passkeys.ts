@@ -38,7 +38,12 @@ function asLibraryGives({ response, ...credential }) {
     ? { authenticatorData: null, publicKey: null, publicKeyAlgorithm: null, transports: null }
     : { attestationObject: null, userHandle: null }
 
-  return { ...credential, authenticatorAttachment: null, clientExtensionResults: null, response: { ...absent, ...response } }
+  return {
+    ...credential,
+    authenticatorAttachment: null,
+    clientExtensionResults: null,
+    response: { ...absent, ...response }
+  }
 }
 
 export const ReactNativePasskeys = {

@@ -1,11 +1,5 @@
-import type { DocumentPickerAsset } from 'expo-document-picker'
 import { Directory, File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
-
-/** Of the picker's copy, since a provider may report no size or a wrong one. */
-export function sizeOfPicked({ uri }: DocumentPickerAsset): number {
-  return new File(uri).size
-}
 
 /** Other apps go by a file's name, so they get a copy under its title. Only the latest copy is kept. */
 export async function openInSystemViewer(uri: string, name: string, mimeType: string): Promise<void> {

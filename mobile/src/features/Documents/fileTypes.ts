@@ -1,9 +1,20 @@
 import { megabytes } from '@pli/domain/api/limits'
 import type { LineDocument } from '@pli/domain/attachments/records'
+import type { DocumentPickerAsset } from 'expo-document-picker'
 
 const KB = 1024
 /** A file's name may be 255 bytes long, and a character takes up to four. */
 const NAME_LENGTH = 60
+
+const TYPES_BY_EXTENSION: Record<string, string> = { jpg: 'image/jpeg', pdf: 'application/pdf', tif: 'image/tiff' }
+
+/** Where the system knows no type, as for HEIC on some, the name tells. The server goes by the content. */
+export function typeOfPicked({ mimeType, name }: DocumentPickerAsset): string {
+  if (mimeType && mimeType !== 'application/octet-stream') return mimeType
+  const extension = name.split('.').pop()!.toLowerCase()
+
+  return TYPES_BY_EXTENSION[extension] ?? `image/${extension}`
+}
 
 export function extensionOf({ mimeType }: LineDocument): string {
   return mimeType.split('/')[1]!

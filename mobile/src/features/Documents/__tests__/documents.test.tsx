@@ -1,16 +1,19 @@
 import { statSync } from 'node:fs'
 
 import {
+  launch,
   loseSignal,
   openApp,
   pathOf,
   pdfOf,
   phone,
   press,
+  regainSignal,
   seedDocument,
   seedLine,
   startCompany,
   typeInto,
+  wait,
   workspace
 } from '@rig'
 import { screen } from '@testing-library/react-native'
@@ -53,15 +56,18 @@ it('attaches a file of 25 MB offline and opens it at once, and refuses what is o
   expect(statSync(pathOf(previewed())).size).toBe(25 * MB)
 })
 
-it.each(['image/heic', 'image/heif'])('attaches a HEIC file that the system calls %s', async mimeType => {
-  const { lineId, server } = setUp()
-  await openApp(server, { as: 'tlc', url: `/line/${lineId}` })
-  await press(/Documents/, 'tab')
-  await loseSignal()
-  await attach('Nameplate.heic', mimeType, 1000)
+it.each(['image/heif', 'application/octet-stream', null])(
+  'attaches a HEIC file that the system calls %s',
+  async mimeType => {
+    const { lineId, server } = setUp()
+    await openApp(server, { as: 'tlc', url: `/line/${lineId}` })
+    await press(/Documents/, 'tab')
+    await loseSignal()
+    await attach('Nameplate.HEIC', mimeType, 1000)
 
-  expect(screen.getByRole('button', { name: /^Nameplate/ })).toBeTruthy()
-})
+    expect(screen.getByRole('button', { name: /^Nameplate/ })).toBeTruthy()
+  }
+)
 
 it('opens a document again offline, once it has been opened online', async () => {
   const { server, url } = setUp()
@@ -78,6 +84,22 @@ it('opens a document again offline, once it has been opened online', async () =>
 
   expect(previewed()).toBe(uri)
   expect(screen.queryByRole('button', { name: 'Edit document' })).toBeNull()
+})
+
+it('says so when the signal goes during a download, and fetches it when the signal is back', async () => {
+  const { server, url } = setUp({ bytes: pdfOf(100_000) })
+  await openApp(server, { as: 'inspector', url: '/profile' })
+  phone.link.bytesPerSecond = 10_000
+  await launch(url)
+  await wait(2000)
+  await loseSignal()
+  await wait(5000)
+  expect(screen.getByText('Not on this device yet')).toBeTruthy()
+
+  phone.link.bytesPerSecond = Infinity
+  await regainSignal()
+  await wait(2000)
+  expect(statSync(pathOf(previewed())).size).toBe(100_000)
 })
 
 it('hands a file with no preview to the system, under a name that stays in its folder', async () => {

@@ -1,12 +1,13 @@
 import type { Workspace } from '@database/workspace'
 import { newId } from '@device/randomId'
+import { sizeOfPicked } from '@device/sizeOfPicked'
 import { keepAttachment, removeAttachment } from '@modules/attachments/ownFiles'
 import { LIMITS } from '@pli/domain/api/limits'
 import { DOCUMENT_TYPES } from '@pli/domain/attachments/commands/documents'
 import { parseInput } from '@pli/domain/sync/commands'
 import { getDocumentAsync } from 'expo-document-picker'
 
-import { sizeOfPicked } from '../documentFile'
+import { typeOfPicked } from '../fileTypes'
 
 /** Lets the user choose a file, and keeps it on this device until it is uploaded. */
 export async function attachPickedFile({ issue, name }: Workspace, lineId: string): Promise<void> {
@@ -16,7 +17,7 @@ export async function attachPickedFile({ issue, name }: Workspace, lineId: strin
   // Checked first, so that a file over the limit is never stored.
   const input = parseInput('attachDocument', {
     lineId,
-    mimeType: picked.mimeType,
+    mimeType: typeOfPicked(picked),
     sizeBytes: sizeOfPicked(picked),
     title
   })

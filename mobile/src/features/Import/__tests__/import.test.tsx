@@ -92,8 +92,9 @@ describe('the screen', () => {
     expect(screen.getByText('This file is empty.')).toBeOnTheScreen()
   })
 
-  test('refuses a file over the limit without sending it', async () => {
+  test('refuses a file over the limit without sending it, though its provider gives no size', async () => {
     const server = await openImport(Buffer.alloc(IMPORT_LIMITS.bytes + 1))
+    phone.nextDocument.size = null
     await press('Choose file')
     expect(screen.getByText(/limit of 25 MB/)).toBeOnTheScreen()
     expect(server.requests.map(request => request.route)).not.toContain('POST /imports/preview')

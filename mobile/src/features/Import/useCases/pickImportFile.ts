@@ -1,5 +1,6 @@
 import { newId } from '@device/randomId'
 import { readFileBytes } from '@device/readFileBytes'
+import { sizeOfPicked } from '@device/sizeOfPicked'
 import { checkImportSize } from '@pli/domain/api/imports'
 import { getDocumentAsync } from 'expo-document-picker'
 
@@ -9,7 +10,7 @@ export type ImportFile = { bytes: Uint8Array; id: string; name: string }
 export async function pickImportFile(): Promise<ImportFile | undefined> {
   const [picked] = (await getDocumentAsync({ base64: false })).assets ?? []
   if (!picked) return undefined
-  checkImportSize(picked.size ?? 0)
+  checkImportSize(sizeOfPicked(picked))
 
   return { bytes: await readFileBytes(picked.uri), id: newId(), name: picked.name }
 }

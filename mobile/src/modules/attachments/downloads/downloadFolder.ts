@@ -31,7 +31,9 @@ export function openDownloadFolder(workspaceName: string, kind: string): Downloa
         // On Android a task waits 60 s for the next byte, where `downloadFileAsync` gives up after 10.
         await File.createDownloadTask(url, partial, {
           headers,
-          onProgress: ({ bytesWritten, totalBytes }) => totalBytes > 0 && onProgress(bytesWritten / totalBytes)
+          onProgress: ({ bytesWritten, totalBytes }) => totalBytes > 0 && onProgress(bytesWritten / totalBytes),
+          // iOS's background session never fails for want of a network, so the screen would wait without a word.
+          sessionType: 'foreground'
         }).downloadAsync()
       } catch (error) {
         removeIfThere(partial)
