@@ -57,7 +57,9 @@ test('a server whose directions are unavailable leaves the map and the straight 
   allowError(page, /status of 503.*\/route/)
 
   await expectPinsJoined(page, 3)
-  await expect(page.getByRole('img', { name: 'Map of poles and substations. 3 pins in view: all OK.' })).toBeAttached()
+  await expect(
+    page.getByRole('img', { name: 'Map of poles and substations. 3 pins in view: 3 not inspected.' })
+  ).toBeAttached()
   await tapPin(page, poleIds[2])
   await button(page, 'Directions').click()
 

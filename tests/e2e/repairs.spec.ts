@@ -31,7 +31,7 @@ test('check 7: a repair is assigned, started, and done only with evidence', asyn
   await expectStatuses(['done'])
 })
 
-test('check 8: verifying a repair closes it and turns its pin green', async ({ openApp, server }) => {
+test('check 8: verifying a repair closes it and takes the red off its pin', async ({ openApp, server }) => {
   const { expectStatuses, finishAll, poleIds, tlc } = await companyWithRepairs(server, 2)
   await finishAll()
   const page = await openApp(tlc, { path: '/map' })
@@ -51,7 +51,7 @@ test('check 8: verifying a repair closes it and turns its pin green', async ({ o
 
   await button(page, 'Back').click()
   await openTab(page, 'Map')
-  await expectPinRating(page, poleIds[0], 'ok')
+  await expectPinRating(page, poleIds[0], 'uninspected')
 })
 
 test('from the list, starting takes 1 tap, done with a photo 4 and directions 1', async ({ openApp, server }) => {

@@ -92,6 +92,6 @@ test('130 real towers go from import, through an offline inspection, to a verifi
     await button(desk, 'Verify').click()
     await expect.poll(repairs).toMatchObject([{ assetId: tower.id, status: 'verified' }])
     await openTab(desk, 'Map')
-    await expectPinRating(desk, tower.id, 'ok')
+    await expectPinRating(desk, tower.id, 'closed')
   })
 })

@@ -74,7 +74,7 @@ export async function createDevice({ clock, newId, serverUrl, user }) {
       disk.files.add(id)
 
       // About half are from the camera, without a draw that would shift the seed's history.
-      return { id, isDeviceTime: id < 'U', place: null, takenAt: clock() }
+      return { id, isDeviceTime: id < 'i', place: null, takenAt: clock() }
     },
     /** Told of each request. What it returns gets each answer of the server, also one that the network then loses. */
     onRequest:

@@ -43,7 +43,7 @@ test('check 3: a 138 kV line with 3 poles shows as 3 pins joined by a path', asy
 
   const poles = server.records.all('poles')
   expect(server.records.all('lines')).toMatchObject([{ name: 'Ridge–Valley', voltageKv: 138 }])
-  expect(poles.map(pole => ratingOfPin(pole.id))).toEqual(['ok', 'ok', 'ok'])
+  expect(poles.map(pole => ratingOfPin(pole.id))).toEqual(['uninspected', 'uninspected', 'uninspected'])
   expect(featuresOf('paths')).toMatchObject([{ geometry: { coordinates: lats.map(lat => [11, lat]) } }])
 })
 

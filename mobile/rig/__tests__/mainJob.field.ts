@@ -87,5 +87,5 @@ test('one of 130 real towers goes from a Critical finding with no signal to a ve
   await press('Verify')
   expect(repair()).toMatchObject({ assetId: tower.id, severity: 'critical', status: 'verified' })
   await openApp(server, { url: '/map' })
-  expect(ratingOfPin(tower.id)).toBe('ok')
+  expect(ratingOfPin(tower.id)).toBe('closed')
 })

@@ -22,7 +22,7 @@ test('check 7: a repair is assigned, started, and done only with evidence', asyn
   expect(server.get(id)).toMatchObject({ doneNote: 'Reset and backfilled', status: 'done' })
 })
 
-test('check 8: verifying a repair closes it and turns its pin green', async () => {
+test('check 8: verifying a repair closes it and takes the red off its pin', async () => {
   const server = startRepairCompany()
   const id = server.finish(server.report('1', { severity: 'critical' }))
   const { assetId } = server.get(id)
@@ -38,5 +38,5 @@ test('check 8: verifying a repair closes it and turns its pin green', async () =
   expect(server.get(id).status).toBe('verified')
   await press('Back')
   await press('Map', 'tab')
-  expect(ratingOfPin(assetId)).toBe('ok')
+  expect(ratingOfPin(assetId)).toBe('uninspected')
 })

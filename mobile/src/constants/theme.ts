@@ -1,4 +1,4 @@
-import type { Rating } from '@pli/domain/inspections/ratings'
+import type { Condition } from '@pli/domain/inspections/condition'
 
 export const colors = {
   /** Holds 4.5:1 as text on white, and behind white text. */
@@ -59,11 +59,13 @@ export const tones = {
 
 export type Tone = keyof typeof tones
 
-export const ratingColors: Record<Rating, { fill: string; pin: string; text: string }> = {
+export const ratingColors: Record<Condition, { fill: string; pin: string; text: string }> = {
+  closed: { fill: colors.panel, pin: '#0E7C8C', text: colors.ink },
   critical: { fill: colors.critical, pin: colors.critical, text: colors.white },
   major: { fill: colors.major, pin: colors.major, text: colors.ink },
   minor: { fill: colors.minor, pin: colors.minor, text: colors.ink },
-  ok: { fill: colors.ok, pin: colors.okPin, text: colors.white }
+  ok: { fill: colors.ok, pin: colors.okPin, text: colors.white },
+  uninspected: { fill: colors.panel, pin: '#838A9A', text: colors.ink }
 }
 
 export const space = { lg: 16, md: 12, sm: 8, xl: 24, xs: 4, xxl: 32, xxs: 2 } as const

@@ -2,12 +2,12 @@ import { ListRow } from '@components/ListRow'
 import type { LiveRecords } from '@database/liveRecords'
 import { LineLink } from '@modules/assets/LineLink'
 import { linesOfAsset, pathOfLine } from '@modules/assets/places'
-import { worstOpenRating } from '@modules/evidence/severity'
 import { Distance } from '@modules/location/Distance'
 import { formatCoordinates } from '@modules/location/formatCoordinates'
 import { MapCanvas } from '@modules/map/MapCanvas'
 import { useDerived } from '@modules/workspace/useRecords'
 import type { Pole, Substation } from '@pli/domain/assets/records'
+import { conditionOf } from '@pli/domain/inspections/condition'
 import { useCallback } from 'react'
 import { StyleSheet } from 'react-native'
 
@@ -25,7 +25,7 @@ type AssetPlaceProps = { asset: Pole | Substation }
 function readSurroundings(records: LiveRecords, assetId: string, lineId: string | null) {
   const lines = linesOfAsset(records, { assetId, lineId }).flatMap(id => records.get('lines', id) ?? [])
 
-  return { lines, paths: lines.map(line => pathOfLine(records, line.id)), rating: worstOpenRating(records, assetId) }
+  return { lines, paths: lines.map(line => pathOfLine(records, line.id)), rating: conditionOf(records, assetId) }
 }
 
 /** Where it stands, and on which lines. */

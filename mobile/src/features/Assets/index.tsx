@@ -4,6 +4,7 @@ import { Screen } from '@components/Screen'
 import { Section } from '@components/Section'
 import { Tile } from '@components/Tile'
 import { OpenWorkRows } from '@modules/evidence/OpenWorkRows'
+import { ResolvedHazards } from '@modules/evidence/ResolvedHazards'
 import { RefusalNotice } from '@modules/workspace/RefusalNotice'
 import { SyncBanner } from '@modules/workspace/SyncBanner'
 import { useIsLoaded, useRecord } from '@modules/workspace/useRecords'
@@ -57,6 +58,7 @@ export function AssetScreen({ assetId, assetType }: AssetScreenProps) {
         <OpenWorkRows assetId={assetId} hasTags />
       </Section>
       <AssetInspections assetId={assetId} />
+      <ResolvedHazards assetId={assetId} />
     </Screen>
   )
 }

@@ -1,10 +1,10 @@
 import type { LiveRecords } from '@database/liveRecords'
-import { placeOfRepair } from '@modules/assets/places'
-import { worstOpenRating } from '@modules/evidence/severity'
+import { foundPlaceOf, placeOfRepair } from '@modules/assets/places'
 import type { MapPin } from '@modules/map/types'
 import { useDerived } from '@modules/workspace/useRecords'
 import { assetLabel, assetRefOf } from '@pli/domain/assets/assetRef'
 import { ASSET_TYPES } from '@pli/domain/assets/records'
+import { conditionOf } from '@pli/domain/inspections/condition'
 import type { Point } from '@pli/domain/location/geo'
 import { useCallback } from 'react'
 
@@ -15,12 +15,15 @@ export type Destination = MapPin & { title: string }
 function readDestination(records: LiveRecords, target: Target, from: Point | null): Destination | undefined {
   const { assetId = '', repairId = '' } = target
   const assetType = ASSET_TYPES.find(type => type === target.assetType)
-  const asset = (assetType && assetRefOf(records, assetType, assetId)) ?? records.get('repairs', repairId)
-  const place = asset && placeOfRepair(records, asset, from)
+  const repair = records.get('repairs', repairId)
+  const asset = (assetType && assetRefOf(records, assetType, assetId)) ?? repair
+  const found = repair && foundPlaceOf(repair)
+  const place = found ?? (asset && placeOfRepair(records, asset, from))
   if (!asset || !place) return undefined
 
   const label = assetLabel(asset)
-  const within = { line: from ? 'nearest pole' : 'first pole', pole: asset.lineName, substation: null }[asset.assetType]
+  const onLine = found ? 'where it was found' : from ? 'nearest pole' : 'first pole'
+  const within = { line: onLine, pole: asset.lineName, substation: null }[asset.assetType]
 
   return {
     id: asset.assetId,
@@ -28,7 +31,7 @@ function readDestination(records: LiveRecords, target: Target, from: Point | nul
     label,
     lat: place.lat,
     lon: place.lon,
-    rating: worstOpenRating(records, asset.assetId),
+    rating: conditionOf(records, asset.assetId),
     title: within ? `${label} · ${within}` : label
   }
 }

@@ -11,6 +11,7 @@ import { useAction } from '@hooks/useAction'
 import { useNow } from '@hooks/useNow'
 import { PhotoStrip } from '@modules/attachments/photos/PhotoStrip'
 import { AssetLink, RepairLink } from '@modules/evidence/EvidenceLinks'
+import { useResolution } from '@modules/evidence/ResolvedHazards'
 import { SeverityTag } from '@modules/evidence/SeverityTag'
 import { RefusalNotice } from '@modules/workspace/RefusalNotice'
 import { SyncBanner } from '@modules/workspace/SyncBanner'
@@ -33,6 +34,7 @@ export function HazardDetail({ id }: HazardDetailProps) {
   const hazard = useRecord('hazards', id)
   const reporter = useRecord('members', hazard?.createdBy)
   const others = useRecordsWhere('hazards', 'bulkGroupId', hazard?.bulkGroupId).filter(other => other.id !== id)
+  const resolution = useResolution(hazard)
   const resolve = useAction(async () => {
     const question = { confirmLabel: 'Resolve', message: 'This cannot be undone.', title: 'Is this hazard gone?' }
     if (await askToConfirm(question)) await issue('resolveHazard', { hazardId: id })
@@ -68,7 +70,7 @@ export function HazardDetail({ id }: HazardDetailProps) {
       <ListRow
         icon={isOpen ? 'warning' : 'checkCircle'}
         subtitle={isOpen && needsRepair(severity) ? 'Resolved when its repair is verified' : undefined}
-        title={STATUSES[status]}
+        title={isOpen ? STATUSES.open : resolution}
       />
       <RepairLink sourceId={id} />
       <AssetLink asset={hazard} />

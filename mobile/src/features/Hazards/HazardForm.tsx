@@ -5,7 +5,8 @@ import { Notice } from '@components/Notice'
 import { showToast } from '@components/Overlays/overlays'
 import { Screen } from '@components/Screen'
 import { Section } from '@components/Section'
-import { useAction } from '@hooks/useAction'
+import { DeletedNotice } from '@modules/assets/DeletedNotice'
+import { useActionAfterPhotos } from '@modules/attachments/capture/useActionAfterPhotos'
 import { isCompleteHazard, type HazardContent } from '@modules/evidence/drafts'
 import { HazardFields } from '@modules/evidence/HazardFields'
 import { useEvidenceDraft } from '@modules/evidence/useEvidenceDraft'
@@ -27,7 +28,7 @@ export function HazardForm({ assets, draftKey }: HazardFormProps) {
   const isBulk = assets.length > 1
   const repairs = formatCount(assets.length, 'repair')
 
-  const save = useAction(async () => {
+  const save = useActionAfterPhotos(async () => {
     const isComplete = !!stored && isCompleteHazard(stored)
     setShowsErrors(!isComplete)
     if (!isComplete) return
@@ -38,11 +39,16 @@ export function HazardForm({ assets, draftKey }: HazardFormProps) {
     await draft.finish()
     goBack()
   })
-  const discard = useAction(async () => (await draft.discard()) && goBack())
+  const discard = useActionAfterPhotos(async () => (await draft.discard()) && goBack())
 
   return (
     <Screen
-      banner={!!draft.storageError && <Notice icon="alert" kind="danger" message={draft.storageError} />}
+      banner={
+        <>
+          <DeletedNotice assets={assets} consequence="What you save is still kept." />
+          {!!draft.storageError && <Notice icon="alert" kind="danger" message={draft.storageError} />}
+        </>
+      }
       footer={
         <ButtonRow>
           {stored && (

@@ -15,7 +15,7 @@ function pinsOf(points: readonly ImportedPoint[], group: string): MapPin[] {
     label,
     lat,
     lon,
-    rating: 'ok'
+    rating: 'uninspected'
   }))
 }
 

@@ -1,30 +1,32 @@
 import { Tag } from '@components/Tag'
 import { colors } from '@constants/theme'
 import type { LiveRecords } from '@database/liveRecords'
-import { worstOpenRating } from '@modules/evidence/severity'
 import { SeverityTag } from '@modules/evidence/SeverityTag'
 import { useDelivery } from '@modules/workspace/useDelivery'
 import { useDerived } from '@modules/workspace/useRecords'
-import { worstOf, type Rating } from '@pli/domain/inspections/ratings'
+import { conditionOf, isSeverity, type Condition } from '@pli/domain/inspections/condition'
+import { worstOf } from '@pli/domain/inspections/ratings'
 import { useCallback } from 'react'
 
 type AssetStatusProps = { assetId: string; isLine?: boolean }
 
 /** A line answers for its poles too. */
-function worstOnLine(records: LiveRecords, lineId: string): Rating {
-  const work = [...records.where('hazards', 'lineId', lineId), ...records.where('repairs', 'lineId', lineId)]
+function worstOnLine(records: LiveRecords, lineId: string): Condition {
+  const kinds = ['hazards', 'inspections', 'repairs'] as const
+  const assetIds = new Set(kinds.flatMap(kind => records.where(kind, 'lineId', lineId).map(each => each.assetId)))
+  const severities = [...assetIds].map(assetId => conditionOf(records, assetId)).filter(isSeverity)
 
-  return worstOf([...new Set(work.map(each => each.assetId))].map(assetId => worstOpenRating(records, assetId)))
+  return severities.length > 0 ? worstOf(severities) : conditionOf(records, lineId)
 }
 
-/** What a row must not hide: a refused change, or else the worst open work. */
+/** What a row must not hide: a refused change, or else its trouble. */
 export function AssetStatus({ assetId, isLine = false }: AssetStatusProps) {
   const { state } = useDelivery(assetId)
   const rating = useDerived(
-    useCallback((records: LiveRecords) => (isLine ? worstOnLine : worstOpenRating)(records, assetId), [assetId, isLine])
+    useCallback((records: LiveRecords) => (isLine ? worstOnLine : conditionOf)(records, assetId), [assetId, isLine])
   )
   if (state === 'refused')
     return <Tag fill={colors.dangerFill} icon="warning" label="Refused" text={colors.dangerText} />
 
-  return rating === 'ok' ? null : <SeverityTag rating={rating} />
+  return isSeverity(rating) ? <SeverityTag rating={rating} /> : null
 }

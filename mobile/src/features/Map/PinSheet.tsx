@@ -9,13 +9,13 @@ import { Distance } from '@modules/location/Distance'
 import type { MapPin } from '@modules/map/types'
 import { useRecord, useRecordsWhere } from '@modules/workspace/useRecords'
 import { useCan } from '@modules/workspace/useWorkspace'
-import { assetLabel } from '@pli/domain/assets/assetRef'
 import { formatDay } from '@utils/formatTime'
 import { router } from 'expo-router'
+import type { ReactNode } from 'react'
 
-type PinSheetProps = { onClose: () => void; pin: MapPin }
+type PinSheetProps = { children: ReactNode; onClose: () => void; pin: MapPin }
 
-export function PinSheet({ onClose, pin }: PinSheetProps) {
+export function PinSheet({ children, onClose, pin }: PinSheetProps) {
   const { id, isSubstation, label = '', rating } = pin
   const type = isSubstation ? 'substation' : 'pole'
   const now = useNow()
@@ -25,8 +25,7 @@ export function PinSheet({ onClose, pin }: PinSheetProps) {
 
   return (
     <Panel
-      // Nobody has called it OK until it is inspected.
-      accessory={(rating !== 'ok' || inspectedAt > 0) && <SeverityTag rating={rating} />}
+      accessory={rating !== 'uninspected' && <SeverityTag rating={rating} />}
       footer={
         <ButtonRow>
           {canInspect ? (
@@ -50,9 +49,10 @@ export function PinSheet({ onClose, pin }: PinSheetProps) {
           <Distance color="muted" prefix=" · " to={pin} variant="caption" />
         </>
       }
-      title={assetLabel({ assetName: label, assetType: type })}
+      title={label}
     >
       <OpenWorkRows assetId={id} />
+      {children}
     </Panel>
   )
 }

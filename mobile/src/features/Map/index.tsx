@@ -1,3 +1,4 @@
+import { Button } from '@components/Button'
 import { Tile } from '@components/Tile'
 import { sizes, space } from '@constants/theme'
 import { useSystemBack } from '@hooks/useSystemBack'
@@ -14,10 +15,16 @@ import { useMemo, useRef, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { AlsoHere } from './AlsoHere'
 import { EmptyMap } from './EmptyMap'
+import { Legend } from './Legend'
+import { LineSheet } from './LineSheet'
 import { LocateTile } from './LocateTile'
 import { PinSheet } from './PinSheet'
 import { useNetwork } from './useNetwork'
+
+/** In place of a pin's or a line's id, since the legend takes their sheet's room. */
+const LEGEND = 'legend'
 
 type MapScreenProps = {
   /** Floats at the top left. */
@@ -29,18 +36,22 @@ export function MapScreen({ chip }: MapScreenProps) {
   const insets = useSafeAreaInsets()
   const hasBanner = useSyncSummary().isNotable
   const isFocused = useIsFocused()
-  const { paths, pins } = useNetwork()
+  const { markedLines, paths, pins } = useNetwork()
   const isLoaded = useIsLoaded('poles')
   const position = usePosition()
   const trail = useTrail()
   const [selectedId, setSelectedId] = useState<string | null>(null)
   const selected = useMemo(() => (selectedId ? pins.find(pin => pin.id === selectedId) : undefined), [pins, selectedId])
-  useSystemBack(!!selected, () => setSelectedId(null))
+  const selectedLine = markedLines.find(line => line.id === (selected?.lineId ?? selectedId))
+  const close = () => setSelectedId(null)
+  useSystemBack(!!selected || !!selectedLine || selectedId === LEGEND, close)
 
   function select(id: string): void {
     setSelectedId(id)
     map.current?.reveal(pins.find(pin => pin.id === id)!)
   }
+
+  const alsoHere = selected && <AlsoHere onSelect={select} pin={selected} pins={pins} />
 
   return (
     <View role="main" style={styles.screen}>
@@ -60,7 +71,9 @@ export function MapScreen({ chip }: MapScreenProps) {
         fitKey={isLoaded && pins.length > 0}
         insets={hasBanner ? { ...insets, top: 0 } : insets}
         label="Map of poles and substations"
-        onPick={() => setSelectedId(null)}
+        markedLines={markedLines}
+        onLinePress={setSelectedId}
+        onPick={close}
         onPinPress={select}
         paths={paths}
         pins={pins}
@@ -70,9 +83,29 @@ export function MapScreen({ chip }: MapScreenProps) {
         trail={trail}
       >
         <View style={styles.chip}>{chip}</View>
-        {pins.length === 0 && <EmptyMap isLoading={!isLoaded} />}
+        {pins.length === 0 ? (
+          <EmptyMap isLoading={!isLoaded} />
+        ) : (
+          <Button
+            icon="info"
+            label="Legend"
+            onPress={() => setSelectedId(LEGEND)}
+            style={styles.legend}
+            variant="secondary"
+          />
+        )}
       </MapCanvas>
-      {selected && <PinSheet onClose={() => setSelectedId(null)} pin={selected} />}
+      {selected && !selected.lineId && (
+        <PinSheet onClose={close} pin={selected}>
+          {alsoHere}
+        </PinSheet>
+      )}
+      {selectedLine && (
+        <LineSheet line={selectedLine} onClose={close}>
+          {alsoHere}
+        </LineSheet>
+      )}
+      {selectedId === LEGEND && <Legend onClose={close} />}
     </View>
   )
 }
@@ -86,5 +119,6 @@ const styles = StyleSheet.create({
     right: sizes.target + space.xl,
     top: space.md
   },
+  legend: { bottom: space.xl, left: space.md, position: 'absolute' },
   screen: { flex: 1 }
 })

@@ -7,7 +7,7 @@ import { showToast } from '@components/Overlays/overlays'
 import { Screen } from '@components/Screen'
 import { Text } from '@components/Text'
 import { TextField } from '@components/TextField'
-import { useAction } from '@hooks/useAction'
+import { useActionAfterPhotos } from '@modules/attachments/capture/useActionAfterPhotos'
 import { PhotoField } from '@modules/attachments/capture/PhotoField'
 import { PhotoProblem } from '@modules/attachments/capture/PhotoProblem'
 import { usePhotoCapture } from '@modules/attachments/capture/usePhotoCapture'
@@ -48,7 +48,7 @@ function FinishForm({ repair }: FinishFormProps) {
     slot: `done:${repair.id}`
   })
 
-  const save = useAction(
+  const save = useActionAfterPhotos(
     async () => {
       setIsChecked(!isReady)
       if (!isReady) return

@@ -2,6 +2,7 @@ import type { LiveRecords } from '@database/liveRecords'
 import { polesOfLine } from '@pli/domain/assets/poleRules'
 import type { AssetRef, AssetType, Pole, Substation } from '@pli/domain/assets/records'
 import { nearestOf, type Point } from '@pli/domain/location/geo'
+import type { Repair } from '@pli/domain/repairs/records'
 import { isLive } from '@pli/domain/sync/fields'
 import type { Records } from '@pli/domain/sync/records'
 
@@ -15,11 +16,22 @@ function placeOfAsset(records: Records, assetType: AssetType, assetId: string, f
     : polesOfLine(records, assetId)[0]
 }
 
+type Work = AssetRef & Partial<Pick<Repair, 'foundLat' | 'foundLon'>>
+
+/** Where on a whole line a repair was found, if the inspector had a position and stood by the line. */
+export function foundPlaceOf({ foundLat: lat = null, foundLon: lon = null }: Work): Point | undefined {
+  return lat === null || lon === null ? undefined : { lat, lon }
+}
+
 /** Where a repair, hazard or inspection is. The position that it keeps serves when its asset is gone. */
-export function placeOfRepair(records: Records, work: AssetRef, from?: Point | null): Point | undefined {
+export function placeOfRepair(records: Records, work: Work, from?: Point | null): Point | undefined {
   const { assetId, assetLat: lat, assetLon: lon, assetType } = work
 
-  return placeOfAsset(records, assetType, assetId, from) ?? (lat === null || lon === null ? undefined : { lat, lon })
+  return (
+    foundPlaceOf(work) ??
+    placeOfAsset(records, assetType, assetId, from) ??
+    (lat === null || lon === null ? undefined : { lat, lon })
+  )
 }
 
 /** The ids of the lines that an asset's work is listed under. A substation has those that end there. */

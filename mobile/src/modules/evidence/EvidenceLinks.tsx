@@ -4,6 +4,7 @@ import { assetLabel } from '@pli/domain/assets/assetRef'
 import type { AssetRef } from '@pli/domain/assets/records'
 import { repairIdOf } from '@pli/domain/ids'
 import { STATUS_LABELS } from '@pli/domain/repairs/records'
+import { isWithdrawn } from '@pli/domain/repairs/status'
 import { isLive } from '@pli/domain/sync/fields'
 import { router } from 'expo-router'
 
@@ -38,7 +39,7 @@ export function RepairLink({ sourceId }: RepairLinkProps) {
       icon="wrench"
       onPress={() => router.push(`/repair/${repair.id}`)}
       title="Repair"
-      value={STATUS_LABELS[repair.status]}
+      value={isWithdrawn(repair) ? 'Withdrawn' : STATUS_LABELS[repair.status]}
     />
   )
 }

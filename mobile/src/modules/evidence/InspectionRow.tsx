@@ -5,11 +5,12 @@ import type { Inspection } from '@pli/domain/inspections/records'
 import { formatMoment } from '@utils/formatTime'
 import { router } from 'expo-router'
 
-import { SeverityTag } from './SeverityTag'
+import { InspectionTag } from './InspectionTag'
 
 type InspectionRowProps = { inspection: Inspection; title: string }
 
-export function InspectionRow({ inspection: { completedAt, id, inspectorId, lat, worst }, title }: InspectionRowProps) {
+export function InspectionRow({ inspection, title }: InspectionRowProps) {
+  const { completedAt, id, inspectorId, lat } = inspection
   const when = formatMoment(completedAt, useNow())
   const who = useRecord('members', inspectorId)?.name
 
@@ -18,7 +19,7 @@ export function InspectionRow({ inspection: { completedAt, id, inspectorId, lat,
       onPress={() => router.push(`/inspection/${id}`)}
       subtitle={[when, who, lat === null && 'no position'].filter(Boolean).join(' · ')}
       title={title}
-      trailing={<SeverityTag rating={worst} />}
+      trailing={<InspectionTag inspection={inspection} />}
     />
   )
 }

@@ -2,17 +2,17 @@ import { ListRow } from '@components/ListRow'
 import type { LiveRecords } from '@database/liveRecords'
 import { useDerived, useIsLoaded } from '@modules/workspace/useRecords'
 import { ITEM_LABELS } from '@pli/domain/inspections/checklists'
+import { openWorkAt } from '@pli/domain/inspections/condition'
 import { needsRepair, RATINGS } from '@pli/domain/inspections/ratings'
 import { STATUS_LABELS } from '@pli/domain/repairs/records'
 import { router } from 'expo-router'
 import { useCallback } from 'react'
 
-import { openWorkAt } from './severity'
 import { SeverityTag } from './SeverityTag'
 
 type OpenWorkRowsProps = { assetId: string; hasTags?: boolean }
 
-/** An asset's unverified repairs, worst first, then its minor hazards. A worse hazard is listed as its repair. */
+/** An asset's unclosed repairs, worst first, then its minor hazards. A worse hazard is listed as its repair. */
 export function OpenWorkRows({ assetId, hasTags = false }: OpenWorkRowsProps) {
   const isLoaded = useIsLoaded('hazards')
   const { hazards, repairs } = useDerived(

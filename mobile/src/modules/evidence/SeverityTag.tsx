@@ -1,15 +1,20 @@
 import { Tag } from '@components/Tag'
 import type { IconName } from '@constants/icons'
 import { ratingColors } from '@constants/theme'
-import { RATING_LABELS, type Rating } from '@pli/domain/inspections/ratings'
+import { CONDITION_LABELS, type Condition } from '@pli/domain/inspections/condition'
 
-const SHAPES: Record<Rating, IconName> = { critical: 'alert', major: 'warning', minor: 'minus', ok: 'check' }
+const SHAPES: Partial<Record<Condition, IconName>> = {
+  critical: 'alert',
+  major: 'warning',
+  minor: 'minus',
+  ok: 'check'
+}
 
-type SeverityTagProps = { rating: Rating }
+type SeverityTagProps = { rating: Condition }
 
 /** A word and a shape as well as a colour. */
 export function SeverityTag({ rating }: SeverityTagProps) {
   const { fill, text } = ratingColors[rating]
 
-  return <Tag fill={fill} icon={SHAPES[rating]} label={RATING_LABELS[rating]} text={text} />
+  return <Tag fill={fill} icon={SHAPES[rating]} label={CONDITION_LABELS[rating]} text={text} />
 }

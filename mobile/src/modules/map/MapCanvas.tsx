@@ -1,7 +1,7 @@
 import { Text } from '@components/Text'
 import { Tile } from '@components/Tile'
 import { space } from '@constants/theme'
-import { SEVERITIES } from '@pli/domain/inspections/ratings'
+import { CONDITION_LABELS, CONDITIONS, type Condition } from '@pli/domain/inspections/condition'
 import type { Point } from '@pli/domain/location/geo'
 import { formatCount } from '@utils/formatCount'
 import { useImperativeHandle, useMemo, useState, type ReactNode, type Ref } from 'react'
@@ -9,12 +9,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { MAP_COLORS } from './mapColors'
 import { Surface } from './Surface'
-import type { MapContent, MapHandle, MapPin, Size } from './types'
+import type { MapContent, MapHandle, MapPin, MarkedLine, Size } from './types'
 import { useBaseTiles } from './useBaseTiles'
 import { useCamera } from './useCamera'
 import { useDrawings } from './useDrawings'
 import { usePinsToDraw } from './usePinsToDraw'
-import { MAX_ZOOM, MIN_ZOOM, pinUnderFinger } from './viewport'
+import { lineUnderFinger, MAX_ZOOM, MIN_ZOOM, pinUnderFinger } from './viewport'
 
 const NONE: readonly never[] = []
 
@@ -32,6 +32,7 @@ type MapCanvasProps = MapContent & {
   /** Keeps the buttons and the children clear of the system's bars on a full-bleed map. */
   insets?: { left: number; right: number; top: number }
   label: string
+  onLinePress?: (id: string) => void
   /** A tap that hits no pin, or any tap if pins cannot be pressed. */
   onPick?: (point: Point) => void
   onPinPress?: (id: string) => void
@@ -39,34 +40,50 @@ type MapCanvasProps = MapContent & {
 }
 
 /** What a screen reader says in place of the picture. */
-function describePins(inView: readonly MapPin[]): string {
-  if (inView.length === 0) return 'No pins in view.'
+function describeMap(inView: readonly MapPin[], markedLines: readonly MarkedLine[]): string {
+  const countByRating = (items: readonly { rating: Condition }[]) =>
+    [...CONDITIONS]
+      .reverse()
+      .map(rating => ({ count: items.filter(item => item.rating === rating).length, rating }))
+      .filter(({ count }) => count > 0)
+      .map(({ count, rating }) => `${count} ${rating === 'ok' ? 'OK' : CONDITION_LABELS[rating].toLowerCase()}`)
+      .join(', ')
+  const pins =
+    inView.length > 0 ? `${formatCount(inView.length, 'pin')} in view: ${countByRating(inView)}.` : 'No pins in view.'
 
-  const trouble = [...SEVERITIES].reverse().flatMap(severity => {
-    const count = inView.filter(pin => pin.rating === severity).length
-
-    return count > 0 ? [`${count} ${severity}`] : []
-  })
-
-  return `${formatCount(inView.length, 'pin')} in view: ${trouble.join(', ') || 'all OK'}.`
+  return markedLines.length > 0 ? `${pins} Whole lines: ${countByRating(markedLines)}.` : pins
 }
 
 /** The one map of the app. It works with no connection, and without gestures. */
 export function MapCanvas(props: MapCanvasProps) {
-  const { children, controls, height, insets, label, onPick, onPinPress, pins = NONE, ref } = props
+  const {
+    children,
+    controls,
+    height,
+    insets,
+    label,
+    markedLines = NONE,
+    onLinePress,
+    onPick,
+    onPinPress,
+    pins = NONE,
+    ref
+  } = props
   const windowSize = useWindowDimensions()
   const [measured, setMeasured] = useState<Size>()
   const size = measured ?? windowSize
   const { centreOn, frame, reveal, setViewpoint, target, viewpoint, zoomBy } = useCamera(props, size)
   const toDraw = usePinsToDraw(pins, viewpoint, size)
   const drawings = useDrawings(props, toDraw)
-  const summary = useMemo(() => describePins(toDraw.inView), [toDraw.inView])
+  const summary = useMemo(() => describeMap(toDraw.inView, markedLines), [markedLines, toDraw.inView])
   const tiles = useBaseTiles()
   useImperativeHandle(ref, () => ({ centreOn, frame, reveal }))
 
   function press(point: Point): void {
     const pin = onPinPress && pinUnderFinger(pins, point, viewpoint.zoom)
+    const line = onLinePress && !pin && lineUnderFinger(markedLines, point, viewpoint.zoom)
     if (pin) onPinPress(pin.id)
+    else if (line) onLinePress(line.id)
     else onPick?.(point)
   }
 

@@ -1,9 +1,9 @@
 import { toLonLat } from '@pli/domain/api/roads'
-import { RATING_LABELS, RATINGS } from '@pli/domain/inspections/ratings'
+import { CONDITION_LABELS, CONDITIONS, isSeverity } from '@pli/domain/inspections/condition'
 import type { Point } from '@pli/domain/location/geo'
 import type { Feature, FeatureCollection, GeoJsonProperties } from 'geojson'
 
-import type { MapPath, MapPin } from './types'
+import type { MapPath, MapPin, MarkedLine } from './types'
 
 export type NumberedPath = { id: string; points: MapPath }
 
@@ -38,6 +38,12 @@ export function pathData(paths: readonly NumberedPath[]): FeatureCollection {
   return collectionOf(paths.flatMap(({ id, points }) => lineFeatures(points, { id })))
 }
 
+export function markedLineData(lines: readonly MarkedLine[]): FeatureCollection {
+  const worstLast = [...lines].sort((a, b) => CONDITIONS.indexOf(a.rating) - CONDITIONS.indexOf(b.rating))
+
+  return collectionOf(worstLast.flatMap(({ id, points, rating }) => lineFeatures(points, { id, rating })))
+}
+
 function pinFeature(pin: MapPin): Feature {
   return pointFeature(pin, { id: pin.id, kind: pin.isSubstation ? 'substation' : 'pole', rating: pin.rating })
 }
@@ -46,16 +52,16 @@ function pinFeature(pin: MapPin): Feature {
 export function pinData(pins: readonly MapPin[]): FeatureCollection {
   const byKind = [...pins.filter(pin => !pin.isSubstation), ...pins.filter(pin => pin.isSubstation)]
 
-  return collectionOf(RATINGS.flatMap(rating => byKind.filter(pin => pin.rating === rating).map(pinFeature)))
+  return collectionOf(CONDITIONS.flatMap(rating => byKind.filter(pin => pin.rating === rating).map(pinFeature)))
 }
 
 /** The worst come first, so that they keep their label where there is no room for all. */
 export function labelData(pins: readonly MapPin[]): FeatureCollection {
-  const worstFirst = [...pins].sort((a, b) => RATINGS.indexOf(b.rating) - RATINGS.indexOf(a.rating))
+  const worstFirst = [...pins].sort((a, b) => CONDITIONS.indexOf(b.rating) - CONDITIONS.indexOf(a.rating))
 
   return collectionOf(
     worstFirst.map(pin =>
-      pointFeature(pin, { text: pin.rating === 'ok' ? pin.label : `${pin.label}\n${RATING_LABELS[pin.rating]}` })
+      pointFeature(pin, { text: isSeverity(pin.rating) ? `${pin.label}\n${CONDITION_LABELS[pin.rating]}` : pin.label })
     )
   )
 }

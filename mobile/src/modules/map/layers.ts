@@ -14,6 +14,21 @@ import { MAX_ZOOM } from './viewport'
 const { accent, accentBright: trail, ink, white: ring } = colors
 const ROUND = { 'line-cap': 'round', 'line-join': 'round' } as const
 const RATING: Expression = ['get', 'rating']
+const RATING_COLOR: Expression = [
+  'match',
+  RATING,
+  'critical',
+  ratingColors.critical.pin,
+  'major',
+  ratingColors.major.pin,
+  'minor',
+  ratingColors.minor.pin,
+  'ok',
+  ratingColors.ok.pin,
+  'closed',
+  ratingColors.closed.pin,
+  ratingColors.uninspected.pin
+]
 const IS_SUBSTATION: Expression = ['==', ['get', 'kind'], 'substation']
 
 function circle(source: string, id: string, paint: CircleLayerSpecification['paint']): CircleLayerSpecification {
@@ -28,7 +43,7 @@ function except(ids: string[]): Expression {
   return ids.length > 0 ? ['match', ['get', 'id'], ids, false, true] : ['has', 'id']
 }
 
-/** Worse is larger. Healthy poles shrink the most from afar, so that trouble stands out along a line. */
+/** Worse is larger. Poles with no trouble shrink the most from afar, so that trouble stands out along a line. */
 function pinRadius(extra: number): Expression {
   const sized = (ok: number, minor: number, major: number, critical: number): Expression => [
     '+',
@@ -60,17 +75,7 @@ export function pinLayers(source: string, hiddenIds: string[] = []): LayerSpecif
   return [
     {
       ...circle(source, source, {
-        'circle-color': [
-          'match',
-          RATING,
-          'critical',
-          ratingColors.critical.pin,
-          'major',
-          ratingColors.major.pin,
-          'minor',
-          ratingColors.minor.pin,
-          ratingColors.ok.pin
-        ],
+        'circle-color': RATING_COLOR,
         'circle-radius': pinRadius(0),
         'circle-stroke-color': ['case', IS_SUBSTATION, ink, ring],
         'circle-stroke-width': ['interpolate', ['linear'], ['zoom'], 6, rim(0, 1.5), 10, rim(0.5, 3), 13, rim(2, 4)]
@@ -84,6 +89,14 @@ export function pathLayers(source: string, hiddenIds: string[] = []): LayerSpeci
   const width: Expression = ['interpolate', ['linear'], ['zoom'], 6, 1, 13, 2.5]
 
   return [{ ...line(source, source, { 'line-color': ink, 'line-width': width }), filter: except(hiddenIds) }]
+}
+
+/** A band under the line's path, wider when it is worse. */
+export function markedLineLayers(source: string): LayerSpecification[] {
+  const sized = (least: number): Expression => ['*', least, ['match', RATING, 'critical', 1.6, 'major', 1.3, 1]]
+  const width: Expression = ['interpolate', ['linear'], ['zoom'], 6, sized(3), 13, sized(7)]
+
+  return [line(source, source, { 'line-color': RATING_COLOR, 'line-width': width })]
 }
 
 export function selectionLayers(source: string): LayerSpecification[] {

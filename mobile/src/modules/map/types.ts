@@ -1,16 +1,29 @@
 import type { CircleLayerSpecification, LayerSpecification } from '@maplibre/maplibre-react-native'
 import type { TileSet } from '@pli/domain/api/roads'
-import type { Rating } from '@pli/domain/inspections/ratings'
+import type { Condition } from '@pli/domain/inspections/condition'
+import type { Severity } from '@pli/domain/inspections/ratings'
 import type { Fix, Point } from '@pli/domain/location/geo'
 import type { FeatureCollection } from 'geojson'
 
-export type MapPin = Point & { id: string; isSubstation?: boolean; label?: string; rating: Rating }
+export type MapPin = Point & {
+  id: string
+  isSubstation?: boolean
+  /** In full, as in "Pole 26": a bare number beside "Critical" reads as a count. */
+  label?: string
+  /** Of a pin that marks work on a whole line, not an asset. */
+  lineId?: string
+  rating: Condition
+}
 export type MapPath = readonly Point[]
+
+/** A line that has trouble of its own, as a whole. */
+export type MarkedLine = { id: string; points: MapPath; rating: Severity }
 
 /** `direct` holds the straight stretches, which are drawn dashed. */
 export type MapRoute = { direct: readonly MapPath[]; road: MapPath }
 
 export type MapContent = {
+  markedLines?: readonly MarkedLine[]
   paths?: readonly MapPath[]
   picked?: Point | null
   pins?: readonly MapPin[]

@@ -2,10 +2,20 @@ import type { Point } from '@pli/domain/location/geo'
 import type { FeatureCollection } from 'geojson'
 import { useMemo, useState } from 'react'
 
-import { collectionOf, labelData, lineFeatures, pathData, pinData, pointFeature, type NumberedPath } from './features'
+import {
+  collectionOf,
+  labelData,
+  lineFeatures,
+  markedLineData,
+  pathData,
+  pinData,
+  pointFeature,
+  type NumberedPath
+} from './features'
 import {
   accuracyLayers,
   labelLayers,
+  markedLineLayers,
   pathLayers,
   pickedLayers,
   pinLayers,
@@ -87,8 +97,8 @@ function routeData({ direct, road }: NonNullable<MapContent['route']>) {
 }
 
 /** Turns the content into sources and layers, and keeps each one's identity for as long as its input does. */
-export function useDrawings(content: MapContent, { healthy, labelled, marked }: PinsToDraw): Drawing[] {
-  const { paths = NONE, picked, pins = NONE, position, route, selectedId, trail } = content
+export function useDrawings(content: MapContent, { labelled, marked, plain }: PinsToDraw): Drawing[] {
+  const { markedLines, paths = NONE, picked, pins = NONE, position, route, selectedId, trail } = content
   const [patchPaths] = useState(() => createPatcher(isSamePath, MAX_CHANGED_PATHS))
   const patchedPaths = useMemo(
     () => patchPaths(paths.map((points, index) => ({ id: String(index), points }))),
@@ -98,10 +108,11 @@ export function useDrawings(content: MapContent, { healthy, labelled, marked }: 
 
   return [
     useDrawing('accuracy', position, accuracyData, accuracyLayers),
+    useDrawing('marked-lines', markedLines, markedLineData, markedLineLayers),
     ...usePatchedDrawings('paths', patchedPaths, pathData, pathLayers),
     useDrawing('trail', trail, trailData, trailLayers),
     useDrawing('route', route, routeData, routeLayers),
-    ...usePinDrawings('poles', healthy),
+    ...usePinDrawings('poles', plain),
     ...usePinDrawings('pins', marked),
     useDrawing('selection', selected, selectionData, selectionLayers),
     useDrawing('labels', labelled, labelData, labelLayers),

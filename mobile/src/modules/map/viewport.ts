@@ -1,7 +1,8 @@
+import { isSeverity } from '@pli/domain/inspections/condition'
 import { RATINGS } from '@pli/domain/inspections/ratings'
 import type { Point } from '@pli/domain/location/geo'
 
-import type { MapPin, Size, Viewpoint } from './types'
+import type { MapPin, MarkedLine, Size, Viewpoint } from './types'
 
 // Web Mercator, as MapLibre uses it. Doing this here keeps framing and taps the same on both renderers.
 
@@ -88,12 +89,31 @@ export function pinUnderFinger(pins: readonly MapPin[], touch: Point, zoom: numb
   function pixelsAway({ isSubstation, lat, lon, rating }: MapPin): number {
     const pixels = Math.hypot(degreesEast(touch.lon, lon) / 360, toY(lat) - toY(touch.lat)) * pixelsAround(zoom)
 
-    return pixels - (RATINGS.indexOf(rating) + (isSubstation ? 1 : 0)) * PULL_PER_RANK
+    return pixels - ((isSeverity(rating) ? RATINGS.indexOf(rating) : 0) + (isSubstation ? 1 : 0)) * PULL_PER_RANK
   }
   const covered = pointsInView(pins, { centre: touch, zoom }, { height: 2 * REACH, width: 2 * REACH })
   const distances = covered.map(pixelsAway)
 
   return covered[distances.indexOf(distances.reduce((least, each) => Math.min(least, each), Infinity))]
+}
+
+/** The first of the lines whose path a finger covers. */
+export function lineUnderFinger(lines: readonly MarkedLine[], touch: Point, zoom: number): MarkedLine | undefined {
+  const pixels = pixelsAround(zoom)
+  const onScreen = ({ lat, lon }: Point) => ({
+    x: (degreesEast(touch.lon, lon) / 360) * pixels,
+    y: (toY(lat) - toY(touch.lat)) * pixels
+  })
+
+  function isCovered(from: Point, to: Point): boolean {
+    const [start, end] = [onScreen(from), onScreen(to)]
+    const [dx, dy] = [end.x - start.x, end.y - start.y]
+    const along = Math.max(0, Math.min(1, -(start.x * dx + start.y * dy) / (dx * dx + dy * dy || 1)))
+
+    return Math.hypot(start.x + along * dx, start.y + along * dy) <= REACH
+  }
+
+  return lines.find(({ points }) => points.some((point, index) => index > 0 && isCovered(points[index - 1]!, point)))
 }
 
 /** How many pixels a distance spans at zoom 0. */

@@ -4,6 +4,7 @@ import { Section } from '@components/Section'
 import { Unavailable } from '@components/Unavailable'
 import { useNow } from '@hooks/useNow'
 import { AssetLink } from '@modules/evidence/EvidenceLinks'
+import { InspectionTag } from '@modules/evidence/InspectionTag'
 import { SeverityTag } from '@modules/evidence/SeverityTag'
 import { distanceUnit } from '@modules/location/distanceUnit'
 import { formatCoordinates } from '@modules/location/formatCoordinates'
@@ -61,7 +62,7 @@ export function InspectionDetail({ id }: InspectionDetailProps) {
 
   return (
     <Screen
-      actions={<SeverityTag rating={inspection.worst} />}
+      actions={<InspectionTag inspection={inspection} />}
       banner={<SyncBanner />}
       subtitle={assetLabel(inspection)}
       title="Inspection"

@@ -7,7 +7,8 @@ import { showToast } from '@components/Overlays/overlays'
 import { Screen } from '@components/Screen'
 import { Text } from '@components/Text'
 import { Tile } from '@components/Tile'
-import { useAction } from '@hooks/useAction'
+import { DeletedNotice } from '@modules/assets/DeletedNotice'
+import { useActionAfterPhotos } from '@modules/attachments/capture/useActionAfterPhotos'
 import { inspectionDraftKey, type FindingEntry, type InspectionContent } from '@modules/evidence/drafts'
 import { useEvidenceDraft } from '@modules/evidence/useEvidenceDraft'
 import { PositionPrompt } from '@modules/location/PositionPrompt'
@@ -52,7 +53,7 @@ export function Checklist({ asset }: ChecklistProps) {
       findings: { ...current.findings, ...Object.fromEntries(unratedItems(current).map(item => [item, HEALTHY])) }
     }))
 
-  const save = useAction(async (onward: Pole | undefined) => {
+  const save = useActionAfterPhotos(async (onward: Pole | undefined) => {
     setShowsErrors(!!gap)
     if (!stored || gap) return
     showToast(await saveInspection(workspace, stored))
@@ -60,7 +61,7 @@ export function Checklist({ asset }: ChecklistProps) {
     if (onward) router.replace(`/inspect/pole/${onward.id}`)
     else goBack('/inspect')
   })
-  const discard = useAction(async () => (await draft.discard()) && goBack('/inspect'))
+  const discard = useActionAfterPhotos(async () => (await draft.discard()) && goBack('/inspect'))
 
   const footer = (
     <>
@@ -70,7 +71,7 @@ export function Checklist({ asset }: ChecklistProps) {
         </Text>
       )}
       <ButtonRow>
-        {/* It stays in place when spent, so that a gloved double tap lands on nothing. */}
+        {/* It stays in place when spent, so that Save does not move under the thumb. */}
         <Button
           isDisabled={unratedItems(content).length === 0}
           label="Rest are OK"
@@ -91,7 +92,12 @@ export function Checklist({ asset }: ChecklistProps) {
   return (
     <Screen
       actions={<PositionStatus />}
-      banner={!!draft.storageError && <Notice icon="alert" kind="danger" message={draft.storageError} />}
+      banner={
+        <>
+          <DeletedNotice assets={[asset]} consequence="What you save is still kept." />
+          {!!draft.storageError && <Notice icon="alert" kind="danger" message={draft.storageError} />}
+        </>
+      }
       footer={footer}
       subtitle={(assetType === 'pole' && lineName) || KINDS[assetType]}
       title={assetLabel(asset)}

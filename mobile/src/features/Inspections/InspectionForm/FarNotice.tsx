@@ -1,8 +1,8 @@
 import { Button } from '@components/Button'
 import { Notice } from '@components/Notice'
 import type { LiveRecords } from '@database/liveRecords'
-import { useAction } from '@hooks/useAction'
 import { useNow } from '@hooks/useNow'
+import { useActionAfterPhotos } from '@modules/attachments/capture/useActionAfterPhotos'
 import { distanceUnit } from '@modules/location/distanceUnit'
 import { formatOffset } from '@modules/location/formatDistance'
 import { usePosition } from '@modules/location/usePosition'
@@ -12,11 +12,10 @@ import { assetLabel, assetRefOf } from '@pli/domain/assets/assetRef'
 import type { AssetRef } from '@pli/domain/assets/records'
 import { accuracyOf, ageOf, FRESH_MS } from '@pli/domain/location/fixes'
 import { distanceM, type Fix, type Point } from '@pli/domain/location/geo'
-import { router } from 'expo-router'
 import { useCallback } from 'react'
 
 import { nearestSites } from '../useCases/findAssets'
-import { moveDraft } from '../useCases/moveDraft'
+import { switchPole } from '../useCases/switchPole'
 
 /** Past where one stands back from a tower with binoculars, and short of a usual span. */
 const FAR_M = 100
@@ -34,10 +33,7 @@ function Far({ asset, fix, lastSavedId, place }: FarNoticeProps & { fix: Fix; pl
     [fix]
   )
   const nearest = useDerived(select)
-  const { run: switchTo } = useAction(async (other: AssetRef) => {
-    await moveDraft(workspace, asset, other)
-    router.replace(`/inspect/pole/${other.assetId}`)
-  })
+  const { run: switchTo } = useActionAfterPhotos((other: AssetRef) => switchPole(workspace, asset, other))
   const away = formatOffset(fix, place, distanceUnit())
   // Someone who has just saved the nearest pole is on their way from it, and has made no mistake.
   const isOffered = !!nearest && nearest.assetId !== asset.assetId && nearest.assetId !== lastSavedId

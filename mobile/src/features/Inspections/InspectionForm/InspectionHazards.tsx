@@ -3,8 +3,8 @@ import { ListRow } from '@components/ListRow'
 import { askToConfirm } from '@components/Overlays/overlays'
 import { Section } from '@components/Section'
 import { newId } from '@device/randomId'
-import { useAction } from '@hooks/useAction'
 import { freePhotos } from '@modules/attachments/capture/draftPhotos'
+import { useActionAfterPhotos } from '@modules/attachments/capture/useActionAfterPhotos'
 import type { InspectionContent } from '@modules/evidence/drafts'
 import { HazardFields } from '@modules/evidence/HazardFields'
 import { useWorkspace } from '@modules/workspace/useWorkspace'
@@ -21,7 +21,8 @@ type InspectionHazardsProps = {
 export function InspectionHazards({ hazards, onChange, showsErrors }: InspectionHazardsProps) {
   const workspace = useWorkspace()
   const isFull = hazards.length >= LIMITS.hazardsPerInspection
-  const { run: remove } = useAction(async ({ description, key, photos }: Hazards[number]) => {
+  const { run: remove } = useActionAfterPhotos(async (key: string) => {
+    const { description, photos } = hazards.find(each => each.key === key)!
     const hasContent = description !== '' || photos.length > 0
     if (
       hasContent &&
@@ -41,7 +42,7 @@ export function InspectionHazards({ hazards, onChange, showsErrors }: Inspection
             <Button
               accessibilityLabel={`Remove hazard ${index + 1}`}
               label="Remove"
-              onPress={() => remove(hazard)}
+              onPress={() => remove(hazard.key)}
               variant="quiet"
             />
           }

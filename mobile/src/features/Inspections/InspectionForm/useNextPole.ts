@@ -11,6 +11,8 @@ type Walk = { at: number; direction: Direction; poleId: string }
 type Direction = -1 | 1
 
 const WALK_KEY = 'inspection-walk'
+/** The pole at which the inspector last chose the other way, which need not have been saved. */
+const TURN_KEY = 'inspection-turn'
 
 /** A patrol carries over a night, but not into next week. */
 const WALK_LASTS = 20 * HOUR
@@ -39,7 +41,12 @@ export function useNextPole({ assetId, assetType, lineId }: AssetRef) {
   )
   const poles = useDerived(select)
   const [walk, setWalk] = useLocalValue<Walk | null>(WALK_KEY, null)
-  const [direction, setDirection] = useState(() => directionAt(poles, assetId, walk, Date.now()))
+  const [turn, setTurn] = useLocalValue<Walk | null>(TURN_KEY, null)
+  const [direction, setDirection] = useState(() => {
+    const hasTurnedHere = turn?.poleId === assetId && turn.at >= (walk?.at ?? 0)
+
+    return directionAt(poles, assetId, hasTurnedHere ? turn : walk, Date.now())
+  })
   const opposite: Direction = direction === 1 ? -1 : 1
 
   return {
@@ -49,6 +56,9 @@ export function useNextPole({ assetId, assetType, lineId }: AssetRef) {
     /** Losing this costs one tap, so it never fails a save. */
     remember: async () =>
       assetType === 'pole' && setWalk({ at: Date.now(), direction, poleId: assetId }).catch(() => undefined),
-    turn: () => setDirection(opposite)
+    turn: () => {
+      setDirection(opposite)
+      setTurn({ at: Date.now(), direction: opposite, poleId: assetId }).catch(() => undefined)
+    }
   }
 }

@@ -86,6 +86,7 @@ test('far from the chosen pole, the form offers the nearest and carries the answ
   await openForm({ at: 2 })
   expect(screen.getByText('Pole 1 is 334 m S of you.')).toBeTruthy()
   await press('Switch to the nearest, Pole 2')
+  await press('Move answers')
   await press('Add hazard')
   await press('Washout', 'radio')
   await rate('Severity', 'Major')

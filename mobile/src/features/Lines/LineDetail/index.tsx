@@ -11,6 +11,7 @@ import { Unavailable } from '@components/Unavailable'
 import type { LiveRecords } from '@database/liveRecords'
 import { pathOfLine } from '@modules/assets/places'
 import { InspectionRow } from '@modules/evidence/InspectionRow'
+import { ResolvedHazards } from '@modules/evidence/ResolvedHazards'
 import { distanceUnit } from '@modules/location/distanceUnit'
 import { formatDistance } from '@modules/location/formatDistance'
 import { RefusalNotice } from '@modules/workspace/RefusalNotice'
@@ -127,7 +128,7 @@ export function LineDetailScreen({ attachButton, documents, lineId }: LineDetail
 
   const header = (
     <>
-      {isCurrent && poles.length > 0 && <LineMap path={path} />}
+      {isCurrent && poles.length > 0 && <LineMap lineId={lineId} path={path} />}
       <CountTabs
         onChange={setTab}
         tabs={[
@@ -189,6 +190,8 @@ export function LineDetailScreen({ attachButton, documents, lineId }: LineDetail
         ListFooterComponent={
           isCurrent && tab === 'poles' && !isReordering ? (
             <EndRow end="End" substationId={line.endSubstationId} />
+          ) : tab === 'hazards' ? (
+            <ResolvedHazards assetId={lineId} />
           ) : null
         }
         ListHeaderComponent={isReordering ? null : header}

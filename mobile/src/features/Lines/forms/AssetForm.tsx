@@ -2,6 +2,7 @@ import { Button } from '@components/Button'
 import { Screen } from '@components/Screen'
 import { useAction } from '@hooks/useAction'
 import { useUnsavedGuard } from '@hooks/useUnsavedGuard'
+import { DeletedNotice } from '@modules/assets/DeletedNotice'
 import { goBack } from '@utils/goBack'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
@@ -41,6 +42,14 @@ export function AssetForm<Output>({ asset, assetType, children, form, onCreate, 
 
   return (
     <Screen
+      banner={
+        asset && (
+          <DeletedNotice
+            assets={[{ assetId: asset.id, assetName: asset.name, assetType }]}
+            consequence="Changes cannot be saved."
+          />
+        )
+      }
       footer={<Button isBusy={save.isBusy} isWide label={`Save ${assetType}`} onPress={save.run} />}
       title={`${asset ? 'Edit' : 'New'} ${assetType}`}
     >

@@ -7,6 +7,7 @@ import { Screen } from '@components/Screen'
 import { TextField } from '@components/TextField'
 import { useAction } from '@hooks/useAction'
 import { useZodForm } from '@hooks/useZodForm'
+import { DeletedNotice } from '@modules/assets/DeletedNotice'
 import { useUnsavedGuard } from '@hooks/useUnsavedGuard'
 import { useDelivery } from '@modules/workspace/useDelivery'
 import { useRecord } from '@modules/workspace/useRecords'
@@ -96,10 +97,17 @@ export function PoleForm({ lineId, pole }: PoleFormProps) {
     router.dismissTo(`/line/${lineId}`)
   }
 
+  const edited = pole
+    ? { assetId: pole.id, assetName: pole.number, assetType: 'pole' as const }
+    : line && { assetId: line.id, assetName: line.name, assetType: 'line' as const }
+
   return (
     <Screen
       banner={
-        refusal && <Notice icon="warning" kind="danger" message={`The server refused this: ${refusal.message}`} />
+        <>
+          <DeletedNotice assets={edited ? [edited] : []} consequence="Changes cannot be saved." />
+          {refusal && <Notice icon="warning" kind="danger" message={`The server refused this: ${refusal.message}`} />}
+        </>
       }
       footer={
         <ButtonRow>
@@ -114,7 +122,7 @@ export function PoleForm({ lineId, pole }: PoleFormProps) {
         <TextField {...form.field('number')} autoCapitalize="characters" autoCorrect={false} label="Pole number" />
         <PlaceFields
           form={form}
-          landmarks={others.map(({ id, lat, lon, number }) => ({ id, label: number, lat, lon, rating: 'ok' }))}
+          landmarks={others.map(({ id, lat, lon, number }) => ({ id, label: number, lat, lon, rating: 'uninspected' }))}
         />
         {others.length > 0 && (
           <ListPicker

@@ -20,7 +20,14 @@ export function SubstationForm({ substation }: SubstationFormProps) {
   const form = useZodForm(formSchema, { ...placeValuesOf(substation), name: substation?.name ?? '' })
   const landmarks = useAllRecords('substations')
     .filter(isLive)
-    .map(({ id, lat, lon, name }) => ({ id, isSubstation: true, label: name, lat, lon, rating: 'ok' as const }))
+    .map(({ id, lat, lon, name }) => ({
+      id,
+      isSubstation: true,
+      label: name,
+      lat,
+      lon,
+      rating: 'uninspected' as const
+    }))
 
   return (
     <AssetForm

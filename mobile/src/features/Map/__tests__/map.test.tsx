@@ -24,7 +24,7 @@ it('draws pins by their worst open severity, joined by a path', async () => {
 
   expect([ratingsOf('pins'), ratingsOf('poles')]).toEqual([
     ['minor', 'critical'],
-    ['ok', 'ok']
+    ['uninspected', 'uninspected']
   ])
   expect(featuresOf('paths')[0].geometry.coordinates.map(([, lat]) => lat)).toEqual([50, 50.001, 50.002, 50.003])
   expect(screen.getByRole('img', { name: /4 pins in view: 1 critical, 1 minor/ })).toBeTruthy()

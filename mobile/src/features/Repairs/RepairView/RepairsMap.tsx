@@ -10,7 +10,7 @@ import { formatCount } from '@utils/formatCount'
 import { useCallback, useState } from 'react'
 
 import { POSITION_STEP_M } from '../query/places'
-import { spotsOf } from '../query/spots'
+import { spotIdOf, spotsOf } from '../query/spots'
 import { RepairRow } from '../RepairRow'
 
 type RepairsMapProps = {
@@ -24,19 +24,19 @@ type RepairsMapProps = {
 export function RepairsMap({ filterKey, repairs, ...row }: RepairsMapProps) {
   const position = usePosition()
   const paths = useDerived(pathsOfAllLines)
-  const [assetId, setAssetId] = useState<string | null>(null)
+  const [spotId, setSpotId] = useState<string | null>(null)
   const from = useSteadyPosition(POSITION_STEP_M)
   const pins = useDerived(useCallback(records => spotsOf(records, repairs, from), [from, repairs]))
-  const chosen = pins.find(pin => pin.repairs.some(repair => repair.assetId === assetId))
+  const chosen = pins.find(pin => pin.repairs.some(repair => spotIdOf(repair) === spotId))
   const here = chosen?.repairs ?? []
-  useSystemBack(!!chosen, () => setAssetId(null))
+  useSystemBack(!!chosen, () => setSpotId(null))
 
   return (
     <MapCanvas
       fit={pins}
       fitKey={filterKey}
       label={`Map of ${formatCount(repairs.length, 'repair')}`}
-      onPinPress={setAssetId}
+      onPinPress={setSpotId}
       paths={paths}
       pins={pins}
       position={position}
@@ -44,7 +44,7 @@ export function RepairsMap({ filterKey, repairs, ...row }: RepairsMapProps) {
     >
       {here[0] && (
         <Panel
-          onClose={() => setAssetId(null)}
+          onClose={() => setSpotId(null)}
           subtitle={formatCount(here.length, 'repair')}
           title={assetLabel(here[0])}
         >

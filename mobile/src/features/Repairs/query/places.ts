@@ -1,4 +1,4 @@
-import { placeOfRepair } from '@modules/assets/places'
+import { foundPlaceOf, placeOfRepair } from '@modules/assets/places'
 import { distanceM, type Point } from '@pli/domain/location/geo'
 import type { Repair } from '@pli/domain/repairs/records'
 import type { Records } from '@pli/domain/sync/records'
@@ -18,7 +18,7 @@ export function createLocator(records: Records, from: Point | null): (repair: Re
   const linePlaces = new Map<string, Point | undefined>()
 
   return repair => {
-    if (repair.assetType !== 'line') return placeOf(records, repair, from)
+    if (repair.assetType !== 'line' || foundPlaceOf(repair)) return placeOf(records, repair, from)
     if (!linePlaces.has(repair.assetId)) linePlaces.set(repair.assetId, placeOf(records, repair, from))
 
     return linePlaces.get(repair.assetId)

@@ -39,7 +39,7 @@ export function recoveredKey(slot: string): string {
 function hereAndNow(): PhotoOrigin {
   const fix = positionForEvidence()
 
-  return { place: fix && { lat: fix.lat, lon: fix.lon }, takenAt: Date.now() }
+  return { isDeviceTime: true, place: fix && { lat: fix.lat, lon: fix.lon }, takenAt: Date.now() }
 }
 
 /** A camera photo is from here and now. A library photo keeps its own time and position, or none. */
@@ -48,7 +48,7 @@ async function originOf(picked: PickedPhoto, { here, source }: Capture): Promise
   if (source === 'library') {
     return { ...own, takenAt: own.takenAt ?? (await readFileBytes(picked.uri).then(readThermalTime, () => null)) }
   }
-  if (HAS_OWN_CAMERA) return { place: here.place ?? own.place, takenAt: here.takenAt }
+  if (HAS_OWN_CAMERA) return { ...here, place: here.place ?? own.place }
 
   return own.place === null && own.takenAt === null ? here : own
 }

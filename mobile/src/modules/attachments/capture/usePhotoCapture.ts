@@ -11,8 +11,9 @@ import { useEffect, useRef, useState } from 'react'
 
 import { capturePhotos, recoveredKey } from './capturedPhotos'
 import { mayUseCamera, type PhotoSource } from './photoPicker'
+import { noteCapture } from './useActionAfterPhotos'
 
-export type CaptureProblem = { isForSettings?: boolean; message: string }
+export type CaptureProblem = { isAboutLimit?: boolean; isForSettings?: boolean; message: string }
 
 type CaptureOptions = {
   /** The photos that the form has. */
@@ -57,24 +58,31 @@ export function usePhotoCapture({ held, onAdd, slot }: CaptureOptions) {
     handOver().catch(error => setProblem({ message: messageOf(error) }))
   }, [local, records, recovered, slot])
 
-  const { error, isBusy, run } = useAction(
-    async (wanted: PhotoSource) => {
-      if (room <= 0) return setProblem({ message: FULL })
-      const source = wanted === 'camera' && (await mayUseCamera()) ? 'camera' : 'library'
-      setProblem(source === wanted ? null : CAMERA_DENIED)
-      const add = (photos: PhotoInput[]) => latest.current.onAdd(photos)
-      const { failures, leftOut } = await capturePhotos(workspace, { room, route, slot, source }, add)
-      const messages = [...new Set(failures.map(messageOf))]
-      if (leftOut > 0) messages.push(`${FULL} Left out: ${formatCount(leftOut, 'photo')}.`)
-      if (messages.length > 0) setProblem({ message: messages.join(' ') })
-    },
-    { isInline: true }
-  )
+  /** Resolves to whether every photo that was picked is in the form. */
+  async function capture(wanted: PhotoSource): Promise<boolean> {
+    const source = wanted === 'camera' && (await mayUseCamera()) ? 'camera' : 'library'
+    setProblem(source === wanted ? null : CAMERA_DENIED)
+    const add = (photos: PhotoInput[]) => latest.current.onAdd(photos)
+    const { failures, leftOut } = await capturePhotos(workspace, { room, route, slot, source }, add)
+    const messages = [...new Set(failures.map(messageOf))]
+    if (leftOut > 0) messages.push(`${FULL} Left out: ${formatCount(leftOut, 'photo')}.`)
+    if (messages.length > 0) setProblem({ isAboutLimit: failures.length === 0, message: messages.join(' ') })
+
+    return messages.length === 0
+  }
+
+  const { isBusy, run } = useAction(async (wanted: PhotoSource) => {
+    if (room <= 0) return setProblem({ isAboutLimit: true, message: FULL })
+    const capturing = capture(wanted)
+    noteCapture(capturing)
+
+    return capturing.catch(error => setProblem({ message: messageOf(error) }))
+  })
 
   return {
     choosePhotos: () => run('library'),
     isBusy,
-    problem: error ? { message: error } : problem,
+    problem: problem?.isAboutLimit && room > 0 ? null : problem,
     takePhoto: () => run('camera')
   }
 }
