@@ -18,8 +18,8 @@ export const photosSchema = listSchema(photoSchema, LIMITS.photosPerFinding, 'ph
 export type PhotoInput = z.output<typeof photoSchema>
 
 /** A time that the device's clock gave before the command was made, as the server's clock would have given it. */
-export function correctedTime({ at, clockOffset }: Context, time: number): number {
-  return Math.max(0, Math.min(at, time + clockOffset))
+export function correctedTime({ actor, at, clockOffset }: Context, time: number): number {
+  return Math.min(at, Math.max(actor.joinedAt ?? 0, time + clockOffset))
 }
 
 /** Records the photos, whose files follow. An id in use keeps its record. */

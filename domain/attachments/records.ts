@@ -1,11 +1,25 @@
-import { DELETABLE, PLACE, SYNCED, type Deletable, type FieldsOf, type Synced } from '../sync/fields'
+import {
+  DELETABLE,
+  PLACE,
+  RECEIVED,
+  SYNCED,
+  type Deletable,
+  type FieldsOf,
+  type Received,
+  type Synced
+} from '../sync/fields'
 
 export type AttachmentKind = 'documents' | 'photos'
 
-/** A record whose file travels apart from it. */
-type Attachment = { isUploaded: boolean; uploadedBy: string }
+/** Why a file is not coming: its author gave it up, their device no longer has it, or the server refused its content. */
+export const FILE_FAILURES = ['given_up', 'lost', 'refused'] as const
+export type FileFailure = (typeof FILE_FAILURES)[number]
+
+/** A record whose file travels apart from it. An upload that does succeed clears `fileFailure`. */
+type Attachment = { fileFailure?: FileFailure | null; isUploaded: boolean; uploadedBy: string }
 
 export type Photo = Synced &
+  Received &
   Attachment & {
     /** The same for two photos with the same file. The server sets it at the upload. */
     contentHash?: string | null
@@ -16,8 +30,10 @@ export type Photo = Synced &
 
 export const PHOTO_FIELDS = {
   ...SYNCED,
+  ...RECEIVED,
   ...PLACE,
   contentHash: 'text',
+  fileFailure: 'text',
   isUploaded: 'boolean',
   takenAt: 'integer',
   uploadedBy: 'text'
@@ -28,6 +44,7 @@ export type LineDocument = Deletable &
 
 export const DOCUMENT_FIELDS = {
   ...DELETABLE,
+  fileFailure: 'text',
   isUploaded: 'boolean',
   lineId: 'text',
   mimeType: 'text',

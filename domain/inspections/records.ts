@@ -1,10 +1,11 @@
 import { ASSET_REF, type AssetRef } from '../assets/records'
-import { PLACE, SYNCED, type FieldsOf, type Synced } from '../sync/fields'
+import { PLACE, RECEIVED, SYNCED, type FieldsOf, type Received, type Synced } from '../sync/fields'
 import type { ChecklistItem, HazardType } from './checklists'
 import type { Rating, Severity } from './ratings'
 
 /** A submitted inspection. Drafts stay on the phone. A null `lat` is the "no position" flag. */
 export type Inspection = Synced &
+  Received &
   AssetRef & {
     accuracyM: number | null
     completedAt: number
@@ -21,6 +22,7 @@ export type Inspection = Synced &
 
 export const INSPECTION_FIELDS = {
   ...SYNCED,
+  ...RECEIVED,
   ...ASSET_REF,
   ...PLACE,
   accuracyM: 'real',
@@ -50,6 +52,7 @@ export const FINDING_FIELDS = {
 } as const satisfies FieldsOf<Finding>
 
 export type Hazard = Synced &
+  Received &
   AssetRef & {
     bulkGroupId: string | null
     createdAt: number
@@ -67,6 +70,7 @@ export type Hazard = Synced &
 
 export const HAZARD_FIELDS = {
   ...SYNCED,
+  ...RECEIVED,
   ...ASSET_REF,
   bulkGroupId: 'text',
   createdAt: 'integer',

@@ -6,8 +6,9 @@ import type { Role } from './rights'
 
 // Membership needs a connection, so the server runs these rules from its own routes and they are not commands.
 
-export function roleAt(member: Member, at: number): Role {
-  return member.pastRoles.find(past => at < past.until)?.role ?? member.role
+/** A role that the device had seen end is over, whatever its clock says. */
+export function roleAt(member: Member, at: number, seen = 0): Role {
+  return member.pastRoles.find(past => at < past.until && seen < (past.version ?? Infinity))?.role ?? member.role
 }
 
 function putMember(context: Context, member: Member): void {
@@ -35,8 +36,8 @@ export function changeMember(
 ): void {
   const member = findCurrentMember(context, memberId)
   const { crew = member.crew, role = member.role } = changes
-  const pastRoles =
-    role === member.role ? member.pastRoles : [...member.pastRoles, { role: member.role, until: context.at }]
+  const ended = { role: member.role, until: context.at, version: context.version }
+  const pastRoles = role === member.role ? member.pastRoles : [...member.pastRoles, ended]
   const changed = { ...member, pastRoles, role }
   putMember(context, { ...changed, crew: takesRepairs(changed) ? crew || null : null })
 }

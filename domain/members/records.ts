@@ -16,13 +16,15 @@ export type Member = Synced & {
   countryCode: string | null
   crew: string | null
   email: string | null
+  /** They did nothing in the company before this. Of the first release's members, when the account was made. */
+  joinedAt?: number | null
   /** Coarse: it is written at most every few minutes. */
   lastSyncAt: number | null
   name: string
   /** Their devices whose app knows less than the server, and about when each last synced. */
   outdatedDevices?: { at: number; id: string }[] | null
-  /** Oldest first. */
-  pastRoles: { role: Role; until: number }[]
+  /** Oldest first. `version` is that of the write which ended the role, and the first release did not keep it. */
+  pastRoles: { role: Role; until: number; version?: number }[]
   phoneE164: string | null
   removedAt: number | null
   role: Role
@@ -33,6 +35,7 @@ export const MEMBER_FIELDS = {
   countryCode: 'text',
   crew: 'text',
   email: 'text',
+  joinedAt: 'integer',
   lastSyncAt: 'integer',
   name: 'text',
   outdatedDevices: 'json',

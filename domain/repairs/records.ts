@@ -2,7 +2,7 @@ import { ASSET_REF, type AssetRef } from '../assets/records'
 import type { ChecklistItem, HazardType } from '../inspections/checklists'
 import type { RepairSeverity } from '../inspections/ratings'
 import { defineLabels } from '../labels'
-import { SYNCED, type Editable, type FieldsOf, type Synced } from '../sync/fields'
+import { RECEIVED, SYNCED, type Editable, type FieldsOf, type Received, type Synced } from '../sync/fields'
 
 export const REPAIR_STATUSES = ['open', 'assigned', 'in_progress', 'done', 'verified'] as const
 
@@ -68,6 +68,7 @@ export type Flag = { at: number; by: string | null; cause: AttentionCause; id: s
 
 /** A repair repeats what lists, searches and exports need, so that they read no history. */
 export type Repair = Editable &
+  Received &
   AssetRef & {
     assetDeletedAt: number | null
     assignedAt: number | null
@@ -141,6 +142,7 @@ export type Repair = Editable &
 
 export const REPAIR_FIELDS = {
   ...SYNCED,
+  ...RECEIVED,
   ...ASSET_REF,
   assetDeletedAt: 'integer',
   assignedAt: 'integer',
@@ -217,30 +219,32 @@ export const EVENT_LABELS = defineLabels({
 export type RepairEventType = keyof typeof EVENT_LABELS
 
 /** An entry of a repair's append-only timeline. Its first entry, the finding, is the repair itself. */
-export type RepairEvent = Synced & {
-  actorId: string
-  assigneeId: string | null
-  at: number
-  /** What a crew reported, or what a coordinator reviewed. */
-  cause: AttentionCause | null
-  /** The crew that was assigned, or that did the work. */
-  crew: string | null
-  dueAt: number | null
-  holdReason: HoldReason | null
-  /** The repair had moved on, so this changed nothing. */
-  isStale: boolean
-  note: string
-  /** The other repair of a merge. */
-  otherRepairId: string | null
-  photoIds: string[]
-  repairId: string
-  severity: RepairSeverity | null
-  type: RepairEventType
-  withdrawnReason: WithdrawalReason | null
-}
+export type RepairEvent = Synced &
+  Received & {
+    actorId: string
+    assigneeId: string | null
+    at: number
+    /** What a crew reported, or what a coordinator reviewed. */
+    cause: AttentionCause | null
+    /** The crew that was assigned, or that did the work. */
+    crew: string | null
+    dueAt: number | null
+    holdReason: HoldReason | null
+    /** The repair had moved on, so this changed nothing. */
+    isStale: boolean
+    note: string
+    /** The other repair of a merge. */
+    otherRepairId: string | null
+    photoIds: string[]
+    repairId: string
+    severity: RepairSeverity | null
+    type: RepairEventType
+    withdrawnReason: WithdrawalReason | null
+  }
 
 export const EVENT_FIELDS = {
   ...SYNCED,
+  ...RECEIVED,
   actorId: 'text',
   assigneeId: 'text',
   at: 'integer',

@@ -43,10 +43,10 @@ export function parseInput<T extends CommandType>(
 /** Runs a command on an input from `parseInput`. Returns its writes, or throws its `Refusal`. */
 export function runCommand(type: CommandType, input: unknown, setup: RuleSetup): Write[] {
   const definition: CommandDefinition = COMMANDS[type]
-  const { actor, at } = setup
+  const { actor, at, seen } = setup
 
   return runRule(setup, context => {
-    const heldRight = !!definition.isEvidence && can(roleAt(actor, at), definition.right)
+    const heldRight = !!definition.isEvidence && can(roleAt(actor, at, seen), definition.right)
     context.check(can(actor.role, definition.right) || heldRight, 'forbidden')
     definition.run(context, input)
   })

@@ -22,6 +22,8 @@ type SyncTables = {
   /** One row. A restore changes its id. */
   epoch: { id: string }
   migrations: { name: string | null; number: number }
+  /** When the counter values from this one up to the next row's were written. */
+  writeTimes: { at: number; companyId: string; counter: number }
 }
 
 export type Schema = AccountTables & RecordTables & SyncTables

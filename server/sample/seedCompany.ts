@@ -50,7 +50,7 @@ export function seedCompany(database: Database, script: Script): Promise<void> {
       const userId = batch[0]!.actorId
       const results = await executeCommands(
         transaction,
-        { companyId, deviceId: userId, now, sentAt: now, userId },
+        { companyId, deviceId: userId, isHistory: true, now, sentAt: now, userId },
         batch.map(({ at, id, input, type }) => ({ id, input, madeAt: at, seen: 0, type, version: 1 }))
       )
       const failure = results.find(result => result.outcome !== 'applied')

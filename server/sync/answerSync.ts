@@ -4,6 +4,7 @@ import { SHAPE } from '@pli/domain/sync/shape'
 import type { Database } from '../database/schema'
 import type { Caller } from '../http/types'
 import type { Services } from '../services'
+import { readSeenTimes } from './commandTimes'
 import { executeCommands } from './executeCommands'
 import { isNoteDue, noteSync } from './noteSync'
 import { findPageEnd, planCopy } from './planPages'
@@ -47,7 +48,8 @@ export async function answerSync(services: Services, caller: Caller, request: Sy
   const isNoting = isNoteDue(state, request, now)
 
   const onFault = (err: unknown, command: string) => log.error({ command, err }, 'A rule failed')
-  const results = isPushing ? await executeCommands(database, { ...request, now, onFault }, commands) : []
+  const seenTimes = isPushing ? await readSeenTimes(database, companyId, commands) : undefined
+  const results = isPushing ? await executeCommands(database, { ...request, now, onFault, seenTimes }, commands) : []
   if (isNoting) await noteSync(services, request)
 
   const after = isFromLostHistory ? null : cursor

@@ -5,15 +5,20 @@ import type { CommandResult, Envelope, Owner } from '@pli/domain/sync/protocol'
 import { dialectOf } from '../database/dialects'
 import type { Database } from '../database/schema'
 import { chargeRecords } from '../useCases/storage/trials'
+import { builtOnAt, stampReceipts } from './commandTimes'
 import { parseInputs } from './parseInputs'
 import { readActor, runBatch, type AppliedCommand } from './runBatch'
 import { withCompanyLock } from './withCompanyLock'
 
 export type Sender = Owner & {
   deviceId: string
+  /** A generated past, in which each command arrived as it was made. */
+  isHistory?: boolean
   now: number
   /** Told of a rule that failed for a reason other than a refusal. */
   onFault?: (error: unknown, type: string) => void
+  /** From `readSeenTimes`, for a device's commands. The server's own keep the times that they have. */
+  seenTimes?: ReadonlyMap<number, number>
   /** By the device's clock. */
   sentAt: number
 }
@@ -30,7 +35,7 @@ async function readApplied(database: Database, companyId: string, ids: string[])
 /** Applies each command whole or not at all, in order, and commits them together. */
 export function executeCommands(
   database: Database,
-  { companyId, deviceId, now, onFault, sentAt, userId }: Sender,
+  { companyId, deviceId, isHistory, now, onFault, seenTimes, sentAt, userId }: Sender,
   envelopes: readonly Envelope[]
 ): Promise<CommandResult[]> {
   const clockOffset = now - sentAt
@@ -41,7 +46,7 @@ export function executeCommands(
     const ids = envelopes.map(envelope => envelope.id)
     const earlier = await readApplied(transaction, companyId, ids)
 
-    const { faults, results } = await runBatch(transaction, companyId, counters, batch => {
+    const { faults, results } = await runBatch(transaction, { companyId, now }, counters, batch => {
       const applied = new Map(earlier.map(command => [command.id, command]))
       const failed: [error: unknown, type: string][] = []
 
@@ -54,9 +59,12 @@ export function executeCommands(
 
         const { error, input } = inputs.get(envelope)!
         if (error) throw error
-        const at = Math.max(0, Math.min(madeAt + clockOffset, now))
-        const counter = batch.apply((records, version) =>
-          runCommand(envelope.type, input, {
+        const counter = batch.apply((records, version) => {
+          const earliest = seenTimes
+            ? Math.max(actor.joinedAt ?? 0, seenTimes.get(seen)!, builtOnAt(records, envelope.type, input))
+            : 0
+          const at = Math.min(Math.max(madeAt + clockOffset, earliest), now)
+          const writes = runCommand(envelope.type, input, {
             actor,
             at,
             clockOffset,
@@ -68,7 +76,9 @@ export function executeCommands(
             seen,
             version
           })
-        )
+
+          return stampReceipts(writes, isHistory ? at : now)
+        })
         applied.set(id, { counter, id, userId })
         batch.remember({ counter, id, userId })
 

@@ -59,7 +59,7 @@ function startBatch(stored: Records, { counter, repairNumber }: Counters) {
  */
 export async function runBatch<T>(
   transaction: Database,
-  companyId: string,
+  { companyId, now }: { companyId: string; now: number },
   before: Counters,
   play: (batch: Batch) => T
 ): Promise<T> {
@@ -80,6 +80,10 @@ export async function runBatch<T>(
       await upsertRows(transaction, { columns: storedColumns(kind), companyId, table: kind }, [...byId.values()])
     }
     await upsertRows(transaction, { columns: MEMORY_COLUMNS, companyId, table: 'appliedCommands' }, remembered)
+    await transaction
+      .insertInto('writeTimes')
+      .values({ at: now, companyId, counter: before.counter + 1 })
+      .execute()
     await transaction.updateTable('counters').set(counters).where('companyId', '=', companyId).execute()
 
     return value

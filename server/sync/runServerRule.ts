@@ -27,7 +27,7 @@ export function runServerRule<T>(
     const commandId = newId()
     const fixed = { actor, at: now, clockOffset: 0, commandId, companyId, deviceId: 'server', isReplay: false }
 
-    return runBatch(transaction, companyId, counters, batch => {
+    return runBatch(transaction, { companyId, now }, counters, batch => {
       let value!: T
       batch.apply((records, version) => {
         const writes = runRule({ ...fixed, records, seen: counters.counter, version }, context => {

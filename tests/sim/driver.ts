@@ -31,8 +31,9 @@ export function createDriver(world) {
       const request = { args, name, phoneTime: world.now() + device.skew }
       if (device.isWatched && name === 'sync') checkLater(() => checkNothingGoesBack(device))
 
-      return answer => {
+      return async answer => {
         checkLater(() => world.noteAnswer(request, answer))
+        await world.noteWrites()
 
         return answer
       }

@@ -53,6 +53,7 @@ export function networkFaults(world, driver) {
       if (!reply.copy) return reply
       await edit()
       outdated = await device.direct.sync({ ...request, commands: [], cursor: reply.cursor, epoch: reply.epoch })
+      await world.noteWrites()
       await edit()
 
       return reply

@@ -30,7 +30,9 @@ export function createModel() {
     /** For each member, the roles that they have left, and when. */
     roleChanges: new Map(),
     /** When the server first held each file. */
-    uploadedAt: new Map()
+    uploadedAt: new Map(),
+    /** When the company's counter first reached each value, oldest first. */
+    writes: []
   }
 }
 
@@ -81,9 +83,27 @@ export function noteUpload(model, kind, id, now) {
   if (!model.uploadedAt.has(id)) model.uploadedAt.set(id, now)
 }
 
+/** Nobody acts before they joined, before what their phone had received, or before the step that they build on. */
+function earliestTime(model, type, input, { seen, userId }) {
+  const times = [model.records.members.get(userId).joinedAt]
+  if (seen > 0) times.push(model.writes.find(write => write.counter >= seen).at)
+  for (const { repairId, turnId } of input.moves ?? [input]) {
+    const [repair, turn] = [model.records.repairs.get(repairId), model.records.events.get(`${repairId}_${turnId}`)]
+    if (repair) times.push(repair.createdAt, turn?.at ?? 0)
+    if (!turn || repair.turnId !== turnId) continue
+    if (['verifyRepair', 'sendBackRepair'].includes(type)) times.push(repair.doneAt ?? 0)
+    const isStart = event => event.id.startsWith(`${repairId}_`) && event.type === 'started'
+    const starts = list(model, 'events', event => isStart(event) && event.version > turn.version)
+    if (type === 'completeRepair' && starts.length > 0) times.push(Math.min(...starts.map(start => start.at)))
+  }
+
+  return Math.max(...times)
+}
+
 /** The code with which the command should be refused, or else `applied`. A refusal may leave the model half changed. */
 function outcomeOf(model, { apply, isEvidence, roles }, input, act) {
   const { role } = model.records.members.get(act.userId)
+  // A phone that had seen a role end cannot have acted before that, so the time alone decides.
   const roleThen = model.roleChanges.get(act.userId)?.find(change => act.at < change.until)?.role
   try {
     refuseUnless(roles.includes(role) || (isEvidence && roles.includes(roleThen)), 'forbidden')
@@ -102,6 +122,7 @@ export function noteResult(model, { command, input, type }, act, result) {
   if (model.applied.has(act.id)) {
     return assert.equal(result.counter, model.applied.get(act.id), `A repeat of ${type} ${act.id} got another result`)
   }
+  act.at = Math.max(act.at, earliestTime(model, type, input, act))
   const expected = outcomeOf(actual === 'applied' ? model : structuredClone(model), command, input, act)
   assert.equal(actual, expected, `${type} ${act.id} should be ${expected}, and was ${actual}`)
   if (actual === 'applied') model.applied.set(act.id, result.counter)

@@ -48,7 +48,7 @@ export async function createWorld(seed) {
 
   const model = createModel()
   put(model, 'companies', { criticalDays: 1, id: companyId, majorDays: 30 })
-  users.forEach(({ id }, index) => put(model, 'members', { id, removedAt: null, role: CAST[index] }))
+  users.forEach(({ id }, index) => put(model, 'members', { id, joinedAt: time, removedAt: null, role: CAST[index] }))
   const assets = firstAssets(random)
   await founder.sync(assets)
   for (const { id, input, type } of assets) SIMULATED[type].apply(model, input, { at: time, id, userId: founder.id })
@@ -82,6 +82,7 @@ export async function createWorld(seed) {
       const headers = { authorization: `Bearer ${await world.signIn(founder)}` }
       const { ok } = await server.send(role ? 'PATCH' : 'DELETE', `/members/${user.id}`, role && { role }, headers)
       if (!ok) return
+      await world.noteWrites()
       // The server makes up the id under which it takes repairs away, and phones then name it in their moves.
       const { counter, id } = await server.services.database
         .selectFrom('appliedCommands')
@@ -114,6 +115,14 @@ export async function createWorld(seed) {
       for (const [kind, table] of Object.entries(answer.changes))
         checkRecords(world.model, kind, fromTable(kind, table))
     },
+    /** Call it after each request, before time passes. */
+    async noteWrites() {
+      const { counter } = await server.services.database
+        .selectFrom('counters')
+        .select('counter')
+        .executeTakeFirstOrThrow()
+      if (counter !== world.model.writes.at(-1)?.counter) world.model.writes.push({ at: time, counter })
+    },
     now: clock,
     pass(ms) {
       time += Math.round(ms)
@@ -137,6 +146,8 @@ export async function createWorld(seed) {
     signIn: async user => (await openSession(server.services, user.id)).token,
     users
   }
+
+  await world.noteWrites()
 
   return world
 }

@@ -52,8 +52,9 @@ test('evidence is kept for a purged pole, with 0,0 as no position and NUL droppe
 test('evidence counts if its author held the right when making it', () => {
   const { all, inspection, rule, run } = foundCompany()
   rule(context => changeMember(context, 'inspector', { role: 'lineman' }))
-  run('inspector', 'submitInspection', inspection(), { at: 1 })
+  run('inspector', 'submitInspection', inspection(), { at: 1, seen: 0 })
 
+  expect(() => run('inspector', 'submitInspection', inspection(), { at: 1 })).toThrow(refusal('forbidden'))
   expect(() => run('inspector', 'submitInspection', inspection())).toThrow(refusal('forbidden'))
   expect(all('inspections')).toHaveLength(1)
 })

@@ -9,7 +9,7 @@ import { COMMAND_TABLE } from './commandTable'
 import { pathsIn, valueAt, withValueAt } from './jsonPaths'
 import { createWorld } from './world'
 
-const now = Date.now()
+let now = Date.now()
 let server, other
 beforeAll(async () => {
   server = await startTestServer({ now: () => now })
@@ -73,6 +73,7 @@ test("a crew member cannot move someone else's repair", async () => {
 
 test('after a change of role, only evidence from before it is accepted', async () => {
   const world = await createWorld(server)
+  now += 1000
   for (const { id } of [world.inspector, world.colleague])
     await world.tlc.call('PATCH', `/members/${id}`, { role: 'lineman' })
   const made = (type, madeAt) => command(type, COMMAND_TABLE[type].input(world), { madeAt })

@@ -6,3 +6,4 @@ export { addRepairProgramme as '004_repair_programme' } from './004_repair_progr
 export { addResolvedHazards as '005_resolved_hazards' } from './005_resolved_hazards'
 export { addDevices as '004_devices' } from './004_devices'
 export { addTrials as '004_trials' } from './004_trials'
+export { addReceipts as '006_receipts' } from './006_receipts'

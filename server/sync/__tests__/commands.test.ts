@@ -11,7 +11,7 @@ import { runServerRule } from '../runServerRule'
 import { withCompanyLock } from '../withCompanyLock'
 import { command, newInspection, newLine, newPoles, outcomesOf, recordsIn, takeCopy } from './field'
 
-const now = Date.now()
+let now = Date.now()
 let server, tlc
 beforeAll(async () => {
   server = await startTestServer({ now: () => now })
@@ -82,6 +82,7 @@ test('NUL and half an emoji are stored as text', async () => {
 })
 
 test("times are corrected for the device's clock, and never lie in the future", async () => {
+  now += 2 * HOUR
   const sentAt = now + 3 * DAY
   const commands = [sentAt - HOUR, sentAt + HOUR].map(madeAt => ({ ...newLine(), madeAt }))
   const lines = recordsIn(await tlc.sync(commands, { sentAt }), 'lines')
@@ -94,6 +95,7 @@ test('of two edits the later wins each field, whichever arrives first', async ()
   const line = newLine()
   await tlc.sync([line])
   await other.sync()
+  now += HOUR
   await tlc.sync([command('editLine', { lineId: line.id, changes: { name: 'Later' } })])
   const changes = { name: 'Earlier', voltageKv: 230 }
   const reply = await other.sync([command('editLine', { lineId: line.id, changes }, { madeAt: now - MINUTE })])

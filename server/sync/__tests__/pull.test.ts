@@ -125,7 +125,7 @@ test("only a member's own removal is answered with member_removed", async () => 
   await expectRefusal({ ...member, id: tlc.id }, 'wrong_account')
   await tlc.call('DELETE', `/members/${member.id}`)
   await expectRefusal(member, 'member_removed')
-  await member.call('POST', '/companies', { name: 'Next Power' })
+  await (await server.signUp({ email: member.account.email })).call('POST', '/companies', { name: 'Next Power' })
   await expectRefusal(member, 'member_removed')
 })
 

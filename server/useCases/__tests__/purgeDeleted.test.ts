@@ -78,7 +78,8 @@ test('after 30 days deleted assets and documents go, history stays, and a device
 
 test('the server purges by itself', async () => {
   const [tlc, line] = [await server.createCompany(), newLine()]
-  await tlc.sync([line, command('deleteLine', { lineId: line.id }, { madeAt: now - 31 * DAY })])
+  await tlc.sync([line, command('deleteLine', { lineId: line.id })])
+  now += 31 * DAY
   await server.restart()
 
   await expect.poll(async () => Object.keys(await takeCopy(tlc)), { timeout: 30_000 }).toEqual(['companies', 'members'])

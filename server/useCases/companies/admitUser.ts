@@ -30,6 +30,7 @@ export async function admitUser(
     ...contactOf(user),
     crew: null,
     id: userId,
+    joinedAt: former?.joinedAt ?? now(),
     lastSyncAt: null,
     pastRoles,
     removedAt: null,

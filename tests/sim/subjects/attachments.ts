@@ -4,8 +4,9 @@ const roles = ['tlc']
 
 /** Records the photos of a piece of evidence, and gives their ids. */
 export function putPhotos(model, photos, act) {
+  const { joinedAt } = model.records.members.get(act.userId)
   for (const { id, isDeviceTime, takenAt: given } of photos) {
-    const takenAt = isDeviceTime ? Math.min(act.at, given + act.clockOffset) : given
+    const takenAt = isDeviceTime ? Math.min(act.at, Math.max(joinedAt, given + act.clockOffset)) : given
     put(model, 'photos', { id, isUploaded: false, takenAt, uploadedBy: act.userId })
   }
 
