@@ -5,10 +5,14 @@ import { coordinatesSchema } from '../location/schemas'
 
 // What the server answers about roads: directions, addresses and map tiles.
 
+const ESTIMATE_REASONS = ['no_road_map', 'no_road_at_start', 'no_road_at_end', 'roads_lead_no_nearer'] as const
+export type EstimateReason = (typeof ESTIMATE_REASONS)[number]
+
 export const directionsSchema = z.object({
   distanceM: z.number().describe('Of the drive, without the stretches off the road'),
   durationS: z.number(),
-  isEstimate: z.boolean().describe('No road leads there: the path is the direct line, and the figures come from it'),
+  estimateReason: z.enum(ESTIMATE_REASONS).optional().describe('Why it is an estimate. The list may grow.'),
+  isEstimate: z.boolean().describe('The path is the direct line, and the figures come from it'),
   lastStretchM: z.number().describe('From the end of the path, where the road is left, to the destination'),
   path: z.array(coordinatesSchema).describe('What is driven')
 })

@@ -33,6 +33,11 @@ export function ageOf(moment: { at: number }, now: number): number {
   return Math.abs(now - moment.at)
 }
 
+/** Whether a fix says where the user is now, well enough to act on. */
+export function isCurrent(fix: Fix, now: number): boolean {
+  return isPrecise(fix) && ageOf(fix, now) <= FRESH_MS
+}
+
 /** The distance between two fixes that their inaccuracy cannot explain. */
 export function provenDistanceM(from: Fix, to: Fix): number {
   return Math.max(0, distanceM(from, to) - accuracyOf(from) - accuracyOf(to))

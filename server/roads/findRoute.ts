@@ -1,4 +1,4 @@
-import type { Directions } from '@pli/domain/api/roads'
+import type { Directions, EstimateReason } from '@pli/domain/api/roads'
 import { distanceM, type Point } from '@pli/domain/location/geo'
 
 import { estimateRoute } from './estimateRoute'
@@ -41,10 +41,17 @@ function planTrip(network: Network, from: Point, to: Point): Trip | undefined {
   return best
 }
 
+function whyNoTrip(network: Network, from: Point, to: Point): EstimateReason {
+  const canDrive = (segment: number) => segmentRules(network, segment).driving !== null
+  if (!nearestRoad(network, to, canDrive)) return 'no_road_at_end'
+
+  return nearestRoad(network, from, canDrive) ? 'roads_lead_no_nearer' : 'no_road_at_start'
+}
+
 export function findRoute(network: Network, from: Point, to: Point): Directions {
   const trip = planTrip(network, from, to)
   // With the roads further off than the destination itself, they are of no help.
-  if (!trip || offRoadM(trip) >= distanceM(from, to)) return estimateRoute(from, to)
+  if (!trip || offRoadM(trip) >= distanceM(from, to)) return estimateRoute(from, to, whyNoTrip(network, from, to))
 
   let [metres, seconds] = [0, 0]
   for (const { segment, share } of trip.steps) {

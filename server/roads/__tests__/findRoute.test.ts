@@ -119,12 +119,13 @@ describe('where the roads end', () => {
   })
 
   it.each([
-    ['no road is near the pole', [0, 0], [0, 5000]],
-    ['no road is near the user', [0, 5000], [0, 0]],
-    ['the pole is nearer than the road', [0, 900], [100, 900]]
-  ])('gives the direct line as an estimate when %s', (_, from, to) => {
+    ['no road is near the pole', [0, 0], [0, 5000], 'no_road_at_end'],
+    ['no road is near the user', [0, 5000], [0, 0], 'no_road_at_start'],
+    ['the pole is nearer than the road', [0, 900], [100, 900], 'roads_lead_no_nearer']
+  ])('gives the direct line as an estimate when %s', (_, from, to, estimateReason) => {
     expect(drive([main], from, to)).toMatchObject({
       distanceM: about(distanceM(at(...from), at(...to)) * 1.3),
+      estimateReason,
       isEstimate: true,
       path: [at(...from), at(...to)]
     })

@@ -5,7 +5,7 @@ import { space } from '@constants/theme'
 import { useNow } from '@hooks/useNow'
 import { distanceUnit } from '@modules/location/distanceUnit'
 import { formatDistance, formatOffset } from '@modules/location/formatDistance'
-import type { Directions } from '@pli/domain/api/roads'
+import type { Directions, EstimateReason } from '@pli/domain/api/roads'
 import { distanceM, type Point } from '@pli/domain/location/geo'
 import { MINUTE, SECOND } from '@pli/domain/time'
 import { formatMoment } from '@utils/formatTime'
@@ -14,6 +14,13 @@ import { StyleSheet } from 'react-native'
 /** Closer than these, the destination is at the roadside and the user is on the road. */
 const ROADSIDE_M = 20
 const ON_THE_ROAD_M = 250
+
+const ESTIMATE_REASONS: Record<EstimateReason, string> = {
+  no_road_at_end: 'no mapped road is near the destination',
+  no_road_at_start: 'no mapped road is near you',
+  no_road_map: 'your company’s server has no road map',
+  roads_lead_no_nearer: 'the mapped roads lead no nearer than you are'
+}
 
 type RouteSummaryProps = { directions: Directions; from: Point; to: Point }
 
@@ -26,14 +33,16 @@ function formatDrive(seconds: number): string {
 }
 
 export function RouteSummary({ directions, from, to }: RouteSummaryProps) {
-  const { distanceM: drivenM, durationS, isEstimate, lastStretchM, path } = directions
+  const { distanceM: drivenM, durationS, estimateReason, isEstimate, lastStretchM, path } = directions
   const now = useNow()
   const unit = distanceUnit()
   const [roadStart = from, roadEnd = to] = [path[0], path.at(-1)]
+  // An older server gives no reason, and a newer one may give another.
+  const reason = estimateReason && ESTIMATE_REASONS[estimateReason]
 
   return (
     <>
-      {isEstimate && <Notice icon="info" message="Estimate from the direct line: no mapped road leads there." />}
+      {isEstimate && <Notice icon="info" message={`Estimate from the direct line${reason ? `: ${reason}` : ''}.`} />}
       <Block style={styles.figures}>
         <Text testID="route-figures" variant="title">
           {isEstimate && 'About '}

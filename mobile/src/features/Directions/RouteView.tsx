@@ -1,29 +1,23 @@
-import { Notice } from '@components/Notice'
 import { Footer } from '@components/Screen/Footer'
 import { ScrollArea } from '@components/ScrollArea'
 import { colors, sizes } from '@constants/theme'
-import { canLocate } from '@modules/location/position'
-import { PositionPrompt } from '@modules/location/PositionPrompt'
-import { useLocationAccess, usePosition } from '@modules/location/usePosition'
+import { useNow } from '@hooks/useNow'
+import { usePosition } from '@modules/location/usePosition'
 import { MapCanvas } from '@modules/map/MapCanvas'
 import type { MapRoute } from '@modules/map/types'
 import type { Directions } from '@pli/domain/api/roads'
+import { isCurrent } from '@pli/domain/location/fixes'
 import { distanceM, type Fix, type Point } from '@pli/domain/location/geo'
+import { SECOND } from '@pli/domain/time'
 import { useMemo } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { HandOff } from './HandOff'
+import { NoStart } from './NoStart'
 import { RouteSummary } from './RouteSummary'
 import { StraightLine } from './StraightLine'
 import type { Destination } from './useDestination'
 import { REROUTE_M, useDirections } from './useDirections'
-
-function NoPosition() {
-  const access = useLocationAccess()
-  if (access && !canLocate(access)) return <PositionPrompt purpose="to see the route from where you are" />
-
-  return <Notice icon="locate" message="Finding your position…" />
-}
 
 type RouteViewProps = { from: Fix | null; to: Destination }
 
@@ -40,13 +34,16 @@ function drawingOf(directions: Directions | undefined, from: Point, to: Point): 
   }
 }
 
-export function RouteView({ from, to }: RouteViewProps) {
+export function RouteView({ from: steady, to }: RouteViewProps) {
   const { height, width } = useWindowDimensions()
   const isWide = width > height
   const position = usePosition()
+  const now = useNow(10 * SECOND)
+  // A route from where the user was, or may be, would pass for the true one.
+  const from = position && isCurrent(position, now) ? steady : null
   const request = useDirections(from, to)
   // A route is too stale for the last steps, so they follow each fix instead.
-  const isClose = !!position && distanceM(position, to) < REROUTE_M
+  const isClose = !!from && !!position && distanceM(position, to) < REROUTE_M
   const directions = isClose ? undefined : request.directions
   const start = isClose ? position : from
   const route = useMemo(() => start && drawingOf(directions, start, to), [directions, start, to])
@@ -63,7 +60,7 @@ export function RouteView({ from, to }: RouteViewProps) {
       />
       <View style={isWide ? styles.side : styles.foot}>
         <ScrollArea>
-          {!from && <NoPosition />}
+          {!from && <NoStart now={now} position={position} />}
           {from && directions && <RouteSummary directions={directions} from={from} to={to} />}
           {from && !directions && <StraightLine from={position ?? from} request={request} to={to} />}
         </ScrollArea>

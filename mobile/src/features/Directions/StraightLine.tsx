@@ -15,12 +15,13 @@ type StraightLineProps = { from: Fix; request: ReturnType<typeof useDirections>;
 /** What the phone can tell by itself: while it waits for a route, when there is none, and on the last steps. */
 export function StraightLine({
   from,
-  request: { directions, isFetching, isUnavailable, retry },
+  request: { cause, directions, isFetching, isUnavailable, retry },
   to
 }: StraightLineProps) {
   return (
     <>
       {isUnavailable && <Notice icon="cloudOff" kind="warning" message="Directions unavailable offline" />}
+      {isUnavailable && cause && <Notice icon="info" kind="quiet" message={cause} />}
       {!isUnavailable && !directions && <Notice icon="search" message="Finding the route…" />}
       <Block style={styles.row}>
         <View style={styles.figures}>

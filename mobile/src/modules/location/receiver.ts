@@ -1,3 +1,4 @@
+import { isOnScreen } from '@device/onScreen'
 import { accuracyOf, ageOf } from '@pli/domain/location/fixes'
 import type { Fix } from '@pli/domain/location/geo'
 import { SECOND } from '@pli/domain/time'
@@ -26,7 +27,7 @@ function onWatchEnd(): void {
 }
 
 function reconcile(): void {
-  const isWanted = holders > 0 && AppState.currentState !== 'background'
+  const isWanted = holders > 0 && isOnScreen()
   if (!isWanted || !canLocate(usePositionStore.getState().access)) return stopWatch()
   if (watch) return
   lastKnownFix().then(offerFix, onWatchEnd)

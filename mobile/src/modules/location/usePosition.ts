@@ -1,6 +1,8 @@
+import { useIsInFront } from '@hooks/useIsInFront'
+import { isPrecise } from '@pli/domain/location/fixes'
 import { distanceM, type Fix } from '@pli/domain/location/geo'
 import { useFocusEffect } from 'expo-router'
-import { useCallback, useState } from 'react'
+import { useState } from 'react'
 
 import type { LocationAccess } from './locationAccess'
 import { usePositionStore } from './position'
@@ -11,33 +13,30 @@ export function useReceiver(): void {
   useFocusEffect(holdReceiver)
 }
 
-/** The user's position with its accuracy and time. It renders again on each fix, so call it in a small component. */
-export function usePosition(): Fix | null {
-  useReceiver()
-
-  return usePositionStore(state => state.fix)
-}
-
 /**
- * A position that changes only once the user has moved by `stepM`, for ordering a list that should hold still. It waits
- * while the screen is behind another, so that a hidden list is not reordered all through a drive.
+ * A position that changes only once the user has moved by `stepM`, for ordering a list that should hold still.
+ *
+ * This is how every screen gets the position, and it stands still unless that screen is in front. So no route, address
+ * or map tile follows the user from behind another screen or from a pocket, where background location goes on.
  */
 export function useSteadyPosition(stepM: number): Fix | null {
   useReceiver()
-  const [steady, setSteady] = useState(() => usePositionStore.getState().fix)
-  useFocusEffect(
-    useCallback(() => {
-      const follow = () => {
-        const { fix } = usePositionStore.getState()
-        if (fix && steady ? distanceM(steady, fix) >= stepM : fix !== steady) setSteady(fix)
-      }
-      follow()
+  const isInFront = useIsInFront()
+  const [held, setHeld] = useState<Fix | null>(null)
+  const position = usePositionStore(({ fix }) => {
+    if (!fix) return null
+    const isNew = !held || distanceM(held, fix) >= stepM || isPrecise(held) !== isPrecise(fix)
 
-      return usePositionStore.subscribe(follow)
-    }, [steady, stepM])
-  )
+    return isInFront && isNew ? fix : held
+  })
+  if (position !== held) setHeld(position)
 
-  return steady
+  return position
+}
+
+/** The user's position with its accuracy and time. It renders again on each fix, so call it in a small component. */
+export function usePosition(): Fix | null {
+  return useSteadyPosition(0)
 }
 
 /** Null until the system has answered, which one of the hooks above has it do. */

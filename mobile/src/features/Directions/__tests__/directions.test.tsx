@@ -1,4 +1,4 @@
-import { openApp, phone, press, receive, seedHazard, seedLine, startCompany, wait } from '@rig'
+import { loseSignal, openApp, phone, press, receive, regainSignal, seedHazard, seedLine, startCompany, wait } from '@rig'
 import { screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 
@@ -38,12 +38,12 @@ it('shows the drive, its ETA, and the last stretch apart', async () => {
 })
 
 it('calls an estimate an estimate, and leads to the nearest pole of a line', async () => {
-  const { asked, lineId, server } = setUp({ ...ROUTE, isEstimate: true, lastStretchM: 0 })
+  const { asked, lineId, server } = setUp({ ...ROUTE, estimateReason: 'no_road_map', isEstimate: true, lastStretchM: 0 })
   await openDirections(server, `assetType=line&assetId=${lineId}`)
 
   expect(asked()[0].to).toBe('50.002000,11.000000')
   expect(screen.getByText('About 1 h 5 min · 14 km')).toBeTruthy()
-  expect(screen.getByText(/^Estimate from the direct line/)).toBeTruthy()
+  expect(screen.getByText('Estimate from the direct line: your company’s server has no road map.')).toBeTruthy()
 })
 
 it('gives the straight line and bearing when the call fails, and the route on trying again', async () => {
@@ -59,10 +59,62 @@ it('gives the straight line and bearing when the call fails, and the route on tr
   expect(screen.getByText('1 h 5 min · 14 km')).toBeTruthy()
 })
 
+it.each([
+  ['a proxy', { body: '<h1>Bad gateway</h1>', status: 502 }, /502/],
+  ['the road service', { body: { code: 'unavailable', message: 'No.' }, status: 503 }, /road service is not answering/]
+])('names %s as the cause of a failure, and drops it when it has gone', async (_, reply, cause) => {
+  const { poleIds, server } = setUp()
+  server.proxy('GET /route', () => reply)
+  await openDirections(server, `assetType=pole&assetId=${poleIds[0]}`)
+  expect(screen.getByText('Directions unavailable offline')).toBeTruthy()
+  expect(screen.getByText(cause)).toBeTruthy()
+
+  await loseSignal()
+  expect(screen.getByText('Directions unavailable offline')).toBeTruthy()
+  expect(screen.queryByText(cause)).toBeNull()
+  await regainSignal()
+  expect(screen.getByText(cause)).toBeTruthy()
+
+  server.proxy('GET /route', () => ({ body: ROUTE }))
+  await wait(21_000)
+  expect(screen.getByText('1 h 5 min · 14 km')).toBeTruthy()
+  expect(screen.queryByText(cause)).toBeNull()
+})
+
+it.each([
+  [() => ({ at: Date.now() - 14 * 3_600_000 }), /^Your position is 14 h.* old\. Waiting for a better one/],
+  [() => ({ accuracyM: 3000 }), /^Your position is only good to 3\.0 km\. Waiting for a better one/]
+])('routes from no old or rough position, and says so: %#', async (fault, message) => {
+  const { asked, poleIds, server } = setUp()
+  phone.permission = 'whenInUse'
+  await receive({ ...HERE, ...fault() })
+  await openApp(server, { as: 'lineman', url: `/directions?assetType=pole&assetId=${poleIds[0]}` })
+  expect(screen.getByText(message)).toBeTruthy()
+  expect(asked()).toEqual([])
+
+  await receive({ lat: 50.1005, lon: 11 })
+  await wait()
+  expect(screen.getByText('1 h 5 min · 14 km')).toBeTruthy()
+  expect(asked()).toHaveLength(1)
+})
+
+it('follows a drive with distance and bearing while the link stalls', async () => {
+  const { poleIds, server } = setUp()
+  await openDirections(server, `assetType=pole&assetId=${poleIds[0]}`)
+  phone.link.isStalled = true
+
+  for (let step = 1; step <= 12; step += 1) {
+    await wait(5000)
+    await receive({ lat: 50.1 - step * 0.0015, lon: 11 })
+    if (step > 3) expect(screen.getByText('Directions unavailable offline')).toBeTruthy()
+  }
+  expect(screen.getByText('9.1 km S')).toBeTruthy()
+})
+
 it('follows each fix on the last steps, and gives no bearing within the fix’s accuracy', async () => {
   const { poleIds, server } = setUp()
   await openDirections(server, `assetType=pole&assetId=${poleIds[0]}`)
-  const walkTo = lat => wait(1).then(() => receive({ lat, lon: 11 }))
+  const walkTo = lat => wait(5 * 60_000).then(() => receive({ lat, lon: 11 }))
 
   await walkTo(50.001)
   expect(screen.getByText('111 m S')).toBeTruthy()
