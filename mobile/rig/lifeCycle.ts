@@ -8,6 +8,7 @@ import { DeviceEventEmitter, Dimensions } from 'react-native'
 import { expo } from '../app.json'
 import { dropTimers, happen, settle, wait } from './clock'
 import { NETINFO_EVENT } from './native/netInfo'
+import { NOTIFICATION_EVENTS } from './native/notifications'
 import { itemsInBackup } from './native/secureStore'
 import { sendTaskEvent } from './native/taskManager'
 import { folders, isAndroid, isIos, newContainerPath, phone, swapPhone } from './phone'
@@ -18,7 +19,7 @@ const DIES_WITH_PROCESS = new RegExp(
   [
     String.raw`/mobile/(index\.ts|src/)`,
     '/node_modules/expo-router/entry',
-    '/node_modules/(expo-background-task|expo-location|expo-task-manager|react-native-mmkv)/',
+    '/node_modules/(expo-background-task|expo-location|expo-task-manager|react-native-mmkv|react-native-notify-kit)/',
     '/node_modules/@react-native-community/netinfo/'
   ].join('|')
 )
@@ -51,7 +52,7 @@ export async function kill({ keepsTask = isIos && phone.permission === 'always' 
   Object.assign(phone, { isOnScreen: false, keyboardHeight: 0, process: null })
   if (phone.permission === 'once') phone.permission = 'undetermined'
   if (phone.task) Object.assign(phone.task, { isRunning: keepsTask, lastTimestamp: 0 })
-  DeviceEventEmitter.removeAllListeners(NETINFO_EVENT)
+  for (const event of [NETINFO_EVENT, ...NOTIFICATION_EVENTS]) DeviceEventEmitter.removeAllListeners(event)
   // React must let go of the screens. What their clean-up asks of the system is ignored, since none would have run.
   await settle(cleanup)
 }

@@ -43,8 +43,10 @@ function newPhone(name) {
     nextDocument: null,
     /** The folders that iOS leaves out of backups, by their path in the container. */
     notBackedUp: new Set(),
-    /** Android's notification permission: 'granted', 'denied' or 'never_ask_again'. */
+    /** The notification permission: 'granted', 'denied' (the system will still ask) or 'never_ask_again'. */
     notice: 'denied',
+    /** rig/notifications.ts reads these. */
+    notifications: { channels: new Set(), log: [], scheduled: new Map(), shown: new Map() },
     openedLinks: [],
     passkeys: { isCancelled: false, kept: [] },
     /** For location: 'undetermined', 'denied', 'once', 'whenInUse' or 'always'. */

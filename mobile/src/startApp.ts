@@ -2,6 +2,7 @@ import { queryClient } from '@api/queryClient'
 import { keepAppOffline } from '@device/keepAppOffline'
 import { reportErrors } from '@features/Diagnostics/errorLog'
 import { superviseTracking } from '@modules/location/tracking/superviseTracking'
+import { superviseNotifications } from '@modules/notifications/notifications'
 import { scheduleSyncWhileWorkWaits } from '@modules/workspace/backgroundSync'
 import { followSession } from '@modules/workspace/followSession'
 import { useSyncStatus } from '@modules/workspace/syncStatus'
@@ -25,6 +26,7 @@ export function startApp(): void {
   followSession()
   scheduleSyncWhileWorkWaits()
   retryQueriesWhenOnline()
+  superviseNotifications()
   superviseTracking()
   keepAppOffline()
 }

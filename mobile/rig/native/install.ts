@@ -90,5 +90,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 const { NativeModules, Platform } = require('react-native')
 
+Object.defineProperty(NativeModules, 'NotifeeApiModule', { value: require('./notifications').NotifeeApiModule })
 Object.defineProperty(NativeModules, 'RNCNetInfo', { value: require('./netInfo').RNCNetInfo })
 Object.defineProperty(Platform, 'Version', { value: Platform.OS === 'android' ? 35 : '26.0' })

@@ -11,7 +11,9 @@ export const AppRegistry = {
   registerComponent(name, getRoot) {
     if (name === 'main' && phone.process) phone.process.getRoot = getRoot
   },
-  registerHeadlessTask: () => undefined
+  registerHeadlessTask(name, getTask) {
+    if (phone.process) (phone.process.headlessTasks ??= new Map()).set(name, getTask)
+  }
 }
 
 export const AppState = {

@@ -1,1 +1,8 @@
-export { AreaStack as default } from '@features/Shell/AreaStack'
+import { AreaStack } from '@features/Shell/AreaStack'
+import { useOpenTappedNotification } from '@modules/notifications/useOpenTappedNotification'
+
+export default function CompanyLayout() {
+  useOpenTappedNotification()
+
+  return <AreaStack />
+}

@@ -1,4 +1,15 @@
-import { loseSignal, openApp, phone, press, receive, regainSignal, seedHazard, seedLine, startCompany, wait } from '@rig'
+import {
+  loseSignal,
+  openApp,
+  phone,
+  press,
+  receive,
+  regainSignal,
+  seedHazard,
+  seedLine,
+  startCompany,
+  wait
+} from '@rig'
 import { screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 
@@ -38,7 +49,12 @@ it('shows the drive, its ETA, and the last stretch apart', async () => {
 })
 
 it('calls an estimate an estimate, and leads to the nearest pole of a line', async () => {
-  const { asked, lineId, server } = setUp({ ...ROUTE, estimateReason: 'no_road_map', isEstimate: true, lastStretchM: 0 })
+  const { asked, lineId, server } = setUp({
+    ...ROUTE,
+    estimateReason: 'no_road_map',
+    isEstimate: true,
+    lastStretchM: 0
+  })
   await openDirections(server, `assetType=line&assetId=${lineId}`)
 
   expect(asked()[0].to).toBe('50.002000,11.000000')
