@@ -1,4 +1,4 @@
-import { copyFileSync, rmSync } from 'node:fs'
+import { copyFileSync, readFileSync, rmSync } from 'node:fs'
 import { availableParallelism } from 'node:os'
 import { join } from 'node:path'
 
@@ -11,6 +11,16 @@ import { writeServiceWorker } from './serviceWorker.js'
 const MOBILE = join(ROOT, 'mobile')
 /** Left alone, Metro uses one core of two. */
 const EXPORT = `npx expo export --max-workers ${Math.min(availableParallelism(), 8)}`
+
+/** Under the name that webMap.ts asks for, and among the files that a browser keeps for a page of an earlier release. */
+function copyMapWorker() {
+  const library = join(ROOT, 'node_modules/maplibre-gl')
+  const { version } = JSON.parse(readFileSync(join(library, 'package.json'), 'utf8'))
+  copyFileSync(
+    join(library, 'dist/maplibre-gl-worker.mjs'),
+    join(ROOT, `dist/web/assets/maplibre-gl-worker-${version}.mjs`)
+  )
+}
 
 function buildWeb() {
   const sources = [
@@ -28,10 +38,7 @@ function buildWeb() {
     { folder: 'dist/web', sources, title: 'Building the web app. The first time takes a minute or two.' },
     async () => {
       run(`${EXPORT} --platform web --output-dir ../dist/web`, { cwd: MOBILE, isQuiet: true })
-      copyFileSync(
-        join(ROOT, 'node_modules/maplibre-gl/dist/maplibre-gl-worker.mjs'),
-        join(ROOT, 'dist/web/maplibre-gl-worker.mjs')
-      )
+      copyMapWorker()
       writeNotices('apps', join(ROOT, 'dist/web'))
       await writeServiceWorker(join(ROOT, 'dist/web'))
     }

@@ -26,7 +26,7 @@ function keepEarlierReleases(cacheId) {
   self.addEventListener('fetch', event => {
     const { request } = event
     if (request.mode === 'navigate') event.waitUntil(dropEarlierReleases(event.resultingClientId))
-    // The names of these files hold a hash of their content, so any release's copy is right.
+    // The names of these files hold a hash or a version, so any release's copy is right.
     else if (/^\/(_expo|assets)\//.test(new URL(request.url).pathname))
       event.respondWith(caches.match(request, { ignoreSearch: true }).then(kept => kept ?? fetch(request)))
   })

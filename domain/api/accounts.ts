@@ -49,6 +49,8 @@ const listedSchema = z.object({ createdAt: z.number().nullable(), id: z.string()
 export const devicesSchema = z.object({
   /** `lastUsedAt` can be an hour behind. */
   devices: z.array(listedSchema.extend({ isCurrent: z.boolean(), lastUsedAt: z.number() })),
+  /** Whether this device's last code or passkey is still recent. */
+  isProved: z.boolean(),
   passkeys: z.array(listedSchema)
 })
 
@@ -76,10 +78,15 @@ export const codeSchema = z
   .overwrite(typed => typed.replace(/\s/g, ''))
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `Enter the ${CODE_LENGTH} digits of the code.`)
 
-export const inviteCodeSchema = z
-  .string()
-  .overwrite(typed => typed.replace(/[\s-]/g, '').toUpperCase())
-  .regex(new RegExp(`^[0-9A-Z]{${INVITE_LENGTH}}$`), `An invite code has ${INVITE_LENGTH} letters and digits.`)
+function typedCodeSchema(what: string) {
+  return z
+    .string()
+    .overwrite(typed => typed.replace(/[\s-]/g, '').toUpperCase())
+    .regex(new RegExp(`^[0-9A-Z]{${INVITE_LENGTH}}$`), `${what} has ${INVITE_LENGTH} letters and digits.`)
+}
+
+const inviteCodeSchema = typedCodeSchema('An invite code')
+export const sampleCodeSchema = typedCodeSchema('The sample code')
 
 /** The phone goes in as typed and comes out in E.164, which is valid input too. */
 export const profileSchema = z

@@ -6,6 +6,7 @@ import { superviseNotifications } from '@modules/notifications/notifications'
 import { scheduleSyncWhileWorkWaits } from '@modules/workspace/backgroundSync'
 import { followSession } from '@modules/workspace/followSession'
 import { useSyncStatus } from '@modules/workspace/syncStatus'
+import { watchForRemoval } from '@modules/workspace/watchForRemoval'
 import * as SplashScreen from 'expo-splash-screen'
 
 /** Sync is what learns that the signal is back. */
@@ -24,6 +25,7 @@ export function startApp(): void {
   void SplashScreen.preventAutoHideAsync()
   reportErrors()
   followSession()
+  watchForRemoval()
   scheduleSyncWhileWorkWaits()
   retryQueriesWhenOnline()
   superviseNotifications()

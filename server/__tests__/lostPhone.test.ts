@@ -61,7 +61,7 @@ describe('devices and passkeys', () => {
     await removePasskey(desk)
     expect(await outcomeOf(lost.sync())).toBe('unauthenticated')
     expect(await outcomeOf(server.call('POST', '/auth/passkey', await present(key)))).toBe('bad_passkey')
-    expect(await desk.call('GET', '/me/devices')).toEqual({ devices: [devices[0]], passkeys: [] })
+    expect(await desk.call('GET', '/me/devices')).toEqual({ devices: [devices[0]], isProved: true, passkeys: [] })
   })
 
   it('of a member are signed out by a coordinator, but not once the member has moved on', async () => {

@@ -1,4 +1,4 @@
-import { deviceNameSchema, inviteCodeSchema, sessionSchema, type Session } from '@pli/domain/api/accounts'
+import { deviceNameSchema, sampleCodeSchema, sessionSchema, type Session } from '@pli/domain/api/accounts'
 import { Refusal } from '@pli/domain/api/errors'
 import { ROLE_LABELS, ROLES, type Role } from '@pli/domain/members/rights'
 import * as z from 'zod'
@@ -71,7 +71,7 @@ export async function sampleRoutes(app: App, services: Services): Promise<void> 
     {
       config,
       schema: {
-        body: z.object({ code: inviteCodeSchema.optional(), device: deviceNameSchema, role: z.enum(ROLES) }),
+        body: z.object({ code: sampleCodeSchema.optional(), device: deviceNameSchema, role: z.enum(ROLES) }),
         response: { 200: sessionSchema },
         summary: 'Sign in to the sample company, which the first call generates'
       }

@@ -3,8 +3,12 @@ import type { Transport } from '@api/transport'
 import { RETRY_DELAYS, type UnsentFile } from '@database/uploads'
 import type { Workspace } from '@database/workspace'
 import { isRefusal } from '@pli/domain/api/errors'
+import { MINUTE } from '@pli/domain/time'
 
 export type Transfer = { fraction: number; id: string }
+
+/** A phone sends a whole file before it reads the refusal, so it asks seldom whether the server has room again. */
+const HOLD_TIME = 10 * MINUTE
 
 /**
  * Gives a function that uploads each file that is due, oldest first, and resolves to the wait until the next retry,
@@ -13,13 +17,17 @@ export type Transfer = { fraction: number; id: string }
 export function createFileSync(
   workspace: Workspace,
   transport: Transport,
-  onTransfer: (transfer: Transfer | null) => void
+  onTransfer: (transfer: Transfer | null) => void,
+  onHold: (reason: string | null) => void = () => undefined
 ): () => Promise<number | undefined> {
   const { confirmed, outbox, uploads } = workspace
   const failedAt = new Map<string, number>()
+  let heldAt = -Infinity
 
   function waitOf({ failures, id }: UnsentFile): number {
     const waited = workspace.now() - (failedAt.get(id) ?? -Infinity)
+    const held = workspace.now() - heldAt
+    if (held >= 0 && held < HOLD_TIME) return HOLD_TIME - held
 
     // A clock that was set back must not put a retry off for days.
     return waited < 0 ? 0 : Math.max(0, (RETRY_DELAYS[failures - 1] ?? 0) - waited)
@@ -40,13 +48,19 @@ export function createFileSync(
     return kind === 'photos' || confirmed.needsCopy() || confirmed.get('documents', id)?.deletedAt === null
   }
 
-  /** Resolves to false when the cause is not this file's, so that the attempt does not count and others can wait. */
+  /** An attempt counts only if the cause is this file's. Resolves to false when the others must wait for the next sync. */
   async function attempt(file: UnsentFile): Promise<boolean> {
     const { id, kind } = file
     const epoch = confirmed.epoch()
     try {
       if (isWanted(file)) await transport.upload(kind, id, fraction => onTransfer({ fraction, id }))
     } catch (error) {
+      if (isRefusal(error, 'storage_full') || isRefusal(error, 'too_many_attempts')) {
+        heldAt = workspace.now()
+        onHold(error.message)
+
+        return true
+      }
       const isSignedOut = isRefusal(error, 'unauthenticated') || isRefusal(error, 'member_removed')
       if (isSignedOut || (error instanceof Unreachable && !(await transport.isReachable()))) return false
       failedAt.set(id, workspace.now())
@@ -56,6 +70,7 @@ export function createFileSync(
       return true
     }
     await uploads.settle(id, epoch, workspace.now())
+    onHold(null)
 
     return true
   }

@@ -17,6 +17,8 @@ export const LAST_SYNC_KEY = 'last-sync'
 export type SyncActivity = {
   /** Why the last sync failed, when it was not for lack of a connection. */
   failure: string | null
+  /** Why the server takes no files for now, in its words. */
+  filesHeldBy: string | null
   isOffline: boolean
   isSyncing: boolean
   lastSyncAt: number | null
@@ -65,7 +67,12 @@ function createRunner(task: () => Promise<void>) {
 export function startSyncLoop(workspace: Workspace, transport: Transport, listeners: Listeners): SyncLoop {
   const guarded = guardTransport(transport, workspace.now)
   const syncRecords = createRecordSync(workspace, guarded)
-  const syncFiles = createFileSync(workspace, guarded, transfer => report({ transfer }))
+  const syncFiles = createFileSync(
+    workspace,
+    guarded,
+    transfer => report({ transfer }),
+    filesHeldBy => report({ filesHeldBy })
+  )
   let retryTimer: ReturnType<typeof setTimeout> | undefined
 
   function report(activity: Partial<SyncActivity>): void {

@@ -4,11 +4,13 @@ import { Refusal } from '@pli/domain/api/errors'
 import type { Caller } from '../../http/types'
 import type { Store } from '../../services'
 import { hashSecret } from './hashSecret'
-import { requireRecentProof } from './proveIdentity'
+import { isRecentlyProved, requireRecentProof } from './proveIdentity'
 import { SESSION_LIFE } from './sessions'
 
 /** The ids are hashes: of a device's token, which is secret, and of a passkey's id, which can be too long for a path. */
-export async function listDevices({ database, now }: Store, { tokenHash, userId }: Caller): Promise<Devices> {
+export async function listDevices(store: Store, caller: Caller): Promise<Devices> {
+  const { database, now } = store
+  const { tokenHash, userId } = caller
   const sessions = await database
     .selectFrom('sessions')
     .selectAll()
@@ -31,6 +33,7 @@ export async function listDevices({ database, now }: Store, { tokenHash, userId 
       lastUsedAt: session.expiresAt - SESSION_LIFE,
       name: session.device
     })),
+    isProved: isRecentlyProved(store, caller),
     passkeys: passkeys
       .map(passkey => ({ ...passkey, id: hashSecret(passkey.id) }))
       .sort((one, other) => (other.createdAt ?? 0) - (one.createdAt ?? 0))

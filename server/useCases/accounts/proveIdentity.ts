@@ -11,11 +11,15 @@ import { checkCode, spendCode } from './proveAddress'
 import { readUser } from './readAccount'
 import { closeSession, openSession } from './sessions'
 
+export function isRecentlyProved({ now }: Store, { provedAt }: Caller): boolean {
+  return provedAt !== null && now() - provedAt <= PROOF_MINUTES * MINUTE
+}
+
 // Both refusals are `forbidden`, whose message every release of the app shows.
 
 /** For changes with which whoever finds a phone could keep the account, or destroy it. */
-export function requireRecentProof({ now }: Store, { provedAt }: Caller): void {
-  if (provedAt !== null && now() - provedAt <= PROOF_MINUTES * MINUTE) return
+export function requireRecentProof(store: Store, caller: Caller): void {
+  if (isRecentlyProved(store, caller)) return
 
   throw new Refusal('forbidden', { message: `Sign in again first, and then do this within ${PROOF_MINUTES} minutes.` })
 }

@@ -5,6 +5,7 @@ import { Text } from '@components/Text'
 import { TextField } from '@components/TextField'
 import { useAction } from '@hooks/useAction'
 import { useZodForm } from '@hooks/useZodForm'
+import { useSession } from '@modules/session/session'
 import { INVITE_LENGTH, inviteSchema } from '@pli/domain/api/accounts'
 import { router } from 'expo-router'
 import { StyleSheet, View } from 'react-native'
@@ -15,13 +16,16 @@ import { Step } from './Step'
 import { useAccount } from './useAccount'
 import { joinCompany } from './useCases/manageAccount'
 import { useLeaving } from './useLeaving'
+import { useProof } from './useProof'
 
 export function JoinScreen() {
   const account = useAccount()
-  const { deletion, signOut } = useLeaving()
+  const hasLeft = useSession(session => session.notice === 'left')
+  const proof = useProof()
+  const { deletion, signOut } = useLeaving(proof)
   const form = useZodForm(inviteSchema, { inviteCode: '' })
   const join = useAction(
-    form.handleSubmit(values => joinCompany(values.inviteCode)),
+    form.handleSubmit(values => proof.guard(() => joinCompany(values.inviteCode))),
     { isInline: true }
   )
   if (!account) return null
@@ -37,7 +41,7 @@ export function JoinScreen() {
       hasBack={false}
       title="Join your company"
     >
-      {account.removedFrom.length > 0 && (
+      {account.removedFrom.length > 0 && !hasLeft && (
         <Notice
           icon="info"
           kind="warning"
@@ -65,6 +69,7 @@ export function JoinScreen() {
           <Button isWide label="Delete account" onPress={deletion.run} variant="quiet" />
         </ButtonRow>
       </View>
+      {proof.sheet}
     </Step>
   )
 }

@@ -7,12 +7,17 @@ import { useZodForm } from '@hooks/useZodForm'
 import { newCompanySchema } from '@pli/domain/api/accounts'
 
 import { Step } from './Step'
+import { TrialNotice } from './TrialNotice'
 import { createCompany } from './useCases/manageAccount'
+import { useProof } from './useProof'
+import { useServerInfo } from './useServerInfo'
 
 export function NewCompanyScreen() {
+  const proof = useProof()
+  const { info } = useServerInfo()
   const form = useZodForm(newCompanySchema, { name: '' })
   const create = useAction(
-    form.handleSubmit(values => createCompany(values.name)),
+    form.handleSubmit(values => proof.guard(() => createCompany(values.name))),
     { isInline: true }
   )
 
@@ -38,6 +43,8 @@ export function NewCompanyScreen() {
         label="Company name"
         onSubmitEditing={() => create.run()}
       />
+      {info?.hasTrials && <TrialNotice />}
+      {proof.sheet}
     </Step>
   )
 }

@@ -13,7 +13,7 @@ import { beginCodeSignIn, signInWithPasskey } from './useCases/signIn'
 type SignInScreenProps = { onBack?: () => void }
 
 export function SignInScreen({ onBack }: SignInScreenProps) {
-  const hasExpired = useSession(session => session.notice === 'expired')
+  const notice = useSession(session => session.notice)
   const form = useZodForm(codeRequestSchema, { email: '' })
   const withPasskey = useAction(signInWithPasskey)
   const withCode = useAction(
@@ -26,7 +26,8 @@ export function SignInScreen({ onBack }: SignInScreenProps) {
 
   return (
     <Step footer={<ProofButtons withCode={withCode} withPasskey={withPasskey} />} onBack={onBack} title="Sign in">
-      {hasExpired && (
+      {notice === 'ended' && <Notice icon="lock" kind="warning" message="Your session has ended." />}
+      {notice === 'expired' && (
         <Notice
           icon="lock"
           kind="warning"

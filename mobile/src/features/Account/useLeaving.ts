@@ -7,7 +7,8 @@ import { useSyncStatus } from '@modules/workspace/syncStatus'
 import { useWorkspaceState } from '@modules/workspace/workspaceState'
 import { formatCount } from '@utils/formatCount'
 
-import { deleteAccount, signOut } from './useCases/manageAccount'
+import { deleteAccount, leaveCompany, signOut } from './useCases/manageAccount'
+import type { Proof } from './useProof'
 
 /** "2 changes and 1 photo or file", or nothing. */
 function describeUnsent(): string {
@@ -48,7 +49,7 @@ async function confirmSignOut(): Promise<void> {
   if (await askToConfirm({ confirmLabel: 'Sign out', message, title: 'Sign out?' })) await signOut()
 }
 
-async function confirmDeletion(): Promise<void> {
+async function confirmDeletion(proof: Proof): Promise<void> {
   const unsent = [describeDrafts(), describeUnsent()].filter(Boolean).join(', ')
   const isConfirmed = await askToConfirm({
     confirmLabel: 'Delete account',
@@ -65,11 +66,31 @@ async function confirmDeletion(): Promise<void> {
   })
   const { account } = useSession.getState()
   if (!isConfirmed || !account) return
-  await deleteAccount(account)
-  showToast('Your account has been deleted.')
+  if (await proof.guard(() => deleteAccount(account))) showToast('Your account has been deleted.')
 }
 
-/** The two ways out, each behind a question that says what becomes of unsent work. */
-export function useLeaving() {
-  return { deletion: useAction(confirmDeletion), signOut: useAction(confirmSignOut) }
+async function confirmDeparture(proof: Proof, name: string): Promise<void> {
+  const unsent = [describeDrafts(), describeUnsent()].filter(Boolean).join(', ')
+  const isConfirmed = await askToConfirm({
+    confirmLabel: 'Leave company',
+    isDestructive: true,
+    message: [
+      'You are its only member, so nobody can ever open its lines, inspections or repairs again.',
+      unsent && `Not sent yet, and lost too: ${unsent}.`,
+      'You keep your account, and can join another company.'
+    ]
+      .filter(Boolean)
+      .join(' '),
+    title: `Leave ${name}?`
+  })
+  if (isConfirmed) await proof.guard(leaveCompany)
+}
+
+/** The ways out, each behind a question that says what becomes of unsent work. */
+export function useLeaving(proof: Proof) {
+  return {
+    deletion: useAction(() => confirmDeletion(proof)),
+    departure: useAction((name: string) => confirmDeparture(proof, name)),
+    signOut: useAction(confirmSignOut)
+  }
 }

@@ -9,6 +9,7 @@ import { useAction } from '@hooks/useAction'
 import { request } from '@modules/session/request'
 import { useSession } from '@modules/session/session'
 import { useWorkspace } from '@modules/workspace/useWorkspace'
+import { SECOND } from '@pli/domain/time'
 import { useQuery } from '@tanstack/react-query'
 import { messageOf } from '@utils/messageOf'
 import { setStringAsync } from 'expo-clipboard'
@@ -26,7 +27,8 @@ export function InviteCode({ removals }: InviteCodeProps) {
     {
       gcTime: 0,
       queryFn: ({ signal }) => request<{ inviteCode: string }>('/companies/invite', { signal }),
-      queryKey: ['inviteCode', name, removals]
+      queryKey: ['inviteCode', name, removals],
+      refetchInterval: query => query.state.status === 'error' && 10 * SECOND
     },
     queryClient
   )

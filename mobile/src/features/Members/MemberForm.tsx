@@ -81,6 +81,17 @@ export function MemberForm({ member }: MemberFormProps) {
     await request(`/members/${member.id}`, { method: 'DELETE' })
     finish(`${member.name} removed.`)
   })
+  const signOut = useAction(async () => {
+    const isConfirmed = await askToConfirm({
+      confirmLabel: 'Sign out devices',
+      message:
+        'Each device is signed out when it next reaches the server, and keeps its unsent work for their next sign-in. To erase a lost phone, remove the member.',
+      title: `Sign out the devices of ${member.name}?`
+    })
+    if (!isConfirmed) return
+    await request(`/members/${member.id}/devices`, { method: 'DELETE' })
+    showToast(`${member.name} must sign in again on every device.`)
+  })
 
   return (
     <Screen
@@ -98,6 +109,15 @@ export function MemberForm({ member }: MemberFormProps) {
     >
       {!!member.phoneE164 && <ListRow icon="phone" title={formatPhone(member.phoneE164)} />}
       <ListRow icon="mail" title={member.email ?? 'No confirmed email address'} />
+      {!isMe && (
+        <ListRow
+          disabled={signOut.isBusy}
+          icon="signOut"
+          onPress={signOut.run}
+          subtitle="For a lost phone"
+          title="Sign out their devices"
+        />
+      )}
       <Section title="Role">
         {isLastCoordinator && <Notice icon="info" message={ERRORS.last_tlc[1]} />}
         {ROLES.map(each => (

@@ -3,6 +3,7 @@ import { currentConnection } from '@modules/session/request'
 import { toLonLat } from '@pli/domain/api/roads'
 import {
   AJAXError,
+  getVersion,
   Map as GlMap,
   prewarm,
   setWorkerCount,
@@ -20,7 +21,7 @@ import { MAX_ZOOM, MIN_ZOOM } from './viewport'
 // The browser loads this module, and maplibre-gl with it, when the first map is shown. The style is written in
 // the phone's release of the style types, hence the casts.
 
-setWorkerUrl('/maplibre-gl-worker.mjs')
+setWorkerUrl(`/assets/maplibre-gl-worker-${getVersion()}.mjs`)
 // Pins and paths are tiled side by side, by workers that start while WebGL does and outlive each map.
 setWorkerCount(2)
 prewarm()

@@ -1,7 +1,7 @@
 import { send, Unreachable, type Connection, type RequestOptions } from '@api/http'
 import { isRefusal } from '@pli/domain/api/errors'
 
-import { endSession, useSession } from './session'
+import { expireSession, useSession } from './session'
 import { readToken } from './tokenVault'
 
 /** The one way from the session to a request: calls, sync, file transfers and map tiles all start here. */
@@ -21,7 +21,7 @@ export async function request<T = void>(path: string, options?: RequestOptions):
     return await send<T>(connection, path, options)
   } catch (error) {
     const isCurrent = connection.token !== null && connection.token === currentConnection().token
-    if (isRefusal(error, 'unauthenticated') && isCurrent) void endSession('expired')
+    if (isRefusal(error, 'unauthenticated') && isCurrent) void expireSession()
     throw error
   }
 }

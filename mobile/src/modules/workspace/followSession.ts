@@ -10,7 +10,7 @@ import { removeDownloads } from '@modules/attachments/downloads/downloadFolder'
 import { eraseAttachments, removeAttachment, uploadAttachment } from '@modules/attachments/ownFiles'
 import { clearTileCache } from '@modules/map/tileCache'
 import { currentConnection } from '@modules/session/request'
-import { endSession, restoreSession, updateAccount, useSession } from '@modules/session/session'
+import { endSession, expireSession, restoreSession, updateAccount, useSession } from '@modules/session/session'
 import type { Refusal } from '@pli/domain/api/errors'
 import { countBacklog } from '@sync/countBacklog'
 import { LAST_SYNC_KEY, startSyncLoop } from '@sync/syncLoop'
@@ -26,7 +26,8 @@ const inTurn = pLimit(1)
 function onRefused({ code }: Refusal, owner: WorkspaceOwner): void {
   const { account } = useSession.getState()
   if (account?.id !== owner.userId) return
-  if (code === 'unauthenticated' || code === 'wrong_account') void endSession('expired')
+  if (code === 'unauthenticated') void expireSession()
+  if (code === 'wrong_account') void endSession('expired')
   if (code === 'member_removed') {
     void updateAccount(
       { ...account, companyId: null, removedFrom: [...account.removedFrom, owner.companyId] },
@@ -49,7 +50,13 @@ async function open(owner: WorkspaceOwner): Promise<void> {
   useWorkspaceState.setState({ phase: 'opening' })
   const name = workspaceName(owner)
   const removeFile = (id: string) => removeAttachment(name, id)
-  const workspace = await openWorkspace(owner, { newId, now: () => Date.now(), openKeyValue, removeFile })
+  // Before the stores are read, so that the tab which has them is told to stop first.
+  const releaseStores = claimStores(name, () => void inTurn(() => close('elsewhere')))
+  const platform = { newId, now: () => Date.now(), openKeyValue, removeFile }
+  const workspace = await openWorkspace(owner, platform).catch((error: unknown) => {
+    releaseStores()
+    throw error
+  })
 
   function publish(): void {
     useSyncStatus.setState(countBacklog(workspace))
@@ -73,7 +80,7 @@ async function open(owner: WorkspaceOwner): Promise<void> {
     readAhead(workspace.records),
     watchConnectivity(loop.syncNow),
     workspace.watchDelivery(publish),
-    claimStores(name, () => void inTurn(() => close('elsewhere')))
+    releaseStores
   ]
 
   function stop(): Promise<void> {
@@ -125,7 +132,7 @@ export async function syncWithoutScreen(): Promise<void> {
   await useWorkspaceState.getState().sync?.syncToEnd()
 }
 
-/** For a user who has deleted their account, and so will never hear of a removal. */
+/** For a user who is not signed in here, and whose account therefore cannot list the removal. */
 export function eraseCompanyData(owner: WorkspaceOwner): Promise<void> {
   return inTurn(() => erase(owner))
 }

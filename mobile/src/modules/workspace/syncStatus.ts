@@ -8,6 +8,7 @@ export const useSyncStatus = create<SyncStatus>(() => ({
   copyProgress: null,
   failedFiles: 0,
   failure: null,
+  filesHeldBy: null,
   isOffline: false,
   isServerTooOld: false,
   isSyncing: false,

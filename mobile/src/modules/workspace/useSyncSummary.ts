@@ -37,6 +37,9 @@ function summarise(status: SyncStatus): SyncSummary {
 
     return { icon: 'download', isNotable: true, kind: 'info', message }
   }
+  if (status.filesHeldBy && status.waitingFiles > 0) {
+    return { icon: 'warning', isNotable: true, kind: 'warning', message: `${waiting} pending. ${status.filesHeldBy}` }
+  }
   if (waiting) return { icon: 'cloudUpload', isNotable: false, kind: 'info', message: `${waiting} pending.` }
 
   return { icon: 'cloudCheck', isNotable: false, kind: 'ok', message: 'Everything is sent.' }

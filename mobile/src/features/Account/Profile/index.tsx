@@ -1,13 +1,11 @@
 import { Block } from '@components/Block'
 import { Button } from '@components/Button'
 import { ListRow } from '@components/ListRow'
-import { showToast } from '@components/Overlays/overlays'
 import { Screen } from '@components/Screen'
 import { Section } from '@components/Section'
 import { Tile } from '@components/Tile'
-import { useAction } from '@hooks/useAction'
 import { describeRole } from '@modules/members/describeRole'
-import { useRecord } from '@modules/workspace/useRecords'
+import { useAllRecords, useRecord } from '@modules/workspace/useRecords'
 import { useSyncSummary } from '@modules/workspace/useSyncSummary'
 import { useCan, useMe, useWorkspace } from '@modules/workspace/useWorkspace'
 import { formatPhone } from '@pli/domain/members/phone'
@@ -16,10 +14,11 @@ import { useState, type ReactNode } from 'react'
 
 import { EmailReminder } from '../EmailReminder'
 import { EmailSheet } from '../EmailSheet'
+import { TrialNotice } from '../TrialNotice'
 import { useAccount } from '../useAccount'
-import { addPasskey } from '../useCases/manageAccount'
 import { useLeaving } from '../useLeaving'
-import { useServerInfo } from '../useServerInfo'
+import { useProof } from '../useProof'
+import { CompanySheet } from './CompanySheet'
 import { DetailsSheet } from './DetailsSheet'
 
 function SyncRow() {
@@ -38,13 +37,11 @@ export function ProfileScreen({ trackingRow }: ProfileScreenProps) {
   const me = useMe()
   const company = useRecord('companies', useWorkspace().owner.companyId)
   const canManage = useCan('manageCompany')
-  const { hasPasskeys } = useServerInfo()
-  const { deletion, signOut } = useLeaving()
-  const [sheet, setSheet] = useState<'details' | 'email'>()
-  const passkey = useAction(async () => {
-    await addPasskey()
-    showToast('Passkey added. You can sign in with it from now on.')
-  })
+  const isAlone = useAllRecords('members').filter(member => member.removedAt === null).length === 1
+  const proof = useProof()
+  const { deletion, departure, signOut } = useLeaving(proof)
+  const [sheet, setSheet] = useState<'company' | 'details' | 'email'>()
+  const companyName = company?.name ?? ''
   if (!account) return null
 
   return (
@@ -57,7 +54,9 @@ export function ProfileScreen({ trackingRow }: ProfileScreenProps) {
       <ListRow icon="user" isStrong subtitle={describeRole(me)} title={account.name} />
       <ListRow icon="phone" title={formatPhone(account.phoneE164)} />
       <ListRow icon="mail" onPress={() => setSheet('email')} title={account.email ?? 'Add an email address'} />
-      <ListRow icon="company" title={company?.name ?? ''} />
+      <ListRow icon="key" onPress={() => router.push('/devices')} title="Devices and passkeys" />
+      <ListRow icon="company" onPress={canManage ? () => setSheet('company') : undefined} title={companyName} />
+      {canManage && account.trial && <TrialNotice trial={account.trial} />}
       {canManage && (
         <ListRow
           icon="users"
@@ -69,21 +68,22 @@ export function ProfileScreen({ trackingRow }: ProfileScreenProps) {
       <Section title="This device">
         <SyncRow />
         {trackingRow}
-        {hasPasskeys && (
-          <ListRow
-            disabled={passkey.isBusy}
-            icon="key"
-            onPress={passkey.run}
-            subtitle="Sign in with no code"
-            title="Add a passkey"
-          />
-        )}
         <ListRow icon="alert" onPress={() => router.push('/error-log')} title="Error log" />
       </Section>
       <Block>
         <Button icon="signOut" label="Sign out" onPress={signOut.run} variant="secondary" />
+        {canManage && isAlone && (
+          <Button
+            isBusy={departure.isBusy}
+            label="Leave company"
+            onPress={() => departure.run(companyName)}
+            variant="secondary"
+          />
+        )}
         <Button isBusy={deletion.isBusy} label="Delete account" onPress={deletion.run} variant="danger" />
       </Block>
+      {proof.sheet}
+      {sheet === 'company' && <CompanySheet name={companyName} onClose={() => setSheet(undefined)} />}
       {sheet === 'details' && <DetailsSheet account={account} onClose={() => setSheet(undefined)} />}
       {sheet === 'email' && <EmailSheet email={account.email} onClose={() => setSheet(undefined)} title="Your email" />}
     </Screen>

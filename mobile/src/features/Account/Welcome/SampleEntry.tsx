@@ -3,20 +3,25 @@ import { ButtonRow } from '@components/ButtonRow'
 import { Text } from '@components/Text'
 import { space } from '@constants/theme'
 import { useAction } from '@hooks/useAction'
+import { isRefusal } from '@pli/domain/api/errors'
 import { ROLE_LABELS, type Role } from '@pli/domain/members/rights'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { enterSample } from '../useCases/signIn'
+import { SampleCodeSheet } from './SampleCodeSheet'
 
 const ROLES_ON_OFFER: Role[] = ['tlc', 'inspector', 'lineman', 'contractor']
 
 export function SampleEntry() {
   const [chosen, setChosen] = useState<Role>()
+  const [isAskingCode, setIsAskingCode] = useState(false)
   const entry = useAction((role: Role) => {
     setChosen(role)
 
-    return enterSample(role)
+    return enterSample(role).catch((error: unknown) =>
+      isRefusal(error, 'forbidden') ? setIsAskingCode(true) : Promise.reject(error)
+    )
   })
 
   return (
@@ -34,6 +39,7 @@ export function SampleEntry() {
           />
         ))}
       </ButtonRow>
+      {isAskingCode && chosen && <SampleCodeSheet onClose={() => setIsAskingCode(false)} sampleRole={chosen} />}
     </View>
   )
 }

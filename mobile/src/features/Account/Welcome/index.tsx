@@ -19,7 +19,7 @@ const CAN_CHOOSE_SERVER = Platform.OS !== 'web'
 
 export function WelcomeScreen() {
   const serverUrl = useSession(session => session.serverUrl)
-  const hasExpired = useSession(session => session.notice === 'expired')
+  const hasExpired = useSession(({ notice }) => notice === 'ended' || notice === 'expired')
   const { info, isUnreachable } = useServerInfo()
   const [isChoosingServer, setIsChoosingServer] = useState(false)
   if (hasExpired) return <SignInScreen onBack={() => useSession.setState({ notice: null })} />

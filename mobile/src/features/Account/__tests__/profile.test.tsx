@@ -45,6 +45,21 @@ describe('Profile', () => {
     expect(screen.getByText('Lineman B')).toBeOnTheScreen()
   })
 
+  it('lets a coordinator rename the company offline, and nobody else', async () => {
+    await openApp(server, { as: 'tlc', url: '/profile' })
+    expect(screen.queryByRole('button', { name: 'Leave company' })).toBeNull()
+    await loseSignal()
+    await press('Test Power')
+    await typeInto('Company name', 'Ridge Power')
+    await press('Save')
+    expect(screen.getByText('Ridge Power')).toBeOnTheScreen()
+    await regainSignal()
+
+    await openApp(server, { as: 'lineman', url: '/profile' })
+    expect(screen.getByText('Ridge Power')).toBeOnTheScreen()
+    expect(screen.queryByRole('button', { name: 'Ridge Power' })).toBeNull()
+  })
+
   it('signs out offline, says what stays unsent, and sends it at the next sign-in', async () => {
     const app = await openApp(server, { as: 'tlc', url: '/profile' })
     await loseSignal()

@@ -7,6 +7,7 @@ import {
   openApp,
   phone,
   press,
+  pressLast,
   regainSignal,
   startCompany,
   syncNow,
@@ -73,6 +74,7 @@ describe('signing up', () => {
     await typeInto('Code', `${code.slice(0, 3)} ${code.slice(3)}`)
     expect(bodyOf('POST /auth/otp/verify')).toEqual({
       code,
+      device: expect.any(String),
       email,
       profile: { countryCode: 'CA', name: 'Inspector A', phone: '+15062345678' }
     })
@@ -83,6 +85,7 @@ describe('signing up', () => {
     await press('Join company')
     expect(screen.getByText(/No company has that invite code/)).toBeOnTheScreen()
     await typeInto('Invite code', `${inviteCode.slice(0, 4)} ${inviteCode.slice(4)}`.toLowerCase())
+    expect(screen.queryByText(/No company has that invite code/)).toBeNull()
     await press('Join company')
     await wait()
     expect(screen.getByRole('tab', { name: /Profile/ })).toBeOnTheScreen()
@@ -95,6 +98,46 @@ describe('signing up', () => {
     await press('Send me a code')
     expect(screen.getByText(/Check your connection/)).toBeOnTheScreen()
     expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Inspector A')
+    await regainSignal()
+    expect(screen.queryByText(/Check your connection/)).toBeNull()
+  })
+
+  it.each([
+    ['Use what I typed', 'Inspector A'],
+    ['Keep as it is', 'Lineman A']
+  ])('says that the address has an account, and obeys "%s"', async (choice, name) => {
+    const { lineman } = server.members
+    email = lineman.email
+    await openApp(server)
+    await fillSignUp()
+    await press('Send me a code')
+    await typeInto('Code', server.codeFor(email))
+    expect(screen.getByText('This address already has an account')).toBeOnTheScreen()
+    expect(screen.getByText(/as Lineman A, .* You typed Inspector A, \+49 30 123456/)).toBeOnTheScreen()
+    await press(choice)
+    expect(server.records.get('members', lineman.id).name).toBe(name)
+  })
+
+  it('tells a founder of the trial before and after creating a company, and lets them leave it for another', async () => {
+    const app = await openApp(server)
+    await fillSignUp()
+    await press('Send me a code')
+    await typeInto('Code', server.codeFor(email))
+    await press('Create a company instead')
+    expect(screen.getByText(/A new company is on trial.*1 GB/)).toBeOnTheScreen()
+    await typeInto('Company name', 'Mistake')
+    await press('Create company')
+    await press(/Profile/, 'tab')
+    expect(screen.getByText(/On trial .* 0 MB of 1 GB/)).toBeOnTheScreen()
+
+    await press('Leave company')
+    await pressLast('Leave company')
+    expect(app.getPathname()).toBe('/join')
+    expect(screen.queryByText(/You were removed/)).toBeNull()
+    await typeInto('Invite code', server.call(server.members.tlc, 'GET', '/companies/invite').inviteCode)
+    await press('Join company')
+    await press(/Profile/, 'tab')
+    expect(screen.getByText('Test Power')).toBeOnTheScreen()
   })
 
   it('offers a passkey only where the server vouches for this app', async () => {
@@ -153,12 +196,28 @@ describe('the welcome screen', () => {
     expect(screen.getByText(/printed in the terminal/)).toBeOnTheScreen()
   })
 
-  it('gives way to Sign in when the token is refused', async () => {
+  it('asks for the sample code when the server wants it', async () => {
+    const local = startCompany()
+    local.proxy('POST /sample/enter', ({ body }) => ({
+      body: JSON.stringify(body.code ? local.sessionOf(local.members.tlc) : { code: 'forbidden', message: 'No code.' }),
+      status: body.code ? 200 : 403
+    }))
+    await openApp(local)
+    await press('Coordinator (TLC)')
+    await typeInto('Sample code', 'abcd 2345')
+    await press('Enter the sample')
+    expect(screen.getByRole('tab', { name: /Profile/ })).toBeOnTheScreen()
+    expect(screen.queryByLabelText('Sample code')).toBeNull()
+  })
+
+  it('gives way to Sign in when the token is refused, also after a restart', async () => {
     await openApp(server, { as: 'tlc', url: '/profile' })
     server.call(server.members.tlc, 'POST', '/auth/sign-out')
     await syncNow()
     await wait()
     expect(screen.getByText(/Your session has ended/)).toBeOnTheScreen()
+    await openApp(server)
+    expect(screen.getByText(/Your session has ended. Work that was not sent/)).toBeOnTheScreen()
     expect(screen.getByRole('button', { name: 'Send me a code' })).toBeOnTheScreen()
   })
 })

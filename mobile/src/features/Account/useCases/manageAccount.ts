@@ -1,3 +1,4 @@
+import { deviceName } from '@device/deviceName'
 import { request } from '@modules/session/request'
 import { endSession, updateAccount, useSession } from '@modules/session/session'
 import { eraseCompanyData } from '@modules/workspace/followSession'
@@ -29,6 +30,10 @@ export function createCompany(name: string): Promise<void> {
   return changeAccount('/companies', { name })
 }
 
+export async function leaveCompany(): Promise<void> {
+  await updateAccount(await request<Account>('/companies/leave', { method: 'POST' }), 'left')
+}
+
 export function saveProfile(profile: Profile): Promise<void> {
   return changeAccount('/me', { profile }, 'PATCH')
 }
@@ -39,7 +44,7 @@ export function confirmEmail(proof: CodeProof): Promise<void> {
 
 export async function addPasskey(): Promise<void> {
   const options = await request<CreationOptions>('/me/passkeys/options', { method: 'POST' })
-  await request('/me/passkeys', { body: { registration: await makePasskey(options) } })
+  await request('/me/passkeys', { body: { device: deviceName(), registration: await makePasskey(options) } })
 }
 
 /** Works with no signal: the device forgets its token, and the server's copy lapses by itself. */

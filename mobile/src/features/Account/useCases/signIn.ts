@@ -1,10 +1,15 @@
+import { askToConfirm, showToast } from '@components/Overlays/overlays'
+import { deviceName } from '@device/deviceName'
 import { request } from '@modules/session/request'
 import { startSession } from '@modules/session/session'
-import type { Profile, Session, SignUp } from '@pli/domain/api/accounts'
+import type { Account, Profile, Session, SignUp } from '@pli/domain/api/accounts'
+import { formatPhone } from '@pli/domain/members/phone'
 import type { Role } from '@pli/domain/members/rights'
+import { messageOf } from '@utils/messageOf'
 import { create } from 'zustand'
 
 import { makePasskey, presentPasskey, type CreationOptions, type RequestOptions } from '../passkeys'
+import { saveProfile } from './manageAccount'
 
 export type PendingSignIn = {
   email: string
@@ -16,9 +21,31 @@ export type PendingSignIn = {
 /** Passed between the steps here and not in the address bar, whose history would keep the contact details. */
 export const usePendingSignIn = create<{ pending: PendingSignIn | null }>(() => ({ pending: null }))
 
-async function enter(path: string, body: object): Promise<void> {
-  await startSession(await request<Session>(path, { body }))
+async function enter(path: string, body: object): Promise<Session> {
+  const session = await request<Session>(path, { body: { ...body, device: deviceName() } })
+  await startSession(session)
   usePendingSignIn.setState({ pending: null })
+
+  return session
+}
+
+/** Tells someone who signed up that they were signed in instead, and lets them choose whose details stand. */
+async function offerTypedDetails(account: Account, typed: Profile): Promise<void> {
+  const [stored, entered] = [
+    `${account.name}, ${formatPhone(account.phoneE164)}`,
+    `${typed.name}, ${formatPhone(typed.phone)}`
+  ]
+  if (stored === entered) return showToast('This address already has an account, so you are signed in to it.')
+  const isChosen = await askToConfirm({
+    cancelLabel: 'Keep as it is',
+    confirmLabel: 'Use what I typed',
+    message: `You are signed in to it as ${stored}. You typed ${entered}.`,
+    title: 'This address already has an account'
+  })
+  if (!isChosen) return
+  await saveProfile(typed).catch((error: unknown) =>
+    showToast(`Your details were not changed: edit them in Profile. ${messageOf(error)}`, 'danger')
+  )
 }
 
 export function requestCode(email: string): Promise<void> {
@@ -30,8 +57,9 @@ export async function beginCodeSignIn(pending: PendingSignIn): Promise<void> {
   usePendingSignIn.setState({ pending })
 }
 
-export function signInWithCode({ email, profile }: PendingSignIn, code: string): Promise<void> {
-  return enter('/auth/otp/verify', { code, email, profile })
+export async function signInWithCode({ email, profile }: PendingSignIn, code: string): Promise<void> {
+  const { account, hadAccount } = await enter('/auth/otp/verify', { code, email, profile })
+  if (hadAccount && profile) await offerTypedDetails(account, profile)
 }
 
 export async function signUpWithPasskey(signUp: SignUp): Promise<void> {
@@ -44,6 +72,22 @@ export async function signInWithPasskey(): Promise<void> {
   await enter('/auth/passkey', { assertion: await presentPasskey(options) })
 }
 
-export function enterSample(role: Role): Promise<void> {
-  return enter('/sample/enter', { role })
+/** Shows the server that this session is still in its user's hands. */
+async function prove(body: object): Promise<void> {
+  const { session } = await request<{ session: Session | null }>('/me/proof', { body })
+  if (session) await startSession(session)
+}
+
+export function proveWithCode(code: string): Promise<void> {
+  return prove({ code })
+}
+
+export async function proveWithPasskey(): Promise<void> {
+  const options = await request<RequestOptions>('/auth/passkey/options', { body: {} })
+  await prove({ assertion: await presentPasskey(options) })
+}
+
+/** The code is needed on any machine but the server's own. */
+export async function enterSample(role: Role, code?: string): Promise<void> {
+  await enter('/sample/enter', { code, role })
 }

@@ -25,6 +25,16 @@ beforeEach(() => {
 })
 
 describe('Members', () => {
+  it('drops the error about the invite code once the server gives it', async () => {
+    const refusal = JSON.stringify({ code: 'internal', message: 'The server failed.' })
+    const end = server.proxy('GET /companies/invite', () => ({ body: refusal, status: 500 }))
+    await openApp(server, { as: 'tlc', url: '/team' })
+    expect(screen.getByText('The server failed.')).toBeOnTheScreen()
+    end()
+    await wait(11_000)
+    expect(screen.queryByText('The server failed.')).toBeNull()
+  })
+
   it('shows the invite code, and replaces it after a question', async () => {
     await openApp(server, { as: 'tlc', url: '/team' })
     const inviteCode = () => server.call(server.members.tlc, 'GET', '/companies/invite').inviteCode
