@@ -4,7 +4,7 @@ import { readFileSync, statSync } from 'node:fs'
 import { megabytes } from '@pli/domain/api/limits'
 import * as z from 'zod'
 
-import { rulesOf, type RoadRules } from './roadRules'
+import { isRoad, rulesOf, unpackTags, type RoadRules } from './roadRules'
 import type { RoadSource } from './types'
 
 export const MAX_ROAD_FILE_BYTES = 256 * 1024 * 1024
@@ -29,7 +29,9 @@ function waysOf({ geometry, properties }: z.output<typeof featureSchema>, index:
   if (!Array.isArray(lines) || !lines.every(line => Array.isArray(line) && line.every(isPosition))) {
     throw new Error(`feature ${index + 1} is not in degrees of longitude and latitude (WGS 84)`)
   }
-  const rules = rulesOf(properties ?? {})
+  const tags = unpackTags(properties ?? {})
+  if (!isRoad(tags)) return []
+  const rules = rulesOf(tags)
 
   return (lines as number[][][]).filter(line => line.length > 1).map(coordinates => ({ coordinates, rules }))
 }
@@ -40,7 +42,7 @@ function textOf(file: string): string {
   return new TextDecoder().decode(readFileSync(file))
 }
 
-/** Reads the lines of a GeoJSON FeatureCollection. Its other features are passed over. */
+/** Reads the roads of a GeoJSON FeatureCollection. Its other features are passed over. */
 export function readRoads(source: RoadSource): { attribution: string; version: string; ways: Way[] } {
   const text = 'file' in source ? textOf(source.file) : source.geoJson
   const collection = fileSchema.safeParse(JSON.parse(text)).data

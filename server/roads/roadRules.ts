@@ -36,6 +36,9 @@ const RESTRICTED_RELUCTANCE = 10
 /** Few roads can be driven at their limit all the way. */
 const SHARE_OF_LIMIT = 0.9
 const KM_PER_MILE = 1.609
+const NOT_ROADS = ['osm_id', '@id', 'aerialway', 'aeroway', 'barrier', 'boundary', 'building', 'man_made', 'natural', 'railway', 'waterway']
+const POWER_LINES = ['line', 'minor_line', 'cable']
+const PACKED_TAG = /"([^"]+)"=>"((?:[^"\\]|\\.)*)"/g
 
 /** Other tools write numbers and booleans where OpenStreetMap has text. */
 function tag(tags: Tags, key: string): string | undefined {
@@ -43,6 +46,26 @@ function tag(tags: Tags, key: string): string | undefined {
   const isPlain = typeof value === 'string' || typeof value === 'number' || typeof value === 'boolean'
 
   return (isPlain && String(value).trim()) || undefined
+}
+
+/** GDAL gives a few tags their own property, and packs the rest into one as "key"=>"value" pairs. */
+export function unpackTags(properties: Tags): Tags {
+  const packed = tag(properties, 'other_tags') ?? tag(properties, 'all_tags')
+  if (!packed) return properties
+  const tags = { ...properties }
+  for (const [, key, value] of packed.matchAll(PACKED_TAG)) {
+    if (!tag(tags, key!)) tags[key!] = value!.replace(/\\(.)/g, '$1')
+  }
+
+  return tags
+}
+
+/** Without `highway`, a line from OpenStreetMap is something else. One that the operator drew is their own track. */
+export function isRoad(tags: Tags): boolean {
+  if (tag(tags, 'highway')) return true
+  const has = (key: string) => !['no', 'false', undefined].includes(tag(tags, key))
+
+  return !NOT_ROADS.some(has) && !POWER_LINES.includes(tag(tags, 'power') ?? '') && tag(tags, 'route') !== 'ferry'
 }
 
 function speedOf(tags: Tags, usualKmh: number): number {

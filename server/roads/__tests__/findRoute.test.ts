@@ -38,6 +38,13 @@ describe('which roads are taken', () => {
     [{ access: 'no', motor_vehicle: 'yes' }, 1000, 1000],
     [{ access: 'yes', motorcar: 'no' }, 2000, 2000],
     [{ access: 'private' }, 2000, 2000],
+    [{ highway: null, railway: 'rail' }, 2000, 2000],
+    [{ waterway: 'river' }, 2000, 2000],
+    [{ other_tags: '"voltage"=>"110000","power"=>"line"' }, 2000, 2000],
+    [{ highway: null, osm_id: '7' }, 2000, 2000],
+    [{ highway: 'secondary', other_tags: '"railway"=>"abandoned","oneway"=>"yes"' }, 1000, 2000],
+    [{ highway: 'secondary', other_tags: '"note"=>"a \\"b\\", c","motor_vehicle"=>"no"' }, 2000, 2000],
+    [{ highway: null, name: 'Tower 4 access', railway: null }, 1000, 1000],
     [{ maxspeed: '10' }, 2000, 2000],
     [{ maxspeed: '15 mph' }, 1000, 1000]
   ])('%j is %d m eastward and %d m westward', (tags, east, west) => {

@@ -21,6 +21,14 @@ const ROAD_LAYERS = ['roads', 'transportation', 'streets']
 const WATER_LAYERS = ['water', 'water_polygons', 'ocean']
 const MAIN = ['motorway', 'trunk', 'primary', 'secondary', 'highway', 'major_road']
 const UNPAVED = ['track', 'path', 'footway', 'cycleway', 'bridleway', 'steps', 'pedestrian']
+/** What those schemas keep in the same layers. */
+// prettier-ignore
+const NOT_ROADS = [
+  'rail', 'transit', 'narrow_gauge', 'light_rail', 'tram', 'subway', 'monorail', 'funicular',
+  'ferry', 'pier', 'aerialway', 'aeroway', 'runway', 'taxiway'
+]
+/** In tiles with OpenStreetMap's own tags, these make a line of no kind something other than a road. */
+const NOT_ROAD_TAGS = ['railway', 'waterway', 'aerialway', 'power', 'route']
 
 /** Natural Earth's countries, in the public domain. */
 function countryOutlines() {
@@ -67,6 +75,8 @@ function roadLayers(name: string): LayerSpecification[] {
   } as const
   const kind: Expression = ['coalesce', ['get', 'highway'], ['get', 'kind'], ['get', 'class'], '']
   const isTrack: Expression = ['match', kind, UNPAVED, true, false]
+  const isOther: Expression = ['any', ...NOT_ROAD_TAGS.map((tag): Expression => ['has', tag])]
+  const isRoad: Expression = ['match', kind, [...UNPAVED, ...NOT_ROADS], false, '', ['!', isOther], true]
   const width = (extra: number): Expression => [
     'interpolate',
     ['exponential', 1.5],
@@ -92,11 +102,11 @@ function roadLayers(name: string): LayerSpecification[] {
     },
     {
       ...road,
-      filter: ['!', isTrack],
+      filter: isRoad,
       id: `${name}-edges`,
       paint: { 'line-color': MAP_COLORS.roadEdge, 'line-width': width(1.5) }
     },
-    { ...road, filter: ['!', isTrack], id: name, paint: { 'line-color': MAP_COLORS.road, 'line-width': width(0) } }
+    { ...road, filter: isRoad, id: name, paint: { 'line-color': MAP_COLORS.road, 'line-width': width(0) } }
   ]
 }
 
