@@ -17,8 +17,10 @@ export const LIMITS = {
   photosPerFinding: 10,
   poleNumberLength: 40,
   polesPerCommand: 1000,
+  polesPerRevision: 5000,
   repairsPerCommand: 1000,
-  syncBytes: 4 * MB
+  syncBytes: 4 * MB,
+  utilityIdLength: 100
 } as const
 
 /** For a company that the server's operator has not approved yet. Each write of a record counts, as its JSON. */

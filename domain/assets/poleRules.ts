@@ -59,3 +59,24 @@ export function positionsAfter(
 
   return generateNKeysBetween(before || null, after, count)
 }
+
+/**
+ * Moves make an order only together, and a blend of two people's is one that neither chose. So a move is refused if
+ * another device has reordered the line unseen. A program that keeps no cursor sends 0, and is taken at its word.
+ */
+export function checkOrderWasSeen(context: Context, lineId: string): void {
+  if (context.isReplay || context.seen === 0) return
+  const isUnseen = ({ stamps }: Pole) =>
+    !!stamps?.position && stamps.position.version > context.seen && stamps.position.deviceId !== context.deviceId
+  context.check(!context.records.where('poles', 'lineId', lineId).some(isUnseen), 'conflict', {
+    message: 'Someone else reordered this line first, and their order stands. Discard this, and look at the line again.'
+  })
+}
+
+/** The number that would follow: 13 after 12 or 12A, AC-100 after AC-099. Empty if there is no telling. */
+export function nextPoleNumber(last: string | undefined): string {
+  if (last === undefined) return '1'
+  const [, prefix, digits] = /^(.*?)(\d{1,15})[a-z]?$/i.exec(last) ?? []
+
+  return digits ? prefix + String(Number(digits) + 1).padStart(digits.length, '0') : ''
+}

@@ -30,6 +30,9 @@ export const ASSET_REF = {
 /** How to get there: the gate, the key, the landowner. */
 type Access = { accessNote?: string | null }
 
+/** The utility's own id for the asset, which outlasts any renumbering. */
+type Registered = { utilityId?: string | null }
+
 export type Line = Deletable &
   Access & {
     createdBy: string
@@ -54,7 +57,8 @@ export const LINE_FIELDS = {
 } as const satisfies FieldsOf<Line>
 
 export type Pole = Deletable &
-  Access & {
+  Access &
+  Registered & {
     address: string | null
     lat: number
     lineId: string
@@ -71,15 +75,17 @@ export const POLE_FIELDS = {
   address: 'text',
   lineId: 'text',
   number: 'text',
-  position: 'text'
+  position: 'text',
+  utilityId: 'text'
 } as const satisfies FieldsOf<Pole>
 
-export type Substation = Deletable & Access & { address: string | null; lat: number; lon: number; name: string }
+export type Substation = Deletable & Access & Registered & { address: string | null; lat: number; lon: number; name: string }
 
 export const SUBSTATION_FIELDS = {
   ...DELETABLE,
   ...PLACE,
   accessNote: 'text',
   address: 'text',
-  name: 'text'
+  name: 'text',
+  utilityId: 'text'
 } as const satisfies FieldsOf<Substation>

@@ -1,3 +1,4 @@
+import fc from 'fast-check'
 import { expect, test } from 'vitest'
 
 import { foundCompany, PLACE, refusal } from '../../__tests__/company'
@@ -86,4 +87,49 @@ test.each([
   ['commentOnRepair', { note: 'x'.repeat(5001), repairId: 'a' }, '5000 characters']
 ])('%s names the limit that was passed (%#)', (type, input, message) => {
   expect(() => parseInput(type, input)).toThrow(message)
+})
+
+test('of two offline reorders one stands whole, however their moves arrive', () => {
+  const moves = fc.array(fc.record({ after: fc.nat(6), by: fc.constantFrom('tlc', 'tlc2'), pole: fc.nat(5) }), { minLength: 1 })
+
+  function orderAfter(list) {
+    const { lineId, records, run } = foundCompany()
+    run('tlc', 'addPoles', { lineId, poles: ['5', '6', '7'].map(number => ({ number, place: PLACE })) })
+    const poles = polesOfLine(records, lineId)
+    const seen = poles[5].version
+    for (const { after, by, pole } of list.filter(each => each.after !== each.pole)) {
+      try {
+        run(by, 'movePole', { afterPoleId: poles[after]?.id ?? null, poleId: poles[pole].id }, { seen })
+      } catch (error) {
+        expect(error).toEqual(refusal('conflict'))
+      }
+    }
+
+    return polesOfLine(records, lineId).map(pole => pole.number)
+  }
+
+  fc.assert(
+    fc.property(moves, list => {
+      const chosen = ['tlc', 'tlc2'].map(author => orderAfter(list.filter(move => move.by === author)))
+      expect(chosen).toContainEqual(orderAfter(list))
+    }),
+    { seed: 1 }
+  )
+})
+
+test('a revision deletes, renumbers, adds and reorders at once, or not at all', () => {
+  const { lineId, openRepair, poleIds, records, run } = foundCompany()
+  const repairId = openRepair()
+  const revise = number =>
+    run('tlc', 'revisePoles', {
+      deletedIds: [poleIds[1]],
+      edits: [{ changes: { number: '2' }, poleId: poleIds[0] }],
+      lineId,
+      runs: [{ afterPoleId: poleIds[2], poles: [{ number, place: PLACE }, { id: poleIds[0] }] }]
+    })
+  expect(() => revise('3a')).toThrow(refusal('duplicate_pole_number'))
+  revise('1')
+
+  expect(polesOfLine(records, lineId).map(pole => pole.number)).toEqual(['3A', '1', '2'])
+  expect(records.get('repairs', repairId)).toMatchObject({ assetId: poleIds[0], assetName: '2' })
 })

@@ -2,6 +2,8 @@ import * as z from 'zod'
 
 import { LIMITS } from '../../api/limits'
 import { idSchema, listSchema, nameSchema } from '../../schemas'
+import { isLive } from '../../sync/fields'
+import { since } from '../../sync/inputVersions'
 import { defineCommand, findLive, findRecord, softDelete, withEdits, type Context } from '../../sync/rules'
 import { voltageSchema } from '../schemas'
 
@@ -19,10 +21,19 @@ function checkLineLinks(context: Context, line: Partial<z.output<typeof lineSche
   for (const id of line.inspectorIds ?? []) findRecord(context, 'members', id)
 }
 
+/** An import sets it, so that two coordinators who confirm the same file get one line or substation. */
+export const ifNameIsFreeSchema = since(2, z.boolean()).optional()
+
+export function checkNameIsFree(context: Context, kind: 'lines' | 'substations', name: string): void {
+  const isFree = !context.records.where(kind, 'name', name).some(isLive)
+  context.check(isFree, 'conflict', { message: `Someone else added ${name} in the meantime.` })
+}
+
 /** The line's id is the command's. */
 export const createLine = defineCommand({
   right: 'editAssets',
-  run(context, line) {
+  run(context, { ifNameIsFree, ...line }) {
+    if (ifNameIsFree) checkNameIsFree(context, 'lines', line.name)
     checkLineLinks(context, line)
     context.put('lines', {
       ...line,
@@ -32,7 +43,7 @@ export const createLine = defineCommand({
       updatedAt: context.at
     })
   },
-  schema: lineSchema
+  schema: lineSchema.extend({ ifNameIsFree: ifNameIsFreeSchema })
 })
 
 export const editLine = defineCommand({

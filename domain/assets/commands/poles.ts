@@ -4,12 +4,28 @@ import { LIMITS } from '../../api/limits'
 import { childId } from '../../ids'
 import { placeSchema } from '../../location/schemas'
 import { areDistinct, idSchema, listSchema } from '../../schemas'
-import { defineCommand, findLive, softDelete, withEdits } from '../../sync/rules'
+import { since } from '../../sync/inputVersions'
+import { defineCommand, findLive, softDelete, withEdits, type Context } from '../../sync/rules'
 import { updateRepairsOf } from '../assetRef'
-import { checkUniqueNumbers, livePoles, positionsAfter } from '../poleRules'
-import { addressSchema, poleNumberSchema } from '../schemas'
+import { checkOrderWasSeen, checkUniqueNumbers, livePoles, positionsAfter } from '../poleRules'
+import type { Pole } from '../records'
+import { addressSchema, poleNumberSchema, utilityIdSchema } from '../schemas'
 
-const poleSchema = z.object({ address: addressSchema.optional(), number: poleNumberSchema, place: placeSchema })
+export const poleSchema = z.object({ address: addressSchema.optional(), number: poleNumberSchema, place: placeSchema, utilityId: since(2, utilityIdSchema).optional() })
+
+export function newPole(
+  { address, number, place, utilityId }: z.output<typeof poleSchema>,
+  { id, lineId, position }: Pick<Pole, 'id' | 'lineId' | 'position'>
+): Omit<Pole, 'version'> {
+  const { lat, lon } = place
+
+  return { address: address || null, deletedAt: null, id, lat, lineId, lon, number, position, utilityId: utilityId ?? null }
+}
+
+export function putEditedPole(context: Context, pole: Pole): void {
+  context.put('poles', pole)
+  updateRepairsOf(context, pole.id, { assetLat: pole.lat, assetLon: pole.lon, assetName: pole.number })
+}
 
 /** Each pole's id is `childId(commandId, index)`. */
 export const addPoles = defineCommand({
@@ -18,16 +34,7 @@ export const addPoles = defineCommand({
     findLive(context, 'lines', lineId)
     const existing = livePoles(context, lineId)
     const positions = positionsAfter(context, existing, afterPoleId, poles.length)
-    const added = poles.map(({ address, number, place }, index) => ({
-      address: address || null,
-      deletedAt: null,
-      id: childId(context.commandId, index),
-      lat: place.lat,
-      lineId,
-      lon: place.lon,
-      number,
-      position: positions[index]!
-    }))
+    const added = poles.map((pole, index) => newPole(pole, { id: childId(context.commandId, index), lineId, position: positions[index]! }))
     checkUniqueNumbers(context, existing, added)
     for (const pole of added) context.put('poles', pole)
   },
@@ -56,10 +63,7 @@ export const editPoles = defineCommand({
         renumbered.filter(pole => pole.lineId === lineId)
       )
     }
-    for (const pole of poles) {
-      context.put('poles', pole)
-      updateRepairsOf(context, pole.id, { assetLat: pole.lat, assetLon: pole.lon, assetName: pole.number })
-    }
+    for (const pole of poles) putEditedPole(context, pole)
   },
   schema: z.object({
     edits: listSchema(z.object({ changes: poleSchema.partial(), poleId: idSchema }), LIMITS.polesPerCommand, 'poles')
@@ -72,6 +76,7 @@ export const movePole = defineCommand({
   right: 'editAssets',
   run(context, { afterPoleId, poleId }) {
     const pole = findLive(context, 'poles', poleId)
+    checkOrderWasSeen(context, pole.lineId)
     const others = livePoles(context, pole.lineId).filter(other => other.id !== poleId)
     const [position] = positionsAfter(context, others, afterPoleId, 1)
     context.put('poles', withEdits(context, pole, { position }))

@@ -2,19 +2,22 @@ import * as z from 'zod'
 
 import { placeSchema } from '../../location/schemas'
 import { idSchema, nameSchema } from '../../schemas'
+import { since } from '../../sync/inputVersions'
 import { defineCommand, findLive, softDelete, withEdits } from '../../sync/rules'
 import { updateRepairsOf } from '../assetRef'
-import { addressSchema } from '../schemas'
+import { addressSchema, utilityIdSchema } from '../schemas'
+import { checkNameIsFree, ifNameIsFreeSchema } from './lines'
 
-const substationSchema = z.object({ address: addressSchema.optional(), name: nameSchema, place: placeSchema })
+const substationSchema = z.object({ address: addressSchema.optional(), name: nameSchema, place: placeSchema, utilityId: since(2, utilityIdSchema).optional() })
 
 /** The substation's id is the command's. */
 export const createSubstation = defineCommand({
   right: 'editAssets',
-  run(context, { address, name, place }) {
-    context.put('substations', { ...place, address: address || null, deletedAt: null, id: context.commandId, name })
+  run(context, { address, ifNameIsFree, name, place, utilityId = null }) {
+    if (ifNameIsFree) checkNameIsFree(context, 'substations', name)
+    context.put('substations', { ...place, address: address || null, deletedAt: null, id: context.commandId, name, utilityId })
   },
-  schema: substationSchema
+  schema: substationSchema.extend({ ifNameIsFree: ifNameIsFreeSchema })
 })
 
 export const editSubstation = defineCommand({

@@ -78,6 +78,15 @@ export const COMMAND_TABLE = {
   },
   resolveHazard: { roles: ['inspector', 'tlc'], input: ({ hazardId }) => ({ hazardId }) },
   reviewLateEvidence: { roles: TLC, input: world => ({ repairId: world.repairsOf('lineman').done.repairId }) },
+  revisePoles: {
+    roles: TLC,
+    input: ({ lineId, poleIds }) => ({
+      deletedIds: [],
+      edits: [{ changes: { number: '9', place }, poleId: poleIds[0] }],
+      lineId,
+      runs: [{ afterPoleId: poleIds[1], poles: [{ id: poleIds[0] }, { number: '1A', place }] }]
+    })
+  },
   sendBackRepair: { roles: TLC, input: world => ({ ...world.repairsOf('lineman').done, reason: 'Loose' }) },
   setDueDate: {
     roles: TLC,

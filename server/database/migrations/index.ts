@@ -7,3 +7,4 @@ export { addResolvedHazards as '005_resolved_hazards' } from './005_resolved_haz
 export { addDevices as '004_devices' } from './004_devices'
 export { addTrials as '004_trials' } from './004_trials'
 export { addReceipts as '006_receipts' } from './006_receipts'
+export { addUtilityIds as '006_utility_ids' } from './006_utility_ids'

@@ -23,12 +23,37 @@ function placePoles(model, lineId, ids, afterId) {
   return model.orders.set(lineId, others.toSpliced(index, 0, ...ids))
 }
 
+/** The first of two reorders that did not see each other stands. */
+function requireOrderSeen(model, lineId, act) {
+  const moves = list(model, 'poles', pole => pole.lineId === lineId).flatMap(pole => model.lastEdits.get(`${pole.id}.position`) ?? [])
+  refuseUnless(act.seen === 0 || moves.every(move => move.counter <= act.seen || move.deviceId === act.deviceId), 'conflict')
+}
+
+function requireFreeName(model, kind, name) {
+  refuseUnless(list(model, kind, each => each.name === clean(name) && !each.deletedAt).length === 0, 'conflict')
+}
+
+function editPole(model, { changes: { place, ...changes }, poleId }, act) {
+  const pole = findLive(model, 'poles', poleId)
+  edit(model, pole, { ...changes, ...place }, act)
+  updateRepairs(model, poleId, { assetLat: pole.lat, assetLon: pole.lon, assetName: pole.number })
+
+  return pole
+}
+
+/** Typed by hand, or from an import, of which two coordinators may confirm the same. */
+const naming = user =>
+  user.either(
+    () => ({ name: user.text() }),
+    () => ({ ifNameIsFree: true, name: `Imported ${user.integer(1, 2)}` })
+  )
+
 export const assets = {
   addPoles: {
     apply(model, { afterPoleId, lineId, poles }, act) {
       findLive(model, 'lines', lineId)
       if (afterPoleId) find(model, 'poles', afterPoleId)
-      const added = poles.map(({ number, place }, index) => ({ id: `${act.id}-${index}`, number, ...place }))
+      const added = poles.map(({ place, ...pole }, index) => ({ id: `${act.id}-${index}`, ...pole, ...place }))
       for (const pole of added) put(model, 'poles', { ...pole, deletedAt: null, lineId })
       requireUniqueNumbers(model, lineId)
       const ids = added.map(pole => pole.id)
@@ -47,7 +72,8 @@ export const assets = {
   },
 
   createLine: {
-    apply(model, line, act) {
+    apply(model, { ifNameIsFree, ...line }, act) {
+      if (ifNameIsFree) requireFreeName(model, 'lines', line.name)
       if (line.startSubstationId) find(model, 'substations', line.startSubstationId)
       put(model, 'lines', { ...line, createdBy: act.userId, deletedAt: null, id: act.id, name: clean(line.name) })
       model.orders.set(act.id, [])
@@ -55,7 +81,7 @@ export const assets = {
     choose: user => ({
       endSubstationId: null,
       inspectorIds: [],
-      name: user.text(),
+      ...naming(user),
       startSubstationId: user.one('substations').id,
       voltageKv: 138
     }),
@@ -63,9 +89,11 @@ export const assets = {
   },
 
   createSubstation: {
-    apply: (model, { name, place }, act) =>
-      put(model, 'substations', { ...place, deletedAt: null, id: act.id, name: clean(name) }),
-    choose: user => ({ name: user.text(), place: user.place() }),
+    apply(model, { ifNameIsFree, name, place, utilityId }, act) {
+      if (ifNameIsFree) requireFreeName(model, 'substations', name)
+      put(model, 'substations', { ...place, deletedAt: null, id: act.id, name: clean(name), ...(utilityId && { utilityId: clean(utilityId) }) })
+    },
+    choose: user => ({ ...naming(user), place: user.place(), utilityId: user.text() }),
     roles
   },
 
@@ -111,13 +139,7 @@ export const assets = {
 
   editPoles: {
     apply(model, { edits }, act) {
-      const poles = edits.map(({ changes: { place, ...changes }, poleId }) => {
-        const pole = findLive(model, 'poles', poleId)
-        edit(model, pole, { ...changes, ...place }, act)
-        updateRepairs(model, poleId, { assetLat: pole.lat, assetLon: pole.lon, assetName: pole.number })
-
-        return pole
-      })
+      const poles = edits.map(each => editPole(model, each, act))
       for (const { lineId } of poles) requireUniqueNumbers(model, lineId)
     },
     choose(user) {
@@ -154,6 +176,7 @@ export const assets = {
   movePole: {
     apply(model, { afterPoleId, poleId }, act) {
       const pole = findLive(model, 'poles', poleId)
+      requireOrderSeen(model, pole.lineId, act)
       find(model, 'poles', afterPoleId)
       if (claim(model, pole, 'position', act)) placePoles(model, pole.lineId, [poleId], afterPoleId)
     },
@@ -161,6 +184,47 @@ export const assets = {
       const { id, lineId } = user.one('poles')
 
       return { afterPoleId: user.any('poles', each => each.lineId === lineId && each.id !== id).id, poleId: id }
+    },
+    isContested: true,
+    roles
+  },
+
+  revisePoles: {
+    apply(model, { deletedIds, edits, lineId, runs }, act) {
+      findLive(model, 'lines', lineId)
+      const placed = runs.flatMap(run => run.poles)
+      if (placed.some(pole => pole.id)) requireOrderSeen(model, lineId, act)
+      for (const each of edits) editPole(model, each, act)
+      for (const poleId of deletedIds) assets.deletePole.apply(model, { poleId }, act)
+      for (const { afterPoleId, poles } of runs) {
+        if (afterPoleId) find(model, 'poles', afterPoleId)
+        const ids = poles.flatMap(pole => {
+          if (pole.id) return claim(model, findLive(model, 'poles', pole.id), 'position', act) ? pole.id : []
+          const { number, place, utilityId } = pole
+          const id = `${act.id}-${placed.indexOf(pole)}`
+          put(model, 'poles', { ...place, deletedAt: null, id, lineId, number, utilityId })
+
+          return id
+        })
+        placePoles(model, lineId, ids, afterPoleId)
+      }
+      requireUniqueNumbers(model, lineId)
+    },
+    choose(user) {
+      const { id, lineId } = user.one('poles')
+      const other = user.any('poles', each => each.lineId === lineId && each.id !== id)
+      const added = { number: user.poleNumber(), place: user.place(), utilityId: `T-${user.integer(1, 99)}` }
+      const changes = user.someOf({ number: user.poleNumber(), place: user.place(), utilityId: user.text() })
+
+      return {
+        edits: [{ changes, poleId: id }],
+        lineId,
+        ...user.either(
+          () => ({ deletedIds: [], runs: [{ afterPoleId: other.id, poles: [added, { id }] }] }),
+          () => ({ deletedIds: [], runs: [{ afterPoleId: null, poles: [{ id }] }, { afterPoleId: other.id, poles: [added] }] }),
+          () => ({ deletedIds: [other.id], runs: [{ afterPoleId: id, poles: [{ ...added, number: other.number }] }] })
+        )
+      }
     },
     isContested: true,
     roles

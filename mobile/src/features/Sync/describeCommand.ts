@@ -61,6 +61,7 @@ const WORDING: Wording = {
     `Hazard on ${assets.length === 1 ? assetLabel(assets[0]!) : formatCount(assets.length, 'line')}`,
   resolveHazard: () => 'Resolve a hazard',
   reviewLateEvidence: onRepair('Review late evidence for'),
+  revisePoles: onLine('Import poles to'),
   sendBackRepair: onRepair('Send back'),
   setDueDate: onRepair('Change the due date of'),
   setDueDays: () => 'Change the days allowed for repairs',
