@@ -13,16 +13,18 @@ export const IMPORT_LIMITS = {
   unzippedBytes: 150 * MB
 } as const
 
+export const IMPORT_FORMATS = 'CSV, XLSX, GeoJSON, KML, KMZ or GPX'
 export const IMPORT_KINDS = ['poles', 'substations'] as const
 export const IMPORT_FIELDS = {
-  poles: ['line', 'kv', 'number', 'lat', 'lon'],
-  substations: ['name', 'lat', 'lon']
+  poles: ['line', 'kv', 'number', 'lat', 'lon', 'id'],
+  substations: ['name', 'lat', 'lon', 'id']
 } as const
 
 export type ImportKind = (typeof IMPORT_KINDS)[number]
 export type ImportField = (typeof IMPORT_FIELDS)[ImportKind][number]
 
 export const FIELD_LABELS: Record<ImportField, string> = {
+  id: 'Asset ID',
   kv: 'Voltage',
   lat: 'Latitude',
   line: 'Line name',
@@ -30,6 +32,18 @@ export const FIELD_LABELS: Record<ImportField, string> = {
   name: 'Substation name',
   number: 'Pole number'
 }
+
+/** The column in which an export states each pole's place along its line. */
+export const ORDER_HEADER = 'Order on line'
+
+/** What the user can overrule of the reading that the geometry suggests, and the answers to each. */
+export const OVERRULINGS = {
+  axes: ['as-written', 'swapped'],
+  far: ['leave-out', 'keep'],
+  order: ['numbers', 'file']
+} as const
+
+export type Overruling = keyof typeof OVERRULINGS
 
 /** What Excel saves a CSV file in, by the language of the computer. Only Unicode can be told from the file itself. */
 export const ENCODING_LABELS = {
@@ -60,6 +74,7 @@ const headerSchema = z.string().max(300).optional()
 
 /** The header of each field's column. An empty one says that the file has no such column. */
 const columnsSchema = z.object({
+  id: headerSchema,
   kv: headerSchema,
   lat: headerSchema,
   line: headerSchema,
@@ -70,14 +85,21 @@ const columnsSchema = z.object({
 
 /** What is left out is worked out from the file. */
 export const importChoicesSchema = columnsSchema.extend({
+  axes: z.enum(OVERRULINGS.axes).optional(),
   encoding: z.enum(ENCODINGS).optional(),
+  far: z.enum(OVERRULINGS.far).optional(),
   kind: z.enum(IMPORT_KINDS).optional(),
+  order: z.enum(OVERRULINGS.order).optional(),
   sheet: headerSchema
 })
 
 /** A pole's number or a substation's name, its latitude and its longitude. */
 const pointSchema = z.tuple([z.string(), z.number(), z.number()])
 
+/** The utility's own id of each point, in the same order. Empty for a point that has none. */
+const idsSchema = z.array(z.string()).optional()
+
+/** The optional fields are absent from the first release's server. */
 export const previewSchema = z.object({
   columns: columnsSchema,
   /** The first values under each header. */
@@ -86,14 +108,16 @@ export const previewSchema = z.object({
   /** The file is text in an encoding that it does not name. */
   isLegacyText: z.boolean(),
   kind: z.enum(IMPORT_KINDS),
-  /** In file order. A name or voltage is null when the file gives none. */
+  /** Each with its poles in order. A name or voltage is null when the file gives none. */
   lines: z.array(
-    z.object({ name: z.string().nullable(), poles: z.array(pointSchema), voltageKv: z.number().nullable() })
+    z.object({ ids: idsSchema, name: z.string().nullable(), poles: z.array(pointSchema), voltageKv: z.number().nullable() })
   ),
   /** What was assumed in reading the file. */
   notes: z.array(z.string()),
   /** Why nothing can be imported with these choices. */
   obstacle: z.string().nullable(),
+  /** Which of `axes`, `far` and `order` make a difference to this file. */
+  overrulings: z.array(z.string()).optional(),
   problemCount: z.int(),
   /** The first of the rows that are left out. */
   problems: z.array(z.object({ message: z.string(), row: z.int() })),
@@ -101,6 +125,9 @@ export const previewSchema = z.object({
   rowWord: z.enum(['Row', 'Feature']),
   sheet: z.string().nullable(),
   sheets: z.array(z.string()),
+  /** For text that is not Unicode: how its first names read in each encoding. */
+  spellings: z.record(z.string(), z.string()).optional(),
+  substationIds: idsSchema,
   substations: z.array(pointSchema)
 })
 

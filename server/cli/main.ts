@@ -1,5 +1,5 @@
 #!/usr/bin/env node
-import { ENCODINGS } from '@pli/domain/api/imports'
+import { ENCODINGS, OVERRULINGS } from '@pli/domain/api/imports'
 import { Option, program } from 'commander'
 
 import { description, name, version } from '../../package.json'
@@ -54,7 +54,7 @@ program
 
 program
   .command('preview-import')
-  .description('print the poles of a CSV, XLSX, GeoJSON or KML file as the app would read them')
+  .description('print the poles of a CSV, XLSX, GeoJSON, KML, KMZ or GPX file as the app would read them')
   .argument('<file>')
   .option('--line <name>', 'the line, if the file names none')
   .option('--kv <n>', 'the voltage, where the file gives none')
@@ -64,6 +64,9 @@ program
     (pair, earlier?: string[]) => [...(earlier ?? []), pair]
   )
   .addOption(new Option('--encoding <name>', 'the encoding of text that is not Unicode').choices(ENCODINGS))
+  .addOption(new Option('--axes <reading>', 'the answer if latitude and longitude seem swapped').choices(OVERRULINGS.axes))
+  .addOption(new Option('--far <action>', 'what to do with a pole that is far from its line').choices(OVERRULINGS.far))
+  .addOption(new Option('--order <source>', "what joins the poles if the file's order zigzags").choices(OVERRULINGS.order))
   .option('--sheet <name>', 'the sheet of a workbook')
   .action(previewImport)
 

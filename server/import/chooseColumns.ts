@@ -2,6 +2,7 @@ import {
   FIELD_LABELS,
   IMPORT_FIELDS,
   nameKey,
+  ORDER_HEADER,
   type Columns,
   type ImportChoices,
   type ImportField,
@@ -29,8 +30,10 @@ export function chooseColumns(
   kind: ImportKind,
   choices: ImportChoices
 ): { columns: Columns; question: string | undefined } {
-  const { headers, isMap, rows } = table
-  const filled = headers.filter((_, index) => rows.some(row => row.cells[index]))
+  const { folderHeader, headers, isMap, pointHeader, rows } = table
+  const filled = headers.filter(
+    (header, index) => header !== pointHeader && header !== ORDER_HEADER && rows.some(row => row.cells[index])
+  )
   const fields: readonly ImportField[] = IMPORT_FIELDS[kind]
   const columns: Columns = {}
   const questions: string[] = []
@@ -40,22 +43,23 @@ export function chooseColumns(
 
   for (const field of fields) {
     const [chosen, label] = [choices[field], FIELD_LABELS[field].toLowerCase()]
-    const own = isMap ? { lat: headers[0], lon: headers[1] }[field as string] : undefined
+    const own = isMap || pointHeader ? { lat: headers[0], lon: headers[1] }[field as string] : undefined
     const candidates = own ? [own] : headersFor(field, free)
     if (chosen !== undefined) {
       columns[field] = chosen && find(chosen)
       if (columns[field] === undefined)
         questions.push(`No column is called ${quote(chosen)}. The columns are ${listHeaders(table)}.`)
-    } else if (candidates.length > 1) {
+    } else if (candidates.length > 1 && field !== 'id') {
       questions.push(
         `Both ${quote(candidates[0]!)} and ${quote(candidates[1]!)} could hold the ${label}. Choose its column.`
       )
     } else {
-      columns[field] = candidates[0]
+      columns[field] = candidates[0] ?? (field === 'line' ? free.find(header => header === folderHeader) : undefined)
     }
   }
 
-  const used = Object.values(columns).filter(header => !!header)
+  // One column may be both the number and the utility's id.
+  const used = Object.values({ ...columns, id: undefined }).filter(header => !!header)
   const twice = used.find((header, index) => used.indexOf(header) < index)
   if (twice) questions.push(`The column ${quote(twice)} is chosen for two things.`)
   const ask = (field: ImportField, alternative = '') =>

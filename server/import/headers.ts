@@ -7,6 +7,11 @@ const DEGREES = '(dd|dms|deg|degrees|dec|decimal|decimaldegrees|wgs84)*'
 
 /** The headers that each field goes by, the surest first. */
 const PATTERNS: Record<ImportField, string[]> = {
+  // A bare "ID" is too often a count of the rows, which names another tower in the next file.
+  id: [
+    `(utility)?(asset|equipment|facility)(id|tag|code|${NUMBER})|utilityid|functionallocation`,
+    '(gis|sap|unique|global)id|guid|uuid'
+  ],
   kv: ['(line|nominal|operating)?(voltage|kv|spannung|tension)(in)?(kv|v|level|class)?'],
   lat: [
     `(gps|${STRUCTURE})?(lat|latitude|latitud|breite|breitengrad)${DEGREES}`,
@@ -23,6 +28,9 @@ const PATTERNS: Record<ImportField, string[]> = {
   name: ['(substation|station|site)(name)?', 'name|nom|nombre', 'label|title'],
   number: [`${STRUCTURE}${NUMBER}`, `${STRUCTURE}(id|name|tag)`, `${NUMBER}|${STRUCTURE}`, 'name|label', 'id']
 }
+
+/** A column that holds a whole position. */
+const POINT = /^((the|wkt)?geom(etry)?|wkt|shape|point|gps|(gps)?(coordinates?|coords?|location|position)|lat\w*lo?ng?\w*|lo?ng?\w*lat\w*|xy)$/
 
 const MATCHERS = new Map(
   Object.entries(PATTERNS).map(([field, patterns]) => [field, patterns.map(pattern => new RegExp(`^(${pattern})$`))])
@@ -45,6 +53,10 @@ export function headersFor(field: ImportField, headers: readonly string[]): stri
 
 export function namesCoordinates(cells: readonly string[]): boolean {
   return headersFor('lat', cells).length > 0 && headersFor('lon', cells).length > 0
+}
+
+export function namesPoint(cells: readonly string[]): boolean {
+  return cells.length > 1 && cells.some(cell => POINT.test(headerKey(cell)))
 }
 
 /** Gives every column a header of its own, so that the user can pick any of them. */

@@ -47,3 +47,31 @@ export function parseCoordinate(text: string, axis: 'lat' | 'lon'): number {
 
   return sign === '-' || isSouthOrWest ? -size : size
 }
+
+const WKT_POINT = /^(?:SRID=\d+; ?)?(?:MULTI)?POINT ?Z?M? ?\([ (]*([^ ()]+) ([^ ()]+)(?: [^ (),]+){0,2}[ )]*\)$/i
+/** The ways of writing two coordinates side by side, the surest first. */
+const PAIRS = [
+  /^([NSEW][^NSEW]+?)[ ,;/]*([NSEW][^NSEW]+)$/i,
+  /^([^NSEW]+[NSEW])[ ,;/]*([^NSEW]+[NSEW])$/i,
+  /^([^;/]+?) ?(?:[;/]|, ) ?([^;/]+)$/,
+  /^([^,]*[.°][^,]*),([^,]*[.°][^,]*)$/,
+  /^(\S*[.,°]\S*) (\S*[.,°]\S*)$/
+]
+
+/** The latitude and longitude, still as text, of a cell that holds both. A bare pair has its latitude first, as maps give it. */
+export function splitPoint(text: string, isLonFirst = false): [string, string] | undefined {
+  if (text.length > 3 * LONGEST) return undefined
+  const [, x, y] = WKT_POINT.exec(text) ?? []
+  if (x && y) return [y, x]
+  const bare = text.replace(/^[([] ?| ?[)\]]$/g, '')
+  const [, first, second] = PAIRS.map(pair => pair.exec(bare)).find(Boolean) ?? []
+  if (!first || !second) return undefined
+  const readings: [string, string][] = [
+    [first, second],
+    [second, first]
+  ]
+
+  return (isLonFirst ? readings.reverse() : readings).find(
+    ([lat, lon]) => !Number.isNaN(parseCoordinate(lat, 'lat') + parseCoordinate(lon, 'lon'))
+  )
+}

@@ -6,12 +6,14 @@ export type Row = { cells: string[]; fault?: string; number: number }
 
 /** What every format is read into. */
 export type Table = {
+  /** The header of a map file's column of folder names, which name the lines if nothing else does. */
+  folderHeader?: string
   headers: string[]
-  /** The text is not in Unicode, or its encoding was chosen. */
-  isLegacyText?: boolean
   /** The rows are the points of a map file. */
   isMap: boolean
   notes: string[]
+  /** The header of a column of whole positions, which has been split in two. */
+  pointHeader?: string
   rows: Row[]
   sheet?: string
   sheets?: string[]
@@ -31,12 +33,13 @@ export function checkCount(count: number, things: 'columns' | 'lines' | 'rows' |
   })
 }
 
-/** A cell as one line of plain text, with accents in their composed form. */
+/** A cell as one line of plain text, with composed accents, and without the mark that exports put before a formula. */
 export function cleanCell(cell: string): string {
   return cell
     .normalize('NFC')
     .replace(/[\s\p{Cc}\u200b]+/gu, ' ')
     .trim()
+    .replace(/^'(?=[=+@-])/, '')
 }
 
 /** A value from the file, for a message. */

@@ -24,7 +24,7 @@ export async function importRoutes(app: App, services: Services): Promise<void> 
         },
         schema: {
           consumes: [FILE_TYPE],
-          description: 'The body is the file itself. Each of line, kv, number, name, lat and lon names a column.',
+          description: 'The body is the file itself. Each of line, kv, number, name, lat, lon and id names a column.',
           querystring: importChoicesSchema,
           response: { 200: previewSchema },
           summary: 'Read a file of poles or substations, and save nothing'

@@ -118,7 +118,7 @@ test('the command asks for an encoding that it cannot tell, and takes the answer
 
   expect(previewImport(file)).toMatchObject({
     status: 1,
-    stderr: expect.stringMatching(/does not name its encoding[^]*windows-1250 for Central European/),
+    stderr: expect.stringMatching(/does not name its encoding[^]*windows-1250 for Central European: Přeštice/),
     stdout: ''
   })
   expect(previewImport(file, '--encoding', 'windows-1250').stdout).toContain('Přeštice,110,1,49.5,13.3')

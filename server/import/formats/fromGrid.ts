@@ -1,5 +1,5 @@
-import { distinctHeaders, namesCoordinates } from '../headers'
-import { parseCoordinate } from '../parseCoordinate'
+import { distinctHeaders, namesCoordinates, namesPoint } from '../headers'
+import { parseCoordinate, splitPoint } from '../parseCoordinate'
 import { checkCount, cleanCell, quote, type Row, type Table } from '../table'
 
 /** How far down a header is looked for. */
@@ -20,7 +20,7 @@ function holdsCoordinates({ cells }: Row): boolean {
   const isCoordinate = (cell: string) =>
     (['lat', 'lon'] as const).some(axis => !Number.isNaN(parseCoordinate(cell, axis)))
 
-  return cells.filter(isCoordinate).length >= 2
+  return cells.filter(isCoordinate).length >= 2 || cells.some(cell => splitPoint(cell))
 }
 
 /** The row that names the coordinates, or else the last one above the data. Negative if the data comes first. */
@@ -28,6 +28,9 @@ function findHeader(rows: readonly Row[]): number {
   const top = rows.slice(0, HEADER_DEPTH)
   const named = top.findIndex(row => namesCoordinates(row.cells))
   if (named >= 0) return named
+  const firstPoint = top.findIndex(row => row.cells.some(cell => splitPoint(cell)))
+  const aboveIt = top.findLastIndex((row, index) => index < firstPoint && namesPoint(row.cells))
+  if (aboveIt >= 0) return aboveIt
   const firstData = top.findIndex(holdsCoordinates)
 
   return firstData < 0 ? 0 : firstData - 1
@@ -37,7 +40,7 @@ function findHeader(rows: readonly Row[]): number {
 function withFault(row: Row): Row {
   const filled = row.cells.filter(cell => cell !== '')
   if (SUMMARY.test(filled[0]!)) return { ...row, fault: 'This looks like a row of totals. Remove it.' }
-  if (filled.length > 1 && filled.some(cell => /\p{N}/u.test(cell))) return row
+  if ((filled.length > 1 || splitPoint(filled[0]!)) && filled.some(cell => /\p{N}/u.test(cell))) return row
 
   return {
     ...row,

@@ -1,6 +1,6 @@
 import Papa from 'papaparse'
 
-import { namesCoordinates } from '../headers'
+import { namesCoordinates, namesPoint } from '../headers'
 import { checkCount, refuseFile, type Row, type Table } from '../table'
 import { fromGrid, HEADER_DEPTH, toRow } from './fromGrid'
 
@@ -10,11 +10,11 @@ const HEAD_LENGTH = 64 * 1024
 /** The one that splits the header. Papa Parse's own guess is misled by titles and decimal commas, so it comes second. */
 function findDelimiter(text: string): string {
   const head = text.slice(0, HEAD_LENGTH)
-  const splitsHeader = (delimiter: string) =>
-    Papa.parse<string[]>(head, { delimiter, preview: HEADER_DEPTH }).data.some(namesCoordinates)
+  const splitting = (isHeader: (cells: string[]) => boolean) =>
+    DELIMITERS.find(delimiter => Papa.parse<string[]>(head, { delimiter, preview: HEADER_DEPTH }).data.some(isHeader))
 
   return (
-    DELIMITERS.find(splitsHeader) ?? Papa.parse(head, { preview: HEADER_DEPTH, skipEmptyLines: true }).meta.delimiter
+    splitting(namesCoordinates) ?? splitting(namesPoint) ?? Papa.parse(head, { preview: HEADER_DEPTH, skipEmptyLines: true }).meta.delimiter
   )
 }
 

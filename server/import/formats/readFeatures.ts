@@ -1,5 +1,3 @@
-import { kml } from '@tmcw/togeojson'
-import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom'
 import * as z from 'zod'
 
 import { distinctHeaders } from '../headers'
@@ -36,7 +34,7 @@ function pointsOf(geometry: unknown): unknown[] | undefined {
 }
 
 /** A row for each point, with the feature's properties as columns. A path's vertices are not poles. */
-function fromFeatures(features: readonly unknown[]): Table {
+export function fromFeatures(features: readonly unknown[]): Table {
   const columns = new Map<string, number>()
   const rows: Row[] = []
   let shapeCount = 0
@@ -64,7 +62,7 @@ function fromFeatures(features: readonly unknown[]): Table {
   return { headers, isMap: true, notes, rows }
 }
 
-function parseOrRefuse<T>(format: string, parse: () => T): T {
+export function parseOrRefuse<T>(format: string, parse: () => T): T {
   try {
     return parse()
   } catch (error) {
@@ -76,13 +74,4 @@ export function readGeoJson(text: string): Table {
   const features = collectionSchema.safeParse(parseOrRefuse('JSON', () => JSON.parse(text))).data
 
   return features ? fromFeatures(features) : refuseFile('This JSON is not GeoJSON: it has no list of features.')
-}
-
-export function readKml(text: string): Table {
-  const parser = new DOMParser({ onError: onErrorStopParsing })
-  const document = parseOrRefuse('KML', () => parser.parseFromString(text, 'text/xml'))
-  if (document.documentElement?.localName !== 'kml')
-    refuseFile('This XML is not KML. Save it as KML, GeoJSON, CSV or XLSX.')
-
-  return fromFeatures(kml(document).features)
 }

@@ -1,10 +1,8 @@
 import { Refusal } from '@pli/domain/api/errors'
-import { IMPORT_LIMITS } from '@pli/domain/api/imports'
-import { megabytes } from '@pli/domain/api/limits'
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
 import { formatValue, readXlsx, type CellValue, type Sheet } from 'hucre'
 
-import { namesCoordinates } from '../headers'
+import { namesCoordinates, namesPoint } from '../headers'
 import { quote, refuseFile, type Table } from '../table'
 import { fromGrid, toRow } from './fromGrid'
 
@@ -12,28 +10,6 @@ const SHEET_LIST = 'xl/_rels/workbook.xml.rels'
 const TOO_SPREAD = 'A sheet spans more than the limit of 20 million cells. Copy the table to a new workbook.'
 /** A format for whole numbers, such as 000, which shows 7 as 007. */
 const WHOLE_FORMAT = /^[^.,%#?+]*0[^.,%#?+]*$/
-
-function checkArchive(bytes: Uint8Array): void {
-  const names: string[] = []
-  let size = 0
-  unzipSync(bytes, {
-    filter({ name, originalSize }) {
-      names.push(name)
-      size += originalSize
-
-      return false
-    }
-  })
-  if (size > IMPORT_LIMITS.unzippedBytes) {
-    const limit = megabytes(IMPORT_LIMITS.unzippedBytes)
-    throw new Refusal('too_large', {
-      message: `This file unzips to more than the limit of ${limit}. Save the sheet as CSV.`
-    })
-  }
-  if (names.some(name => name.endsWith('.kml'))) refuseFile('This is a KMZ archive. Save it as KML and choose that.')
-  if (!names.includes('xl/workbook.xml'))
-    refuseFile('This archive is not an XLSX workbook. Save the table as XLSX or CSV.')
-}
 
 /** fflate holds each part to its declared size, where the reader's own unzipping would go up to 2 GB. */
 function repack(bytes: Uint8Array): Uint8Array {
@@ -62,15 +38,14 @@ function readSheet({ cells, name, rows }: Sheet) {
 }
 
 export async function readWorkbook(bytes: Uint8Array, chosenSheet: string | undefined): Promise<Table> {
-  checkArchive(bytes)
   const workbook = await readXlsx(repack(bytes), { readStyles: true }).catch((error: Error) => {
     throw /over the \d+ limit/.test(error.message) ? new Refusal('too_large', { message: TOO_SPREAD }) : error
   })
   const tables = workbook.sheets.map(readSheet).filter(table => table.headers.length > 0)
   const sheets = tables.map(table => table.sheet)
   if (sheets.length === 0) refuseFile('This workbook is empty.')
-  const located = tables.filter(table => namesCoordinates(table.headers))
-  const table = chosenSheet ? tables.find(each => each.sheet === chosenSheet) : (located[0] ?? tables[0])
+  const located = tables.filter(({ headers }) => namesCoordinates(headers) || namesPoint(headers))
+  const table = chosenSheet ? tables.find(each => each.sheet === chosenSheet) : (located.find(each => namesCoordinates(each.headers)) ?? located[0] ?? tables[0])
   if (!table) refuseFile(`There is no sheet ${quote(chosenSheet!)}. The sheets are ${sheets.map(quote).join(', ')}.`)
   const others = located.filter(each => each !== table).map(each => quote(each.sheet))
   if (others.length > 0)
