@@ -110,7 +110,12 @@ export const previewSchema = z.object({
   kind: z.enum(IMPORT_KINDS),
   /** Each with its poles in order. A name or voltage is null when the file gives none. */
   lines: z.array(
-    z.object({ ids: idsSchema, name: z.string().nullable(), poles: z.array(pointSchema), voltageKv: z.number().nullable() })
+    z.object({
+      ids: idsSchema,
+      name: z.string().nullable(),
+      poles: z.array(pointSchema),
+      voltageKv: z.number().nullable()
+    })
   ),
   /** What was assumed in reading the file. */
   notes: z.array(z.string()),

@@ -79,7 +79,9 @@ export const POLE_FIELDS = {
   utilityId: 'text'
 } as const satisfies FieldsOf<Pole>
 
-export type Substation = Deletable & Access & Registered & { address: string | null; lat: number; lon: number; name: string }
+export type Substation = Deletable &
+  Access &
+  Registered & { address: string | null; lat: number; lon: number; name: string }
 
 export const SUBSTATION_FIELDS = {
   ...DELETABLE,

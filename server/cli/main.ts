@@ -64,9 +64,13 @@ program
     (pair, earlier?: string[]) => [...(earlier ?? []), pair]
   )
   .addOption(new Option('--encoding <name>', 'the encoding of text that is not Unicode').choices(ENCODINGS))
-  .addOption(new Option('--axes <reading>', 'the answer if latitude and longitude seem swapped').choices(OVERRULINGS.axes))
+  .addOption(
+    new Option('--axes <reading>', 'the answer if latitude and longitude seem swapped').choices(OVERRULINGS.axes)
+  )
   .addOption(new Option('--far <action>', 'what to do with a pole that is far from its line').choices(OVERRULINGS.far))
-  .addOption(new Option('--order <source>', "what joins the poles if the file's order zigzags").choices(OVERRULINGS.order))
+  .addOption(
+    new Option('--order <source>', "what joins the poles if the file's order zigzags").choices(OVERRULINGS.order)
+  )
   .option('--sheet <name>', 'the sheet of a workbook')
   .action(previewImport)
 

@@ -16,7 +16,11 @@ import { readApart } from '../import/readApart'
 import { readLabel, readVoltage, type Reading } from '../import/readCells'
 import { cleanCell, quote } from '../import/table'
 
-type Options = Pick<ImportChoices, 'axes' | 'encoding' | 'far' | 'order' | 'sheet'> & { column?: string[]; kv?: string; line?: string }
+type Options = Pick<ImportChoices, 'axes' | 'encoding' | 'far' | 'order' | 'sheet'> & {
+  column?: string[]
+  kv?: string
+  line?: string
+}
 
 const LISTED_PROBLEMS = 20
 const PRINTED_FIELDS = ['line', 'kv', 'number', 'lat', 'lon']
@@ -38,7 +42,15 @@ function valueOf<T>(option: string, { problem, value }: Reading<T>): T {
   return value
 }
 
-function checkReadable({ lines, obstacle, overrulings = [], problemCount, problems, rowWord, spellings }: Preview): void {
+function checkReadable({
+  lines,
+  obstacle,
+  overrulings = [],
+  problemCount,
+  problems,
+  rowWord,
+  spellings
+}: Preview): void {
   if (!obstacle && problemCount === 0) return
   const listed = problems.slice(0, LISTED_PROBLEMS).map(({ message, row }) => `${rowWord} ${row}: ${message}`)
   const rest = problemCount - listed.length
@@ -84,7 +96,5 @@ export async function previewImport(file: string, { column = [], kv, line, ...re
     poles.map(pole => [name ?? givenName, voltageKv ?? givenKv, ...pole])
   )
   for (const note of notes) process.stderr.write(`${note}\n`)
-  process.stdout.write(
-    `${Papa.unparse({ data, fields: PRINTED_FIELDS }, { escapeFormulae: true, newline: '\n' })}\n`
-  )
+  process.stdout.write(`${Papa.unparse({ data, fields: PRINTED_FIELDS }, { escapeFormulae: true, newline: '\n' })}\n`)
 }

@@ -30,7 +30,8 @@ const PATTERNS: Record<ImportField, string[]> = {
 }
 
 /** A column that holds a whole position. */
-const POINT = /^((the|wkt)?geom(etry)?|wkt|shape|point|gps|(gps)?(coordinates?|coords?|location|position)|lat\w*lo?ng?\w*|lo?ng?\w*lat\w*|xy)$/
+const POINT =
+  /^((the|wkt)?geom(etry)?|wkt|shape|point|gps|(gps)?(coordinates?|coords?|location|position)|lat\w*lo?ng?\w*|lo?ng?\w*lat\w*|xy)$/
 
 const MATCHERS = new Map(
   Object.entries(PATTERNS).map(([field, patterns]) => [field, patterns.map(pattern => new RegExp(`^(${pattern})$`))])

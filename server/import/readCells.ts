@@ -23,7 +23,9 @@ function check<T>(field: ImportField, text: string, schema: z.ZodType<T>, value:
   if (text === '#DATE!')
     return { problem: `${label} was turned into a date. Format its column as text and type it again.` }
   if (text.includes('\ufffd'))
-    return { problem: `${label} ${quote(text)} has unreadable letters. Choose another encoding, or save the file as CSV UTF-8.` }
+    return {
+      problem: `${label} ${quote(text)} has unreadable letters. Choose another encoding, or save the file as CSV UTF-8.`
+    }
   if (SPREADSHEET_ERROR.test(text)) return { problem: `${label} is the spreadsheet error ${text}.` }
   const { data, error } = schema.safeParse(value)
 

@@ -1,5 +1,13 @@
 import { Refusal } from '@pli/domain/api/errors'
-import { checkImportSize, IMPORT_FORMATS, IMPORT_LIMITS, type Columns, type ImportChoices, type ImportedPoint, type Preview } from '@pli/domain/api/imports'
+import {
+  checkImportSize,
+  IMPORT_FORMATS,
+  IMPORT_LIMITS,
+  type Columns,
+  type ImportChoices,
+  type ImportedPoint,
+  type Preview
+} from '@pli/domain/api/imports'
 
 import { cellsOf, chooseColumns } from './chooseColumns'
 import { readTable } from './formats/readTable'

@@ -36,7 +36,19 @@ const RESTRICTED_RELUCTANCE = 10
 /** Few roads can be driven at their limit all the way. */
 const SHARE_OF_LIMIT = 0.9
 const KM_PER_MILE = 1.609
-const NOT_ROADS = ['osm_id', '@id', 'aerialway', 'aeroway', 'barrier', 'boundary', 'building', 'man_made', 'natural', 'railway', 'waterway']
+const NOT_ROADS = [
+  'osm_id',
+  '@id',
+  'aerialway',
+  'aeroway',
+  'barrier',
+  'boundary',
+  'building',
+  'man_made',
+  'natural',
+  'railway',
+  'waterway'
+]
 const POWER_LINES = ['line', 'minor_line', 'cable']
 const PACKED_TAG = /"([^"]+)"=>"((?:[^"\\]|\\.)*)"/g
 

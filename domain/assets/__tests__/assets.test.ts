@@ -90,7 +90,9 @@ test.each([
 })
 
 test('of two offline reorders one stands whole, however their moves arrive', () => {
-  const moves = fc.array(fc.record({ after: fc.nat(6), by: fc.constantFrom('tlc', 'tlc2'), pole: fc.nat(5) }), { minLength: 1 })
+  const moves = fc.array(fc.record({ after: fc.nat(6), by: fc.constantFrom('tlc', 'tlc2'), pole: fc.nat(5) }), {
+    minLength: 1
+  })
 
   function orderAfter(list) {
     const { lineId, records, run } = foundCompany()

@@ -11,7 +11,12 @@ import { checkOrderWasSeen, checkUniqueNumbers, livePoles, positionsAfter } from
 import type { Pole } from '../records'
 import { addressSchema, poleNumberSchema, utilityIdSchema } from '../schemas'
 
-export const poleSchema = z.object({ address: addressSchema.optional(), number: poleNumberSchema, place: placeSchema, utilityId: since(2, utilityIdSchema).optional() })
+export const poleSchema = z.object({
+  address: addressSchema.optional(),
+  number: poleNumberSchema,
+  place: placeSchema,
+  utilityId: since(2, utilityIdSchema).optional()
+})
 
 export function newPole(
   { address, number, place, utilityId }: z.output<typeof poleSchema>,
@@ -19,7 +24,17 @@ export function newPole(
 ): Omit<Pole, 'version'> {
   const { lat, lon } = place
 
-  return { address: address || null, deletedAt: null, id, lat, lineId, lon, number, position, utilityId: utilityId ?? null }
+  return {
+    address: address || null,
+    deletedAt: null,
+    id,
+    lat,
+    lineId,
+    lon,
+    number,
+    position,
+    utilityId: utilityId ?? null
+  }
 }
 
 export function putEditedPole(context: Context, pole: Pole): void {
@@ -34,7 +49,9 @@ export const addPoles = defineCommand({
     findLive(context, 'lines', lineId)
     const existing = livePoles(context, lineId)
     const positions = positionsAfter(context, existing, afterPoleId, poles.length)
-    const added = poles.map((pole, index) => newPole(pole, { id: childId(context.commandId, index), lineId, position: positions[index]! }))
+    const added = poles.map((pole, index) =>
+      newPole(pole, { id: childId(context.commandId, index), lineId, position: positions[index]! })
+    )
     checkUniqueNumbers(context, existing, added)
     for (const pole of added) context.put('poles', pole)
   },

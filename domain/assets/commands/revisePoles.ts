@@ -56,7 +56,9 @@ function positionsOf(context: Context, runs: Revision['runs'], staying: readonly
     return taken[low] ?? null
   }
 
-  return starts.flatMap((start, index) => generateNKeysBetween(start || null, firstAfter(start), runs[index]!.poles.length))
+  return starts.flatMap((start, index) =>
+    generateNKeysBetween(start || null, firstAfter(start), runs[index]!.poles.length)
+  )
 }
 
 /**
@@ -72,13 +74,23 @@ export const revisePoles = defineCommand({
     if (movedIds.size > 0) checkOrderWasSeen(context, lineId)
     const changed = new Map<string, Pole>()
     const current = (id: string) => changed.get(id) ?? findLive(context, 'poles', id)
-    for (const { changes: { place, ...changes }, poleId } of edits) {
+    for (const {
+      changes: { place, ...changes },
+      poleId
+    } of edits) {
       changed.set(poleId, withEdits(context, current(poleId), { ...changes, ...place }))
     }
 
     const deleted = new Set(deletedIds)
     const kept = livePoles(context, lineId).filter(pole => !deleted.has(pole.id))
-    const positions = runs.length > 0 ? positionsOf(context, runs, kept.filter(pole => !movedIds.has(pole.id))) : []
+    const positions =
+      runs.length > 0
+        ? positionsOf(
+            context,
+            runs,
+            kept.filter(pole => !movedIds.has(pole.id))
+          )
+        : []
     const added = runs
       .flatMap(run => run.poles)
       .flatMap((pole, index) => {
@@ -94,7 +106,11 @@ export const revisePoles = defineCommand({
     const isForeign = (pole: Pole) => !!pole.lineId && pole.lineId !== lineId
     context.check(!edited.some(isForeign), 'invalid', { message: 'These poles are not all on this line.' })
     const named = edited.filter(pole => !!pole.lineId)
-    checkUniqueNumbers(context, kept.filter(pole => !changed.has(pole.id)), [...named, ...added])
+    checkUniqueNumbers(
+      context,
+      kept.filter(pole => !changed.has(pole.id)),
+      [...named, ...added]
+    )
     for (const poleId of deletedIds) deletePole.run(context, { poleId })
     for (const pole of edited) putEditedPole(context, pole)
     for (const pole of added) context.put('poles', pole)
@@ -102,7 +118,10 @@ export const revisePoles = defineCommand({
   schema: since(
     2,
     revisionSchema
-      .refine(({ runs }) => runs.reduce((sum, run) => sum + run.poles.length, 0) <= MOST, `Place up to ${MOST} poles at a time.`)
+      .refine(
+        ({ runs }) => runs.reduce((sum, run) => sum + run.poles.length, 0) <= MOST,
+        `Place up to ${MOST} poles at a time.`
+      )
       .refine(isConsistent, 'Name each pole once, and put poles only after one that stays.')
   )
 })

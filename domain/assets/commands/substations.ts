@@ -8,14 +8,26 @@ import { updateRepairsOf } from '../assetRef'
 import { addressSchema, utilityIdSchema } from '../schemas'
 import { checkNameIsFree, ifNameIsFreeSchema } from './lines'
 
-const substationSchema = z.object({ address: addressSchema.optional(), name: nameSchema, place: placeSchema, utilityId: since(2, utilityIdSchema).optional() })
+const substationSchema = z.object({
+  address: addressSchema.optional(),
+  name: nameSchema,
+  place: placeSchema,
+  utilityId: since(2, utilityIdSchema).optional()
+})
 
 /** The substation's id is the command's. */
 export const createSubstation = defineCommand({
   right: 'editAssets',
   run(context, { address, ifNameIsFree, name, place, utilityId = null }) {
     if (ifNameIsFree) checkNameIsFree(context, 'substations', name)
-    context.put('substations', { ...place, address: address || null, deletedAt: null, id: context.commandId, name, utilityId })
+    context.put('substations', {
+      ...place,
+      address: address || null,
+      deletedAt: null,
+      id: context.commandId,
+      name,
+      utilityId
+    })
   },
   schema: substationSchema.extend({ ifNameIsFree: ifNameIsFreeSchema })
 })

@@ -51,7 +51,11 @@ const COMMAND_LIMITS = [
     size => ({ edits: times(size, index => ({ changes: {}, poleId: childId(world.lineId, index) })) }),
     'missing_record'
   ],
-  ['polesPerRevision', 'revisePoles', size => ({ deletedIds: times(size, index => childId(world.lineId, index)), edits: [], runs: [] })],
+  [
+    'polesPerRevision',
+    'revisePoles',
+    size => ({ deletedIds: times(size, index => childId(world.lineId, index)), edits: [], runs: [] })
+  ],
   ['utilityIdLength', 'createSubstation', size => ({ utilityId: 'A'.repeat(size) })],
   [
     'repairsPerCommand',

@@ -29,17 +29,23 @@ function read(name: string, savedAs: string, encoding?: Encoding) {
   return readImport(iconv.encode(['line,kv,number,lat,lon', ...poles].join('\r\n'), savedAs), { encoding })
 }
 
-test.each(Object.entries(NAMES))('%s is asked about, with its names on show, and then read right', async (savedAs, names) => {
-  for (const name of names) {
-    expect(await read(name, savedAs)).toMatchObject({
-      lines: [],
-      obstacle: expect.stringContaining('Choose the encoding'),
-      spellings: { [savedAs]: name }
-    })
-    expect(await read(name, savedAs, savedAs)).toMatchObject({ lines: [{ name }], obstacle: null })
+test.each(Object.entries(NAMES))(
+  '%s is asked about, with its names on show, and then read right',
+  async (savedAs, names) => {
+    for (const name of names) {
+      expect(await read(name, savedAs)).toMatchObject({
+        lines: [],
+        obstacle: expect.stringContaining('Choose the encoding'),
+        spellings: { [savedAs]: name }
+      })
+      expect(await read(name, savedAs, savedAs)).toMatchObject({ lines: [{ name }], obstacle: null })
+    }
   }
-})
+)
 
 test.each(['utf-8', 'utf-16'])('%s needs no question', async savedAs => {
-  expect(await read('Přeštice 東京幹線', savedAs)).toMatchObject({ lines: [{ name: 'Přeštice 東京幹線' }], obstacle: null })
+  expect(await read('Přeštice 東京幹線', savedAs)).toMatchObject({
+    lines: [{ name: 'Přeštice 東京幹線' }],
+    obstacle: null
+  })
 })

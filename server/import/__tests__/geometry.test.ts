@@ -3,25 +3,32 @@ import { expect, test } from 'vitest'
 
 import { readImport } from '../readImport'
 
-const read = (poles, choices = {}) =>
-  readImport(Buffer.from(['number,lat,lon', ...poles].join('\n')), choices)
+const read = (poles, choices = {}) => readImport(Buffer.from(['number,lat,lon', ...poles].join('\n')), choices)
 const round = degrees => Math.round(degrees * 1e6) / 1e6
 /** Poles 1 to `count`, about 300 m apart. */
 const lineOf = (count, lat = 40, lon = -80) =>
   Array.from({ length: count }, (_, at) => [String(at + 1), round(lat + at * 0.002), round(lon + at * 0.002)])
 const changed = (poles, numbers, change) =>
-  poles.map(([number, lat, lon]) => (numbers.includes(Number(number)) ? [number, ...change(lat, lon)] : [number, lat, lon]))
+  poles.map(([number, lat, lon]) =>
+    numbers.includes(Number(number)) ? [number, ...change(lat, lon)] : [number, lat, lon]
+  )
 
 test('rows that were sorted as text are joined by their numbers, unless the file is to be followed', async () => {
   const poles = lineOf(12)
   const sorted = poles.toSorted((a, b) => (a[0] < b[0] ? -1 : 1))
 
-  expect(await read(sorted)).toMatchObject({ lines: [{ poles }], notes: [expect.stringContaining('order of their numbers')] })
+  expect(await read(sorted)).toMatchObject({
+    lines: [{ poles }],
+    notes: [expect.stringContaining('order of their numbers')]
+  })
   expect((await read(sorted, { order: 'file' })).lines[0].poles).toEqual(sorted)
 })
 
 test('a numbered, unbranched line survives any shuffling of its rows', async () => {
-  const spans = fc.array(fc.tuple(fc.integer({ min: 80, max: 900 }), fc.integer({ min: -40, max: 40 })), { minLength: 3, maxLength: 40 })
+  const spans = fc.array(fc.tuple(fc.integer({ min: 80, max: 900 }), fc.integer({ min: -40, max: 40 })), {
+    minLength: 3,
+    maxLength: 40
+  })
   const files = spans.chain(steps => {
     let [lat, lon] = [40, -80]
     const poles = steps.map(([metres, heading], at) => {
@@ -63,7 +70,10 @@ test.each([
 test('a pole that is only some kilometres off is named, and kept', async () => {
   const poles = changed(lineOf(11), [6], (lat, lon) => [round(lat + 0.1), lon])
 
-  expect(await read(poles)).toMatchObject({ lines: [{ poles }], notes: [expect.stringMatching(/^Row 7: .*far from its neighbours/)] })
+  expect(await read(poles)).toMatchObject({
+    lines: [{ poles }],
+    notes: [expect.stringMatching(/^Row 7: .*far from its neighbours/)]
+  })
 })
 
 test.each([
@@ -78,7 +88,11 @@ test.each([
   expect(await read(swapped, { axes: 'swapped' })).toMatchObject({ lines: [{ poles }], obstacle: null })
 })
 
-const loop = Array.from({ length: 12 }, (_, at) => [String(at + 1), round(40 + Math.sin(at * 0.52) / 100), round(-80 + Math.cos(at * 0.52) / 100)])
+const loop = Array.from({ length: 12 }, (_, at) => [
+  String(at + 1),
+  round(40 + Math.sin(at * 0.52) / 100),
+  round(-80 + Math.cos(at * 0.52) / 100)
+])
 const spur = [1, 2, 3].map(at => [`8-${at}`, round(40.014 + at * 0.002), round(-79.986 - at * 0.002)])
 
 test.each([
@@ -87,7 +101,10 @@ test.each([
   ['a branch that is listed where it leaves', lineOf(12).toSpliced(8, 0, ...spur)],
   ['a loop that starts anywhere', [...loop.slice(5), ...loop.slice(0, 5)]],
   ['a line that is listed from its far end', lineOf(12).toReversed()],
-  ['a line across the date line', lineOf(10, -16.8, 179.991).map(([number, lat, lon]) => [number, lat, round(lon > 180 ? lon - 360 : lon)])],
+  [
+    'a line across the date line',
+    lineOf(10, -16.8, 179.991).map(([number, lat, lon]) => [number, lat, round(lon > 180 ? lon - 360 : lon)])
+  ],
   ['a line on a small island', lineOf(5, 35.9, 14.4)]
 ])('%s is read as it is written', async (_, poles) => {
   expect(await read(poles)).toMatchObject({ lines: [{ poles }], notes: [], obstacle: null, problems: [] })

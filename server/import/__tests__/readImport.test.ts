@@ -93,7 +93,11 @@ describe('files as people save them', () => {
       ['Coordinates', (lat, lon) => `${lat}; ${lon}`.replaceAll('.', ',')]
     ].map(([header, write]) => [
       `both coordinates in one cell, as ${write(1.5, -2.5)}`,
-      ['Survey', `line;kv;number;${header}`, ...POLES.map(([number, lat, lon]) => `Mühle–Süd;138;${number};"${write(lat, lon)}"`)].join('\n')
+      [
+        'Survey',
+        `line;kv;number;${String(header)}`,
+        ...POLES.map(([number, lat, lon]) => `Mühle–Süd;138;${number};"${write(lat, lon)}"`)
+      ].join('\n')
     ])
   ])('%s', async (_, file) => {
     expect(await read(file)).toMatchObject({ lines: LINES, obstacle: null, problems: [] })
@@ -107,13 +111,22 @@ describe('files as people save them', () => {
   })
 
   test('each folder of a KML file is a line, whatever folders they share', async () => {
-    const point = (name, lat) => `<Placemark><name>${name}</name><Point><coordinates>-77,${lat}</coordinates></Point></Placemark>`
+    const point = (name, lat) =>
+      `<Placemark><name>${name}</name><Point><coordinates>-77,${lat}</coordinates></Point></Placemark>`
     const folder = (name, ...parts) => `<Folder><name>${name}</name>${parts.join('')}</Folder>`
-    const lines = ['North', 'South'].map((name, at) => folder(name, folder('Towers', point(1, 41 - at), point(2, 41.002 - at))))
+    const lines = ['North', 'South'].map((name, at) =>
+      folder(name, folder('Towers', point(1, 41 - at), point(2, 41.002 - at)))
+    )
     const namesIn = async (...parts) =>
-      (await read(`<kml><Document><name>Grid</name>${parts.join('')}</Document></kml>`)).lines.map(line => [line.name, line.poles.length])
+      (await read(`<kml><Document><name>Grid</name>${parts.join('')}</Document></kml>`)).lines.map(line => [
+        line.name,
+        line.poles.length
+      ])
 
-    expect(await namesIn(...lines)).toEqual([['North', 2], ['South', 2]])
+    expect(await namesIn(...lines)).toEqual([
+      ['North', 2],
+      ['South', 2]
+    ])
     expect(await namesIn(lines[0])).toEqual([[null, 2]])
   })
 
@@ -127,7 +140,8 @@ describe('files as people save them', () => {
 
   test("the utility's ids are kept, unless they repeat or only count the rows", async () => {
     const idsOf = async (header, ...ids) =>
-      (await read([`Pole,lat,lon,${header}`, ...ids.map((id, at) => `${at},40.00${at},-77,${id}`)].join('\n'))).lines[0].ids
+      (await read([`Pole,lat,lon,${header}`, ...ids.map((id, at) => `${at},40.00${at},-77,${id}`)].join('\n'))).lines[0]
+        .ids
 
     expect(await idsOf('Asset ID', 'T-1', '', 'T-3', 't-3')).toEqual(['T-1', '', '', ''])
     expect(await idsOf('ID', 1, 2)).toBeUndefined()
@@ -302,7 +316,11 @@ test.each<[string, () => string | Uint8Array, RegExp]>([
   ['cut KML', () => KML.slice(0, 200), /not valid KML/],
   ['paths alone', () => '{"features":[{"geometry":{"type":"LineString"}}]}', /no points/],
   ['another archive', () => zipSync({ 'poles.shp': strToU8('x') }), /not an XLSX workbook or a KMZ/],
-  ['an archive that unzips past the limit', () => zipSync({ 'doc.kml': new Uint8Array(IMPORT_LIMITS.unzippedBytes + 1) }, { level: 1 }), /limit of 150 MB/],
+  [
+    'an archive that unzips past the limit',
+    () => zipSync({ 'doc.kml': new Uint8Array(IMPORT_LIMITS.unzippedBytes + 1) }, { level: 1 }),
+    /limit of 150 MB/
+  ],
   ['XLS', () => Buffer.from('d0cf11e0a1b11ae1'.padEnd(200, '0003'), 'hex'), /old or password-protected Excel/],
   ['a cut workbook', () => workbook({ Poles: GRID }).subarray(0, 300), /damaged/],
   ['too many bytes', () => new Uint8Array(IMPORT_LIMITS.bytes + 1), /limit of 25 MB/],

@@ -14,7 +14,9 @@ function findDelimiter(text: string): string {
     DELIMITERS.find(delimiter => Papa.parse<string[]>(head, { delimiter, preview: HEADER_DEPTH }).data.some(isHeader))
 
   return (
-    splitting(namesCoordinates) ?? splitting(namesPoint) ?? Papa.parse(head, { preview: HEADER_DEPTH, skipEmptyLines: true }).meta.delimiter
+    splitting(namesCoordinates) ??
+    splitting(namesPoint) ??
+    Papa.parse(head, { preview: HEADER_DEPTH, skipEmptyLines: true }).meta.delimiter
   )
 }
 

@@ -95,5 +95,7 @@ export async function readTable(bytes: Buffer, choices: ImportChoices): Promise<
   const type = (await fileTypeFromBuffer(bytes.subarray(0, SIGNATURE_BYTES)))?.ext ?? ''
   if (type === 'zip') return readArchive(bytes, choices)
   if (!WRONG_TYPES[type]) return decodeAndRead(bytes, choices.encoding)
-  throw new Refusal('unsupported_type', { message: `This is ${WRONG_TYPES[type]}. Save the list as ${IMPORT_FORMATS}.` })
+  throw new Refusal('unsupported_type', {
+    message: `This is ${WRONG_TYPES[type]}. Save the list as ${IMPORT_FORMATS}.`
+  })
 }

@@ -45,7 +45,9 @@ export async function readWorkbook(bytes: Uint8Array, chosenSheet: string | unde
   const sheets = tables.map(table => table.sheet)
   if (sheets.length === 0) refuseFile('This workbook is empty.')
   const located = tables.filter(({ headers }) => namesCoordinates(headers) || namesPoint(headers))
-  const table = chosenSheet ? tables.find(each => each.sheet === chosenSheet) : (located.find(each => namesCoordinates(each.headers)) ?? located[0] ?? tables[0])
+  const table = chosenSheet
+    ? tables.find(each => each.sheet === chosenSheet)
+    : (located.find(each => namesCoordinates(each.headers)) ?? located[0] ?? tables[0])
   if (!table) refuseFile(`There is no sheet ${quote(chosenSheet!)}. The sheets are ${sheets.map(quote).join(', ')}.`)
   const others = located.filter(each => each !== table).map(each => quote(each.sheet))
   if (others.length > 0)

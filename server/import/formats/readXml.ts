@@ -55,7 +55,8 @@ function readKml(document: Document): Table {
 function readGpx(document: Document): Table {
   const { features } = gpx(document)
   // The library passes over such a waypoint without a word.
-  const lost = document.getElementsByTagName('wpt').length - features.filter(each => each.geometry.type === 'Point').length
+  const lost =
+    document.getElementsByTagName('wpt').length - features.filter(each => each.geometry.type === 'Point').length
   if (lost > 0) refuseFile(`The position of ${lost} of this file's waypoints cannot be read. Export it again.`)
 
   return fromFeatures(features)
@@ -67,5 +68,7 @@ export function readXml(text: string): Table {
   const root = document.documentElement?.localName
   if (root === 'kml') return readKml(document)
 
-  return root === 'gpx' ? readGpx(document) : refuseFile('This XML is not KML or GPX. Save it as one of those, or as CSV.')
+  return root === 'gpx'
+    ? readGpx(document)
+    : refuseFile('This XML is not KML or GPX. Save it as one of those, or as CSV.')
 }

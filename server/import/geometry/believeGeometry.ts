@@ -24,7 +24,10 @@ function describeFar({ distanceM, point, slip }: FarPoint<Site>): string {
 }
 
 /** Holds each line against its own shape: puts its poles in order, and leaves out or names those that are far off. */
-export function believeGeometry(assets: Assets, { far, isNumbered, order, rowWord }: Options): Assets & { overrulings: Overruling[] } {
+export function believeGeometry(
+  assets: Assets,
+  { far, isNumbered, order, rowWord }: Options
+): Assets & { overrulings: Overruling[] } {
   const overrulings = new Set<Overruling>()
   const problems = [...assets.problems]
   const [farNotes, jumpNotes, reordered]: [string[], string[], ReadLine[]] = [[], [], []]
@@ -60,7 +63,11 @@ export function believeGeometry(assets: Assets, { far, isNumbered, order, rowWor
   }
 
   const lines = assets.lines.map(check)
-  const notes = [...assets.notes, ...firstFew(farNotes, 'poles are far from their neighbours'), ...firstFew(jumpNotes, 'lines have such a jump')]
+  const notes = [
+    ...assets.notes,
+    ...firstFew(farNotes, 'poles are far from their neighbours'),
+    ...firstFew(jumpNotes, 'lines have such a jump')
+  ]
   if (reordered.length > 0) {
     const name = reordered[0]!.name
     const which = reordered.length > 1 ? ` of ${reordered.length} lines` : name ? ` of ${quote(name)}` : ''

@@ -56,7 +56,8 @@ export function checkAxes(table: Table, headers: Headers): string | undefined {
 
     return !(Math.abs(placeOf(lat, lon).lat) <= 90) && Math.abs(swapped.lat) <= 90 && Math.abs(swapped.lon) <= 180
   })
-  if (impossible) return `${seem}: ${quote(impossible[0])} can only be a longitude. Choose which way round to read them.`
+  if (impossible)
+    return `${seem}: ${quote(impossible[0])} can only be a longitude. Choose which way round to read them.`
 
   const unlikely = most(samplePairs(table, headers, SAMPLE_PLACES), ([lat, lon]) => {
     const [written, swapped] = [placeOf(lat, lon), placeOf(lon, lat)]

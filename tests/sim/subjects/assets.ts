@@ -25,8 +25,13 @@ function placePoles(model, lineId, ids, afterId) {
 
 /** The first of two reorders that did not see each other stands. */
 function requireOrderSeen(model, lineId, act) {
-  const moves = list(model, 'poles', pole => pole.lineId === lineId).flatMap(pole => model.lastEdits.get(`${pole.id}.position`) ?? [])
-  refuseUnless(act.seen === 0 || moves.every(move => move.counter <= act.seen || move.deviceId === act.deviceId), 'conflict')
+  const moves = list(model, 'poles', pole => pole.lineId === lineId).flatMap(
+    pole => model.lastEdits.get(`${pole.id}.position`) ?? []
+  )
+  refuseUnless(
+    act.seen === 0 || moves.every(move => move.counter <= act.seen || move.deviceId === act.deviceId),
+    'conflict'
+  )
 }
 
 function requireFreeName(model, kind, name) {
@@ -91,7 +96,13 @@ export const assets = {
   createSubstation: {
     apply(model, { ifNameIsFree, name, place, utilityId }, act) {
       if (ifNameIsFree) requireFreeName(model, 'substations', name)
-      put(model, 'substations', { ...place, deletedAt: null, id: act.id, name: clean(name), ...(utilityId && { utilityId: clean(utilityId) }) })
+      put(model, 'substations', {
+        ...place,
+        deletedAt: null,
+        id: act.id,
+        name: clean(name),
+        ...(utilityId && { utilityId: clean(utilityId) })
+      })
     },
     choose: user => ({ ...naming(user), place: user.place(), utilityId: user.text() }),
     roles
@@ -221,7 +232,13 @@ export const assets = {
         lineId,
         ...user.either(
           () => ({ deletedIds: [], runs: [{ afterPoleId: other.id, poles: [added, { id }] }] }),
-          () => ({ deletedIds: [], runs: [{ afterPoleId: null, poles: [{ id }] }, { afterPoleId: other.id, poles: [added] }] }),
+          () => ({
+            deletedIds: [],
+            runs: [
+              { afterPoleId: null, poles: [{ id }] },
+              { afterPoleId: other.id, poles: [added] }
+            ]
+          }),
           () => ({ deletedIds: [other.id], runs: [{ afterPoleId: id, poles: [{ ...added, number: other.number }] }] })
         )
       }
