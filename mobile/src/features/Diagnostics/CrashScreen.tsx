@@ -1,9 +1,10 @@
 import { Button } from '@components/Button'
 import { EmptyState } from '@components/EmptyState'
+import { ScrollArea } from '@components/ScrollArea'
 import { colors } from '@constants/theme'
 import { router, type ErrorBoundaryProps } from 'expo-router'
 import { useEffect } from 'react'
-import { ScrollView, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { recordError, sendErrors } from './errorLog'
 
@@ -12,7 +13,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   useEffect(() => void recordError(error).then(sendErrors), [error])
 
   return (
-    <ScrollView contentContainerStyle={styles.content} style={styles.ground}>
+    <ScrollArea contentContainerStyle={styles.content} style={styles.ground}>
       <EmptyState
         icon="warning"
         message="Your saved work and drafts are safe on this device. The error goes to your company's server."
@@ -21,7 +22,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
         <Button icon="refresh" label="Try again" onPress={() => void retry()} />
         {router.canGoBack() && <Button label="Go back" onPress={() => router.back()} variant="secondary" />}
       </EmptyState>
-    </ScrollView>
+    </ScrollArea>
   )
 }
 
