@@ -1,4 +1,24 @@
+const { Script } = require('node:vm')
+
 const { default: Runtime } = require('jest-runtime')
+
+/** By platform and path. They outlast a test file, and V8 keeps what it has compiled with them. */
+const scripts = new Map()
+const cachedResolvers = new WeakSet()
+
+/** Jest remembers where a module is, except one that `moduleNameMapper` names, which it seeks at every import. */
+function rememberMappedNames(resolver) {
+  if (cachedResolvers.has(resolver)) return
+  cachedResolvers.add(resolver)
+  const resolve = resolver.resolveStubModuleName.bind(resolver)
+  const paths = new Map()
+  resolver.resolveStubModuleName = (from, name) => {
+    const key = `${from} ${name}`
+    if (!paths.has(key)) paths.set(key, resolve(from, name))
+
+    return paths.get(key)
+  }
+}
 
 /**
  * Jest can only forget every module at once, and loading React Native again takes seconds. This runtime forgets the
@@ -6,10 +26,10 @@ const { default: Runtime } = require('jest-runtime')
  */
 module.exports = class RigRuntime extends Runtime {
   #code = new Map()
-  #scripts = new Map()
 
   constructor(config, environment, ...rest) {
     super(config, environment, ...rest)
+    rememberMappedNames(this._resolver)
     environment.global.outsideJest = {
       forgetModules: pattern => {
         for (const path of this._moduleRegistry.keys()) if (pattern.test(path)) this._moduleRegistry.delete(path)
@@ -27,10 +47,13 @@ module.exports = class RigRuntime extends Runtime {
   }
 
   createScriptFromCode(code, path) {
-    if (!this.#scripts.has(code)) this.#scripts.set(code, new Map())
-    const byPath = this.#scripts.get(code)
-    if (!byPath.has(path)) byPath.set(path, super.createScriptFromCode(code, path))
+    const key = `${this._config.id} ${path}`
+    if (scripts.get(key)?.code !== code) {
+      // Jest's own script refers to its runtime, and would keep every test file's world in memory.
+      const options = { columnOffset: this._fileTransforms.get(path)?.wrapperLength, filename: path }
+      scripts.set(key, { code, script: new Script(this.wrapCodeInModuleWrapper(code), options) })
+    }
 
-    return byPath.get(path)
+    return scripts.get(key).script
   }
 }
