@@ -1,5 +1,9 @@
+import { readFileSync } from 'node:fs'
+
+import { MINUTE } from '@pli/domain/time'
 import {
   happen,
+  inApp,
   isIos,
   newId,
   openApp,
@@ -7,6 +11,7 @@ import {
   pocket,
   startCompany,
   startWithNoScreen,
+  storedValues,
   takeFaults,
   takeOut,
   wait
@@ -14,6 +19,8 @@ import {
 import { render } from '@testing-library/react-native'
 import { File, Paths, UploadType } from 'expo-file-system'
 import { Modal } from 'react-native'
+
+import { sendTaskEvent } from '../native/taskManager'
 
 // The rig must refuse what a phone or the API would.
 
@@ -74,4 +81,32 @@ test('timers stop in a pocket, fire late on return, and die with the process', a
   await openApp(server)
   await wait(5000)
   expect(lost).not.toHaveBeenCalled()
+})
+
+test("a task that never ends keeps Android's timers for ten minutes only", async () => {
+  const [early, late] = [jest.fn(), jest.fn()]
+  inApp('expo-task-manager').defineTask('endless', () => new Promise(() => undefined))
+  await pocket()
+  await happen(() => void sendTaskEvent('endless', { data: null, error: null }))
+  setTimeout(() => early(), 9 * MINUTE)
+  setTimeout(() => late(), 11 * MINUTE)
+  await wait(12 * MINUTE)
+
+  expect([early.mock.calls.length, late.mock.calls.length]).toEqual([1, isIos ? 1 : 0])
+})
+
+test("a store that was only cleared still has old values in its file", () => {
+  const storage = inApp('react-native-mmkv').createMMKV({ id: 'notes' })
+  storage.set('note', 'private')
+  storage.clearAll()
+
+  expect(storedValues('notes').size).toBe(0)
+  expect(readFileSync(storedValues('notes').path, 'utf8')).toContain('private')
+})
+
+test('Android refuses a header that is not ASCII', async () => {
+  const headers = { authorization: 'Bearer é' }
+  const refusal = await happen(() => fetch('https://server.test/health', { headers }).then(() => '', String))
+
+  expect(refusal.includes('Unexpected value')).toBe(!isIos)
 })
