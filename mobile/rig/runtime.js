@@ -2,6 +2,10 @@ const { Script } = require('node:vm')
 
 const { default: Runtime } = require('jest-runtime')
 
+// Jest gives a worker 500 ms to end, and on a busy machine Node can take longer to free a gigabyte. This skips that
+// step. A handle left open still keeps the worker alive, and is still reported.
+if (process.send) process.once('beforeExit', () => process.exit())
+
 /** By platform and path. They outlast a test file, and V8 keeps what it has compiled with them. */
 const scripts = new Map()
 const cachedResolvers = new WeakSet()

@@ -95,7 +95,7 @@ test("a task that never ends keeps Android's timers for ten minutes only", async
   expect([early.mock.calls.length, late.mock.calls.length]).toEqual([1, isIos ? 1 : 0])
 })
 
-test("a store that was only cleared still has old values in its file", () => {
+test('a store that was only cleared still has old values in its file', () => {
   const storage = inApp('react-native-mmkv').createMMKV({ id: 'notes' })
   storage.set('note', 'private')
   storage.clearAll()
