@@ -1,3 +1,4 @@
+import { isRefusal } from '../api/errors'
 import {
   DELETABLE,
   PLACE,
@@ -14,6 +15,11 @@ export type AttachmentKind = 'documents' | 'photos'
 /** Why a file is not coming: its author gave it up, their device no longer has it, or the server refused its content. */
 export const FILE_FAILURES = ['given_up', 'lost', 'refused'] as const
 export type FileFailure = (typeof FILE_FAILURES)[number]
+
+/** Whether the server refused a file for what it holds, so that sending the same bytes again cannot help. */
+export function isContentRefusal(error: unknown): boolean {
+  return (['bad_file', 'too_large', 'unsupported_type'] as const).some(code => isRefusal(error, code))
+}
 
 /** A record whose file travels apart from it. An upload that does succeed clears `fileFailure`. */
 type Attachment = { fileFailure?: FileFailure | null; isUploaded: boolean; uploadedBy: string }

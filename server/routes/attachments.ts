@@ -1,5 +1,5 @@
 import fastifyMultipart from '@fastify/multipart'
-import type { AttachmentKind } from '@pli/domain/attachments/records'
+import { FILE_FAILURES, isContentRefusal, type AttachmentKind } from '@pli/domain/attachments/records'
 import { rootIdSchema } from '@pli/domain/schemas'
 import contentDisposition from 'content-disposition'
 import type { FastifyReply } from 'fastify'
@@ -13,6 +13,7 @@ import { uploadedFile } from '../http/uploadedFile'
 import { checkSize } from '../media/acceptedFiles'
 import type { StoredFile } from '../media/types'
 import type { Services } from '../services'
+import { noteFileFailure } from '../useCases/attachments/noteFileFailure'
 import { openAttachment } from '../useCases/attachments/openAttachment'
 import { storeAttachment } from '../useCases/attachments/storeAttachment'
 import { requireMember } from '../useCases/requireMember'
@@ -52,18 +53,48 @@ function addUploadRoute(
   app.post(`/${kind}`, { onRequest, schema }, async (request, reply) => {
     const { companyId, member } = await requireMember(services, request.caller)
     const mostBytes = Number(request.headers['content-length']) || undefined
-    checkSize(kind, (mostBytes ?? 0) - FORM_BYTES)
-    const upload = { content: uploadedFile(request), id: request.query.id, kind, mostBytes }
-    await storeAttachment(services, { companyId, userId: member.id }, upload)
+    const [owner, { id }] = [{ companyId, userId: member.id }, request.query]
+    try {
+      checkSize(kind, (mostBytes ?? 0) - FORM_BYTES)
+      await storeAttachment(services, owner, { content: uploadedFile(request), id, kind, mostBytes })
+    } catch (error) {
+      // The sender hears why the file was refused, even if there is no record of theirs to say so.
+      if (isContentRefusal(error)) {
+        await noteFileFailure(services, owner, { fileFailure: 'refused', id, kind }).catch(() => undefined)
+      }
+      throw error
+    }
+
+    return reply.code(204).send()
+  })
+}
+
+function addFailureRoute(
+  app: App,
+  services: Services,
+  kind: AttachmentKind,
+  onRequest: ReturnType<typeof rateLimit>
+): void {
+  const schema = {
+    body: z.object({ fileFailure: z.enum(FILE_FAILURES) }),
+    params: idOnly,
+    response: NO_CONTENT,
+    summary: `Say that the file of one of your ${kind} is not coming`
+  }
+  app.patch(`/${kind}/:id`, { onRequest, schema }, async ({ body, caller, params }, reply) => {
+    const { companyId, member } = await requireMember(services, caller)
+    await noteFileFailure(services, { companyId, userId: member.id }, { ...body, ...params, kind })
 
     return reply.code(204).send()
   })
 }
 
 export async function attachmentRoutes(app: App, services: Services): Promise<void> {
+  const limit = rateLimit(services, 'uploads')
+  addFailureRoute(app, services, 'photos', limit)
+  addFailureRoute(app, services, 'documents', limit)
   await app.register(async (forms: App) => {
     await forms.register(fastifyMultipart)
-    const limit = rateLimit(services, 'uploads')
     addUploadRoute(forms, services, 'photos', limit)
     addUploadRoute(forms, services, 'documents', limit)
   })

@@ -3,7 +3,7 @@ import { createTransport } from '@api/transport'
 import { eraseWorkspace, openWorkspace } from '@database/workspace'
 import { createFileSync } from '@sync/fileSync'
 import { createRecordSync } from '@sync/recordSync'
-import { tidyStores } from '@sync/tidyStores'
+import { makeRoom, tidyStores } from '@sync/tidyStores'
 import sharp from 'sharp'
 
 import { createDisk } from './disk'
@@ -46,6 +46,7 @@ export async function createDevice({ clock, newId, serverUrl, user }) {
       const run = (device.run = disk.mount())
       const now = () => clock() + device.skew
       device.workspace = await openWorkspace(owner, {
+        freeBytes: async () => (disk.files.size > disk.roomForFiles ? 0 : Infinity),
         newId,
         now,
         openKeyValue: run.openKeyValue,
@@ -64,7 +65,10 @@ export async function createDevice({ clock, newId, serverUrl, user }) {
       )
       const { transport, workspace } = device
       const syncRecords = createRecordSync(workspace, transport)
-      device.syncRecords = () => syncRecords().then(() => tidyStores(workspace))
+      device.syncRecords = () =>
+        makeRoom(workspace)
+          .then(syncRecords)
+          .then(() => tidyStores(workspace))
       device.syncFiles = createFileSync(workspace, transport, () => undefined)
     },
     /** Every request passes through this. Replace it to drop, repeat or delay. */

@@ -46,6 +46,8 @@ export function createDisk() {
 
       return run
     },
+    /** With more files than this, space is short. */
+    roomForFiles: Infinity,
     /** The raw values of a workspace's `records`, `outbox` or `local` store. */
     store: part => [...stores].find(([name]) => name.endsWith(`.${part}`))?.[1],
     stores

@@ -151,7 +151,7 @@ describe('a photo that does not arrive', () => {
     }
   }
 
-  test.each([new Unreachable(), new Refusal('storage_full'), new Error('The file is no longer on this device.')])(
+  test.each([new Unreachable(), new Refusal('internal'), new Error('The file is no longer on this device.')])(
     'shows as failed after five retries, as pending to others, and arrives when retried: %s',
     async error => {
       const photo = inspector.newPhoto()

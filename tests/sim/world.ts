@@ -101,7 +101,10 @@ export async function createWorld(seed) {
       if (name !== 'sync') return
       for (const result of answer.results) {
         const action = world.actions.get(result.id)
-        const { deviceId, id, input, made, type, userId } = action
+        const { deviceId, id, made, type, userId } = action
+        // Discarding a refused pole gives those that followed it another place.
+        const { afterPoleId } = args[0].commands.find(command => command.id === id).input
+        const input = action.input.afterPoleId ? { ...action.input, afterPoleId } : action.input
         checkOrder(world.model, world.actions, action)
         action.outcomes.add(result.outcome)
         // The server can know only how long before sending it was made, by the phone's clock.

@@ -1,4 +1,5 @@
-import type { AttachmentKind } from '@pli/domain/attachments/records'
+import { isRefusal } from '@pli/domain/api/errors'
+import type { AttachmentKind, FileFailure } from '@pli/domain/attachments/records'
 import type { PageRequest, SyncReply, SyncRequest } from '@pli/domain/sync/protocol'
 import type { Table } from '@pli/domain/sync/tables'
 import { MINUTE } from '@pli/domain/time'
@@ -9,6 +10,8 @@ import { startTimeLimit } from './timeLimit'
 export type Transport = {
   fetchPage(request: PageRequest): Promise<Table>
   isReachable(): Promise<boolean>
+  /** Tells the server that a file is not coming. */
+  reportFailure(kind: AttachmentKind, id: string, fileFailure: FileFailure): Promise<void>
   sync(request: SyncRequest): Promise<SyncReply>
   upload(kind: AttachmentKind, id: string, onProgress: (fraction: number) => void): Promise<void>
 }
@@ -44,6 +47,15 @@ export function createTransport(
     if (readReply(reply) !== undefined) throw new Unreachable()
   }
 
+  async function reportFailure(kind: AttachmentKind, id: string, fileFailure: FileFailure): Promise<void> {
+    const options = { body: { fileFailure }, method: 'PATCH' } as const
+    const reply = await send(await connection(), `/${kind}/${id}`, options).catch((error: unknown) => {
+      // A server of the first release has no such route, and no field to keep this in.
+      if (!isRefusal(error, 'not_found')) throw error
+    })
+    if (reply !== undefined) throw new Unreachable()
+  }
+
   return {
     fetchPage: request => post<Table>('/sync/copy', request, 'rows'),
     isReachable: () =>
@@ -53,6 +65,7 @@ export function createTransport(
           () => true,
           () => false
         ),
+    reportFailure,
     sync: request => post<SyncReply>('/sync', request, 'results'),
     upload
   }

@@ -1,3 +1,4 @@
+import type { FileFailure } from '@pli/domain/attachments/records'
 import { SECOND } from '@pli/domain/time'
 import { readJson, type KeyValue } from '@utils/keyValue'
 
@@ -8,9 +9,13 @@ export const RETRY_DELAYS = [2, 6, 18, 54, 162].map(seconds => seconds * SECOND)
 
 type Attempts = {
   failures: number
+  /** Why this device no longer has the file. The server is then told that in its place. */
+  goneAs?: FileFailure
+  /** The server refused what the file holds, so no retry can pass. */
+  isRefused?: boolean
   message?: string
   settledAt?: number
-  /** The epoch in which the server took the file, or the user gave it up. */
+  /** The epoch in which the server took the file, or heard that it is not coming. */
   settledIn?: string | null
 }
 
@@ -46,17 +51,23 @@ export function openUploads(store: KeyValue, outbox: Outbox, currentEpoch: () =>
     })
   }
 
-  /** A final failure uses up the retries, since they would send the same bytes to the same refusal. */
-  function fail(id: string, message: string, isFinal: boolean): Promise<void> {
-    return save(id, { failures: (isFinal ? RETRY_DELAYS.length : attemptsOf(id).failures) + 1, message })
+  /** A refusal of the content uses up the retries, since they would send the same bytes. */
+  function fail(id: string, message: string, isRefused: boolean): Promise<void> {
+    const { failures, goneAs } = attemptsOf(id)
+
+    return save(id, { failures: (isRefused ? RETRY_DELAYS.length : failures) + 1, goneAs, isRefused, message })
   }
 
   /** Undefined for a file that this device does not hold. */
-  function stateOf(id: string): 'failed' | 'pending' | 'uploaded' | undefined {
+  function stateOf(id: string): FileFailure | 'failed' | 'pending' | 'uploaded' | undefined {
     const entry = outbox.all().find(each => each.attachments.some(file => file.id === id))
     const unsent = entry && unsentOf(entry).find(file => file.id === id)
+    if (!entry) return undefined
+    const { goneAs, isRefused } = attemptsOf(id)
+    // A file that made room after its upload is lost only once a restore calls for it again.
+    if (goneAs && (unsent || goneAs !== 'lost')) return goneAs
 
-    return entry && (!unsent ? 'uploaded' : unsent.hasFailed ? 'failed' : 'pending')
+    return !unsent ? 'uploaded' : isRefused ? 'refused' : unsent.hasFailed ? 'failed' : 'pending'
   }
 
   /** When the last of an acknowledged command reached the server: its files can follow it by weeks. */
@@ -69,9 +80,18 @@ export function openUploads(store: KeyValue, outbox: Outbox, currentEpoch: () =>
     fail,
     failureOf: (id: string): string | undefined => attemptsOf(id).message,
     forget: (ids: readonly string[]): Promise<void> => store.remove(ids.map(id => PREFIX + id)),
-    reset: (id: string): Promise<void> => save(id, { failures: 0 }),
+    giveUp: (id: string): Promise<void> =>
+      save(id, { failures: 0, goneAs: attemptsOf(id).isRefused ? 'refused' : 'given_up' }),
+    /** Those that the server has, and that are kept here only in case it is restored. Oldest first. */
+    kept: (): string[] =>
+      outbox
+        .all()
+        .flatMap(entry => entry.attachments.map(file => file.id))
+        .filter(id => attemptsOf(id).settledIn === currentEpoch() && !attemptsOf(id).goneAs),
+    release: (id: string): Promise<void> => save(id, { ...attemptsOf(id), goneAs: 'lost' }),
+    reset: (id: string): Promise<void> => save(id, { failures: 0, goneAs: attemptsOf(id).goneAs }),
     settle: (id: string, epoch: string | null, at: number): Promise<void> =>
-      save(id, { failures: 0, settledAt: at, settledIn: epoch }),
+      save(id, { failures: 0, goneAs: attemptsOf(id).goneAs, settledAt: at, settledIn: epoch }),
     stateOf,
     unsent: (): UnsentFile[] => outbox.all().flatMap(unsentOf),
     unsentOf

@@ -6,6 +6,7 @@ import { createNanoEvents } from 'nanoevents'
 import pLimit from 'p-limit'
 
 import { openConfirmedRecords, type Changes } from './confirmedRecords'
+import { findDependants } from './dependants'
 import { createLiveRecords } from './liveRecords'
 import { openLocalValues } from './localValues'
 import { parkUnreadable, upgradeStores, type Stores } from './migrations'
@@ -15,6 +16,7 @@ import { openUploads } from './uploads'
 
 /** What the store needs from the device. It is passed in, so that the store runs in Node too. */
 export type Platform = {
+  freeBytes(): Promise<number>
   newId(): string
   now(): number
   openKeyValue: OpenKeyValue
@@ -137,7 +139,18 @@ export async function openWorkspace(owner: WorkspaceOwner, platform: Platform) {
   }
 
   function discard(id: string): Promise<void> {
-    return inTurn(() => drop(outbox.parked().filter(entry => entry.command.id === id)).finally(refresh))
+    return inTurn(async () => {
+      const entry = outbox.get(id)
+      if (!entry?.refusal) return
+      try {
+        // First, so that nothing is left hanging on a command that is gone.
+        await outbox.save(findDependants(entry, outbox, confirmed).freed)
+        await drop([entry])
+      } finally {
+        refresh()
+        events.emit('workAdded')
+      }
+    })
   }
 
   async function retryUpload(id: string): Promise<void> {
@@ -147,8 +160,10 @@ export async function openWorkspace(owner: WorkspaceOwner, platform: Platform) {
   }
 
   async function giveUpUpload(id: string): Promise<void> {
-    await uploads.settle(id, confirmed.epoch(), platform.now())
+    await uploads.giveUp(id)
+    await platform.removeFile(id)
     events.emit('deliveryChanged')
+    events.emit('workAdded')
   }
 
   return {
@@ -167,6 +182,7 @@ export async function openWorkspace(owner: WorkspaceOwner, platform: Platform) {
     now: (): number => platform.now(),
     outbox,
     owner,
+    platform,
     records: live.records,
     refresh,
     retry,

@@ -1,8 +1,9 @@
-import { Unreachable } from '@api/http'
+import { isOffline, Unreachable } from '@api/http'
 import type { Transport } from '@api/transport'
 import { RETRY_DELAYS, type UnsentFile } from '@database/uploads'
 import type { Workspace } from '@database/workspace'
 import { isRefusal } from '@pli/domain/api/errors'
+import { isContentRefusal } from '@pli/domain/attachments/records'
 import { MINUTE } from '@pli/domain/time'
 
 export type Transfer = { fraction: number; id: string }
@@ -48,12 +49,18 @@ export function createFileSync(
     return kind === 'photos' || confirmed.needsCopy() || confirmed.get('documents', id)?.deletedAt === null
   }
 
+  function deliver({ goneAs, id, kind }: UnsentFile): Promise<void> {
+    return goneAs
+      ? transport.reportFailure(kind, id, goneAs)
+      : transport.upload(kind, id, fraction => onTransfer({ fraction, id }))
+  }
+
   /** An attempt counts only if the cause is this file's. Resolves to false when the others must wait for the next sync. */
   async function attempt(file: UnsentFile): Promise<boolean> {
-    const { id, kind } = file
+    const { id } = file
     const epoch = confirmed.epoch()
     try {
-      if (isWanted(file)) await transport.upload(kind, id, fraction => onTransfer({ fraction, id }))
+      if (isWanted(file)) await deliver(file)
     } catch (error) {
       if (isRefusal(error, 'storage_full') || isRefusal(error, 'too_many_attempts')) {
         heldAt = workspace.now()
@@ -64,8 +71,8 @@ export function createFileSync(
       const isSignedOut = isRefusal(error, 'unauthenticated') || isRefusal(error, 'member_removed')
       if (isSignedOut || (error instanceof Unreachable && !(await transport.isReachable()))) return false
       failedAt.set(id, workspace.now())
-      const message = error instanceof Unreachable ? 'The upload broke off.' : (error as Error).message
-      await uploads.fail(id, message, isRefusal(error, 'unsupported_type') || isRefusal(error, 'too_large'))
+      const message = isOffline(error) ? 'The upload broke off.' : (error as Error).message
+      await uploads.fail(id, message, isContentRefusal(error))
 
       return true
     }

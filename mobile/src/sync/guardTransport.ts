@@ -22,6 +22,7 @@ export function guardTransport(transport: Transport, now: () => number) {
   const guarded: Transport = {
     fetchPage: request => guard(() => transport.fetchPage(request)),
     isReachable: () => guard(() => transport.isReachable()).catch(() => false),
+    reportFailure: (kind, id, cause) => guard(() => transport.reportFailure(kind, id, cause)),
     sync: request => guard(() => transport.sync(request)),
     // Android itself ends an upload that has stalled.
     upload: (kind, id, onProgress) => guard(() => transport.upload(kind, id, onProgress), Infinity)

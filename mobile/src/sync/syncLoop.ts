@@ -8,7 +8,7 @@ import { countBacklog } from './countBacklog'
 import { createFileSync } from './fileSync'
 import { guardTransport } from './guardTransport'
 import { createRecordSync } from './recordSync'
-import { tidyStores } from './tidyStores'
+import { makeRoom, tidyStores } from './tidyStores'
 
 export const SYNC_INTERVAL = 30 * SECOND
 export const LAST_SYNC_KEY = 'last-sync'
@@ -98,6 +98,7 @@ export function startSyncLoop(workspace: Workspace, transport: Transport, listen
   const records = createRunner(async () => {
     report({ isSyncing: true })
     try {
+      await makeRoom(workspace)
       await syncRecords()
       const lastSyncAt = workspace.now()
       await workspace.local.set(LAST_SYNC_KEY, lastSyncAt)

@@ -93,6 +93,16 @@ export const ROUTE_TABLE = {
   'GET /sample': { gives: PUBLIC },
   'GET /tiles': { gives: MEMBERS },
   'GET /tiles/{z}/{x}/{y}': { gives: MEMBERS, path: () => '/tiles/14/8717/5559?v=1' },
+  'PATCH /documents/{id}': {
+    gives: { ...COORDINATORS, ...OUR_RECORD },
+    path: world => `/documents/${world.documentId}`,
+    body: () => ({ fileFailure: 'given_up' })
+  },
+  'PATCH /photos/{id}': {
+    gives: { ...COORDINATORS, ...OUR_RECORD, inspector: 'ok', tlc: 'forbidden' },
+    path: world => `/photos/${world.photoId}`,
+    body: () => ({ fileFailure: 'lost' })
+  },
   'PATCH /me': { gives: SIGNED_IN, body: () => ({ bgLocationEnabled: true, profile: TEST_PROFILE }) },
   'PATCH /members/{id}': {
     gives: { ...COORDINATORS, ...OUR_RECORD },

@@ -19,7 +19,10 @@ export async function openAttachment<K extends AttachmentKind>(
   const { companyId } = await requireMember(services, caller)
   const record = await readRecord(services.database, companyId, kind, id)
   if (!record || ('deletedAt' in record && !isLive(record))) throw new Refusal('missing_record', { recordId: id })
-  if (!record.isUploaded) throw new Refusal('not_found', { message: 'This file has not been uploaded yet.' })
+  if (!record.isUploaded) {
+    const message = record.fileFailure ? 'The server does not have this file.' : 'This file has not been uploaded yet.'
+    throw new Refusal('not_found', { message })
+  }
   const file = await services.media.read(mediaKey(companyId, folder, id))
   if (!file) throw new Error(`The media store has lost ${mediaKey(companyId, folder, id)}.`)
 

@@ -68,6 +68,7 @@ export async function storeAttachment(
 
   await runServerRule(database, { actor: userId, companyId, now: now() }, context => {
     const current = findRecord(context, kind, id)
-    if (!current.isUploaded) context.put(kind, { ...current, ...(kind === 'documents' && actual), isUploaded: true })
+    if (!current.isUploaded)
+      context.put(kind, { ...current, ...(kind === 'documents' && actual), fileFailure: null, isUploaded: true })
   })
 }

@@ -22,9 +22,11 @@ type DocumentRowProps = { document: LineDocument }
 
 export function DocumentRow({ document }: DocumentRowProps) {
   const { id, title, uploadedAt } = document
-  const { failure, progress, retry, state } = useUpload('documents', id)
+  const { absence, failure, progress, retry, state } = useUpload('documents', id)
   const { run: retryUpload } = useAction(retry)
   const hasFailed = state === 'failed'
+  const isTrouble = hasFailed || state === 'absent'
+  const words = absence ?? UPLOAD_WORDS[state]
 
   return (
     <>
@@ -36,10 +38,9 @@ export function DocumentRow({ document }: DocumentRowProps) {
         title={title}
       >
         {progress !== null && <ProgressBar fraction={progress} label={`Uploading ${title}`} />}
-        {state in UPLOAD_WORDS && (
-          <Text color={hasFailed ? 'danger' : 'accent'} variant="caption">
-            {UPLOAD_WORDS[state]}
-            {hasFailed && `. ${failure}`}
+        {!!words && (
+          <Text color={isTrouble ? 'danger' : 'accent'} variant="caption">
+            {isTrouble && failure ? `${words}. ${failure}` : words}
           </Text>
         )}
       </ListRow>

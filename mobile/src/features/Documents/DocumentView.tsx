@@ -9,6 +9,7 @@ import { useDownload } from '@modules/attachments/downloads/useDownloads'
 import { ZoomableImage } from '@modules/attachments/photos/ZoomableImage'
 import { useOwnAttachment } from '@modules/attachments/useOwnAttachment'
 import { RefusalNotice } from '@modules/workspace/RefusalNotice'
+import { useUpload } from '@modules/workspace/useDelivery'
 import { useCan } from '@modules/workspace/useWorkspace'
 import type { LineDocument } from '@pli/domain/attachments/records'
 import { useState } from 'react'
@@ -29,6 +30,7 @@ export function DocumentView({ document }: DocumentViewProps) {
   const extension = extensionOf(document)
   const canEdit = useCan('editAssets')
   const [isEditing, setIsEditing] = useState(false)
+  const { absence } = useUpload('documents', id)
   const own = useOwnAttachment(id)
   // Also on the device that attached it, which lets go of its own file some days after the upload.
   const download = useDownload({ kind: 'documents', name: `${id}.${extension}`, path: `/documents/${id}` }, isUploaded)
@@ -36,6 +38,7 @@ export function DocumentView({ document }: DocumentViewProps) {
   const open = useAction((file: string) => openInSystemViewer(file, fileNameOf(document), mimeType))
 
   function renderContent() {
+    if (absence) return <EmptyState icon="alert" message="A coordinator can attach it again." title={absence} />
     if (uri && extension === 'pdf') return <PdfView title={title} uri={uri} />
     if (uri) return PICTURES.includes(extension) ? <ZoomableImage label={title} uri={uri} /> : <NoPreview />
     if (own === undefined) return null

@@ -12,6 +12,7 @@ import { useNow } from '@hooks/useNow'
 import { PhotoStrip } from '@modules/attachments/photos/PhotoStrip'
 import { AssetLink, RepairLink } from '@modules/evidence/EvidenceLinks'
 import { useResolution } from '@modules/evidence/ResolvedHazards'
+import { ReceiptNote } from '@modules/evidence/ReceiptNote'
 import { SeverityTag } from '@modules/evidence/SeverityTag'
 import { RefusalNotice } from '@modules/workspace/RefusalNotice'
 import { SyncBanner } from '@modules/workspace/SyncBanner'
@@ -74,7 +75,9 @@ export function HazardDetail({ id }: HazardDetailProps) {
       />
       <RepairLink sourceId={id} />
       <AssetLink asset={hazard} />
-      <ListRow icon="user" title={reporter?.name ?? 'A former member'} value={formatMoment(hazard.createdAt, now)} />
+      <ListRow icon="user" title={reporter?.name ?? 'A former member'} value={formatMoment(hazard.createdAt, now)}>
+        <ReceiptNote madeAt={hazard.createdAt} record={hazard} />
+      </ListRow>
       {!!inspectionId && (
         <ListRow
           icon="inspect"

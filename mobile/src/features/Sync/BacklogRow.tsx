@@ -8,6 +8,7 @@ import { router } from 'expo-router'
 import { View } from 'react-native'
 
 import { FailedFile } from './FailedFile'
+import { RefusedContent } from './RefusedContent'
 import type { BacklogItem } from './useBacklog'
 
 type BacklogRowProps = { item: BacklogItem }
@@ -16,7 +17,8 @@ export function BacklogRow({ item: { entry, file, isHeld, title } }: BacklogRowP
   const now = useNow()
   const progress = useSyncStatus(({ transfer }) => (file && transfer?.id === file.id ? transfer.fraction : null))
   const refusal = file ? undefined : entry.refusal
-  const state = refusal ? 'Refused' : file?.hasFailed ? 'Failed' : 'Pending'
+  const state =
+    refusal || file?.isRefused ? 'Refused' : file?.hasFailed ? 'Failed' : file?.goneAs ? 'Missing' : 'Pending'
   const isPhoto = file?.kind === 'photos'
   // Sent again as it is, a taken number would only be refused again.
   const poleId = refusal?.code === 'duplicate_pole_number' ? refusal.recordId : undefined
@@ -31,6 +33,7 @@ export function BacklogRow({ item: { entry, file, isHeld, title } }: BacklogRowP
         value={progress === null ? state : `${Math.round(progress * 100)}%`}
       >
         {isHeld && <Text variant="caption">It is sent by itself once the server is upgraded.</Text>}
+        {refusal && <RefusedContent entry={entry} />}
       </ListRow>
       {refusal && <RefusedChange commandId={entry.command.id} onCorrect={correct} reason={refusal} />}
       {file?.hasFailed && <FailedFile file={file} />}

@@ -11,24 +11,28 @@ type FailedFileProps = { file: UnsentFile }
 export function FailedFile({ file }: FailedFileProps) {
   const workspace = useWorkspace()
   const canEdit = useCan('editAssets')
+  const isDeleting = file.kind === 'documents' && canEdit
   const retry = useAction(() => workspace.retryUpload(file.id))
   const giveUp = useAction(async () => {
     const isSure = await askToConfirm({
-      confirmLabel: 'Give up',
+      confirmLabel: 'Give up file',
       isDestructive: true,
-      message: 'Nobody else will ever see this file, and it will be removed from this device.',
+      message: `Nobody else will ever see this file, and it will be removed from this device. ${isDeleting ? 'The document is deleted.' : 'It shows to everyone as missing.'}`,
       title: 'Give up on this file?'
     })
     if (!isSure) return
-    // A document with no file would show to everyone as still uploading.
-    if (file.kind === 'documents' && canEdit) await workspace.issue('deleteDocument', { documentId: file.id })
+    if (isDeleting) await workspace.issue('deleteDocument', { documentId: file.id })
     await workspace.giveUpUpload(file.id)
   })
 
   return (
-    <Notice icon="alert" kind="danger" message={`Upload failed. ${file.message}`}>
+    <Notice
+      icon="alert"
+      kind="danger"
+      message={`${file.isRefused ? 'The server refused this file' : 'Upload failed'}. ${file.message}`}
+    >
       <ButtonRow>
-        <Button icon="refresh" isWide label="Retry" onPress={retry.run} />
+        {!file.isRefused && <Button icon="refresh" isWide label="Retry" onPress={retry.run} />}
         <Button label="Give up" onPress={giveUp.run} variant="danger" />
       </ButtonRow>
     </Notice>

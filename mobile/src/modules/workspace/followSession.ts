@@ -3,6 +3,7 @@ import { createTransport } from '@api/transport'
 import { readAhead } from '@database/readAhead'
 import { eraseWorkspace, openWorkspace, workspaceName, type WorkspaceOwner } from '@database/workspace'
 import { watchConnectivity } from '@device/connectivity'
+import { freeBytes } from '@device/freeBytes'
 import { openKeyValue } from '@device/keyValue'
 import { isOnScreen, yieldToScreen } from '@device/onScreen'
 import { newId } from '@device/randomId'
@@ -52,7 +53,7 @@ async function open(owner: WorkspaceOwner): Promise<void> {
   const removeFile = (id: string) => removeAttachment(name, id)
   // Before the stores are read, so that the tab which has them is told to stop first.
   const releaseStores = claimStores(name, () => void inTurn(() => close('elsewhere')))
-  const platform = { newId, now: () => Date.now(), openKeyValue, removeFile }
+  const platform = { freeBytes, newId, now: () => Date.now(), openKeyValue, removeFile }
   const workspace = await openWorkspace(owner, platform).catch((error: unknown) => {
     releaseStores()
     throw error

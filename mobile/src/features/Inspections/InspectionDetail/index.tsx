@@ -5,6 +5,7 @@ import { Unavailable } from '@components/Unavailable'
 import { useNow } from '@hooks/useNow'
 import { AssetLink } from '@modules/evidence/EvidenceLinks'
 import { InspectionTag } from '@modules/evidence/InspectionTag'
+import { ReceiptNote } from '@modules/evidence/ReceiptNote'
 import { SeverityTag } from '@modules/evidence/SeverityTag'
 import { distanceUnit } from '@modules/location/distanceUnit'
 import { formatCoordinates } from '@modules/location/formatCoordinates'
@@ -73,7 +74,9 @@ export function InspectionDetail({ id }: InspectionDetailProps) {
         icon="user"
         title={inspector?.name ?? 'A former member'}
         value={formatMoment(inspection.completedAt, now)}
-      />
+      >
+        <ReceiptNote madeAt={inspection.completedAt} record={inspection} />
+      </ListRow>
       <ListRow {...describePosition(inspection)} icon={inspection.lat === null ? 'locateOff' : 'locate'} />
       <Section empty={ordered.length === 0 && 'The findings are still syncing.'} title="Findings">
         {ordered.map(finding => (

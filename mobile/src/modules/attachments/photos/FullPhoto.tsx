@@ -5,7 +5,7 @@ import { Notice } from '@components/Notice'
 import { ProgressBar } from '@components/ProgressBar'
 import { useUpload } from '@modules/workspace/useDelivery'
 
-import { UPLOAD_LOOKS } from './uploadLooks'
+import { lookOf } from './uploadLooks'
 import { UploadRetry } from './UploadRetry'
 import { usePhotoUri } from './usePhotoUri'
 import { ZoomableImage } from './ZoomableImage'
@@ -14,12 +14,16 @@ type FullPhotoProps = { label: string; photoId: string }
 
 /** One photo at full size, or the reason why it is not here. */
 export function FullPhoto({ label, photoId }: FullPhotoProps) {
-  const { state } = useUpload('photos', photoId)
+  const upload = useUpload('photos', photoId)
   const { error, progress, retry, uri } = usePhotoUri(photoId, true)
-  const look = UPLOAD_LOOKS[state]
+  const look = lookOf(upload)
   const reason = isOffline(error) ? 'It will load when there is a signal.' : error?.message
 
-  if (!uri && look) return <EmptyState icon={look.icon} message="It shows here once it arrives." title={look.message} />
+  if (!uri && look) {
+    const message = upload.absence ? undefined : 'It shows here once it arrives.'
+
+    return <EmptyState icon={look.icon} message={message} title={look.message} />
+  }
   if (!uri && reason) {
     return (
       <EmptyState icon="cloudOff" message={reason} title="This photo is not on this device">
@@ -31,7 +35,7 @@ export function FullPhoto({ label, photoId }: FullPhotoProps) {
 
   return (
     <>
-      {look && state !== 'failed' && <Notice icon={look.icon} kind="warning" message={`${look.message}.`} />}
+      {look && upload.state !== 'failed' && <Notice icon={look.icon} kind="warning" message={`${look.message}.`} />}
       {!!reason && <Notice icon="cloudOff" kind="warning" message={`This is a preview. ${reason}`} onPress={retry} />}
       <UploadRetry photoIds={[photoId]} />
       {progress !== null && <ProgressBar fraction={progress} label="Download" />}

@@ -7,7 +7,7 @@ import { useUpload } from '@modules/workspace/useDelivery'
 import { Image } from 'expo-image'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 
-import { UPLOAD_LOOKS } from './uploadLooks'
+import { lookOf } from './uploadLooks'
 import { usePhotoUri } from './usePhotoUri'
 
 type PhotoThumbnailProps = {
@@ -29,9 +29,9 @@ export function PhotoThumbnail({
   size = sizes.thumbnail,
   style
 }: PhotoThumbnailProps) {
-  const { progress, state } = useUpload('photos', photoId)
+  const upload = useUpload('photos', photoId)
   const { error, uri } = usePhotoUri(photoId, isLarge)
-  const look = UPLOAD_LOOKS[state]
+  const look = lookOf(upload)
   const frame = [styles.frame, style ?? { height: size, width: size }]
   const spoken = look ? `${label}. ${look.message}` : label
   const content = (
@@ -64,7 +64,7 @@ export function PhotoThumbnail({
           >
             {isLarge && !uri ? look.message : look.word}
           </Text>
-          {progress !== null && <ProgressBar fraction={progress} label="Upload" />}
+          {upload.progress !== null && <ProgressBar fraction={upload.progress} label="Upload" />}
         </View>
       )}
     </>

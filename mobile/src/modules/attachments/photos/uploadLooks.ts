@@ -6,8 +6,7 @@ type UploadLook = { fill: string; icon: IconName; message: string; text: string;
 
 const WAITING = { fill: colors.warningFill, icon: 'cloudUpload', text: colors.ink } as const
 
-/** How a photo that the server does not have yet is marked. */
-export const UPLOAD_LOOKS: Partial<Record<UploadState['state'], UploadLook>> = {
+const UPLOAD_LOOKS: Partial<Record<UploadState['state'], UploadLook>> = {
   elsewhere: { ...WAITING, message: 'Still uploading from another phone', word: 'Pending' },
   failed: {
     fill: colors.critical,
@@ -18,4 +17,11 @@ export const UPLOAD_LOOKS: Partial<Record<UploadState['state'], UploadLook>> = {
   },
   pending: { ...WAITING, message: 'Upload pending. The photo is safe on this device', word: 'Pending' },
   uploading: { ...WAITING, message: 'Uploading', word: 'Sending' }
+}
+
+/** How a photo that the server does not have is marked. */
+export function lookOf({ absence, state }: UploadState): UploadLook | undefined {
+  return absence
+    ? { fill: colors.ink, icon: 'alert', message: absence, text: colors.white, word: 'Missing' }
+    : UPLOAD_LOOKS[state]
 }
