@@ -24,7 +24,7 @@ export const LIMITS = {
 } as const
 
 /** For a company that the server's operator has not approved yet. Each write of a record counts, as its JSON. */
-export const TRIAL_LIMITS = { fileBytes: GB, recordBytes: 200 * MB } as const
+export const TRIAL_LIMITS = { fileBytes: GB, recordBytes: 100 * MB } as const
 
 export const PURGE_AFTER_DAYS = 30
 

@@ -3,6 +3,7 @@ import { Kysely } from 'kysely'
 import { describeFailure } from '../describeFailure'
 import { migrate } from './migrate'
 import { connectPostgres, MIGRATION_LIMITS } from './postgres'
+import { requireChosenTls } from './requireChosenTls'
 import type { Database, Schema } from './schema'
 import { connectSqlite } from './sqlite'
 
@@ -11,6 +12,7 @@ export type DatabaseSettings = { dataDir: string; databaseUrl?: string }
 async function openPostgres(url: string): Promise<Database> {
   const migrating = new Kysely<Schema>({ dialect: connectPostgres(url, MIGRATION_LIMITS) })
   try {
+    await requireChosenTls(url)
     await migrate(migrating)
   } catch (error) {
     throw new Error(`DATABASE_URL cannot be used: ${describeFailure(error)}`, { cause: error })

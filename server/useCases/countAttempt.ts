@@ -10,6 +10,7 @@ export const ATTEMPT_LIMITS = {
   codeRequestsPerEmail: { most: 10, period: HOUR, what: 'codes an hour for one email address' },
   codeRequestsPerNetwork: { most: 1000, period: HOUR, what: 'codes an hour from one network' },
   codeTriesPerEmail: { most: 50, period: DAY, what: 'wrong codes a day for one email address' },
+  companiesPerUser: { most: 10, period: DAY, what: 'new companies a day' },
   diagnosticsPerUser: { most: 60, period: HOUR, what: 'error reports an hour' },
   invitesPerNetwork: { most: 1000, period: HOUR, what: 'invite codes an hour from one network' },
   invitesPerUser: { most: 10, period: HOUR, what: 'invite codes an hour' },

@@ -133,6 +133,8 @@ test('an expired token returns to Sign in, and the queue is sent after it', asyn
   database.close()
   await page.context().setOffline(false)
   await expect(shown(page, 'Your session has ended.')).toBeVisible()
+  await page.reload()
+  await expect(shown(page, 'Work that was not sent is still on this device')).toBeVisible()
   const elsewhere = await server.signUp({ email })
   expect(await serverRecords(elsewhere, 'lines')).toEqual([])
 

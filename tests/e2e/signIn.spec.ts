@@ -115,3 +115,15 @@ test('a sheet sits at the foot, ties an error to its field, and is hidden under 
   await page.keyboard.press('Escape')
   await expect(button(page, /^Country/)).toBeFocused()
 })
+
+test('the desk signs out a lost phone from the list of devices', async ({ openApp, server }) => {
+  const phone = await server.createCompany()
+  const desk = await openApp(await server.signUp({ email: phone.account.email }), { path: '/profile' })
+  await button(desk, 'Devices and passkeys').click()
+  await expect(shown(desk, /^Last used today/)).toBeVisible()
+  await button(desk, 'Sign out').click()
+  await button(desk, 'Sign out device').click()
+
+  await expect(desk.getByText(/^Last used/)).toHaveCount(0)
+  await expect(phone.sync()).rejects.toMatchObject({ code: 'unauthenticated' })
+})

@@ -21,6 +21,11 @@ beforeAll(async () => {
 })
 afterAll(() => server.close())
 
+/** By id, since PostgreSQL's order changes with its plan. */
+async function recordsOf(user) {
+  return Object.entries(await takeCopy(user)).map(([kind, all]) => [kind, new Map(all.map(each => [each.id, each]))])
+}
+
 test('every route in the OpenAPI document has an entry', () => {
   expect(Object.keys(ROUTE_TABLE).toSorted()).toEqual(Object.keys(operations).toSorted())
 })
@@ -35,7 +40,7 @@ test.each(Object.entries(ROUTE_TABLE))('%s answers each kind of caller as listed
     outsider: await server.createCompany()
   }
   const { inviteCode } = await world.tlc.call('GET', '/companies/invite')
-  const before = await takeCopy(world.tlc)
+  const before = await recordsOf(world.tlc)
   const logStart = server.printed.length
   const got = {}
 
@@ -52,7 +57,7 @@ test.each(Object.entries(ROUTE_TABLE))('%s answers each kind of caller as listed
 
   // The refused go first, and must change nothing.
   for (const name of Object.keys(gives).filter(each => gives[each] !== 'ok')) await callAs(name)
-  expect(await takeCopy(world.tlc)).toEqual(before)
+  expect(await recordsOf(world.tlc)).toEqual(before)
   for (const name of Object.keys(gives).filter(each => gives[each] === 'ok')) await callAs(name)
 
   expect(got).toEqual(gives)

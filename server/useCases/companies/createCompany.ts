@@ -7,6 +7,7 @@ import { isDeployed } from '../../settings'
 import { runServerRule } from '../../sync/runServerRule'
 import { withCompanyLock } from '../../sync/withCompanyLock'
 import { requireSessionSinceRemoval } from '../accounts/proveIdentity'
+import { countAttempt } from '../countAttempt'
 import { startTrial } from '../storage/trials'
 import { admitUser } from './admitUser'
 
@@ -29,6 +30,7 @@ export async function createCompany(
 export async function createOwnCompany(services: Services, caller: Caller, name: string): Promise<void> {
   requireSessionSinceRemoval(caller)
   if (!isDeployed(services.settings)) return createCompany(services, caller.userId, name)
+  await countAttempt(services, 'companiesPerUser', caller.userId)
   const companyId = newId()
   await services.database.transaction().execute(async database => {
     await createCompany({ ...services, database }, caller.userId, name, companyId)

@@ -24,7 +24,7 @@ type Passkey = Devices['passkeys'][number]
 function describeDevice({ createdAt, isCurrent, lastUsedAt }: Device, now: number): string {
   const use = isCurrent ? 'This device' : `Last used ${formatDay(lastUsedAt, now)}`
 
-  return createdAt === null ? use : `${use} · Signed in ${formatMoment(createdAt, now)}`
+  return createdAt === null ? use : `${use}\nSigned in ${formatMoment(createdAt, now)}`
 }
 
 export function DevicesScreen() {

@@ -60,7 +60,7 @@ test('a user signs out their lost phone from another, and its unsent work goes o
   await signIn(tlc)
   await press(/Profile/, 'tab')
   await press('Devices and passkeys')
-  expect(screen.getByText(/^This device · Signed in today/)).toBeOnTheScreen()
+  expect(screen.getByText(/^This device\sSigned in today/)).toBeOnTheScreen()
   await press('Sign out')
   await press('Sign out device')
   expect(screen.queryByText(/Last used/)).toBeNull()

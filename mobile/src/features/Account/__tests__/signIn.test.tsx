@@ -113,7 +113,7 @@ describe('signing up', () => {
     await press('Send me a code')
     await typeInto('Code', server.codeFor(email))
     expect(screen.getByText('This address already has an account')).toBeOnTheScreen()
-    expect(screen.getByText(/as Lineman A, .* You typed Inspector A, \+49 30 123456/)).toBeOnTheScreen()
+    expect(screen.getByText(/as:\sLineman A, .*\s+You typed:\sInspector A, \+49 30 123456/)).toBeOnTheScreen()
     await press(choice)
     expect(server.records.get('members', lineman.id).name).toBe(name)
   })

@@ -39,7 +39,7 @@ async function offerTypedDetails(account: Account, typed: Profile): Promise<void
   const isChosen = await askToConfirm({
     cancelLabel: 'Keep as it is',
     confirmLabel: 'Use what I typed',
-    message: `You are signed in to it as ${stored}. You typed ${entered}.`,
+    message: `You are signed in to it as:\n${stored}\n\nYou typed:\n${entered}`,
     title: 'This address already has an account'
   })
   if (!isChosen) return
