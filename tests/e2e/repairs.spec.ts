@@ -107,7 +107,8 @@ test('a long filter mounts few rows, is kept, exported, and assigned in 3 taps',
   await page.goto('/repairs?severity=critical')
   await expect(rowOf(page, 1)).toBeVisible()
   const download = page.waitForEvent('download')
-  await button(page, 'Export as CSV').click()
+  await button(page, 'Export').click()
+  await button(page, /^Export as CSV/).click()
   const lines = (await readFile(await (await download).path(), 'utf8')).split('\r\n')
   expect(lines).toEqual([
     expect.stringMatching(/^\ufeffRepair,Status/),
@@ -123,8 +124,8 @@ test('the red badge appears after 24 hours without a reload', async ({ openApp, 
   await expect(rowOf(page, 1).getByText('Open', { exact: true })).toBeVisible()
 
   await page.clock.fastForward(HOUR + 60_000)
-  await expect(rowOf(page, 1)).toContainText('Open 1 day')
-  await expect(rowOf(page, 2)).not.toContainText('Open 1 day')
+  await expect(rowOf(page, 1)).toContainText('Open 24 h')
+  await expect(rowOf(page, 2)).not.toContainText('Open 24 h')
   await expect(page.getByRole('img', { name: '1 over 24 h' })).toBeVisible()
 })
 

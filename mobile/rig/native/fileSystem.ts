@@ -104,6 +104,10 @@ class FileSystemFile extends FileSystemPath {
   textSync() {
     return readFileSync(this.ownPath, 'utf8')
   }
+  base64() {
+    return native(() => Buffer.from(this.bytesSync()).toString('base64'))()
+  }
+
   bytes() {
     return native(() => this.bytesSync())()
   }

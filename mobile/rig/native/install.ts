@@ -13,6 +13,7 @@ const MODULES = {
   ExpoLinking: () => require('./system').ExpoLinking,
   ExpoLocalization: () => require('./system').ExpoLocalization,
   ExpoLocation: () => require('./location').ExpoLocation,
+  ExpoPrint: () => require('./print').ExpoPrint,
   ExpoSecureStore: () => require('./secureStore').ExpoSecureStore,
   ExpoSharing: () => require('./documents').ExpoSharing,
   ExpoTaskManager: () => require('./taskManager').ExpoTaskManager,

@@ -83,5 +83,10 @@ export const ExpoCrypto = { getRandomValues: randomFillSync, randomUUID }
 export const ExpoLinking = { getLinkingURL: () => phone.process?.initialUrl ?? null }
 
 export const ExpoLocalization = {
-  getLocales: () => [{ languageCode: 'en', languageTag: `en-${phone.region}`, regionCode: phone.region }]
+  getCalendars: () => [{ timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone }],
+  getLocales() {
+    const languageTag = `en-${phone.region}`
+
+    return [{ decimalSeparator: (1.5).toLocaleString(languageTag)[1], languageCode: 'en', languageTag, regionCode: phone.region }]
+  }
 }

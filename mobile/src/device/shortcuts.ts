@@ -5,3 +5,8 @@ export type Shortcuts = Record<string, (() => void) | undefined>
 export function listenForShortcuts(_shortcuts: Shortcuts): () => void {
   return () => undefined
 }
+
+/** A phone has no keyboard focus to keep. */
+export function keepFocusOn(_id: string): () => void {
+  return () => undefined
+}

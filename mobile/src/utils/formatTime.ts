@@ -20,13 +20,13 @@ export function formatMoment(at: number, now: number): string {
   return `${formatDay(at, now)} ${dayjs(at).format('HH:mm')}`
 }
 
-/** "40 s", "12 min", "3 h", "2 days". */
+/** "40 s", "12 min", "47 h", then to the nearest day: "2 days". */
 export function formatDuration(ms: number): string {
   if (ms < MINUTE) return `${Math.floor(ms / SECOND)} s`
   if (ms < HOUR) return `${Math.floor(ms / MINUTE)} min`
-  if (ms < DAY) return `${Math.floor(ms / HOUR)} h`
+  if (ms < 2 * DAY) return `${Math.floor(ms / HOUR)} h`
 
-  return formatCount(Math.floor(ms / DAY), 'day')
+  return formatCount(Math.round(ms / DAY), 'day')
 }
 
 /** "just now", "40 s ago", "2 days ago". */

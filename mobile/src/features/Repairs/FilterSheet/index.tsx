@@ -1,38 +1,30 @@
 import { Block } from '@components/Block'
 import { Button } from '@components/Button'
 import { ButtonRow } from '@components/ButtonRow'
+import { Notice } from '@components/Notice'
 import { Sheet } from '@components/Sheet'
 import { distanceUnit } from '@modules/location/distanceUnit'
 import { METRES_PER } from '@modules/location/formatDistance'
 import { PositionPrompt } from '@modules/location/PositionPrompt'
-import { byName } from '@modules/members/byName'
-import { useAllRecords } from '@modules/workspace/useRecords'
+import { useDerived } from '@modules/workspace/useRecords'
 import { RATING_LABELS } from '@pli/domain/inspections/ratings'
 import { REPAIR_STATUSES, STATUS_LABELS } from '@pli/domain/repairs/records'
-import { takesRepairs } from '@pli/domain/repairs/status'
-import { isLive } from '@pli/domain/sync/fields'
+import { QUEUE_LABELS, type Queue } from '@pli/domain/repairs/reports/queues'
 import { formatCount } from '@utils/formatCount'
+import { useState } from 'react'
 
 import type { ChangeFilter } from '../hooks/useRepairFilter'
-import {
-  countCriteria,
-  NO_CRITERIA,
-  REPAIR_SEVERITIES,
-  SORT_LABELS,
-  toggled,
-  UNASSIGNED,
-  type RepairFilter,
-  type Sort
-} from '../query/filter'
-import { QUEUE_LABELS, type Queue } from '../query/queues'
+import { assigneeChoices, lineChoices } from '../query/choices'
+import { countCriteria, HOLD_CHOICES, holdChoiceLabel, NO_CRITERIA, REPAIR_SEVERITIES, SORT_LABELS, toggled, type RepairFilter, type Sort } from '../query/filter'
+import { describeExclusion } from '../query/queues'
 import { ChipGroup } from './ChipGroup'
+import { CrewChips } from './CrewChips'
+import { DueChoice } from './DueChoice'
+import { SaveFilterSheet } from './SaveFilterSheet'
 
 const RADII = [1, 5, 10, 25, 50]
-const SORTS: Sort[] = ['priority', 'nearest', 'oldest', 'line']
-
-function named(records: readonly { id: string; name: string }[]) {
-  return [...records].sort(byName).map(({ id, name }) => ({ label: name, value: id }))
-}
+/** The others are the table's columns. */
+const SORTS: Sort[] = ['priority', 'nearest', 'due', 'oldest', 'line']
 
 function labelled<Value extends string>(values: readonly Value[], labels: Record<Value, string>) {
   return values.map(value => ({ label: labels[value], value }))
@@ -45,12 +37,15 @@ type FilterSheetProps = {
   filter: RepairFilter
   onChange: ChangeFilter
   onClose: () => void
+  queue: Queue
 }
 
 /** Each choice applies at once, so closing the sheet by any means loses nothing. */
-export function FilterSheet({ count, elsewhere, filter, onChange, onClose }: FilterSheetProps) {
-  const lines = useAllRecords('lines')
-  const members = useAllRecords('members')
+export function FilterSheet({ count, elsewhere, filter, onChange, onClose, queue }: FilterSheetProps) {
+  const lines = useDerived(lineChoices)
+  const assignees = useDerived(assigneeChoices)
+  const [isSaving, setIsSaving] = useState(false)
+  const exclusion = describeExclusion(queue, filter.statuses)
   const unit = distanceUnit()
   const shown = formatCount(elsewhere?.count ?? count, 'repair')
 
@@ -58,6 +53,8 @@ export function FilterSheet({ count, elsewhere, filter, onChange, onClose }: Fil
     if (elsewhere) onChange({ queue: elsewhere.queue })
     onClose()
   }
+
+  if (isSaving) return <SaveFilterSheet filter={filter} onClose={onClose} />
 
   const footer = (
     <ButtonRow>
@@ -72,13 +69,13 @@ export function FilterSheet({ count, elsewhere, filter, onChange, onClose }: Fil
   )
 
   return (
-    <Sheet footer={footer} onClose={onClose} title="Filter and sort">
+    <Sheet accessory={<Button accessibilityLabel="Save this filter" label="Save" onPress={() => setIsSaving(true)} variant="quiet" />} footer={footer} onClose={onClose} title="Filter and sort">
       <PositionPrompt purpose="to filter and sort by distance" />
       <Block>
         <ChipGroup
           chosen={[filter.sort]}
-          onToggle={sort => onChange({ sort })}
-          options={labelled(SORTS, SORT_LABELS)}
+          onToggle={sort => onChange({ isReversed: false, sort })}
+          options={labelled([...new Set([...SORTS, filter.sort])], SORT_LABELS)}
           title="Sort by"
         />
         <ChipGroup
@@ -93,6 +90,14 @@ export function FilterSheet({ count, elsewhere, filter, onChange, onClose }: Fil
           options={labelled(REPAIR_STATUSES, STATUS_LABELS)}
           title="Status"
         />
+        {exclusion && <Notice icon="info" message={exclusion} />}
+        <ChipGroup
+          chosen={filter.holds}
+          onToggle={value => onChange({ holds: toggled(filter.holds, value) })}
+          options={HOLD_CHOICES.map(value => ({ label: holdChoiceLabel(value), value }))}
+          title="Hold"
+        />
+        <DueChoice due={filter.due} onChange={due => onChange({ due })} />
         <ChipGroup
           chosen={filter.withinM ? [filter.withinM] : []}
           onToggle={value => onChange({ withinM: value === filter.withinM ? null : value })}
@@ -102,13 +107,14 @@ export function FilterSheet({ count, elsewhere, filter, onChange, onClose }: Fil
         <ChipGroup
           chosen={filter.lines}
           onToggle={value => onChange({ lines: toggled(filter.lines, value) })}
-          options={named(lines.filter(isLive))}
+          options={lines}
           title="Line"
         />
+        <CrewChips filter={filter} onChange={onChange} />
         <ChipGroup
           chosen={filter.assignees}
           onToggle={value => onChange({ assignees: toggled(filter.assignees, value) })}
-          options={[{ label: 'Unassigned', value: UNASSIGNED }, ...named(members.filter(takesRepairs))]}
+          options={assignees}
           title="Assignee"
         />
       </Block>

@@ -1,48 +1,19 @@
 import { Button } from '@components/Button'
-import { useAction } from '@hooks/useAction'
-import { useWorkspace } from '@modules/workspace/useWorkspace'
-import { moveOn } from '@pli/domain/repairs/moves'
 import type { Repair } from '@pli/domain/repairs/records'
 
-import { callableCoordinators, callMember } from '../useCases/callMember'
-import { openFinishScreen } from '../utils/links'
-import type { NextAction } from '../utils/nextAction'
-
-const LOOKS = {
-  assign: { icon: 'assign', label: 'Assign' },
-  call: { icon: 'phone', label: 'Call a coordinator' },
-  finish: { icon: 'check', label: 'Mark done' },
-  review: { icon: 'checkCircle', label: 'Review' },
-  start: { icon: 'play', label: 'Start' }
-} as const
+import type { RowAction } from './rowActions'
+import { useRowAction } from './useRowAction'
 
 type NextButtonProps = {
-  action: NextAction
-  isQuiet?: boolean
+  action: RowAction
+  hasIcon?: boolean
   onAssign: (repairs: Repair[]) => void
   onOpen: (id: string) => void
   repair: Repair
 }
 
-/** Takes the step that the repair is waiting for. Review only opens it: nobody verifies work unseen. */
-export function NextButton({ action, isQuiet = false, onAssign, onOpen, repair }: NextButtonProps) {
-  const { issue, records } = useWorkspace()
+export function NextButton({ action, hasIcon = true, ...row }: NextButtonProps) {
+  const { icon, label, run } = useRowAction(action, row)
 
-  function call(): void {
-    const [coordinator] = callableCoordinators(records.all('members'))
-    if (coordinator) callMember(coordinator)
-    else onOpen(repair.id)
-  }
-
-  const { run } = useAction(
-    {
-      assign: () => onAssign([repair]),
-      call,
-      finish: () => openFinishScreen(repair.id),
-      review: () => onOpen(repair.id),
-      start: () => issue('startRepair', moveOn(repair))
-    }[action]
-  )
-
-  return <Button {...LOOKS[action]} isWide={!isQuiet} onPress={run} variant={isQuiet ? 'secondary' : 'primary'} />
+  return <Button icon={hasIcon ? icon : undefined} isWide label={label} onPress={run} />
 }

@@ -4,20 +4,21 @@ import { colors, space } from '@constants/theme'
 import { SeverityTag } from '@modules/evidence/SeverityTag'
 import { Distance } from '@modules/location/Distance'
 import { useWorkspace } from '@modules/workspace/useWorkspace'
-import { STATUS_LABELS, type Repair } from '@pli/domain/repairs/records'
+import type { Repair } from '@pli/domain/repairs/records'
 import { isUnassignedTooLong } from '@pli/domain/repairs/status'
 import { formatDuration } from '@utils/formatTime'
 import { StyleSheet, View } from 'react-native'
 
 import { placeOf } from '../query/places'
+import { joinFacts } from '../utils/wording'
+import { statusOf } from './rowWords'
 
-type StatusLineProps = { now: number; repair: Repair }
+type StatusLineProps = { now: number; remark?: string | null; repair: Repair }
 
 /** Severity, status and distance. The red badge takes the status’s place and stays short, so that it adds no line. */
-export function StatusLine({ now, repair }: StatusLineProps) {
+export function StatusLine({ now, remark, repair }: StatusLineProps) {
   const { records } = useWorkspace()
-  // A row that is held still has no room for the reason, and must not pass for an ordinary job meanwhile.
-  const isSentBack = repair.status === 'assigned' && !!repair.sentBackReason
+  const { isAlarming, label } = statusOf(repair)
 
   return (
     <View style={styles.line}>
@@ -26,8 +27,8 @@ export function StatusLine({ now, repair }: StatusLineProps) {
         {isUnassignedTooLong(repair, now) ? (
           <Tag fill={colors.critical} label={`Open ${formatDuration(now - repair.openedAt)}`} text={colors.white} />
         ) : (
-          <Text color={isSentBack ? 'danger' : 'muted'} variant="caption">
-            {isSentBack ? 'Sent back' : STATUS_LABELS[repair.status]}
+          <Text color={isAlarming ? 'danger' : 'muted'} variant="caption">
+            {joinFacts(label, remark)}
           </Text>
         )}
       </View>

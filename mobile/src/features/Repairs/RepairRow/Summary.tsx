@@ -1,61 +1,55 @@
-import { Icon } from '@components/Icon'
 import { Text } from '@components/Text'
-import { colors, sizes, space } from '@constants/theme'
+import { sizes, space, typography } from '@constants/theme'
 import { PhotoThumbnail } from '@modules/attachments/photos/PhotoThumbnail'
-import { useRecord } from '@modules/workspace/useRecords'
-import { useMe } from '@modules/workspace/useWorkspace'
 import type { Repair } from '@pli/domain/repairs/records'
-import { isOverdue } from '@pli/domain/repairs/status'
-import { StyleSheet, View } from 'react-native'
+import { isOverdue, isWithdrawn } from '@pli/domain/repairs/status'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { describeDue, describeLine, joinFacts, repairTitle } from '../utils/wording'
+import { describeDue, joinFacts, repairTitle } from '../utils/wording'
 import { DeliveryMark } from './DeliveryMark'
+import { FLAG_LOOKS } from './rowWords'
 import { StatusLine } from './StatusLine'
+import { useRowFacts } from './useRowFacts'
 
-type SummaryProps = {
-  /** The status line then runs above the photo too, since beside it the distance would wrap. */
-  isNarrow: boolean
-  now: number
-  repair: Repair
-}
+const BODY_LINES = 3
 
-export function Summary({ isNarrow, now, repair }: SummaryProps) {
-  const me = useMe()
-  const line = useRecord('lines', repair.lineId)
-  const assignee = useRecord('members', repair.assigneeId)
-  const who = assignee?.id === me.id ? 'You' : assignee?.name
+type SummaryProps = { now: number; repair: Repair }
+
+/** The body has the same height with a flag as without, so that a hold shows at once and moves no row. */
+export function Summary({ now, repair }: SummaryProps) {
+  const { flag, line, remark, who } = useRowFacts(repair, now)
+  const { lineHeight } = typography.caption
+  const minHeight = BODY_LINES * lineHeight * useWindowDimensions().fontScale
   const [photoId] = repair.photoIds
-  const status = <StatusLine now={now} repair={repair} />
+  const due = !isWithdrawn(repair) && describeDue(repair, now)
+  const other = who !== 'You' && who
 
   return (
     <>
-      {isNarrow && status}
-      <View style={styles.body}>
-        {photoId ? (
-          <PhotoThumbnail photoId={photoId} />
-        ) : (
-          <View style={styles.blank}>
-            <Icon color={colors.muted} name={repair.assetType} size={sizes.iconLarge} />
-          </View>
-        )}
+      <StatusLine now={now} remark={remark} repair={repair} />
+      <Text variant="strong">{repairTitle(repair)}</Text>
+      <View style={[styles.body, { minHeight }]}>
+        {!!photoId && !flag && <PhotoThumbnail photoId={photoId} style={styles.photo} />}
         <View style={styles.facts}>
-          {!isNarrow && status}
-          <Text style={!isNarrow && styles.title} variant="strong">
-            {repairTitle(repair)}
-          </Text>
-          {repair.note !== '' && (
-            <Text numberOfLines={1} variant="caption">
-              {repair.note}
+          {flag ? (
+            <Text numberOfLines={BODY_LINES - 1} style={[styles.flag, FLAG_LOOKS[flag.kind]]} variant="caption">
+              {flag.message}
             </Text>
-          )}
-          {repair.lineName !== null && (
-            <Text color="muted" numberOfLines={1} variant="caption">
-              {describeLine(repair, line)}
-            </Text>
+          ) : (
+            <>
+              {repair.note !== '' && (
+                <Text numberOfLines={1} variant="caption">
+                  {repair.note}
+                </Text>
+              )}
+              <Text color="muted" numberOfLines={1} variant="caption">
+                {line}
+              </Text>
+            </>
           )}
           <View style={styles.last}>
-            <Text color={isOverdue(repair, now) ? 'danger' : 'muted'} style={styles.due} variant="caption">
-              {joinFacts(repair.assigneeId === null ? 'Unassigned' : who, describeDue(repair, now))}
+            <Text color={isOverdue(repair, now) ? 'danger' : 'muted'} numberOfLines={1} style={styles.due} variant="caption">
+              {joinFacts(other, due, flag && line)}
             </Text>
             <DeliveryMark repair={repair} />
           </View>
@@ -66,16 +60,10 @@ export function Summary({ isNarrow, now, repair }: SummaryProps) {
 }
 
 const styles = StyleSheet.create({
-  blank: {
-    alignItems: 'center',
-    backgroundColor: colors.panel,
-    height: sizes.thumbnail,
-    justifyContent: 'center',
-    width: sizes.thumbnail
-  },
-  body: { flexDirection: 'row', gap: space.md },
+  body: { flexDirection: 'row', gap: space.sm },
   due: { flex: 1, minWidth: '50%' },
   facts: { flex: 1 },
-  last: { alignItems: 'flex-end', columnGap: space.sm, flexDirection: 'row', flexWrap: 'wrap' },
-  title: { marginTop: space.xs }
+  flag: { paddingHorizontal: space.xs },
+  last: { columnGap: space.sm, flexDirection: 'row', flexWrap: 'wrap' },
+  photo: { height: sizes.rating, marginTop: space.xxs, width: sizes.rating }
 })

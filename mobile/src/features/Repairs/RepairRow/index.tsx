@@ -1,38 +1,35 @@
 import { Button } from '@components/Button'
-import { ButtonRow } from '@components/ButtonRow'
 import { ChoiceMark } from '@components/ChoiceMark'
-import { Notice } from '@components/Notice'
 import { Touchable } from '@components/Touchable'
 import { colors, sizes, space } from '@constants/theme'
 import { useIsWide } from '@hooks/useIsWide'
+import { useKeyboard } from '@hooks/useKeyboard'
 import { useRecord } from '@modules/workspace/useRecords'
-import { useCan, useMe } from '@modules/workspace/useWorkspace'
+import { useMe } from '@modules/workspace/useWorkspace'
 import type { Repair } from '@pli/domain/repairs/records'
-import { isUnfinished } from '@pli/domain/repairs/status'
 import { memo } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
+import { rowButtonId } from '../hooks/useRowKeys'
 import { openDirections } from '../utils/links'
-import { nextActionOf } from '../utils/nextAction'
-import { flagOf, repairTitle } from '../utils/wording'
+import { repairTitle } from '../utils/wording'
 import { NextButton } from './NextButton'
+import { hasButtons, rowActionOf } from './rowActions'
 import { Summary } from './Summary'
 
-/** Fills the band of a held row whose flag has been lifted. */
-const LIFTED = { icon: 'info', kind: 'info', message: 'Changed just now' } as const
+/** The least window width, at the usual text size, that has room for the buttons beside the summary. */
+const BUTTONS_BESIDE_FROM = 375
+const BUTTONS_WIDTH = 100
 
-/** The window widths under which a row is narrow: by itself, and beside a pane. */
-const NARROW = { desk: 1240, phone: 375 }
-
-type RepairRowProps = {
+export type RepairRowProps = {
   /** Undefined where rows cannot be selected. */
   isChecked?: boolean
   isOpen?: boolean
   now: number
   onAssign: (repairs: Repair[]) => void
-  onCheck?: (id: string) => void
+  onCheck?: (id: string, isRange?: boolean) => void
   onOpen: (id: string) => void
-  /** The repair as it was when the row was placed. It decides which parts the row has, and so its height. */
+  /** The repair as it was when the row was placed. It decides whether the row has buttons, and so its size. */
   placed: Repair
 }
 
@@ -40,29 +37,26 @@ export const RepairRow = memo(function RepairRow(props: RepairRowProps) {
   const { isChecked, isOpen = false, now, onAssign, onCheck, onOpen, placed } = props
   const me = useMe()
   const isWide = useIsWide()
-  const isDesk = useCan('coordinateRepairs') && isWide
-  const isNarrow = useWindowDimensions().width < (isWide ? NARROW.desk : NARROW.phone)
+  const { isCramped } = useKeyboard()
+  const { fontScale, width } = useWindowDimensions()
+  const isBeside = fontScale <= 1 && width >= BUTTONS_BESIDE_FROM
   // On a phone the whole row is then the target, which a glove cannot miss.
   const isTicking = !isWide && isChecked !== undefined
   const repair = useRecord('repairs', placed.id) ?? placed
-  const action = nextActionOf(repair, me)
-  const hasButtons = !isDesk && !isTicking && nextActionOf(placed, me) !== null
-  const flag = flagOf(placed) && (flagOf(repair) ?? LIFTED)
-  const next = { onAssign, onOpen, repair }
+  const action = rowActionOf(repair, me, now)
 
   return (
     <View
       aria-label={repairTitle(repair)}
       role="group"
-      style={[styles.row, (isOpen || isChecked) && styles.marked]}
+      style={[styles.row, isBeside && styles.across, (isOpen || isChecked) && styles.marked]}
       testID="repair-row"
     >
-      <View style={styles.top}>
+      <View style={[styles.across, isBeside && styles.fill]}>
         {isChecked !== undefined && (
           <Touchable
             aria-checked={isChecked}
             aria-label={`Select ${repairTitle(repair)}`}
-            disabled={!isUnfinished(repair)}
             onPress={() => onCheck?.(repair.id)}
             role="checkbox"
             style={styles.check}
@@ -71,35 +65,24 @@ export const RepairRow = memo(function RepairRow(props: RepairRowProps) {
           </Touchable>
         )}
         <Touchable
-          disabled={isTicking && !isUnfinished(repair)}
+          id={rowButtonId(repair.id)}
           onPress={() => (isTicking ? onCheck?.(repair.id) : onOpen(repair.id))}
           style={[styles.summary, isChecked !== undefined && styles.afterCheck]}
         >
-          <Summary isNarrow={isNarrow || isTicking} now={now} repair={repair} />
+          <Summary now={now} repair={repair} />
         </Touchable>
-        {isDesk && !isNarrow && nextActionOf(placed, me) === 'assign' && (
-          <View style={styles.side}>
-            <NextButton {...next} action={action ?? (isUnfinished(repair) ? 'assign' : 'review')} isQuiet />
-          </View>
-        )}
       </View>
-      {flag && (
-        <View style={styles.part}>
-          <Notice {...flag} />
-        </View>
-      )}
-      {hasButtons && (
-        <View style={styles.part}>
-          <ButtonRow>
-            {action && <NextButton {...next} action={action} />}
-            <Button
-              icon="navigation"
-              isWide={!action}
-              label="Directions"
-              onPress={() => openDirections(repair)}
-              variant="secondary"
-            />
-          </ButtonRow>
+      {!isTicking && (isBeside || !isCramped) && hasButtons(placed, me, now) && (
+        <View style={isBeside ? styles.beside : styles.below}>
+          {action && <NextButton action={action} hasIcon={!isBeside} onAssign={onAssign} onOpen={onOpen} repair={repair} />}
+          <Button
+            icon={isBeside ? undefined : 'navigation'}
+            isWide={!action && !isBeside}
+            label="Directions"
+            onPress={() => openDirections(repair)}
+            style={isBeside && styles.narrow}
+            variant="secondary"
+          />
         </View>
       )}
     </View>
@@ -107,12 +90,21 @@ export const RepairRow = memo(function RepairRow(props: RepairRowProps) {
 })
 
 const styles = StyleSheet.create({
+  across: { flexDirection: 'row' },
   afterCheck: { paddingLeft: 0 },
-  check: { alignItems: 'center', paddingTop: space.xxl, width: sizes.target },
+  below: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xxs, paddingBottom: space.sm, paddingHorizontal: space.lg },
+  // Directions stays at the foot, so that it does not slide into the place of a Start that a hold takes away.
+  beside: {
+    gap: space.xxs,
+    justifyContent: 'flex-end',
+    marginRight: space.lg,
+    paddingVertical: space.sm,
+    width: BUTTONS_WIDTH
+  },
+  check: { alignItems: 'center', justifyContent: 'center', width: sizes.target },
+  fill: { flex: 1 },
   marked: { backgroundColor: colors.selected },
-  part: { paddingBottom: space.md, paddingHorizontal: space.lg },
+  narrow: { paddingHorizontal: space.xs },
   row: { borderBottomWidth: sizes.hairline, borderColor: colors.hairline },
-  side: { justifyContent: 'center', paddingRight: space.lg },
-  summary: { flex: 1, gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
-  top: { flexDirection: 'row' }
+  summary: { flex: 1, paddingBottom: space.xs, paddingLeft: space.lg, paddingRight: space.sm, paddingTop: space.sm }
 })

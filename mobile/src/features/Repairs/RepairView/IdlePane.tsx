@@ -6,7 +6,7 @@ import { Text } from '@components/Text'
 import { useCan } from '@modules/workspace/useWorkspace'
 import { useDeferredValue } from 'react'
 
-import { BacklogChart } from '../BacklogChart'
+import { Backlog } from '../Backlog'
 import type { ChangeFilter } from '../hooks/useRepairFilter'
 import type { RepairFilter } from '../query/filter'
 
@@ -24,10 +24,10 @@ export function IdlePane({ filter, onChange }: IdlePaneProps) {
   return (
     <ScrollArea>
       <Header subtitle="Unclosed repairs by age. Choose a bar to list them." title="Backlog" />
-      <BacklogChart filter={charted} onChange={onChange} />
+      <Backlog filter={charted} onChange={onChange} />
       <Block>
         <Text color="muted" variant="caption">
-          The arrow keys open a repair, Ctrl+Enter assigns or verifies it, X selects it, and the slash key searches.
+          The arrow keys open a repair, Ctrl+Enter assigns or verifies it, X selects it, and the slash key searches. Shift and a click select a range.
         </Text>
       </Block>
     </ScrollArea>

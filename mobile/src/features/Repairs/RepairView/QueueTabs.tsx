@@ -3,9 +3,10 @@ import { Tag } from '@components/Tag'
 import { colors } from '@constants/theme'
 import { useIsWide } from '@hooks/useIsWide'
 import { useMe } from '@modules/workspace/useWorkspace'
+import { QUEUE_LABELS, type Queue } from '@pli/domain/repairs/reports/queues'
 import { View } from 'react-native'
 
-import { QUEUE_LABELS, queuesOf, type Queue } from '../query/queues'
+import { queuesOf } from '../query/queues'
 import type { Answer } from '../query/repairQuery'
 
 type QueueTabsProps = { counts: Answer['counts']; onChange: (queue: Queue) => void; queue: Queue }
@@ -31,7 +32,7 @@ export function QueueTabs({ counts, onChange, queue }: QueueTabsProps) {
       // A queue from the menu goes first, where a narrow screen shows it without scrolling.
       tabs={(tabs.includes(queue) ? tabs : [queue, ...tabs]).map(value => ({
         count: counts[value] ?? 0,
-        label: QUEUE_LABELS[value],
+        label: value === 'attention' && !isWide ? 'Attention' : QUEUE_LABELS[value],
         note: value === 'assign' && note,
         value
       }))}

@@ -7,18 +7,24 @@ import { useEffect, useRef, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useHandsOff } from '../hooks/useHandsOff'
+import { filterKey, type ChangeFilter } from '../hooks/useRepairFilter'
+import { useRowKeys } from '../hooks/useRowKeys'
 import type { Selection } from '../hooks/useSelection'
-import { useShortcuts } from '../hooks/useShortcuts'
 import type { SteadyRows } from '../hooks/useSteadyRows'
+import type { RepairFilter } from '../query/filter'
+import { needsPosition } from '../query/repairQuery'
 import { RepairRow } from '../RepairRow'
+import { useColumns } from '../RepairTable/columns'
+import { TableHead } from '../RepairTable/TableHead'
+import { TableRow } from '../RepairTable/TableRow'
 
 type RepairListProps = {
   empty: ReactElement
-  /** The list goes back to its top when this changes. */
-  filterKey: string
+  filter: RepairFilter
   footer: ReactElement | null
   now: number
   onAssign: (repairs: Repair[]) => void
+  onChange: ChangeFilter
   onOpen: (id: string) => void
   /** The repair in the pane beside the list. Undefined where there is no such pane. */
   openId: string | null | undefined
@@ -26,61 +32,64 @@ type RepairListProps = {
   steady: SteadyRows
 }
 
-export function RepairList({
-  empty,
-  filterKey,
-  footer,
-  now,
-  onAssign,
-  onOpen,
-  openId,
-  selection,
-  steady
-}: RepairListProps) {
-  const { catchUp, hasMoved, isBehind, rows } = steady
+/** A table for a coordinator at a desk, and otherwise rows with their own buttons. */
+export function RepairList(props: RepairListProps) {
+  const { empty, filter, footer, now, onAssign, onChange, onOpen, openId, selection, steady } = props
+  const { catchUp, catchUpUnasked, hasMoved, isBehind, isSettling, newCritical, rows } = steady
   const list = useRef<FlashListRef<Repair>>(null)
-  const { onScroll, touchProps } = useHandsOff(isBehind && hasMoved && selection.ids.size === 0, catchUp)
+  const { onScroll, touchProps } = useHandsOff(isBehind && hasMoved && selection.ids.size === 0, catchUpUnasked)
+  const fitting = useColumns(needsPosition(filter))
+  const columns = selection.isOn && rows.length > 0 ? fitting : null
+  const key = filterKey(filter)
+  const toTop = () => list.current?.scrollToOffset({ animated: false, offset: 0 })
 
-  useEffect(() => list.current?.scrollToOffset({ animated: false, offset: 0 }), [filterKey])
+  useEffect(toTop, [key])
 
-  function step(by: number): void {
-    const index = Math.max(0, rows.findIndex(row => row.id === openId) + by)
-    if (!rows[index]) return
-    onOpen(rows[index].id)
-    void list.current?.scrollToIndex({ animated: false, index, viewPosition: 0.5 })
+  useRowKeys({
+    onMove(index) {
+      onOpen(rows[index]!.id)
+      void list.current?.scrollToIndex({ animated: false, index, viewPosition: 0.5 })
+    },
+    onTick: selection.toggle,
+    openId,
+    rows
+  })
+
+  function update(): void {
+    catchUp()
+    if (newCritical > 0) toTop()
   }
 
-  useShortcuts(
-    openId === undefined
-      ? {}
-      : { ArrowDown: () => step(1), ArrowUp: () => step(-1), x: () => openId && selection.toggle(openId) }
-  )
+  function renderRow({ item }: { item: Repair }) {
+    const isChecked = selection.isOn ? selection.ids.has(item.id) : undefined
+    const row = { isChecked, isOpen: item.id === openId, now, onAssign, onCheck: selection.toggle, onOpen, placed: item }
+
+    return columns ? <TableRow {...row} columns={columns} /> : <RepairRow {...row} />
+  }
 
   return (
-    <View {...touchProps} style={styles.fill} testID="repair-list">
-      <LongList
-        contentContainerStyle={styles.content}
-        data={rows}
-        keyExtractor={row => row.id}
-        ListEmptyComponent={empty}
-        ListFooterComponent={footer}
-        onScroll={onScroll}
-        ref={list}
-        renderItem={({ item }) => (
-          <RepairRow
-            isChecked={selection.isOn ? selection.ids.has(item.id) : undefined}
-            isOpen={item.id === openId}
-            now={now}
-            onAssign={onAssign}
-            onCheck={selection.toggle}
-            onOpen={onOpen}
-            placed={item}
-          />
-        )}
-      />
+    <View {...touchProps} style={[styles.fill, isSettling && styles.untouchable]} testID="repair-list">
+      <View aria-label={columns ? 'Repairs' : undefined} role={columns ? 'table' : undefined} style={styles.fill}>
+        {columns && <TableHead columns={columns} filter={filter} onChange={onChange} selection={selection} />}
+        <LongList
+          contentContainerStyle={styles.content}
+          data={rows}
+          keyExtractor={row => row.id}
+          ListEmptyComponent={empty}
+          ListFooterComponent={footer}
+          onScroll={onScroll}
+          ref={list}
+          renderItem={renderRow}
+        />
+      </View>
       {isBehind && (
         <View aria-live="polite" style={styles.floating}>
-          <Button icon="refresh" label="Update list" onPress={catchUp} style={styles.update} />
+          <Button
+            icon="refresh"
+            label={newCritical > 0 ? `Update list: ${newCritical} new critical` : 'Update list'}
+            onPress={update}
+            style={[styles.update, newCritical > 0 && styles.urgent]}
+          />
         </View>
       )}
     </View>
@@ -91,6 +100,8 @@ const styles = StyleSheet.create({
   // Lets the last row scroll clear of the floating button.
   content: { paddingBottom: sizes.target + 2 * space.md },
   fill: { flex: 1 },
-  floating: { alignSelf: 'center', bottom: space.md, position: 'absolute' },
-  update: { backgroundColor: colors.accent, borderColor: colors.white }
+  floating: { alignSelf: 'center', bottom: space.md, maxWidth: '100%', position: 'absolute' },
+  untouchable: { pointerEvents: 'none' },
+  update: { backgroundColor: colors.accent, borderColor: colors.white },
+  urgent: { backgroundColor: colors.critical }
 })

@@ -34,7 +34,7 @@ it('holds the rows through a sync, until the user updates the list', async () =>
 
   expect(listed()).toEqual(['1', '2', '3'])
   expect(screen.getByText(/^Contractor A/)).toBeOnTheScreen()
-  await press('Update list')
+  await press('Update list: 1 new critical')
   expect(new Set(listed())).toEqual(new Set(['2', '3']))
 })
 
@@ -91,7 +91,7 @@ it('tells a lineman what became of a job that was taken from them, and counts it
 
   await openApp(server, { ...REPAIRS, as: 'tlc' })
   expect(screen.getByRole('tab', { name: 'Repairs, 1 waiting' })).toBeOnTheScreen()
-  await press(/To verify/, 'tab')
+  await press(/Attention/, 'tab')
   await press('Review')
   await press('Mark as reviewed')
   await press('Back')

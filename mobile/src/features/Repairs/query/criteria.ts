@@ -2,10 +2,11 @@ import type { LiveRecords } from '@database/liveRecords'
 import { assetLabel } from '@pli/domain/assets/assetRef'
 import { ITEM_LABELS } from '@pli/domain/inspections/checklists'
 import type { Repair } from '@pli/domain/repairs/records'
+import { onLines, testsOf } from '@pli/domain/repairs/reports/criteria'
+import type { RepairTest } from '@pli/domain/repairs/reports/queues'
 import { isVoltage, searchWords, withWholeNumbers } from '@utils/matching'
 
-import { ageBandOf, UNASSIGNED, type RepairFilter } from './filter'
-import type { RepairTest } from './queues'
+import { dueByOf, type RepairFilter } from './filter'
 
 export type DistanceOf = (repair: Repair) => number
 
@@ -25,19 +26,6 @@ function searchedTextOf(repair: Repair): string {
   }
 
   return text
-}
-
-/** A substation's repairs are listed under the lines that end there. */
-function onLines(records: LiveRecords, lineIds: readonly string[]): RepairTest {
-  const ids = new Set(
-    lineIds.flatMap(id => {
-      const line = records.get('lines', id)
-
-      return [id, line?.startSubstationId, line?.endSubstationId]
-    })
-  )
-
-  return repair => ids.has(repair.lineId ?? repair.assetId)
 }
 
 /** A word of a search is the repair's number or its line's voltage, or stands in its asset, line, finding or notes. */
@@ -62,13 +50,8 @@ export function criteriaOf(
   now: number,
   distanceOf: DistanceOf | null
 ): RepairTest[] {
-  const { age, assignees, lines, search, severities, statuses, withinM } = filter
-  const tests: RepairTest[] = []
-  if (statuses.length > 0) tests.push(repair => statuses.includes(repair.status))
-  if (severities.length > 0) tests.push(repair => severities.includes(repair.severity))
-  if (assignees.length > 0) tests.push(repair => assignees.includes(repair.assigneeId ?? UNASSIGNED))
-  if (lines.length > 0) tests.push(onLines(records, lines))
-  if (age) tests.push(repair => ageBandOf(now - repair.createdAt) === age)
+  const { due, search, withinM } = filter
+  const tests = testsOf(records, { ...filter, dueBy: dueByOf(due, now) }, now)
   for (const word of searchWords(search)) tests.push(hasWord(records, word))
   if (withinM && distanceOf) tests.push(repair => distanceOf(repair) <= withinM)
 

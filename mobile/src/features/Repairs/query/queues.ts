@@ -1,34 +1,35 @@
-import type { Member } from '@pli/domain/members/records'
 import { can, type Role } from '@pli/domain/members/rights'
-import type { Repair } from '@pli/domain/repairs/records'
-import { isInField, isOverdue } from '@pli/domain/repairs/status'
-import type { Records } from '@pli/domain/sync/records'
+import { REPAIR_STATUSES, STATUS_LABELS, type RepairStatus } from '@pli/domain/repairs/records'
+import { QUEUE_LABELS, type Queue } from '@pli/domain/repairs/reports/queues'
 
-/** Who is looking, and when. */
-export type Viewer = Pick<Member, 'crew' | 'id' | 'role'> & { now: number }
-export type RepairTest = (repair: Repair) => boolean
+const UNCLOSED: RepairStatus[] = ['open', 'assigned', 'in_progress', 'done']
+const GIVEN_OUT: RepairStatus[] = ['assigned', 'in_progress', 'done']
 
-export const QUEUE_LABELS = {
-  all: 'All',
-  assign: 'To assign',
-  closed: 'Closed',
-  crew: 'My crew',
-  field: 'In the field',
-  found: 'Found by me',
-  history: 'Full history',
-  mine: 'Mine',
-  overdue: 'Overdue',
-  verify: 'To verify'
-} as const
-
-export type Queue = keyof typeof QUEUE_LABELS
+/** What each queue holds, in words, and the statuses that it is limited to. */
+export const QUEUE_CONTENTS: Record<Queue, { statuses?: RepairStatus[]; words: string }> = {
+  all: { statuses: UNCLOSED, words: 'repairs that are not closed' },
+  assign: { statuses: ['open'], words: 'open repairs, which nobody has yet' },
+  attention: { words: 'repairs that wait for a coordinator’s decision' },
+  closed: { words: 'repairs that were verified or withdrawn' },
+  crew: { statuses: GIVEN_OUT, words: 'your crew’s jobs that are not closed' },
+  field: { statuses: ['assigned', 'in_progress'], words: 'repairs that are assigned or in progress' },
+  found: { statuses: UNCLOSED, words: 'your findings that are not closed' },
+  history: { words: 'every repair, closed or not' },
+  mine: { statuses: GIVEN_OUT, words: 'your own jobs that are not closed' },
+  overdue: { statuses: ['open', 'assigned', 'in_progress'], words: 'unfinished repairs past their due date' },
+  verify: { statuses: ['done'], words: 'repairs that are marked done' },
+  withdrawn: { words: 'duplicates, false findings and retired assets' }
+}
 
 /** A role's tabs, of which it opens on the first, and the queues that are one step further away. */
 export function queuesOf(role: Role): { more: Queue[]; tabs: [Queue, ...Queue[]] } {
   if (can(role, 'coordinateRepairs')) {
-    return { more: ['closed', 'all', 'history'], tabs: ['assign', 'field', 'overdue', 'verify'] }
+    return {
+      more: ['all', 'closed', 'withdrawn', 'history'],
+      tabs: ['assign', 'attention', 'field', 'overdue', 'verify']
+    }
   }
-  const more: Queue[] = ['closed', 'history']
+  const more: Queue[] = ['closed', 'withdrawn', 'history']
 
   return can(role, 'workOnRepairs') ? { more, tabs: ['mine', 'crew', 'all'] } : { more, tabs: ['all', 'found'] }
 }
@@ -40,23 +41,14 @@ export function queueFor(role: Role, chosen: Queue | null): Queue {
   return chosen && [...tabs, ...more].includes(chosen) ? chosen : tabs[0]
 }
 
-export function needsReview(repair: Repair): boolean {
-  return repair.status === 'done' || repair.hasLateEvidence
+export function describeQueue(queue: Queue): string {
+  return `${QUEUE_LABELS[queue]} holds only ${QUEUE_CONTENTS[queue].words}.`
 }
 
-export function queueTests(records: Records, { crew, id, now }: Viewer): Record<Queue, RepairTest> {
-  const mates = new Set<string | null>(crew ? records.where('members', 'crew', crew).map(mate => mate.id) : [id])
+/** Says which of the chosen statuses the queue can never show, and why. Null if it can show them all. */
+export function describeExclusion(queue: Queue, chosen: readonly RepairStatus[]): string | null {
+  const { statuses = REPAIR_STATUSES } = QUEUE_CONTENTS[queue]
+  const excluded = chosen.filter(status => !statuses.includes(status)).map(status => STATUS_LABELS[status])
 
-  return {
-    all: repair => repair.status !== 'verified',
-    assign: repair => repair.status === 'open',
-    closed: repair => repair.status === 'verified',
-    crew: repair => repair.status !== 'verified' && mates.has(repair.assigneeId),
-    field: isInField,
-    found: repair => repair.reporterId === id && repair.status !== 'verified',
-    history: () => true,
-    mine: repair => repair.assigneeId === id && repair.status !== 'verified',
-    overdue: repair => isOverdue(repair, now),
-    verify: needsReview
-  }
+  return excluded.length > 0 ? `${describeQueue(queue)} None of them is ${excluded.join(' or ')}.` : null
 }

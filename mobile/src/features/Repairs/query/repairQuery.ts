@@ -1,12 +1,13 @@
 import type { LiveRecords } from '@database/liveRecords'
 import type { Point } from '@pli/domain/location/geo'
 import type { Repair } from '@pli/domain/repairs/records'
+import { queueTests, type Queue, type Viewer } from '@pli/domain/repairs/reports/queues'
 import { isUnassignedTooLong } from '@pli/domain/repairs/status'
 
 import { criteriaOf } from './criteria'
 import type { RepairFilter } from './filter'
 import { distanceFrom } from './places'
-import { queueFor, queuesOf, queueTests, type Queue, type Viewer } from './queues'
+import { queueFor, queuesOf } from './queues'
 import { byRank, positionAmong, rankerOf } from './sorting'
 
 type Question = { filter: RepairFilter; position: Point | null; viewer: Viewer }
@@ -63,7 +64,7 @@ function listRepairs(records: LiveRecords, { filter, position, viewer }: Questio
   }
 
   return {
-    answer: (): Answer => ({ counts: { ...counts }, repairs: [...repairs] }),
+    answer: (): Answer => ({ counts: { ...counts }, repairs: filter.isReversed ? [...repairs].reverse() : [...repairs] }),
     update(id: string): void {
       passingById ??= new Map(passing.map(repair => [repair.id, repair]))
       const [before, after] = [passingById.get(id), records.get('repairs', id)]

@@ -1,6 +1,9 @@
+import type { LiveRecords } from '@database/liveRecords'
 import { byName } from '@modules/members/byName'
 import type { Line } from '@pli/domain/assets/records'
-import type { Repair } from '@pli/domain/repairs/records'
+import { ITEM_LABELS } from '@pli/domain/inspections/checklists'
+import { REPAIR_STATUSES, type Repair } from '@pli/domain/repairs/records'
+import { isClosed, isWithdrawn } from '@pli/domain/repairs/status'
 import type { Records } from '@pli/domain/sync/records'
 
 import type { DistanceOf } from './criteria'
@@ -22,7 +25,7 @@ const RANKS_PER_LINE = Object.keys(ALONG).length
 
 /** Work that remains, critical first, held jobs after the others, by due date; then done; then the latest closed. */
 function rankByPriority(repair: Repair): Ranked {
-  if (repair.status === 'verified') return { rank: CLOSED_GROUP * GROUP - repair.verifiedAt!, repair }
+  if (isClosed(repair)) return { rank: CLOSED_GROUP * GROUP - (repair.withdrawnAt ?? repair.verifiedAt!), repair }
   const group =
     (repair.status === 'done' ? 4 : 0) + (repair.severity === 'critical' ? 0 : 2) + (repair.holdReason ? 1 : 0)
 
@@ -50,14 +53,35 @@ function rankAlong(records: Records, lines: readonly Line[]): (repair: Repair) =
   }
 }
 
+/** Group by group in the order of `keys`, with any other last, and by due date within each. */
+function rankByGroup(keys: readonly string[], keyOf: (repair: Repair) => string | null): (repair: Repair) => Ranked {
+  const groups = new Map<string | null, number>(keys.map((key, at) => [key, at]))
+
+  return repair => ({ rank: (groups.get(keyOf(repair)) ?? keys.length) * GROUP + repair.dueAt, repair })
+}
+
+function idsByName(named: readonly { id: string; name: string }[]): string[] {
+  return [...named].sort(byName).map(each => each.id)
+}
+
 /** Nearest needs a position, and falls back to priority without one. */
 export function rankerOf(
-  records: Records,
+  records: LiveRecords,
   sort: Sort,
   lines: readonly Line[],
   distanceOf: DistanceOf | null
 ): (repair: Repair) => Ranked {
   if (sort === 'oldest') return repair => ({ rank: repair.createdAt, repair })
+  if (sort === 'due') return repair => ({ rank: repair.dueAt, repair })
+  if (sort === 'number') return repair => ({ rank: repair.number ?? Infinity, repair })
+  if (sort === 'severity') return rankByGroup(['critical', 'major'], repair => repair.severity)
+  if (sort === 'status') return rankByGroup(REPAIR_STATUSES, repair => (isWithdrawn(repair) ? null : repair.status))
+  if (sort === 'assignee') return rankByGroup(idsByName(records.all('members')), repair => repair.assigneeId)
+  if (sort === 'finding') {
+    const items = Object.entries(ITEM_LABELS).map(([id, name]) => ({ id, name }))
+
+    return rankByGroup(idsByName(items), repair => repair.item)
+  }
   if (sort === 'line') return rankAlong(records, lines)
   if (sort === 'nearest' && distanceOf) return repair => ({ rank: distanceOf(repair), repair })
 

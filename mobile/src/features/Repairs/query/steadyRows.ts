@@ -6,8 +6,8 @@ export function isUnconfirmed(repair: Repair): boolean {
 }
 
 /** Changes with each move of a repair, but not with a comment or the server's confirmation. */
-export function stageOf({ holdReason, id, status, turnId }: Repair): string {
-  return `${id} ${status} ${turnId} ${holdReason}`
+export function stageOf({ holdReason, id, status, turnId, withdrawnAt }: Repair): string {
+  return `${id} ${status} ${turnId} ${holdReason} ${!withdrawnAt}`
 }
 
 /**

@@ -1,8 +1,7 @@
 import type { Member } from '@pli/domain/members/records'
 import { can } from '@pli/domain/members/rights'
 import type { Repair } from '@pli/domain/repairs/records'
-
-import { needsReview } from '../query/queues'
+import { isInField, isJobOf, isToAssign, isToVerify } from '@pli/domain/repairs/status'
 
 export type NextAction = 'assign' | 'call' | 'finish' | 'review' | 'start'
 
@@ -12,15 +11,15 @@ export function isUnreportedCritical(repair: Repair): boolean {
 }
 
 /** The step that the repair is waiting for this user to take, if any. */
-export function nextActionOf(repair: Repair, me: Pick<Member, 'id' | 'role'>): NextAction | null {
+export function nextActionOf(repair: Repair, me: Member): NextAction | null {
   if (isUnreportedCritical(repair)) return 'call'
   if (can(me.role, 'coordinateRepairs')) {
-    if (needsReview(repair)) return 'review'
+    if (isToVerify(repair) || repair.hasLateEvidence) return 'review'
 
-    return repair.status === 'open' ? 'assign' : null
+    return isToAssign(repair) ? 'assign' : null
   }
-  if (repair.assigneeId !== me.id || !can(me.role, 'workOnRepairs')) return null
-  if (repair.status === 'assigned') return 'start'
+  if (!isInField(repair) || !isJobOf(repair, me) || !can(me.role, 'workOnRepairs')) return null
+  if (repair.status === 'in_progress') return 'finish'
 
-  return repair.status === 'in_progress' ? 'finish' : null
+  return repair.holdReason ? null : 'start'
 }

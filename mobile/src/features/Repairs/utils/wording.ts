@@ -8,12 +8,7 @@ import { isUnfinished } from '@pli/domain/repairs/status'
 import { formatCount } from '@utils/formatCount'
 import { daysUntil, formatDay, formatDuration } from '@utils/formatTime'
 
-import { isUnreportedCritical } from './nextAction'
-
-/** Null until the server has numbered it. */
-export function repairNumber({ number }: Repair): string | null {
-  return number === null ? null : `R-${number}`
-}
+export { repairNumber } from '@pli/domain/repairs/reports/facts'
 
 export function repairTitle(repair: Repair): string {
   return `${assetLabel(repair)} · ${ITEM_LABELS[repair.item]}`
@@ -52,16 +47,4 @@ export function sentBackFlag(repair: Repair): Flag | null {
 
 export function holdFlag({ holdReason }: Repair): Flag | null {
   return holdReason && { icon: 'pause', kind: 'warning', message: `On hold: ${HOLD_LABELS[holdReason].toLowerCase()}` }
-}
-
-/** The one thing that a row says in a band of its own. */
-export function flagOf(repair: Repair): Flag | null {
-  if (isUnreportedCritical(repair))
-    return { icon: 'cloudOff', kind: 'danger', message: 'This critical finding has not left this device' }
-
-  return (
-    holdFlag(repair) ??
-    sentBackFlag(repair) ??
-    (repair.hasLateEvidence ? { icon: 'flag', kind: 'info', message: 'Late evidence awaits review' } : null)
-  )
 }

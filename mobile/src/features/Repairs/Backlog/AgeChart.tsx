@@ -4,33 +4,28 @@ import { Touchable } from '@components/Touchable'
 import { ratingColors, sizes, space } from '@constants/theme'
 import { SeverityTag } from '@modules/evidence/SeverityTag'
 import { RATING_LABELS } from '@pli/domain/inspections/ratings'
+import type { Repair } from '@pli/domain/repairs/records'
+import { backlogOf } from '@pli/domain/repairs/reports/counts'
+import { AGE_BANDS } from '@pli/domain/repairs/reports/criteria'
 import { formatCount } from '@utils/formatCount'
 import { formatDuration } from '@utils/formatTime'
-import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { useRepairAnswer } from './hooks/useRepairAnswer'
-import type { ChangeFilter } from './hooks/useRepairFilter'
-import { AGE_BANDS, REPAIR_SEVERITIES, type RepairFilter } from './query/filter'
-import { backlogOf } from './utils/backlog'
+import type { ChangeFilter } from '../hooks/useRepairFilter'
+import { REPAIR_SEVERITIES, type RepairFilter } from '../query/filter'
 
-type BacklogChartProps = { filter: RepairFilter; onChange: ChangeFilter }
+type AgeChartProps = { now: number; onList: ChangeFilter; repairs: readonly Repair[] }
 
-/** The unclosed repairs by age and severity, within the rest of the filter. A bar lists what it counts. */
-export function BacklogChart({ filter, onChange }: BacklogChartProps) {
-  const scope = useMemo<RepairFilter>(
-    () => ({ ...filter, age: null, queue: 'history', severities: [], sort: 'oldest', statuses: [] }),
-    [filter]
-  )
-  const { now, repairs } = useRepairAnswer(scope)
+/** The unclosed repairs by age and severity. */
+export function AgeChart({ now, onList, repairs }: AgeChartProps) {
   const backlog = backlogOf(repairs, now)
   const tallest = Math.max(1, ...REPAIR_SEVERITIES.flatMap(severity => Object.values(backlog[severity].byAge)))
 
   return (
     <Block style={styles.chart}>
       {REPAIR_SEVERITIES.map(severity => {
-        const { byAge, closed, medianToClose } = backlog[severity]
-        const list = (changes: Partial<RepairFilter>) => onChange({ severities: [severity], statuses: [], ...changes })
+        const { byAge, medianToClose, repaired } = backlog[severity]
+        const list = (changes: Partial<RepairFilter>) => onList({ severities: [severity], ...changes })
 
         return (
           <View key={severity} style={styles.series}>
@@ -53,12 +48,12 @@ export function BacklogChart({ filter, onChange }: BacklogChartProps) {
                   </View>
                 </Touchable>
               ))}
-              <Touchable onPress={() => list({ age: null, queue: 'closed' })} style={styles.band}>
+              <Touchable onPress={() => list({ queue: 'closed', statuses: ['verified'] })} style={styles.band}>
                 <Text color="muted" style={styles.label} variant="caption">
                   Median to close
                 </Text>
                 <Text style={styles.track} variant="captionStrong">
-                  {medianToClose === null ? 'None closed yet' : `${formatDuration(medianToClose)} (${closed} closed)`}
+                  {medianToClose === null ? 'None repaired yet' : `${formatDuration(medianToClose)} (${repaired} repaired)`}
                 </Text>
               </Touchable>
             </View>
