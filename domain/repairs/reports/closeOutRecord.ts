@@ -9,7 +9,7 @@ import { tallyOf } from './counts'
 import { crewOf, daysLate, doerOf, endOf, inDays, isRepaired, linesOf, repairNumber, positionOf } from './facts'
 import { markup, type Html } from './html'
 import { localTime, offsetLabel, type Reader } from './localTime'
-import { timelineOf } from './timeline'
+import { timelineOf, withReceipt } from './timeline'
 
 /** A record is one page in memory, with its photos in it. */
 export const RECORD_LIMITS = { photos: 1500, repairs: 500 }
@@ -68,7 +68,9 @@ function repairPage(records: Records, repair: Repair, { now, sources, zone }: Ma
   const when = (at: number) => `${localTime(at, zone)} ${offsetLabel(at, zone)}`
   const nameOf = (id: string | null) => written(id && records.get('members', id)?.name)
   const late = daysLate(repair, repair.dueAt, now)
-  const lines = linesOf(records, repair).map(line => (line.voltageKv ? `${line.name}, ${line.voltageKv} kV` : line.name))
+  const lines = linesOf(records, repair).map(line =>
+    line.voltageKv ? `${line.name}, ${line.voltageKv} kV` : line.name
+  )
   const standing = repair.duplicateOfId && records.get('repairs', repair.duplicateOfId)
   const isRegraded = repair.firstSeverity && repair.firstSeverity !== repair.severity
   const pair = (label: string, value: Html | string | null) => markup`<th>${label}</th><td>${value}</td>`
@@ -78,7 +80,7 @@ function repairPage(records: Records, repair: Repair, { now, sources, zone }: Ma
 
     return markup`<figure>
       ${source ? markup`<img alt="" src="${source}">` : markup`<div class="missing">Photo not available</div>`}
-      <figcaption>${photo?.takenAt ? when(photo.takenAt) : 'No time'}<br>${photo ? coordinates(photo) : 'No position'}</figcaption>
+      <figcaption>${photo?.takenAt ? withReceipt(photo, photo.takenAt, when) : 'No time'}<br>${photo ? coordinates(photo) : 'No position'}</figcaption>
     </figure>`
   }
 

@@ -1,6 +1,7 @@
 import { assetLabel } from '../../assets/assetRef'
 import { ITEM_LABELS } from '../../inspections/checklists'
 import { RATING_LABELS } from '../../inspections/ratings'
+import { lateReceipt } from '../../sync/fields'
 import type { Records } from '../../sync/records'
 import { holdsOf, timeOnHold } from '../holds'
 import { HOLD_LABELS, STATUS_LABELS, type Repair } from '../records'
@@ -27,6 +28,13 @@ export function columnsOf(records: Records, now: number, zoneName: string): Colu
     const standing = duplicateOfId && records.get('repairs', duplicateOfId)
 
     return standing ? repairNumber(standing) : null
+  }
+
+  function receiptOfWork({ doneAt, id }: Repair): number | null {
+    if (doneAt === null) return null
+    const done = records.where('events', 'repairId', id).find(event => event.type === 'done' && event.at === doneAt)
+
+    return done ? lateReceipt(done, doneAt) : null
   }
 
   return [
@@ -69,6 +77,8 @@ export function columnsOf(records: Records, now: number, zoneName: string): Colu
     { heading: 'Withdrawn', time: repair => repair.withdrawnAt },
     { heading: 'Withdrawn by', value: repair => nameOf(repair.withdrawnBy) },
     { heading: 'Withdrawal note', value: repair => repair.withdrawnNote },
-    { heading: 'Duplicate of', value: standingFor }
+    { heading: 'Duplicate of', value: standingFor },
+    { heading: 'Finding received', time: repair => lateReceipt(repair, repair.createdAt) },
+    { heading: 'Done received', time: receiptOfWork }
   ]
 }

@@ -87,6 +87,13 @@ export const ExpoLocalization = {
   getLocales() {
     const languageTag = `en-${phone.region}`
 
-    return [{ decimalSeparator: (1.5).toLocaleString(languageTag)[1], languageCode: 'en', languageTag, regionCode: phone.region }]
+    return [
+      {
+        decimalSeparator: (1.5).toLocaleString(languageTag)[1],
+        languageCode: 'en',
+        languageTag,
+        regionCode: phone.region
+      }
+    ]
   }
 }

@@ -112,6 +112,15 @@ describe('the CSV', () => {
     })
   })
 
+  it('gives the time of receipt where it is over an hour later', () => {
+    const late = repaired(1, { serverReceivedAt: FOUND + HOUR })
+    const events = [{ at: late.doneAt, repairId: late.id, serverReceivedAt: late.doneAt + 2 * DAY, type: 'done' }]
+
+    expect(Papa.parse(repairsCsv(recordsOf({ events }), [late], reader, ','), { header: true }).data).toMatchObject([
+      { 'Done received': '2027-03-16 11:00', 'Finding received': '' }
+    ])
+  })
+
   it('keeps a formula as text, and a negative number as a number', () => {
     expect(rowOf(repair({ note: '=1+1\n"two", three' }))['Finding note']).toBe(`'=1+1\n"two", three`)
     expect(csvOf(repair({ note: '-1,5+A1' }), ';')).toContain(`;Pole 007;40,5;-77,25;Crossarm;"'-1,5+A1";`)
@@ -123,7 +132,10 @@ it('writes GeoJSON with longitude first, and keeps a repair that has no position
 
   expect(JSON.parse(repairsGeoJson(recordsOf(), repairs, now))).toMatchObject({
     features: [
-      { geometry: { coordinates: [-78, 41], type: 'Point' }, properties: { Done: null, Found: '2027-03-13T15:00:00.000Z' } },
+      {
+        geometry: { coordinates: [-78, 41], type: 'Point' },
+        properties: { Done: null, Found: '2027-03-13T15:00:00.000Z' }
+      },
       { geometry: null }
     ],
     type: 'FeatureCollection'
@@ -142,9 +154,14 @@ describe('the counts', () => {
   })
 
   it('put a substation’s repair under each of its lines', () => {
-    const repairs = [repair({ holdReason: 'outage' }), atSubstation({ holdReason: 'outage' }), repaired(1, { doneCrew: 'A' })]
+    const repairs = [
+      repair({ holdReason: 'outage' }),
+      atSubstation({ holdReason: 'outage' }),
+      repaired(1, { doneCrew: 'A' })
+    ]
     const records = recordsOf({ repairs })
-    const sizes = by => Object.fromEntries([...groupRepairs(records, repairs, by)].map(([key, all]) => [key, all.length]))
+    const sizes = by =>
+      Object.fromEntries([...groupRepairs(records, repairs, by)].map(([key, all]) => [key, all.length]))
 
     expect([sizes('line'), sizes('crew')]).toEqual([{ mill: 1, ridge: 3 }, { A: 1 }])
     expect(tallyOfLine(records, 'ridge', now)).toMatchObject({ overdue: 2, unclosed: 2 })
@@ -164,7 +181,7 @@ it('makes a record with both sets of photos and each deferral, in which what use
   })
   const deferral = { actorId: 'inspector', at: FOUND, dueAt: closed.dueAt, repairId: 'repair', type: 'due_changed' }
   const records = recordsOf({
-    events: [{ ...deferral, note: 'Outage window' }],
+    events: [{ ...deferral, note: 'Outage window', serverReceivedAt: FOUND + 2 * HOUR }],
     photos: [{ id: 'before', lat: 40.5, lon: -77.25, takenAt: FOUND + HOUR }],
     repairs: [withdrawn({ duplicateOfId: 'repair', id: 'twin', photoIds: ['twin’s'] })]
   })
@@ -179,6 +196,7 @@ it('makes a record with both sets of photos and each deferral, in which what use
     '<th>First due</th><td>2027-03-14 11:00 UTC-04:00',
     'Due date changed: due 2027-03-18 11:00 UTC-04:00',
     'Outage window',
+    ', received 2027-03-13 12:00 UTC-05:00',
     '<bdi>محمد 山田</bdi>'
   ]) {
     expect(page).toContain(words)

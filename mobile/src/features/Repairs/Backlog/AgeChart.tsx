@@ -53,7 +53,9 @@ export function AgeChart({ now, onList, repairs }: AgeChartProps) {
                   Median to close
                 </Text>
                 <Text style={styles.track} variant="captionStrong">
-                  {medianToClose === null ? 'None repaired yet' : `${formatDuration(medianToClose)} (${repaired} repaired)`}
+                  {medianToClose === null
+                    ? 'None repaired yet'
+                    : `${formatDuration(medianToClose)} (${repaired} repaired)`}
                 </Text>
               </Touchable>
             </View>

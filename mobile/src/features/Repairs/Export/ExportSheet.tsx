@@ -30,7 +30,11 @@ export function ExportSheet({ onClose, rows }: ExportSheetProps) {
   const name = `repairs-${dayjs().format('YYYY-MM-DD')}`
 
   const csv = useAction((separator: Separator) =>
-    exportFile(`${name}.csv`, 'text/csv', repairsCsv(records, repairs, { now: Date.now(), zone: deviceZone() }, separator))
+    exportFile(
+      `${name}.csv`,
+      'text/csv',
+      repairsCsv(records, repairs, { now: Date.now(), zone: deviceZone() }, separator)
+    )
   )
   const geoJson = useAction(() =>
     exportFile(`${name}.geojson`, 'application/geo+json', repairsGeoJson(records, repairs, Date.now()))
@@ -38,7 +42,9 @@ export function ExportSheet({ onClose, rows }: ExportSheetProps) {
 
   return (
     <Sheet onClose={onClose} subtitle={formatCount(repairs.length, 'repair')} title="Export">
-      {isCopying && <Notice icon="download" message="Your company’s data is still arriving. Export once it is all here." />}
+      {isCopying && (
+        <Notice icon="download" message="Your company’s data is still arriving. Export once it is all here." />
+      )}
       {repairs.length === 0 && <Notice icon="info" message="The list is empty, so there is nothing to export." />}
       <ListRow
         disabled={isDisabled}

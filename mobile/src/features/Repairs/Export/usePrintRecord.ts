@@ -76,7 +76,13 @@ export function usePrintRecord() {
       if (!isConfirmed) return
     }
     const companyName = records.get('companies', owner.companyId)?.name ?? ''
-    const page = closeOutRecord(records, repairs, { companyName, madeBy: me.name, now: Date.now(), sources, zone: deviceZone() })
+    const page = closeOutRecord(records, repairs, {
+      companyName,
+      madeBy: me.name,
+      now: Date.now(),
+      sources,
+      zone: deviceZone()
+    })
     const subject = (repairs.length === 1 && repairNumber(repairs[0]!)) || dayjs().format('YYYY-MM-DD')
     await printPage(`close-out-${subject}`, page)
   }

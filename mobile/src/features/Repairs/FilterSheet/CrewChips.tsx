@@ -17,7 +17,9 @@ export function CrewChips({ filter, onChange }: CrewChipsProps) {
   const crews = useDerived(crewNames)
   // The list answers first, and the counts follow.
   const counted = useDeferredValue(filter)
-  const { repairs } = useRepairAnswer(useMemo<RepairFilter>(() => ({ ...counted, crews: [], sort: 'oldest' }), [counted]))
+  const { repairs } = useRepairAnswer(
+    useMemo<RepairFilter>(() => ({ ...counted, crews: [], sort: 'oldest' }), [counted])
+  )
   const groups = groupRepairs(records, repairs, 'crew')
   if (crews.length === 0) return null
 

@@ -6,7 +6,10 @@ import { ChipGroup } from './ChipGroup'
 
 const DAY_LENGTH = 'YYYY-MM-DD'.length
 const BY_DAY = 'day'
-const OPTIONS = [...DUE_SPANS.map(({ id, label }) => ({ label, value: id as string })), { label: 'Due by a date', value: BY_DAY }]
+const OPTIONS = [
+  ...DUE_SPANS.map(({ id, label }) => ({ label, value: id as string })),
+  { label: 'Due by a date', value: BY_DAY }
+]
 
 type DueChoiceProps = { due: string | null; onChange: (due: string | null) => void }
 

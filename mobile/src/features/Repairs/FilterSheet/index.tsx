@@ -15,7 +15,17 @@ import { useState } from 'react'
 
 import type { ChangeFilter } from '../hooks/useRepairFilter'
 import { assigneeChoices, lineChoices } from '../query/choices'
-import { countCriteria, HOLD_CHOICES, holdChoiceLabel, NO_CRITERIA, REPAIR_SEVERITIES, SORT_LABELS, toggled, type RepairFilter, type Sort } from '../query/filter'
+import {
+  countCriteria,
+  HOLD_CHOICES,
+  holdChoiceLabel,
+  NO_CRITERIA,
+  REPAIR_SEVERITIES,
+  SORT_LABELS,
+  toggled,
+  type RepairFilter,
+  type Sort
+} from '../query/filter'
 import { describeExclusion } from '../query/queues'
 import { ChipGroup } from './ChipGroup'
 import { CrewChips } from './CrewChips'
@@ -69,7 +79,14 @@ export function FilterSheet({ count, elsewhere, filter, onChange, onClose, queue
   )
 
   return (
-    <Sheet accessory={<Button accessibilityLabel="Save this filter" label="Save" onPress={() => setIsSaving(true)} variant="quiet" />} footer={footer} onClose={onClose} title="Filter and sort">
+    <Sheet
+      accessory={
+        <Button accessibilityLabel="Save this filter" label="Save" onPress={() => setIsSaving(true)} variant="quiet" />
+      }
+      footer={footer}
+      onClose={onClose}
+      title="Filter and sort"
+    >
       <PositionPrompt purpose="to filter and sort by distance" />
       <Block>
         <ChipGroup

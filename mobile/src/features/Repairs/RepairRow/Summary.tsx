@@ -48,7 +48,12 @@ export function Summary({ now, repair }: SummaryProps) {
             </>
           )}
           <View style={styles.last}>
-            <Text color={isOverdue(repair, now) ? 'danger' : 'muted'} numberOfLines={1} style={styles.due} variant="caption">
+            <Text
+              color={isOverdue(repair, now) ? 'danger' : 'muted'}
+              numberOfLines={1}
+              style={styles.due}
+              variant="caption"
+            >
               {joinFacts(other, due, flag && line)}
             </Text>
             <DeliveryMark repair={repair} />

@@ -74,7 +74,9 @@ export const RepairRow = memo(function RepairRow(props: RepairRowProps) {
       </View>
       {!isTicking && (isBeside || !isCramped) && hasButtons(placed, me, now) && (
         <View style={isBeside ? styles.beside : styles.below}>
-          {action && <NextButton action={action} hasIcon={!isBeside} onAssign={onAssign} onOpen={onOpen} repair={repair} />}
+          {action && (
+            <NextButton action={action} hasIcon={!isBeside} onAssign={onAssign} onOpen={onOpen} repair={repair} />
+          )}
           <Button
             icon={isBeside ? undefined : 'navigation'}
             isWide={!action && !isBeside}
@@ -92,7 +94,13 @@ export const RepairRow = memo(function RepairRow(props: RepairRowProps) {
 const styles = StyleSheet.create({
   across: { flexDirection: 'row' },
   afterCheck: { paddingLeft: 0 },
-  below: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xxs, paddingBottom: space.sm, paddingHorizontal: space.lg },
+  below: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.xxs,
+    paddingBottom: space.sm,
+    paddingHorizontal: space.lg
+  },
   // Directions stays at the foot, so that it does not slide into the place of a Start that a hold takes away.
   beside: {
     gap: space.xxs,

@@ -53,7 +53,11 @@ export function rowFlagOf(records: Records, repair: Repair, me: Member, now: num
     return { kind: 'danger', label: labels[0]!, message: labels.join('. ') }
   }
   if (isWithdrawn(repair)) {
-    return { kind: 'quiet', label: endOf(repair)!, message: [endOf(repair), repair.withdrawnNote].filter(Boolean).join('. ') }
+    return {
+      kind: 'quiet',
+      label: endOf(repair)!,
+      message: [endOf(repair), repair.withdrawnNote].filter(Boolean).join('. ')
+    }
   }
   if (isWaitingOnHold(repair)) return holdFlagOf(records, repair)
   if (!repair.sentBackReason || !isUnfinished(repair)) return null

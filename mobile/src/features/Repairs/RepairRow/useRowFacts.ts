@@ -22,7 +22,9 @@ export function useRowFacts(repair: Repair, now: number) {
     flag: rowFlagOf(records, repair, me, now),
     line: repair.lineId === null ? ends.join(', ') || 'Substation' : describeLine(repair, line),
     /** For the coordinator, beside the status. */
-    remark: isCoordinator ? (describeDispatch(repair, now) ?? (isLikelyRepeat(repair, atAsset) ? 'likely a repeat' : null)) : null,
+    remark: isCoordinator
+      ? (describeDispatch(repair, now) ?? (isLikelyRepeat(repair, atAsset) ? 'likely a repeat' : null))
+      : null,
     who: repair.assigneeId === null ? 'Unassigned' : isForCrew ? `${repair.crew} (${person})` : person
   }
 }

@@ -35,7 +35,12 @@ export function TableHead({ columns, filter, onChange, selection }: TableHeadPro
         const order = filter.isReversed ? 'descending' : 'ascending'
 
         return (
-          <View aria-sort={isSorted ? order : undefined} key={column} role="columnheader" style={[cellStyles.cell, size]}>
+          <View
+            aria-sort={isSorted ? order : undefined}
+            key={column}
+            role="columnheader"
+            style={[cellStyles.cell, size]}
+          >
             <Touchable
               aria-label={`Sort by ${heading}`}
               isRepeatable
@@ -46,7 +51,11 @@ export function TableHead({ columns, filter, onChange, selection }: TableHeadPro
                 {heading}
               </Text>
               {isSorted && (
-                <Icon color={colors.accentDeep} name={filter.isReversed ? 'arrowDown' : 'arrowUp'} size={sizes.iconSmall} />
+                <Icon
+                  color={colors.accentDeep}
+                  name={filter.isReversed ? 'arrowDown' : 'arrowUp'}
+                  size={sizes.iconSmall}
+                />
               )}
             </Touchable>
           </View>

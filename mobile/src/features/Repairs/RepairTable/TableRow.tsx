@@ -59,7 +59,12 @@ export const TableRow = memo(function TableRow(props: TableRowProps) {
   }
 
   function statusCell(): ReactNode {
-    if (flag) return <Text numberOfLines={1} style={[styles.flag, FLAG_LOOKS[flag.kind]]} variant="caption">{flag.label}</Text>
+    if (flag)
+      return (
+        <Text numberOfLines={1} style={[styles.flag, FLAG_LOOKS[flag.kind]]} variant="caption">
+          {flag.label}
+        </Text>
+      )
     if (isUnassignedTooLong(repair, now)) {
       return <Tag fill={colors.critical} label={`Open ${formatDuration(now - repair.openedAt)}`} text={colors.white} />
     }

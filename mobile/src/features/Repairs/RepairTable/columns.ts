@@ -43,7 +43,14 @@ const TARGET = hasMouse() ? MOUSE_ROW : sizes.target
 export const cellStyles = StyleSheet.create({
   cell: { flexDirection: 'row', minWidth: 0, overflow: 'hidden' },
   check: { alignItems: 'center', justifyContent: 'center', minHeight: TARGET, width: sizes.target },
-  content: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: space.xs, minHeight: TARGET, paddingRight: space.sm },
+  content: {
+    alignItems: 'center',
+    flex: 1,
+    flexDirection: 'row',
+    gap: space.xs,
+    minHeight: TARGET,
+    paddingRight: space.sm
+  },
   row: { flexDirection: 'row' },
   text: { flexShrink: 1 },
   withoutCheck: { paddingLeft: space.lg }

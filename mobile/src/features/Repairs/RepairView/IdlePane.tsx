@@ -27,7 +27,8 @@ export function IdlePane({ filter, onChange }: IdlePaneProps) {
       <Backlog filter={charted} onChange={onChange} />
       <Block>
         <Text color="muted" variant="caption">
-          The arrow keys open a repair, Ctrl+Enter assigns or verifies it, X selects it, and the slash key searches. Shift and a click select a range.
+          The arrow keys open a repair, Ctrl+Enter assigns or verifies it, X selects it, and the slash key searches.
+          Shift and a click select a range.
         </Text>
       </Block>
     </ScrollArea>

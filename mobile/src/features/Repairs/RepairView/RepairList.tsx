@@ -62,7 +62,15 @@ export function RepairList(props: RepairListProps) {
 
   function renderRow({ item }: { item: Repair }) {
     const isChecked = selection.isOn ? selection.ids.has(item.id) : undefined
-    const row = { isChecked, isOpen: item.id === openId, now, onAssign, onCheck: selection.toggle, onOpen, placed: item }
+    const row = {
+      isChecked,
+      isOpen: item.id === openId,
+      now,
+      onAssign,
+      onCheck: selection.toggle,
+      onOpen,
+      placed: item
+    }
 
     return columns ? <TableRow {...row} columns={columns} /> : <RepairRow {...row} />
   }

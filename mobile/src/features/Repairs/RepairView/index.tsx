@@ -32,7 +32,11 @@ export function RepairView() {
           />
         </View>
         {isWide && (
-          <View aria-label={openId ? 'Repair' : 'Overview'} role="region" style={[styles.pane, hasTable && styles.besideTable]}>
+          <View
+            aria-label={openId ? 'Repair' : 'Overview'}
+            role="region"
+            style={[styles.pane, hasTable && styles.besideTable]}
+          >
             {openId ? (
               <RepairPane key={openId} onOpen={setOpenId} repairId={openId} />
             ) : (

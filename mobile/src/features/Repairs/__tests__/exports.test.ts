@@ -60,7 +60,11 @@ describe('the close-out record', () => {
   async function reportWithPhoto() {
     const server = startRepairCompany()
     const { assetId } = server.get(server.close(server.report('1')))
-    await openApp(server, { as: 'inspector', on: 'the inspector’s', url: `/hazard/new?assetType=pole&assetIds=${assetId}` })
+    await openApp(server, {
+      as: 'inspector',
+      on: 'the inspector’s',
+      url: `/hazard/new?assetType=pole&assetIds=${assetId}`
+    })
     await press('Washout', 'radio')
     await press('Major', 'radio')
     await press(/^Take photo/)
@@ -75,7 +79,9 @@ describe('the close-out record', () => {
     await openExport(await reportWithPhoto(), '?queue=history')
     await press('Close-out record')
 
-    expect(phone.shared).toMatchObject([{ mimeType: 'application/pdf', name: expect.stringMatching(/^close-out-.*\.pdf$/) }])
+    expect(phone.shared).toMatchObject([
+      { mimeType: 'application/pdf', name: expect.stringMatching(/^close-out-.*\.pdf$/) }
+    ])
     expect(sharedText()).toContain('2 repairs: 1 repaired (1 on time), 0 withdrawn, 1 not closed.')
     expect(sharedText().match(/src="data:image\/jpeg;base64,\/9j\//g)).toHaveLength(1)
   })

@@ -149,10 +149,23 @@ it('takes in a changed repair without reading the rest, and agrees with a fresh 
 })
 
 it('carries a filter through the address, and drops what it cannot use', () => {
-  const filter = { ...DEFAULT_FILTER, age: 'week', crews: ['North, nights', '2'], due: '2031-05-04', holds: ['outage'], isReversed: true, lines: ['a', 'b'], queue: 'verify', search: 'a,b', withinM: 5000 }
+  const filter = {
+    ...DEFAULT_FILTER,
+    age: 'week',
+    crews: ['North, nights', '2'],
+    due: '2031-05-04',
+    holds: ['outage'],
+    isReversed: true,
+    lines: ['a', 'b'],
+    queue: 'verify',
+    search: 'a,b',
+    withinM: 5000
+  }
 
   expect(filterFromParams(filterToParams(filter))).toEqual(filter)
-  expect(filterFromParams({ due: '2031-02-30', hold: 'x', queue: 'constructor', sort: 'x', status: 'lost', within: '-1' })).toEqual(DEFAULT_FILTER)
+  expect(
+    filterFromParams({ due: '2031-02-30', hold: 'x', queue: 'constructor', sort: 'x', status: 'lost', within: '-1' })
+  ).toEqual(DEFAULT_FILTER)
 })
 
 it('tells a repeat from a defect that came back, and finds work nearby', () => {

@@ -58,7 +58,8 @@ export function useSteadyRows(answer: readonly Repair[], key: string, position: 
     return () => clearTimeout(timer)
   }, [held.isSettling])
 
-  const takesSameRoom = (a: Repair, b: Repair) => a === b || (a.id === b.id && hasButtons(a, me, now) === hasButtons(b, me, now))
+  const takesSameRoom = (a: Repair, b: Repair) =>
+    a === b || (a.id === b.id && hasButtons(a, me, now) === hasButtons(b, me, now))
   const isBehind = held.rows.length !== answer.length || held.rows.some((row, at) => !takesSameRoom(row, answer[at]!))
   // New rows join at the end, where a critical one would go unnoticed.
   const placed = new Set(isBehind ? held.placed.map(repair => repair.id) : [])

@@ -15,7 +15,10 @@ type ListPart = 'assignees' | 'crews' | 'holds' | 'lines' | 'severities' | 'stat
 export function appliedCriteria(records: Records, filter: RepairFilter): Applied[] {
   const { age, due, withinM } = filter
 
-  function listed<Part extends ListPart>(part: Part, labelOf: (value: RepairFilter[Part][number]) => string): Applied[] {
+  function listed<Part extends ListPart>(
+    part: Part,
+    labelOf: (value: RepairFilter[Part][number]) => string
+  ): Applied[] {
     const values: RepairFilter[Part][number][] = filter[part]
 
     return values.map(value => ({

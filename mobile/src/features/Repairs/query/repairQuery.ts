@@ -64,7 +64,10 @@ function listRepairs(records: LiveRecords, { filter, position, viewer }: Questio
   }
 
   return {
-    answer: (): Answer => ({ counts: { ...counts }, repairs: filter.isReversed ? [...repairs].reverse() : [...repairs] }),
+    answer: (): Answer => ({
+      counts: { ...counts },
+      repairs: filter.isReversed ? [...repairs].reverse() : [...repairs]
+    }),
     update(id: string): void {
       passingById ??= new Map(passing.map(repair => [repair.id, repair]))
       const [before, after] = [passingById.get(id), records.get('repairs', id)]
