@@ -10,6 +10,8 @@ export const CONDITIONS = ['ok', 'closed', 'uninspected', ...SEVERITIES] as cons
 
 export type Condition = (typeof CONDITIONS)[number]
 
+type History = { hazards: readonly Hazard[]; inspections: readonly Inspection[]; repairs: readonly Repair[] }
+
 export const CONDITION_LABELS = defineLabels<Condition>({
   ...RATING_LABELS,
   closed: 'Defects closed',
@@ -40,20 +42,44 @@ function hasMinorFinding(records: Records, { hasMinorFinding: isKnown, id, worst
   return records.where('findings', 'inspectionId', id).some(finding => finding.rating === 'minor')
 }
 
-/**
- * What every pin, path and tag says of an asset: the worst of its open work and of what its last inspection left
- * standing. It is OK only if that inspection found nothing.
- */
-export function conditionOf(records: Records, assetId: string): Condition {
-  const { hazards, repairs } = openWorkAt(records, assetId)
-  if (hazards.length + repairs.length > 0) return worstOf([...hazards, ...repairs].map(work => work.severity))
-
-  let last: Inspection | undefined
-  for (const inspection of records.where('inspections', 'assetId', assetId)) {
-    if (!last || inspection.completedAt >= last.completedAt) last = inspection
-  }
-  if (!last) return 'uninspected'
+/** Of an asset with no open work. */
+function conditionAfter(records: Records, last: Inspection): Condition {
   if (hasMinorFinding(records, last)) return 'minor'
 
-  return ratingOf(records, last) === 'ok' ? 'ok' : 'closed'
+  return last.worst === 'ok' && ratingOf(records, last) === 'ok' ? 'ok' : 'closed'
+}
+
+/**
+ * What every pin, path and tag says of an asset: the worst of its open work, or else what its last inspection left
+ * standing. It is OK only if that inspection found nothing. An asset that is missing here is `uninspected`.
+ */
+export function conditionsOf(records: Records, { hazards, inspections, repairs }: History): Map<string, Condition> {
+  const open = new Map<string, Rating>()
+  const note = ({ assetId, severity }: Hazard | Repair) => open.set(assetId, worstOf([severity, open.get(assetId) ?? 'ok']))
+  for (const hazard of hazards) if (hazard.status === 'open') note(hazard)
+  for (const repair of repairs) if (!isClosed(repair)) note(repair)
+
+  const latest = new Map<string, Inspection>()
+  for (const inspection of inspections) {
+    const { assetId, completedAt } = inspection
+    if (!open.has(assetId) && completedAt >= (latest.get(assetId)?.completedAt ?? 0)) latest.set(assetId, inspection)
+  }
+
+  const conditions: Map<string, Condition> = open
+  for (const [assetId, last] of latest) conditions.set(assetId, conditionAfter(records, last))
+
+  return conditions
+}
+
+/** The records of one asset, or of a line and its poles. */
+export function historyOf(records: Records, field: 'assetId' | 'lineId', id: string): History {
+  return {
+    hazards: records.where('hazards', field, id),
+    inspections: records.where('inspections', field, id),
+    repairs: records.where('repairs', field, id)
+  }
+}
+
+export function conditionOf(records: Records, assetId: string): Condition {
+  return conditionsOf(records, historyOf(records, 'assetId', assetId)).get(assetId) ?? 'uninspected'
 }

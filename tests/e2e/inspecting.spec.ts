@@ -120,3 +120,21 @@ test('a photo shows as failed after five retries, and arrives when retried by ha
   await expect(shown(phone, 'Nothing is waiting')).toBeVisible()
   expect(await serverRecords(tlc, 'photos')).toMatchObject([{ isUploaded: true }])
 })
+
+test('a double click saves one pole, and not the next one’s draft too', async ({ openApp, server }) => {
+  const { phone, poleIds, tlc } = await openForm({ openApp, server })
+  await button(phone, 'Rest are OK').click()
+  await phone.goto(`/inspect/pole/${poleIds[1]}`)
+  await button(phone, 'Rest are OK').click()
+  await expect(button(phone, 'Discard draft')).toBeVisible()
+  await phone.goto(`/inspect/pole/${poleIds[0]}`)
+
+  await button(phone, 'Save and next').click()
+  await expect(phone.getByRole('heading', { name: 'Pole 2' })).toBeVisible()
+  await phone.mouse.down({ clickCount: 2 })
+  await phone.mouse.up({ clickCount: 2 })
+  await rate(phone, 'Crossarm', 'Minor')
+
+  await expect(phone.getByRole('heading', { name: 'Pole 2' })).toBeVisible()
+  await expect.poll(() => serverRecords(tlc, 'inspections')).toMatchObject([{ assetName: '1' }])
+})

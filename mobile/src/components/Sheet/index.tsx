@@ -1,4 +1,5 @@
 import { colors } from '@constants/theme'
+import { isSecondTap } from '@device/secondTap'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -20,7 +21,7 @@ export function Sheet({ onClose, ...panel }: PanelProps) {
     <Layer label={panel.title} onClose={close}>
       <View style={[styles.scrim, { paddingTop: top }]}>
         <View style={styles.fill}>
-          <View onResponderRelease={close} onStartShouldSetResponder={() => true} style={styles.fill} />
+          <View onResponderRelease={event => isSecondTap(event) || close()} onStartShouldSetResponder={() => true} style={styles.fill} />
           <Panel {...panel} bottomInset={bottom} onClose={close} />
         </View>
       </View>

@@ -4,7 +4,7 @@ import type { LiveRecords } from '@database/liveRecords'
 import { SeverityTag } from '@modules/evidence/SeverityTag'
 import { useDelivery } from '@modules/workspace/useDelivery'
 import { useDerived } from '@modules/workspace/useRecords'
-import { conditionOf, isSeverity, type Condition } from '@pli/domain/inspections/condition'
+import { conditionOf, conditionsOf, historyOf, isSeverity, type Condition } from '@pli/domain/inspections/condition'
 import { worstOf } from '@pli/domain/inspections/ratings'
 import { useCallback } from 'react'
 
@@ -12,9 +12,7 @@ type AssetStatusProps = { assetId: string; isLine?: boolean }
 
 /** A line answers for its poles too. */
 function worstOnLine(records: LiveRecords, lineId: string): Condition {
-  const kinds = ['hazards', 'inspections', 'repairs'] as const
-  const assetIds = new Set(kinds.flatMap(kind => records.where(kind, 'lineId', lineId).map(each => each.assetId)))
-  const severities = [...assetIds].map(assetId => conditionOf(records, assetId)).filter(isSeverity)
+  const severities = [...conditionsOf(records, historyOf(records, 'lineId', lineId)).values()].filter(isSeverity)
 
   return severities.length > 0 ? worstOf(severities) : conditionOf(records, lineId)
 }

@@ -7,9 +7,9 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 const PINS: { meaning: string; rating: Condition; size: number }[] = [
   { meaning: 'An open critical repair', rating: 'critical', size: 24 },
   { meaning: 'An open major repair', rating: 'major', size: 18 },
-  { meaning: 'A minor hazard, or last rated Minor', rating: 'minor', size: 14 },
+  { meaning: 'A minor hazard or finding', rating: 'minor', size: 14 },
   { meaning: 'Inspected, and found OK', rating: 'ok', size: 10 },
-  { meaning: 'Not inspected since they were found', rating: 'closed', size: 10 },
+  { meaning: 'Awaits a new inspection', rating: 'closed', size: 10 },
   { meaning: 'Its condition is unknown', rating: 'uninspected', size: 10 }
 ]
 
@@ -42,7 +42,7 @@ export function Legend({ onClose }: LegendProps) {
         />
       ))}
       <Entry mark={styles.substation} meaning="A dark rim, in any colour" title="Substation" />
-      <Entry mark={styles.band} meaning="A band in the colour of its worst" title="Whole line" />
+      <Entry mark={styles.band} meaning="A band, in any colour" title="Whole line" />
     </Panel>
   )
 }

@@ -1,9 +1,9 @@
 import type { LiveRecords } from '@database/liveRecords'
-import { pathsOfAllLines } from '@modules/assets/places'
-import { allMarkedLines, allPins } from '@modules/map/network'
+import { pathOfLine, pathsOfAllLines } from '@modules/assets/places'
+import { allPins, severitiesOfLines } from '@modules/map/network'
 import { useWorkspace } from '@modules/workspace/useWorkspace'
 import { useIsFocused } from 'expo-router'
-import { useMemo, useState, useSyncExternalStore } from 'react'
+import { useCallback, useMemo, useState, useSyncExternalStore } from 'react'
 
 /**
  * Like `useDerived`, but keeps its last result while another screen is in front. The Map tab stays mounted there, and
@@ -22,9 +22,14 @@ function useDerivedWhileFocused<T extends object>(query: (records: LiveRecords) 
 
 /** The company's lines and assets, as the map draws them. */
 export function useNetwork() {
-  return {
-    markedLines: useDerivedWhileFocused(allMarkedLines),
-    paths: useDerivedWhileFocused(pathsOfAllLines),
-    pins: useDerivedWhileFocused(allPins)
-  }
+  // In two steps, so that a repair which changes no line's colour sends no path to the renderer again.
+  const severities = useDerivedWhileFocused(severitiesOfLines)
+  const markedLines = useDerivedWhileFocused(
+    useCallback(
+      (records: LiveRecords) => Object.entries(severities).map(([id, rating]) => ({ id, points: pathOfLine(records, id), rating })),
+      [severities]
+    )
+  )
+
+  return { markedLines, paths: useDerivedWhileFocused(pathsOfAllLines), pins: useDerivedWhileFocused(allPins) }
 }

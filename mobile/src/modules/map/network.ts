@@ -2,7 +2,8 @@ import type { LiveRecords } from '@database/liveRecords'
 import { foundPlaceOf, pathOfLine } from '@modules/assets/places'
 import type { Pole, Substation } from '@pli/domain/assets/records'
 import { ITEM_LABELS } from '@pli/domain/inspections/checklists'
-import { conditionOf, isSeverity, openWorkAt, type Condition } from '@pli/domain/inspections/condition'
+import { conditionOf, conditionsOf, isSeverity, openWorkAt, type Condition } from '@pli/domain/inspections/condition'
+import type { Severity } from '@pli/domain/inspections/ratings'
 import { isLive } from '@pli/domain/sync/fields'
 import type { Records } from '@pli/domain/sync/records'
 
@@ -10,12 +11,18 @@ import type { MapPin, MarkedLine } from './types'
 
 // The company's records as the map draws them.
 
-export function pinOfAsset(asset: Pole | Substation, rating: Condition): MapPin {
-  const { id, lat, lon } = asset
+/** Any change to a repair asks for all of a company's pins again, and nearly all are as they were. */
+const lastPins = new WeakMap<Pole | Substation, MapPin>()
 
-  return 'number' in asset
-    ? { id, isSubstation: false, label: `Pole ${asset.number}`, lat, lon, rating }
-    : { id, isSubstation: true, label: asset.name, lat, lon, rating }
+export function pinOfAsset(asset: Pole | Substation, rating: Condition): MapPin {
+  const last = lastPins.get(asset)
+  if (last?.rating === rating) return last
+  const { id, lat, lon } = asset
+  const isSubstation = 'name' in asset
+  const pin = { id, isSubstation, label: isSubstation ? asset.name : `Pole ${asset.number}`, lat, lon, rating }
+  lastPins.set(asset, pin)
+
+  return pin
 }
 
 /** The line, if it has trouble as a whole. */
@@ -32,6 +39,7 @@ export function pinsOfLineWork(records: Records, lineId: string): MapPin[] {
 
     return place ? [{ ...place, id: repair.id, label: ITEM_LABELS[repair.item], lineId, rating: repair.severity }] : []
   })
+  if (records.where('poles', 'lineId', lineId).filter(isLive).length > 1) return found
   const pathless = markedLine(records, lineId).flatMap(({ id, points: [only, second], rating }) =>
     only && !second ? [{ id, label: 'Whole line', lat: only.lat, lineId, lon: only.lon, rating }] : []
   )
@@ -39,25 +47,26 @@ export function pinsOfLineWork(records: Records, lineId: string): MapPin[] {
   return [...found, ...pathless]
 }
 
-export function allMarkedLines(records: LiveRecords): MarkedLine[] {
-  return records
-    .all('lines')
-    .filter(isLive)
-    .flatMap(line => markedLine(records, line.id))
+/** By the line's id, for each line that has trouble as a whole. */
+export function severitiesOfLines(records: LiveRecords): Record<string, Severity> {
+  const severities: Record<string, Severity> = {}
+  for (const { id } of records.all('lines').filter(isLive)) {
+    const condition = conditionOf(records, id)
+    if (isSeverity(condition)) severities[id] = condition
+  }
+
+  return severities
 }
 
 export function allPins(records: LiveRecords): MapPin[] {
-  // Only assets that have had an inspection or any work are looked up.
-  const conditions = new Map<string, Condition>()
-  for (const kind of ['inspections', 'repairs', 'hazards'] as const) {
-    for (const { assetId } of records.all(kind)) {
-      if (!conditions.has(assetId)) conditions.set(assetId, conditionOf(records, assetId))
-    }
-  }
-
+  const conditions = conditionsOf(records, {
+    hazards: records.all('hazards'),
+    inspections: records.all('inspections'),
+    repairs: records.all('repairs')
+  })
   const pins = records
     .all('lines')
-    .filter(line => isLive(line) && conditions.has(line.id))
+    .filter(line => isLive(line) && isSeverity(conditions.get(line.id) ?? 'uninspected'))
     .flatMap(line => pinsOfLineWork(records, line.id))
   for (const kind of ['substations', 'poles'] as const) {
     for (const asset of records.all(kind)) {

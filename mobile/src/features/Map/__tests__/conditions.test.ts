@@ -1,6 +1,6 @@
 import { assetRefOf } from '@pli/domain/assets/assetRef'
 import { CHECKLISTS } from '@pli/domain/inspections/checklists'
-import { featuresOf, openApp, phone, press, ratingOfPin, receive, seedHazard, seedLine, startCompany, wait } from '@rig'
+import { featuresOf, openApp, phone, press, ratingOfPin, receive, seedHazard, seedLine, startCompany, tap, wait } from '@rig'
 import { fireEvent, screen } from '@testing-library/react-native'
 
 let server, lineId, poleIds
@@ -66,7 +66,7 @@ test('both poles of one tower can be opened', async () => {
   seedHazard(server, 'pole', poleIds[0], 'major')
   const app = await openApp(server, { as: 'lineman', url: '/map' })
   await tapAt(50, 11)
-  await press(/Pole 1.*Dale/)
+  await tap(screen.getByText('Dale'))
   await press('Details')
 
   expect(app.getPathname()).toBe(`/asset/pole/${other.poleIds[0]}`)

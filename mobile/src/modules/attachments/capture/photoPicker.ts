@@ -12,6 +12,11 @@ export async function mayUseCamera(): Promise<boolean> {
   return (await ImagePicker.requestCameraPermissionsAsync()).granted
 }
 
+/** Never asks. */
+export async function isCameraAllowed(): Promise<boolean> {
+  return (await ImagePicker.getCameraPermissionsAsync()).granted
+}
+
 /** Empty if the user backs out. A browser may return more than `limit`. */
 export async function pickPhotos(source: PhotoSource, limit: number): Promise<PickedPhoto[]> {
   const { assets } = await (source === 'camera'

@@ -4,6 +4,8 @@ export async function mayUseCamera(): Promise<boolean> {
   return true
 }
 
+export const isCameraAllowed = mayUseCamera
+
 /** expo-image-picker refuses a whole selection over one file with no MIME type, as a HEIC on Windows is. */
 export function pickPhotos(source: PhotoSource, limit: number): Promise<PickedPhoto[]> {
   const input = Object.assign(document.createElement('input'), { hidden: true, type: 'file' })

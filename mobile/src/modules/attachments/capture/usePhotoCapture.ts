@@ -8,9 +8,10 @@ import { formatCount } from '@utils/formatCount'
 import { messageOf } from '@utils/messageOf'
 import { useLocalSearchParams, useSegments } from 'expo-router'
 import { useEffect, useRef, useState } from 'react'
+import { AppState } from 'react-native'
 
 import { capturePhotos, recoveredKey } from './capturedPhotos'
-import { mayUseCamera, type PhotoSource } from './photoPicker'
+import { isCameraAllowed, mayUseCamera, type PhotoSource } from './photoPicker'
 import { noteCapture } from './useActionAfterPhotos'
 
 export type CaptureProblem = { isAboutLimit?: boolean; isForSettings?: boolean; message: string }
@@ -57,6 +58,16 @@ export function usePhotoCapture({ held, onAdd, slot }: CaptureOptions) {
     }
     handOver().catch(error => setProblem({ message: messageOf(error) }))
   }, [local, records, recovered, slot])
+
+  useEffect(() => {
+    if (problem !== CAMERA_DENIED) return undefined
+    // The user may be back from Settings.
+    const subscription = AppState.addEventListener('change', () => {
+      void isCameraAllowed().then(isAllowed => isAllowed && setProblem(null))
+    })
+
+    return () => subscription.remove()
+  }, [problem])
 
   /** Resolves to whether every photo that was picked is in the form. */
   async function capture(wanted: PhotoSource): Promise<boolean> {
