@@ -55,7 +55,8 @@ function conditionAfter(records: Records, last: Inspection): Condition {
  */
 export function conditionsOf(records: Records, { hazards, inspections, repairs }: History): Map<string, Condition> {
   const open = new Map<string, Rating>()
-  const note = ({ assetId, severity }: Hazard | Repair) => open.set(assetId, worstOf([severity, open.get(assetId) ?? 'ok']))
+  const note = ({ assetId, severity }: Hazard | Repair) =>
+    open.set(assetId, worstOf([severity, open.get(assetId) ?? 'ok']))
   for (const hazard of hazards) if (hazard.status === 'open') note(hazard)
   for (const repair of repairs) if (!isClosed(repair)) note(repair)
 

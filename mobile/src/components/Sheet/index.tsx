@@ -21,7 +21,11 @@ export function Sheet({ onClose, ...panel }: PanelProps) {
     <Layer label={panel.title} onClose={close}>
       <View style={[styles.scrim, { paddingTop: top }]}>
         <View style={styles.fill}>
-          <View onResponderRelease={event => isSecondTap(event) || close()} onStartShouldSetResponder={() => true} style={styles.fill} />
+          <View
+            onResponderRelease={event => isSecondTap(event) || close()}
+            onStartShouldSetResponder={() => true}
+            style={styles.fill}
+          />
           <Panel {...panel} bottomInset={bottom} onClose={close} />
         </View>
       </View>

@@ -7,7 +7,7 @@ import { useCallback, useMemo, useState, useSyncExternalStore } from 'react'
 
 /**
  * Like `useDerived`, but keeps its last result while another screen is in front. The Map tab stays mounted there, and
- * each changed repair would cost it 43 ms for a large company's pins (docs/performance.md).
+ * each changed repair would cost it a pass over every pole.
  */
 function useDerivedWhileFocused<T extends object>(query: (records: LiveRecords) => T): T {
   const { records } = useWorkspace()
@@ -26,7 +26,8 @@ export function useNetwork() {
   const severities = useDerivedWhileFocused(severitiesOfLines)
   const markedLines = useDerivedWhileFocused(
     useCallback(
-      (records: LiveRecords) => Object.entries(severities).map(([id, rating]) => ({ id, points: pathOfLine(records, id), rating })),
+      (records: LiveRecords) =>
+        Object.entries(severities).map(([id, rating]) => ({ id, points: pathOfLine(records, id), rating })),
       [severities]
     )
   )

@@ -40,7 +40,7 @@ it.each(['inspector', 'tlc'])('lets the %s resolve a minor hazard', async role =
   await press('Resolve')
   await syncNow()
 
-  expect(screen.getByText('Resolved')).toBeOnTheScreen()
+  expect(screen.getByText(/^Resolved by /)).toBeOnTheScreen()
   expect(server.records.all('hazards')).toMatchObject([{ status: 'resolved' }])
 })
 

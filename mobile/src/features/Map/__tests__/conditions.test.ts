@@ -1,6 +1,18 @@
 import { assetRefOf } from '@pli/domain/assets/assetRef'
 import { CHECKLISTS } from '@pli/domain/inspections/checklists'
-import { featuresOf, openApp, phone, press, ratingOfPin, receive, seedHazard, seedLine, startCompany, tap, wait } from '@rig'
+import {
+  featuresOf,
+  openApp,
+  phone,
+  press,
+  ratingOfPin,
+  receive,
+  seedHazard,
+  seedLine,
+  startCompany,
+  tap,
+  wait
+} from '@rig'
 import { fireEvent, screen } from '@testing-library/react-native'
 
 let server, lineId, poleIds
