@@ -38,11 +38,9 @@ async function openInspection() {
   return server
 }
 
-async function finishWith(...buttons) {
-  for (const button of buttons) {
-    await press(button)
-    await wait(10_000)
-  }
+async function finishWith(button) {
+  await press(button)
+  await wait(10_000)
   await syncNow()
 }
 
@@ -83,7 +81,9 @@ test('so has a finished job', async () => {
 test('a draft that is discarded meanwhile stays discarded', async () => {
   await openInspection()
   await choosePhotos('Crossarm')
-  await finishWith('Discard draft', 'Discard')
+  await press('Discard draft')
+  while (!screen.queryByText('Discard this draft?')) await wait(200)
+  await finishWith('Discard')
 
   expect([drafts(), filesIn('documents', 'attachments')]).toEqual([[], []])
 })
