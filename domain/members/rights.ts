@@ -18,6 +18,7 @@ const RIGHTS = {
   holdRepairs: ['tlc', 'contractor', 'lineman'],
   inspect: ['inspector'],
   manageCompany: ['tlc'],
+  readNotices: ROLES,
   resolveHazards: ['inspector', 'tlc'],
   workOnRepairs: ['contractor', 'lineman']
 } as const satisfies Record<string, readonly Role[]>

@@ -32,3 +32,16 @@ export const NOTICE_FIELDS = {
   subjects: 'json',
   userId: 'text'
 } as const satisfies FieldsOf<Notice>
+
+export function noticeIdOf(commandId: string, userId: string, cause: NoticeCause): string {
+  return `${commandId}-${userId}-${cause}`
+}
+
+type Occasion = { actor: { id: string }; at: number; commandId: string; version: number }
+
+export function newNotice(occasion: Occasion, commandType: string, cause: NoticeCause, userId: string): Notice {
+  const { actor, at, commandId, version } = occasion
+  const id = noticeIdOf(commandId, userId, cause)
+
+  return { actorId: actor.id, at, cause, commandType, id, seenAt: null, subjects: [], userId, version }
+}

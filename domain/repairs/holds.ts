@@ -1,3 +1,4 @@
+import type { Context } from '../sync/rules'
 import type { Hold, Repair } from './records'
 
 /** The id of a hold from the first release, which kept only its reason. */
@@ -16,4 +17,13 @@ export function timeOnHold(repair: Repair, now: number): number {
   const until = repair.doneAt ?? repair.withdrawnAt ?? now
 
   return (repair.heldMs ?? 0) + (repair.heldSince ? Math.max(0, until - repair.heldSince) : 0)
+}
+
+/** The only way in which holds change. */
+export function withHolds(context: Context, repair: Repair, holds: readonly Hold[]): Repair {
+  const ordered = [...holds.filter(hold => hold.reason === 'outage'), ...holds.filter(hold => hold.reason !== 'outage')]
+  const [first] = ordered
+  if (first) return { ...repair, heldSince: repair.heldSince ?? context.at, holdReason: first.reason, holds: ordered }
+
+  return { ...repair, heldMs: timeOnHold(repair, context.at), heldSince: null, holdReason: null, holds: null }
 }

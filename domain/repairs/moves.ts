@@ -1,19 +1,29 @@
 import * as z from 'zod'
 
 import { Refusal } from '../api/errors'
+import { LIMITS } from '../api/limits'
 import { eventIdOf } from '../ids'
-import { idSchema, rootIdSchema } from '../schemas'
-import { findRecord, type Context } from '../sync/rules'
+import { areDistinct, idSchema, listSchema, rootIdSchema } from '../schemas'
+import { findRecord, hasSeenStamp, withStamp, type Context } from '../sync/rules'
 import type { Repair, RepairEvent } from './records'
+import { isInField, isJobOf } from './status'
 
-// A move is a step in a repair's life, such as starting or verifying it. Each assignment and each sending back begins
-// a new turn, and a move names the turn that its author saw. If the repair has gone on to a later turn by the time the
-// move arrives, the move is stale: it is recorded on the timeline, and changes nothing.
-
+/** A repair, and the assignment or attempt that the author saw. */
 export const moveSchema = z.object({ repairId: idSchema, turnId: rootIdSchema.nullable() })
 export type Move = z.output<typeof moveSchema>
 
-type Entry = Pick<RepairEvent, 'type'> & Partial<RepairEvent>
+export type Entry = Pick<RepairEvent, 'type'> & Partial<RepairEvent>
+
+/** The repairs of a command that takes many. */
+export function repairsSchema<T extends z.ZodType<{ repairId: string }>>(item: T) {
+  return listSchema(item, LIMITS.repairsPerCommand, 'repairs')
+    .min(1, 'Choose at least one repair.')
+    .refine(items => areDistinct(items.map(each => each.repairId)), 'Name each repair once.')
+}
+
+export const repairIdsSchema = listSchema(idSchema, LIMITS.repairsPerCommand, 'repairs')
+  .min(1, 'Choose at least one repair.')
+  .refine(areDistinct, 'Name each repair once.')
 
 export function moveOn(repair: Repair): Move {
   return { repairId: repair.id, turnId: repair.turnId }
@@ -38,18 +48,40 @@ export function findMove(context: Context, move: Move): { isCurrent: boolean; re
   return { isCurrent, repair }
 }
 
-/** As `findMove`, for the person who was assigned in the turn that the move names. */
-export function findOwnMove(context: Context, move: Move): ReturnType<typeof findMove> {
-  const found = findMove(context, move)
-  if (context.isReplay) return found
-  const assigneeId = (found.isCurrent ? found.repair : findTurn(context, move))?.assigneeId
-  context.check(assigneeId === context.actor.id, 'not_assignee', { recordId: move.repairId })
+function wasGivenTurn(context: Context, move: Move): boolean {
+  const { crew, id } = context.actor
+  const turn = findTurn(context, move)
 
-  return found
+  return turn?.assigneeId === id || (!!turn?.crewIds && (turn.crewIds.includes(id) || turn.crew === crew))
+}
+
+/** As `findMove`, for someone who was given that turn. A crew's turn ends for the others once one of them starts. */
+export function findOwnMove(context: Context, move: Move): ReturnType<typeof findMove> {
+  const { isCurrent, repair } = findMove(context, move)
+  if (isCurrent && isJobOf(repair, context.actor)) return { isCurrent, repair }
+  if (!context.isReplay) context.check(wasGivenTurn(context, move), 'not_assignee', { recordId: repair.id })
+
+  return { isCurrent: isCurrent && repair.status === 'assigned' && !!repair.isCrewJob, repair }
 }
 
 export function refuseMove(repair: Repair): never {
   throw new Refusal('illegal_move', { recordId: repair.id })
+}
+
+/** Notes that the crew has got further, so that nobody takes or judges the work without having seen that. */
+export function withProgress(context: Context, repair: Repair): Repair {
+  return withStamp(context, repair, 'progress')
+}
+
+export function hasSeenProgress(context: Context, repair: Repair): boolean {
+  return hasSeenStamp(context, repair, 'progress')
+}
+
+/** Tells the assignee what someone else did to a job that they may be driving to. */
+export function tellAssignee(context: Context, repair: Repair, cause: 'held' | 'taken' | 'withdrawn'): void {
+  if (isInField(repair) && repair.assigneeId !== context.actor.id) {
+    context.tell(cause, { id: repair.id }, repair.assigneeId!)
+  }
 }
 
 export function putEntry(context: Context, repair: Repair, entry: Entry): void {
@@ -59,6 +91,7 @@ export function putEntry(context: Context, repair: Repair, entry: Entry): void {
     at: context.at,
     cause: null,
     crew: null,
+    crewIds: null,
     dueAt: null,
     holdReason: null,
     id: eventIdOf(repair.id, context.commandId),
@@ -79,27 +112,26 @@ export function putMove(context: Context, changed: Repair, entry: Entry): void {
   putEntry(context, changed, entry)
 }
 
-/** A move that came too late changes nothing, but stays on the timeline. */
+/** A move that came too late changes nothing. It stays on the timeline, and its author is told. */
 export function putStaleMove(context: Context, repair: Repair, entry: Entry): void {
   putEntry(context, repair, { ...entry, isStale: true })
+  context.tell('overtaken', { id: repair.id })
 }
 
-/** As `putStaleMove`, and flags the repair, because the entry holds a note or photos from the field. */
-export function putLateEvidence(context: Context, repair: Repair, entry: Entry): void {
-  putMove(context, { ...repair, hasLateEvidence: true }, { ...entry, isStale: true })
-}
-
-/** The repair at the start of a new assignment or attempt, which needs fresh evidence. */
+/** The repair at the start of a new assignment or attempt, which needs fresh evidence. Its holds stay. */
 export function withNewTurn(context: Context, repair: Repair): Repair {
-  const turnAt = Math.max(repair.turnAt, context.at)
-
   return {
     ...repair,
     doneAt: null,
+    doneBy: null,
+    doneCrew: null,
     doneNote: null,
     donePhotoIds: [],
+    isCrewJob: false,
+    receivedAt: null,
+    seenAt: null,
     status: 'assigned',
-    turnAt,
+    turnAt: Math.max(repair.turnAt, context.at),
     turnId: context.commandId
   }
 }
@@ -110,7 +142,15 @@ export function withoutAssignee(context: Context, repair: Repair): Repair {
     assignedAt: null,
     assignedBy: null,
     assigneeId: null,
+    crew: null,
     openedAt: context.at,
     status: 'open'
   }
+}
+
+/** What the entry that begins a turn records of whom it is given to. */
+export function turnEntry(context: Context, { assigneeId, crew, isCrewJob }: Repair): Partial<RepairEvent> {
+  const members = isCrewJob && crew ? context.records.where('members', 'crew', crew) : null
+
+  return { assigneeId, crew, crewIds: members && members.map(member => member.id).sort() }
 }

@@ -4,6 +4,7 @@ import { repairIdOf } from '../ids'
 import { distanceM, nearestOf, type Point } from '../location/geo'
 import type { Context } from '../sync/rules'
 import { DAY } from '../time'
+import { withFlag } from './attention'
 import type { Repair } from './records'
 
 export const DEFAULT_DUE_DAYS = { criticalDays: 1, majorDays: 30 }
@@ -26,9 +27,10 @@ export function openRepair(context: Context, asset: AssetRef, source: Source, po
   const days = (context.records.get('companies', context.companyId) ?? DEFAULT_DUE_DAYS)[`${source.severity}Days`]
   const dueAt = at + days * DAY
   const found = placeOnLine(context, asset, position)
-  context.put('repairs', {
+  const assetDeletedAt = context.records.get(`${asset.assetType}s`, asset.assetId)?.deletedAt ?? null
+  const repair: Repair = {
     // V8 is far slower at a literal that starts with a spread and then adds fields.
-    assetDeletedAt: null,
+    assetDeletedAt,
     ...asset,
     ...source,
     assignedAt: null,
@@ -68,9 +70,11 @@ export function openRepair(context: Context, asset: AssetRef, source: Source, po
     updatedAt: at,
     verifiedAt: null,
     verifiedBy: null,
+    version: context.version,
     withdrawnAt: null,
     withdrawnBy: null,
     withdrawnNote: null,
     withdrawnReason: null
-  })
+  }
+  context.put('repairs', assetDeletedAt ? withFlag(context, repair, 'asset_deleted') : repair)
 }

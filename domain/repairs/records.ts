@@ -201,6 +201,7 @@ export const EVENT_LABELS = defineLabels({
   done: 'Done',
   due_changed: 'Due date changed',
   held: 'Put on hold',
+  instructed: 'Instructions changed',
   late_evidence_reviewed: 'Late evidence reviewed',
   merged: 'Duplicate merged',
   photos_added: 'Photos added',
@@ -228,6 +229,8 @@ export type RepairEvent = Synced &
     cause: AttentionCause | null
     /** The crew that was assigned, or that did the work. */
     crew: string | null
+    /** Who was in that crew, if the entry gave the job to all of it. */
+    crewIds: string[] | null
     dueAt: number | null
     holdReason: HoldReason | null
     /** The repair had moved on, so this changed nothing. */
@@ -250,6 +253,7 @@ export const EVENT_FIELDS = {
   at: 'integer',
   cause: 'text',
   crew: 'text',
+  crewIds: 'json',
   dueAt: 'integer',
   holdReason: 'text',
   isStale: 'boolean',

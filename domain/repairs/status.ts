@@ -48,7 +48,7 @@ export function takesRepairs(member: Member | undefined): boolean {
 }
 
 /** Whether it is theirs to start: they are the assignee, or it waits for anyone in their crew. */
-export function isJobOf(repair: Repair, member: Member): boolean {
+export function isJobOf(repair: Repair, member: Pick<Member, 'crew' | 'id'>): boolean {
   if (repair.assigneeId === member.id) return true
 
   return repair.status === 'assigned' && !!repair.isCrewJob && repair.crew === member.crew

@@ -3,11 +3,12 @@ import type * as z from 'zod'
 import { Refusal } from '../api/errors'
 import { roleAt } from '../members/membership'
 import { can } from '../members/rights'
+import { newNotice } from '../notices/records'
 import * as commandList from './commandList'
 import { latestVersion, versionOfInput } from './inputVersions'
 import type { Envelope } from './protocol'
 import type { Write } from './records'
-import { runRule, type RuleSetup, type CommandDefinition } from './rules'
+import { runRule, type RuleSetup, type CommandDefinition, type Context } from './rules'
 
 export const COMMANDS = { ...commandList }
 
@@ -45,9 +46,18 @@ export function runCommand(type: CommandType, input: unknown, setup: RuleSetup):
   const definition: CommandDefinition = COMMANDS[type]
   const { actor, at, seen } = setup
 
-  return runRule(setup, context => {
+  function rule(context: Context): void {
     const heldRight = !!definition.isEvidence && can(roleAt(actor, at, seen), definition.right)
     context.check(can(actor.role, definition.right) || heldRight, 'forbidden')
     definition.run(context, input)
-  })
+  }
+
+  const writes = runRule(setup, rule, type)
+  if (writes.length > 0 || definition.isQuiet) return writes
+
+  // It found nothing left to do, as when someone else had deleted the same record.
+  const ids = Object.entries(input as object).flatMap(([name, id]) => (name.endsWith('Id') && id ? [String(id)] : []))
+  const notice = newNotice(setup, type, 'overtaken', actor.id)
+
+  return [{ kind: 'notices', record: { ...notice, subjects: ids.map(id => ({ id })) } }]
 }

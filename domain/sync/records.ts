@@ -26,7 +26,7 @@ export type Kind = keyof RecordOf
 export type AnyRecord = RecordOf[Kind]
 
 export type TextField<K extends Kind> = {
-  [F in keyof RecordOf[K]]-?: RecordOf[K][F] extends string | null ? F : never
+  [F in keyof RecordOf[K]]-?: RecordOf[K][F] extends string | null | undefined ? F : never
 }[keyof RecordOf[K]] &
   string
 

@@ -3,6 +3,7 @@ import type * as z from 'zod'
 import { Refusal, type ErrorCode, type Reason } from '../api/errors'
 import type { Member } from '../members/records'
 import type { Right } from '../members/rights'
+import { newNotice, noticeIdOf, type Notice, type NoticeCause, type NoticeSubject } from '../notices/records'
 import { isLive, type Editable } from './fields'
 import type { Kind, RecordOf, Records, Write } from './records'
 
@@ -31,11 +32,15 @@ export type Context = RuleSetup & {
   check(condition: boolean, code: ErrorCode, details?: Partial<Reason>): void
   /** At most once for a record. */
   put<K extends Kind>(kind: K, record: Omit<RecordOf[K], 'version'>): void
+  /** Adds to this command's notice for a member, by default its author. */
+  tell(cause: NoticeCause, subject: NoticeSubject, userId?: string): void
 }
 
 export type CommandDefinition<Schema extends z.ZodType = z.ZodType> = {
   /** Evidence is accepted from a member who held the right when they made it; all else needs the right now. */
   isEvidence?: boolean
+  /** Nobody waits for its effect, so its author is not told when it has none. */
+  isQuiet?: boolean
   right: Right
   run(context: Context, input: z.output<Schema>): void
   schema: Schema
@@ -46,8 +51,9 @@ export function defineCommand<Schema extends z.ZodType>(definition: CommandDefin
 }
 
 /** Runs a pure rule and returns its writes, or throws its `Refusal`. */
-export function runRule(setup: RuleSetup, rule: (context: Context) => void): Write[] {
+export function runRule(setup: RuleSetup, rule: (context: Context) => void, commandType = ''): Write[] {
   const writes: Write[] = []
+  const notices = new Map<string, Notice>()
   rule({
     check(condition, code, details) {
       if (!condition && !setup.isReplay) throw new Refusal(code, details)
@@ -56,8 +62,14 @@ export function runRule(setup: RuleSetup, rule: (context: Context) => void): Wri
       // Every write passes here, and on Node 20 a spread with an added field takes 2 to 5 times as long.
       writes.push({ kind, record: Object.assign({}, record, { version: setup.version }) as RecordOf[typeof kind] })
     },
+    tell(cause, subject, userId = setup.actor.id) {
+      const id = noticeIdOf(setup.commandId, userId, cause)
+      if (!notices.has(id)) notices.set(id, newNotice(setup, commandType, cause, userId))
+      notices.get(id)!.subjects.push(subject)
+    },
     ...setup
   })
+  for (const record of notices.values()) writes.push({ kind: 'notices', record })
 
   return writes
 }
@@ -85,12 +97,31 @@ export function winsField(context: Context, record: Editable, field: string): bo
   return !last || last.version <= context.seen || last.deviceId === context.deviceId || last.at <= context.at
 }
 
-/** The record with those of the changes that win, field by field. */
+/** Marks a step that later commands must have seen, under a name that need not be a field's. */
+export function withStamp<T extends Editable>(context: Context, record: T, name: string): T {
+  const stamp = { at: context.at, deviceId: context.deviceId, version: context.version }
+
+  return { ...record, stamps: { ...record.stamps, [name]: stamp } }
+}
+
+/** A command that is sent again after a restore has `seen` 0. Then only the times can tell. */
+export function hasSeenStamp(context: Context, record: Editable, name: string): boolean {
+  const stamp = record.stamps?.[name]
+  if (!stamp || stamp.deviceId === context.deviceId) return true
+
+  return context.seen === 0 ? stamp.at <= context.at : stamp.version <= context.seen
+}
+
+/** The record with those of the changes that win, field by field. The author is told of the others. */
 export function withEdits<T extends Editable>(context: Context, record: T, changes: Partial<T>): T {
   const stamps = { ...record.stamps }
   const edited = { ...record, stamps }
   for (const [field, value] of Object.entries(changes)) {
-    if (value === undefined || !winsField(context, record, field)) continue
+    if (value === undefined) continue
+    if (!winsField(context, record, field)) {
+      context.tell('overtaken', { field, id: record.id, value })
+      continue
+    }
     const at = Math.max(context.at, record.stamps?.[field]?.at ?? 0)
     Reflect.set(edited, field, value)
     stamps[field] = { at, deviceId: context.deviceId, version: context.version }

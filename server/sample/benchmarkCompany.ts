@@ -18,7 +18,7 @@ export type CompanySize = keyof typeof COMPANY_SIZES
 const POLES_PER_LINE = 250
 const SEASON = 60 * DAY
 const HISTORY_MIX: readonly RepairHistory[] = [
-  ...(['open', 'assigned', 'verified'] as const).flatMap(history => [history, history, history, history]),
+  ...(['open', 'unseen', 'verified'] as const).flatMap(history => [history, history, history, history]),
   ...(['started', 'started', 'done', 'done', 'discussed', 'awaitingParts', 'sentBack'] as const)
 ]
 

@@ -6,7 +6,7 @@ import { DAY, HOUR, MINUTE } from '@pli/domain/time'
 import { buildAssets, type BuiltLine } from './buildAssets'
 import type { DefectItem } from './defects'
 import { FINDING_ROUND, inspect, type FoundRepair } from './inspect'
-import { createScript, type Script } from './script'
+import { createScript, type Person, type Script } from './script'
 import { sampleTerritory } from './territory'
 import { workOnRepair, type RepairHistory } from './workOnRepair'
 
@@ -36,7 +36,10 @@ const PATROLS: Patrol[] = [
       [11, 'vegetation', 'major', 'redone', 3],
       [12, 'vegetation', 'major', 'sentBack', 3],
       [20, 'grounding', 'major', 'done', 1],
-      [27, 'insulators', 'major', 'awaitingOutage', 2]
+      [24, 'hardware', 'major', 'notDefect'],
+      [27, 'insulators', 'major', 'awaitingOutage', 2],
+      [28, 'crossarm', 'major', 'awaitingOutage', 2],
+      [31, 'structure', 'major', 'moreDamage', 2]
     ],
     line: 1,
     poles: [1, 32]
@@ -47,8 +50,9 @@ const PATROLS: Patrol[] = [
       [8, 'hardware', 'major', 'open'],
       [17, 'insulators', 'major', 'sentBack', 0],
       [23, 'structure', 'major', 'discussed', 0],
+      [26, 'crossarm', 'major', 'doneLate', 1],
       [29, 'vegetation', 'major', 'assigned', 3],
-      [33, 'grounding', 'major', 'assigned', 1]
+      [33, 'grounding', 'major', 'crewJob', 1]
     ],
     line: 0,
     poles: [1, 36]
@@ -58,6 +62,7 @@ const PATROLS: Patrol[] = [
     findings: [
       [5, 'crossarm', 'critical', 'done', 0],
       [13, 'structure', 'critical', 'open'],
+      [16, 'hardware', 'major', 'regraded', 2],
       [18, 'vegetation', 'major', 'open'],
       [21, 'insulators', 'major', 'open']
     ],
@@ -68,7 +73,7 @@ const PATROLS: Patrol[] = [
     daysAgo: 0.3,
     findings: [
       [3, 'crossarm', 'critical', 'started', 0],
-      [7, 'vegetation', 'critical', 'assigned', 3],
+      [7, 'vegetation', 'critical', 'unseen', 3],
       [12, 'insulators', 'critical', 'open']
     ],
     line: 4,
@@ -110,6 +115,30 @@ function reportMinorHazards(script: Script, { inspector, poles }: BuiltLine): vo
   })
 }
 
+/** Two defects that were each found twice. One pair is merged, and the other waits for it. */
+function reportRepeats(script: Script, { inspector, poles }: BuiltLine, coordinator: Person): void {
+  const find = (pole: number, daysAgo: number) =>
+    inspect(script, inspector, poles[pole - 1]!, script.now - daysAgo * DAY, { item: 'crossarm', severity: 'major' })!
+  const [standing, duplicate] = [find(2, 8), find(2, 3)]
+  script.issue(FINDING_ROUND + 1, coordinator, script.now - 2 * DAY, 'withdrawRepairs', {
+    duplicateOfId: standing.id,
+    note: '',
+    reason: 'duplicate',
+    repairIds: [duplicate.id]
+  })
+  for (const daysAgo of [8, 1]) find(9, daysAgo)
+}
+
+function noteAccess(script: Script, { poles }: BuiltLine, coordinator: Person): void {
+  for (const pole of [17, 23]) {
+    script.issue(FINDING_ROUND, coordinator, script.now - 5 * DAY, 'setAccessNote', {
+      assetId: poles[pole - 1]!.assetId,
+      assetType: 'pole',
+      note: 'North gate. The key is at the farmhouse; close it behind you for the cattle.'
+    })
+  }
+}
+
 /** A small utility some way into its patrol season, with a repair in every state. Only its dates vary. */
 export function sampleCompany(now: number): Script {
   const script = createScript({ hasPictures: true, name: SAMPLE_NAME, now, seed: 0 })
@@ -122,7 +151,7 @@ export function sampleCompany(now: number): Script {
   ]
   const { lines, substations } = buildAssets(script, sampleTerritory(), coordinator, inspectors)
   const follow = (repair: FoundRepair | undefined, history: RepairHistory, worker = 0) =>
-    repair && workOnRepair(script, repair, history, coordinator, workers[worker]!)
+    repair && workOnRepair(script, repair, history, coordinator, workers[worker]!, workers[2])
 
   for (const {
     daysAgo,
@@ -157,6 +186,8 @@ export function sampleCompany(now: number): Script {
   follow(cleared, 'verified', 4)
   follow(clearing, 'started', 4)
   reportMinorHazards(script, lines[5]!)
+  reportRepeats(script, lines[2]!, coordinator)
+  noteAccess(script, lines[0]!, coordinator)
 
   return script
 }

@@ -13,12 +13,17 @@ import { DAY, list } from './model'
 /** The spec's life cycle, written apart from the rules that it checks: for each move, where from and where to. */
 const MOVES = {
   assigned: [['open', 'assigned', 'in_progress'], () => 'assigned'],
+  brought_back: [['open', 'assigned', 'in_progress', 'done'], (event, status) => (event.assigneeId ? status : 'open')],
   done: [['in_progress'], () => 'done'],
   reopened: [['assigned', 'in_progress'], () => 'open'],
   sent_back: [['done'], event => (event.assigneeId ? 'assigned' : 'open')],
   started: [['assigned'], () => 'in_progress'],
-  verified: [['done'], () => 'verified']
+  verified: [['done'], () => 'verified'],
+  work_accepted: [['open', 'assigned', 'in_progress'], () => 'done']
 }
+
+/** Notices are checked by `promises.ts`. */
+const MODELLED = KINDS.filter(kind => kind !== 'notices')
 
 /** A purge tells nothing to a device that has the deletion already, so deleted records are left out. */
 const comparable = records => records.filter(record => !record.deletedAt).sort((a, b) => a.id.localeCompare(b.id))
@@ -45,7 +50,7 @@ export function checkAgreement(device, truth) {
 
 /** Holds for every record that the server sends, at the moment that it does. */
 export function checkRecords(model, kind, records) {
-  for (const record of records) {
+  for (const record of MODELLED.includes(kind) ? records : []) {
     const expected = model.records[kind].get(record.id)
     assert.ok(expected, `The server has ${kind} ${record.id}, and should not`)
     for (const [field, value] of Object.entries(expected)) {
@@ -65,7 +70,7 @@ export function checkOrder(model, actions, action) {
 }
 
 export function checkModel(model, truth) {
-  for (const kind of KINDS) {
+  for (const kind of MODELLED) {
     checkRecords(model, kind, truth[kind])
     assert.equal(truth[kind].length, model.records[kind].size, `The server lacks some ${kind}`)
   }
@@ -113,14 +118,16 @@ export function checkAppliedOnce(truth) {
 export function checkLifeCycles(truth) {
   const events = truth.events.filter(event => !event.isStale && MOVES[event.type]).sort((a, b) => a.version - b.version)
   for (const repair of truth.repairs) {
-    let [status, assigneeId] = ['open', null]
+    let [status, assigneeId, crewIds] = ['open', null, null]
     for (const event of events.filter(each => each.repairId === repair.id)) {
       const [from, to] = MOVES[event.type]
       assert.ok(from.includes(status), `${repair.id} was ${event.type} while ${status}`)
+      if (event.type === 'started' && crewIds) assigneeId = event.actorId
       if (['started', 'done'].includes(event.type))
         assert.equal(event.actorId, assigneeId, `${repair.id} moved by another`)
-      status = to(event)
-      assigneeId = status === 'open' ? null : event.type === 'assigned' ? event.assigneeId : assigneeId
+      status = to(event, status)
+      crewIds = event.crewIds
+      assigneeId = status === 'open' ? null : (event.assigneeId ?? assigneeId)
     }
     assert.deepEqual([repair.status, repair.assigneeId], [status, assigneeId], `${repair.id} belies its timeline`)
   }
@@ -167,7 +174,7 @@ export function checkNothingGoesBack(device) {
 
 /** Holds after a good sync: the phone has the live records and no others, or knows that it needs a fresh copy. */
 export function checkUpToDate({ name, workspace: { confirmed } }, model) {
-  for (const kind of KINDS) {
+  for (const kind of MODELLED) {
     const held = new Set(confirmed.all(kind).flatMap(record => (record.deletedAt ? [] : record.id)))
     const expected = new Set(list(model, kind, record => !record.deletedAt).map(record => record.id))
     if (!confirmed.needsCopy()) assert.deepEqual(held, expected, `${name} has the wrong ${kind} after a good sync`)

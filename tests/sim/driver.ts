@@ -4,6 +4,7 @@ import { SECOND } from '@pli/domain/time'
 
 import { checkKeptFiles, checkNothingGoesBack, checkOwnEvidence, checkUpToDate } from './checks'
 import { Killed } from './disk'
+import { shownBy } from './promises'
 import { chooseAction } from './user'
 
 const perfectNetwork = (deliver, _name, _request) => deliver()
@@ -77,7 +78,8 @@ export function createDriver(world) {
     const { confirmed, deviceId } = device.workspace
     const made = { cursor: confirmed.cursor(), epoch: confirmed.epoch(), phoneTime: world.now() + device.skew }
     const userId = device.user.id
-    world.actions.set(action.id, { ...structuredClone(action), deviceId, made, outcomes: new Set(), userId })
+    const shown = shownBy(device.workspace, action.input)
+    world.actions.set(action.id, { ...structuredClone(action), deviceId, made, outcomes: new Set(), shown, userId })
     try {
       await device.workspace.issue(action.type, action.input, { id: action.id })
     } catch (error) {

@@ -17,15 +17,21 @@ export const clean = text => text.replaceAll('\0', '').toWellFormed().trim()
 /** Plain data, so that a backup is a clone. A record lists only the fields that the model has a view on. */
 export function createModel() {
   const kinds = ['companies', 'documents', 'events', 'findings', 'hazards', 'inspections']
-  kinds.push('lines', 'members', 'notices', 'photos', 'poles', 'repairs', 'substations')
+  kinds.push('lines', 'members', 'photos', 'poles', 'repairs', 'substations')
 
   return {
     /** The counter value of each applied command. */
     applied: new Map(),
+    /** The notices that their readers have dismissed. */
+    dismissed: new Set(),
     /** The act that last set each field, by `id.field`. */
     lastEdits: new Map(),
+    /** Each repair as the server last sent it. */
+    lastSent: new Map(),
     /** Each line's pole ids in order, or null once the model cannot tell. */
     orders: new Map(),
+    /** The commands that changed nothing, or that lost a part of their change. */
+    overtaken: new Set(),
     records: Object.fromEntries(kinds.map(kind => [kind, new Map()])),
     /** For each member, the roles that they have left, and when. */
     roleChanges: new Map(),
@@ -60,7 +66,11 @@ export function remove(model, kind, id, act) {
 export function claim(model, record, field, act) {
   const last = model.lastEdits.get(`${record.id}.${field}`)
   const knewOfIt = last && (last.counter <= act.seen || last.deviceId === act.deviceId)
-  if (last && !knewOfIt && act.at < last.at) return false
+  if (last && !knewOfIt && act.at < last.at) {
+    model.overtaken.add(act.id)
+
+    return false
+  }
   model.lastEdits.set(`${record.id}.${field}`, { ...act, at: Math.max(act.at, last?.at ?? 0) })
 
   return true
@@ -116,6 +126,13 @@ function outcomeOf(model, { apply, isEvidence, roles }, input, act) {
   }
 }
 
+/** Changes whenever a command has any effect. Winning a field counts, even with the value that it had. */
+function stateOf(model) {
+  const live = Object.keys(model.records).map(kind => list(model, kind, record => !record.deletedAt))
+
+  return JSON.stringify([live, [...model.lastEdits.values()].map(act => act.id)])
+}
+
 /** Follows one command's arrival at the server, whose result must be the one that the model expects. */
 export function noteResult(model, { command, input, type }, act, result) {
   const actual = result.reason?.code ?? result.outcome
@@ -123,7 +140,11 @@ export function noteResult(model, { command, input, type }, act, result) {
     return assert.equal(result.counter, model.applied.get(act.id), `A repeat of ${type} ${act.id} got another result`)
   }
   act.at = Math.max(act.at, earliestTime(model, type, input, act))
+  const before = stateOf(model)
   const expected = outcomeOf(actual === 'applied' ? model : structuredClone(model), command, input, act)
   assert.equal(actual, expected, `${type} ${act.id} should be ${expected}, and was ${actual}`)
-  if (actual === 'applied') model.applied.set(act.id, result.counter)
+  if (actual !== 'applied') return undefined
+  if (!command.isQuiet && stateOf(model) === before) model.overtaken.add(act.id)
+
+  return model.applied.set(act.id, result.counter)
 }

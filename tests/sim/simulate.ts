@@ -14,6 +14,7 @@ import {
 } from './checks'
 import { createDriver } from './driver'
 import { mishaps, networkFaults, setClockWrong } from './faults'
+import { checkAuthorsAreTold } from './promises'
 import { SIMULATED } from './subjects'
 import { createWorld } from './world'
 
@@ -160,6 +161,7 @@ async function checkEnd(world, driver) {
     }
     checkAgreement(device, truth)
     await device.launch()
+    checkAuthorsAreTold(device, world)
     checkAgreement(device, truth)
   }
   for (const id of model.applied.keys()) driver.count(world.actions.get(id).type)

@@ -43,6 +43,7 @@ function createUser(device, random, { commandId, files, isRacing, me }) {
 
   return {
     any,
+    crew: me.crew,
     describe: (type, asset) => assetRefOf(records, type, asset.id),
     either: (...makers) => random.pick(makers)(),
     few: (kind, test?) => [...new Set(times(1, 3, () => one(kind, test)))],

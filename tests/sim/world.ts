@@ -11,8 +11,9 @@ import { purgeDeleted } from '../../server/useCases/purgeDeleted'
 import { checkOrder, checkRecords } from './checks'
 import { createDevice } from './device'
 import { createModel, DAY, noteResult, noteUpload, purge, put } from './model'
+import { checkNothingUnseenIsUndone } from './promises'
 import { SIMULATED } from './subjects'
-import { changeMember } from './subjects/repairs'
+import { changeMember, CREW } from './subjects/repairMoves'
 
 const CAST = ['tlc', 'tlc', 'inspector', 'inspector', 'lineman', 'contractor']
 
@@ -48,7 +49,11 @@ export async function createWorld(seed) {
 
   const model = createModel()
   put(model, 'companies', { criticalDays: 1, id: companyId, majorDays: 30 })
-  users.forEach(({ id }, index) => put(model, 'members', { id, joinedAt: time, removedAt: null, role: CAST[index] }))
+  for (const [index, { id }] of users.entries()) {
+    const crew = CREW.includes(CAST[index]) ? 'Crew 1' : null
+    if (crew) await founder.call('PATCH', `/members/${id}`, { crew })
+    put(model, 'members', { crew, id, joinedAt: time, removedAt: null, role: CAST[index] })
+  }
   const assets = firstAssets(random)
   await founder.sync(assets)
   for (const { id, input, type } of assets) SIMULATED[type].apply(model, input, { at: time, id, userId: founder.id })
@@ -112,8 +117,12 @@ export async function createWorld(seed) {
         // What a phone had seen before a restore says nothing about the records of today, and a phone that
         // has lost its copy cannot tell whether there was one.
         const seen = made.epoch === answer.epoch && args[0].epoch !== null ? made.cursor : 0
+        action.isBlind = seen === 0
         const act = { at, clockOffset: time - phoneTime, counter: result.counter, deviceId, id, seen, userId }
         noteResult(world.model, { command: SIMULATED[type], input, type }, act, result)
+      }
+      for (const repair of answer.changes.repairs ? fromTable('repairs', answer.changes.repairs) : []) {
+        checkNothingUnseenIsUndone(world, repair)
       }
       for (const [kind, table] of Object.entries(answer.changes))
         checkRecords(world.model, kind, fromTable(kind, table))

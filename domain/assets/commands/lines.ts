@@ -1,6 +1,7 @@
 import * as z from 'zod'
 
 import { LIMITS } from '../../api/limits'
+import { flagDeletedAsset } from '../../repairs/attention'
 import { idSchema, listSchema, nameSchema } from '../../schemas'
 import { isLive } from '../../sync/fields'
 import { since } from '../../sync/inputVersions'
@@ -67,6 +68,7 @@ export const deleteLine = defineCommand({
   right: 'editAssets',
   run(context, { lineId }) {
     softDelete(context, 'lines', lineId)
+    flagDeletedAsset(context, 'lineId', lineId)
     for (const kind of ['poles', 'documents'] as const) {
       for (const { id } of context.records.where(kind, 'lineId', lineId)) softDelete(context, kind, id)
     }

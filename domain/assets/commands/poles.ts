@@ -3,6 +3,7 @@ import * as z from 'zod'
 import { LIMITS } from '../../api/limits'
 import { childId } from '../../ids'
 import { placeSchema } from '../../location/schemas'
+import { flagDeletedAsset } from '../../repairs/attention'
 import { areDistinct, idSchema, listSchema } from '../../schemas'
 import { since } from '../../sync/inputVersions'
 import { defineCommand, findLive, softDelete, withEdits, type Context } from '../../sync/rules'
@@ -104,6 +105,9 @@ export const movePole = defineCommand({
 
 export const deletePole = defineCommand({
   right: 'editAssets',
-  run: (context, { poleId }) => softDelete(context, 'poles', poleId),
+  run(context, { poleId }) {
+    softDelete(context, 'poles', poleId)
+    flagDeletedAsset(context, 'assetId', poleId)
+  },
   schema: z.object({ poleId: idSchema })
 })

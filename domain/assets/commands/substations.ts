@@ -1,6 +1,7 @@
 import * as z from 'zod'
 
 import { placeSchema } from '../../location/schemas'
+import { flagDeletedAsset } from '../../repairs/attention'
 import { idSchema, nameSchema } from '../../schemas'
 import { since } from '../../sync/inputVersions'
 import { defineCommand, findLive, softDelete, withEdits } from '../../sync/rules'
@@ -44,6 +45,9 @@ export const editSubstation = defineCommand({
 
 export const deleteSubstation = defineCommand({
   right: 'editAssets',
-  run: (context, { substationId }) => softDelete(context, 'substations', substationId),
+  run(context, { substationId }) {
+    softDelete(context, 'substations', substationId)
+    flagDeletedAsset(context, 'assetId', substationId)
+  },
   schema: z.object({ substationId: idSchema })
 })

@@ -1,37 +1,89 @@
 import * as z from 'zod'
 
-import { LIMITS } from '../../api/limits'
-import { areDistinct, idSchema, listSchema } from '../../schemas'
+import type { Member } from '../../members/records'
+import { idSchema, nameSchema, noteSchema, timeSchema } from '../../schemas'
+import { since } from '../../sync/inputVersions'
 import { defineCommand, findRecord, type Context } from '../../sync/rules'
-import { findMove, moveSchema, putMove, putStaleMove, withNewTurn, type Move } from '../moves'
+import {
+  findMove,
+  hasSeenProgress,
+  moveSchema,
+  putMove,
+  putStaleMove,
+  repairsSchema,
+  tellAssignee,
+  turnEntry,
+  withNewTurn,
+  type Move
+} from '../moves'
 import { isUnfinished, takesRepairs } from '../status'
 
-function assign(context: Context, move: Move, assigneeId: string): void {
+type Assignment = { assignee: Member; instructions: string | undefined; isCrewJob: boolean }
+
+function assign(context: Context, move: Move, { assignee, instructions: given, isCrewJob }: Assignment): void {
   const { isCurrent, repair } = findMove(context, move)
-  const entry = { assigneeId, type: 'assigned' } as const
-  const isTheirs = repair.assigneeId === assigneeId
-  if (isCurrent && isTheirs) return
-  // Of two coordinators who did not see each other's choice the later wins, but finished work is never taken back.
-  const wins = isUnfinished(repair) && !isTheirs && (isCurrent || context.at >= repair.turnAt)
+  const entry = { assigneeId: assignee.id, crew: assignee.crew, note: given ?? '', type: 'assigned' } as const
+  const instructions = given === undefined ? repair.instructions : given || null
+  const isStarted = repair.status === 'in_progress'
+  if (!isUnfinished(repair)) return putStaleMove(context, repair, entry)
+
+  // A job that is theirs already keeps its turn, so that work on its way from their phone still counts.
+  if (repair.assigneeId === assignee.id && (isStarted || !!repair.isCrewJob === isCrewJob)) {
+    if (!isCurrent || instructions === repair.instructions) return putStaleMove(context, repair, entry)
+
+    return putMove(context, { ...repair, instructions }, { ...entry, type: 'instructed' })
+  }
+
+  // Of two coordinators who did not see each other's choice the later wins, but nobody takes started work unawares.
+  const wins = (isCurrent || context.at >= repair.turnAt) && (!isStarted || hasSeenProgress(context, repair))
   if (!wins) return putStaleMove(context, repair, entry)
-  putMove(
-    context,
-    { ...withNewTurn(context, repair), assignedAt: context.at, assignedBy: context.actor.id, assigneeId },
-    entry
-  )
+  const assigned = {
+    ...withNewTurn(context, repair),
+    assignedAt: context.at,
+    assignedBy: context.actor.id,
+    assigneeId: assignee.id,
+    crew: assignee.crew,
+    instructions,
+    isCrewJob
+  }
+  putMove(context, assigned, { ...entry, ...turnEntry(context, assigned) })
+  if (repair.assigneeId !== assignee.id) tellAssignee(context, repair, 'taken')
 }
 
 export const assignRepairs = defineCommand({
   right: 'coordinateRepairs',
-  run(context, { assigneeId, moves }) {
+  run(context, { assigneeId, crew, instructions, moves }) {
     const assignee = findRecord(context, 'members', assigneeId)
-    context.check(takesRepairs(assignee), 'not_assignable', { recordId: moves[0]!.repairId })
-    for (const move of moves) assign(context, move, assigneeId)
+    const recordId = moves[0]!.repairId
+    context.check(takesRepairs(assignee), 'not_assignable', { recordId })
+    const message = `${assignee.name} is no longer in ${crew}.`
+    context.check(!crew || assignee.crew === crew, 'not_assignable', { message, recordId })
+    for (const move of moves) assign(context, move, { assignee, instructions, isCrewJob: !!crew })
   },
   schema: z.object({
     assigneeId: idSchema,
-    moves: listSchema(moveSchema, LIMITS.repairsPerCommand, 'repairs')
-      .min(1, 'Choose at least one repair.')
-      .refine(moves => areDistinct(moves.map(move => move.repairId)), 'Name each repair once.')
+    /** Gives the jobs to this whole crew, with the assignee as its lead. */
+    crew: since(2, nameSchema).optional(),
+    /** Left out, each repair keeps those that it has. */
+    instructions: since(2, noteSchema).optional(),
+    moves: repairsSchema(moveSchema)
   })
+})
+
+/** The assignee's device says that it holds these jobs, and when its user opened each. */
+export const noteReceipts = defineCommand({
+  isEvidence: true,
+  isQuiet: true,
+  right: 'workOnRepairs',
+  run(context, { receipts }) {
+    for (const { openedAt, ...move } of receipts) {
+      const { isCurrent, repair } = findMove(context, move)
+      if (!isCurrent || repair.assigneeId !== context.actor.id) continue
+      const opened = openedAt === null ? null : Math.min(context.at, openedAt + context.clockOffset)
+      const [receivedAt, seenAt] = [repair.receivedAt ?? opened ?? context.at, repair.seenAt ?? opened]
+      if (receivedAt === repair.receivedAt && seenAt === repair.seenAt) continue
+      context.put('repairs', { ...repair, receivedAt, seenAt })
+    }
+  },
+  schema: since(2, z.object({ receipts: repairsSchema(moveSchema.extend({ openedAt: timeSchema.nullable() })) }))
 })

@@ -1,23 +1,43 @@
-import * as z from 'zod'
+import { reasonSchema } from '../../schemas'
+import { defineCommand, type Context } from '../../sync/rules'
+import { withoutFlags } from '../attention'
+import { putHazardsOf } from '../duplicates'
+import {
+  findMove,
+  hasSeenProgress,
+  moveSchema,
+  putMove,
+  putStaleMove,
+  refuseMove,
+  turnEntry,
+  withNewTurn,
+  withoutAssignee,
+  type Move
+} from '../moves'
+import type { Repair } from '../records'
+import { isClosed, takesRepairs } from '../status'
 
-import { idSchema, reasonSchema } from '../../schemas'
-import { defineCommand, findRecord } from '../../sync/rules'
-import { findMove, moveSchema, putMove, putStaleMove, refuseMove, withNewTurn, withoutAssignee } from '../moves'
-import { takesRepairs } from '../status'
+/** A verdict counts only on the attempt that its author saw, with all of its photos. */
+function findAttempt(context: Context, move: Move): { counts: boolean; repair: Repair } {
+  const { isCurrent, repair } = findMove(context, move)
+  const isUndecided = isCurrent && !isClosed(repair)
+  if (isUndecided && repair.status !== 'done') refuseMove(repair)
+
+  return { counts: isUndecided && hasSeenProgress(context, repair), repair }
+}
 
 export const verifyRepair = defineCommand({
   right: 'coordinateRepairs',
   run(context, move) {
-    const { isCurrent, repair } = findMove(context, move)
-    if (!isCurrent || repair.status === 'verified') return putStaleMove(context, repair, { type: 'verified' })
-    if (repair.status !== 'done') refuseMove(repair)
+    const { counts, repair } = findAttempt(context, move)
+    if (!counts) return putStaleMove(context, repair, { type: 'verified' })
+    const settled = withoutFlags(repair, flag => flag.cause === 'asset_deleted')
     putMove(
       context,
-      { ...repair, status: 'verified', verifiedAt: context.at, verifiedBy: context.actor.id },
+      { ...settled, status: 'verified', verifiedAt: context.at, verifiedBy: context.actor.id },
       { type: 'verified' }
     )
-    const hazard = repair.sourceType === 'hazard' && context.records.get('hazards', repair.sourceId)
-    if (hazard) context.put('hazards', { ...hazard, status: 'resolved' })
+    putHazardsOf(context, repair, 'resolved')
   },
   schema: moveSchema
 })
@@ -25,27 +45,15 @@ export const verifyRepair = defineCommand({
 export const sendBackRepair = defineCommand({
   right: 'coordinateRepairs',
   run(context, { reason, ...move }) {
-    const { isCurrent, repair } = findMove(context, move)
+    const { counts, repair } = findAttempt(context, move)
     const entry = { note: reason, type: 'sent_back' } as const
-    if (!isCurrent || repair.status === 'verified') return putStaleMove(context, repair, entry)
-    if (repair.status !== 'done') refuseMove(repair)
+    if (!counts) return putStaleMove(context, repair, entry)
     // Whoever did the work may have left since.
-    const canRedo = takesRepairs(context.records.get('members', repair.assigneeId!))
-    const returned = canRedo ? withNewTurn(context, repair) : withoutAssignee(context, repair)
-    putMove(context, { ...returned, sentBackReason: reason }, { ...entry, assigneeId: returned.assigneeId })
+    const worker = context.records.get('members', repair.assigneeId!)
+    const returned = takesRepairs(worker)
+      ? { ...withNewTurn(context, repair), crew: worker!.crew }
+      : withoutAssignee(context, repair)
+    putMove(context, { ...returned, sentBackReason: reason }, { ...entry, ...turnEntry(context, returned) })
   },
   schema: moveSchema.extend({ reason: reasonSchema })
-})
-
-/** Clears the flag, unless more arrived that the coordinator had not seen. */
-export const reviewLateEvidence = defineCommand({
-  right: 'coordinateRepairs',
-  run(context, { repairId }) {
-    const repair = findRecord(context, 'repairs', repairId)
-    const hasLateEvidence = context.records
-      .where('events', 'repairId', repairId)
-      .some(event => event.isStale && event.version > context.seen && ['done', 'photos_added'].includes(event.type))
-    putMove(context, { ...repair, hasLateEvidence }, { type: 'late_evidence_reviewed' })
-  },
-  schema: z.object({ repairId: idSchema })
 })

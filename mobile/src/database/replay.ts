@@ -57,7 +57,9 @@ export function createReplayer(owner: Owner, confirmed: ConfirmedRecords, outbox
   }
 
   function shownWrites(entry: OutboxEntry, records: Records): Write[] {
-    const writes = run(entry.command, records, true)
+    // Once the server has answered, only its own notices count.
+    const isAnswered = !!entry.ack || !!entry.refusal
+    const writes = run(entry.command, records, true).filter(({ kind }) => kind !== 'notices' || !isAnswered)
     // A refused edit is undone, but what a refused command would have created stays, to carry the reason.
     if (entry.refusal) return writes.filter(({ kind, record }) => kind !== 'events' && !records.get(kind, record.id))
     if (!outbox.isAcknowledged(entry)) return writes

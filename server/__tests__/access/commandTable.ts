@@ -6,6 +6,7 @@ const TLC = ['tlc']
 const CREW = ['contractor', 'lineman']
 const place = { lat: 49.5, lon: 11.5 }
 
+const assignedId = (world, role = 'lineman') => world.repairsOf(role).assigned.repairId
 const photosOf = world => [{ id: world.photoId, place, takenAt: 1 }]
 const hazardOf = world => ({ description: 'Oak', photos: photosOf(world), severity: 'major', type: 'vegetation' })
 const lineOf = world => ({
@@ -22,6 +23,10 @@ const lineOf = world => ({
  * for its asset, and a photo's id is new by nature.
  */
 export const COMMAND_TABLE = {
+  acceptLateWork: {
+    roles: TLC,
+    input: world => ({ ...world.repairsOf('lineman').done, flagIds: [], workId: world.repairsOf('lineman').workId })
+  },
   addPoles: {
     roles: TLC,
     input: world => ({
@@ -43,6 +48,7 @@ export const COMMAND_TABLE = {
     roles: TLC,
     input: ({ lineId }) => ({ lineId, mimeType: 'application/pdf', sizeBytes: 9, title: 'Plan' })
   },
+  bringBackRepair: { roles: TLC, input: world => ({ repairId: assignedId(world) }) },
   commentOnRepair: {
     roles: [...TLC, ...CREW],
     input: world => ({ note: 'Seen', repairId: world.repairsOf('lineman').done.repairId })
@@ -58,6 +64,11 @@ export const COMMAND_TABLE = {
   deleteLine: { roles: TLC, anyId: /lineId/, input: ({ lineId }) => ({ lineId }) },
   deletePole: { roles: TLC, anyId: /poleId/, input: ({ poleIds }) => ({ poleId: poleIds[0] }) },
   deleteSubstation: { roles: TLC, anyId: /substationId/, input: ({ substationId }) => ({ substationId }) },
+  dismissNotices: {
+    roles: [...TLC, ...CREW, 'inspector'],
+    anyId: /noticeIds/,
+    input: ({ lineId }) => ({ noticeIds: [lineId] })
+  },
   editLine: { roles: TLC, input: world => ({ changes: lineOf(world), lineId: world.lineId }) },
   editPoles: {
     roles: TLC,
@@ -68,15 +79,34 @@ export const COMMAND_TABLE = {
     roles: [...TLC, ...CREW],
     input: (world, role) => ({ ...world.repairsOf(role).assigned, holdReason: 'parts', note: '' })
   },
+  holdRepairs: { roles: TLC, input: world => ({ note: '', reason: 'outage', repairIds: [assignedId(world)] }) },
   movePole: { roles: TLC, input: ({ poleIds }) => ({ afterPoleId: poleIds[1], poleId: poleIds[0] }) },
   renameCompany: { roles: TLC, input: () => ({ name: 'Ridge Power' }) },
+  noteReceipts: {
+    roles: CREW,
+    input: (world, role) => ({ receipts: [{ ...world.repairsOf(role).assigned, openedAt: 1 }] })
+  },
+  regradeRepair: {
+    roles: TLC,
+    input: world => ({ dueAt: null, reason: 'Worse', repairId: assignedId(world), severity: 'critical' })
+  },
+  releaseHolds: {
+    roles: [...TLC, ...CREW],
+    input: (world, role) => ({ reason: 'parts', releases: [{ holdIds: [], repairId: assignedId(world, role) }] })
+  },
   renameDocument: { roles: TLC, input: ({ documentId }) => ({ documentId, title: 'Plan' }) },
   reportHazard: {
     roles: ['inspector'],
     anyId: /asset|photos/,
     input: world => ({ ...hazardOf(world), assets: [assetOf(world.lineId)] })
   },
+  reportProblem: {
+    roles: CREW,
+    anyId: /photos/,
+    input: (world, role) => ({ ...world.repairsOf(role).started, cause: 'cannot_do', note: 'Flooded', photos: photosOf(world) })
+  },
   resolveHazard: { roles: ['inspector', 'tlc'], input: ({ hazardId }) => ({ hazardId }) },
+  reviewFlags: { roles: TLC, input: world => ({ flagIds: [], repairId: assignedId(world) }) },
   reviewLateEvidence: { roles: TLC, input: world => ({ repairId: world.repairsOf('lineman').done.repairId }) },
   revisePoles: {
     roles: TLC,
@@ -88,10 +118,12 @@ export const COMMAND_TABLE = {
     })
   },
   sendBackRepair: { roles: TLC, input: world => ({ ...world.repairsOf('lineman').done, reason: 'Loose' }) },
+  setAccessNote: { roles: TLC, input: ({ poleIds }) => ({ assetId: poleIds[0], assetType: 'pole', note: 'Gate 4' }) },
   setDueDate: {
     roles: TLC,
-    input: world => ({ dueAt: 1, reason: 'Outage', repairId: world.repairsOf('lineman').assigned.repairId })
+    input: world => ({ dueAt: Date.now(), reason: 'Outage', repairId: assignedId(world) })
   },
+  setDueDates: { roles: TLC, input: world => ({ dueAt: Date.now(), reason: 'Outage', repairIds: [assignedId(world)] }) },
   setDueDays: { roles: TLC, input: () => ({ criticalDays: 2, majorDays: 20 }) },
   startRepair: { roles: CREW, input: (world, role) => world.repairsOf(role).assigned },
   submitInspection: {
@@ -105,5 +137,9 @@ export const COMMAND_TABLE = {
       startedAt: 1
     })
   },
-  verifyRepair: { roles: TLC, input: world => world.repairsOf('lineman').done }
+  verifyRepair: { roles: TLC, input: world => world.repairsOf('lineman').done },
+  withdrawRepairs: {
+    roles: TLC,
+    input: world => ({ duplicateOfId: assignedId(world, 'contractor'), note: '', reason: 'duplicate', repairIds: [assignedId(world)] })
+  }
 }

@@ -64,7 +64,7 @@ test.each(Object.entries(COMMAND_TABLE))(
 )
 
 test("a crew member cannot move someone else's repair", async () => {
-  for (const type of ['addRepairPhotos', 'completeRepair', 'holdRepair', 'startRepair']) {
+  for (const type of ['addRepairPhotos', 'completeRepair', 'holdRepair', 'reportProblem', 'startRepair']) {
     expect(await outcomeOf(other.contractor, type, COMMAND_TABLE[type].input(other, 'lineman')), type).toBe(
       'not_assignee'
     )

@@ -38,13 +38,10 @@ async function giveRepairs({ tlc, inspector }, worker, secret) {
   })
   await apply(tlc, [assignment])
   const [assigned, started, done] = found.map(({ repairId }) => ({ repairId, turnId: assignment.id }))
-  await apply(worker, [
-    command('startRepair', started),
-    command('startRepair', done),
-    command('completeRepair', { ...done, note: secret, photos: [] })
-  ])
+  const work = command('completeRepair', { ...done, note: secret, photos: [] })
+  await apply(worker, [command('startRepair', started), command('startRepair', done), work])
 
-  return { assigned, done, started }
+  return { assigned, done, started, workId: work.id }
 }
 
 /** A company with every role and every kind of record. Its names and notes are all `secret`, so that a leak shows. */

@@ -4,7 +4,7 @@ import type { ColumnTypes } from '../columnTypes'
 import { createRecordTables, type RecordTable } from './tables'
 
 const NEW_COLUMNS: Record<string, RecordTable> = {
-  events: { id: ['otherRepairId'], text: ['cause', 'crew', 'severity', 'withdrawnReason'] },
+  events: { id: ['otherRepairId'], json: ['crewIds'], text: ['cause', 'crew', 'severity', 'withdrawnReason'] },
   lines: { text: ['accessNote'] },
   photos: { text: ['contentHash'] },
   poles: { text: ['accessNote'] },
@@ -92,6 +92,15 @@ async function fillFromTimelines(database: Kysely<unknown>): Promise<void> {
   }
 }
 
+/** So that their crews see it. Of an asset that is purged already, the time is not known. */
+async function markDeletedAssets(database: Kysely<unknown>): Promise<void> {
+  for (const table of ['lines', 'poles', 'substations']) {
+    await sql`update repairs set "assetDeletedAt" = (select "deletedAt" from ${sql.id(table)} as asset
+      where asset."companyId" = repairs."companyId" and asset.id = repairs."assetId")
+      where "assetType" = ${table.slice(0, -1)} and status <> 'verified'`.execute(database)
+  }
+}
+
 export async function addRepairProgramme(database: Kysely<unknown>, types: ColumnTypes): Promise<void> {
   const { schema } = database
   for (const [table, columns] of Object.entries(NEW_COLUMNS)) {
@@ -113,4 +122,5 @@ export async function addRepairProgramme(database: Kysely<unknown>, types: Colum
     }
   })
   await fillFromTimelines(database)
+  await markDeletedAssets(database)
 }

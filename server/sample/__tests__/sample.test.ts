@@ -1,7 +1,8 @@
 import type { Session } from '@pli/domain/api/accounts'
 import { ROLES } from '@pli/domain/members/rights'
+import { attentionOf } from '@pli/domain/repairs/attention'
 import { REPAIR_STATUSES } from '@pli/domain/repairs/records'
-import { isOverdue, isUnassignedTooLong } from '@pli/domain/repairs/status'
+import { dispatchOf, isOverdue, isUnassignedTooLong } from '@pli/domain/repairs/status'
 import type { Kind, RecordOf } from '@pli/domain/sync/records'
 import { fromTable } from '@pli/domain/sync/tables'
 import { PDFDocument } from 'pdf-lib'
@@ -51,7 +52,17 @@ test('it has a repair in every state', async () => {
   expect(repairs.filter(repair => repair.bulkGroupId)).toHaveLength(3)
   expect(repairs.filter(repair => repair.assetName === '17' && repair.item === 'insulators')).toHaveLength(3)
   expect(all('events').map(event => event.type)).toContain('commented')
-  expect(all('events').filter(event => event.isStale)).toEqual([])
+  expect(all('events').filter(event => event.isStale)).toMatchObject([{ type: 'done' }])
+  expect(new Set(repairs.flatMap(repair => attentionOf(repair, now)).map(flag => flag.cause))).toEqual(
+    new Set(['late_work', 'more_damage', 'unseen'])
+  )
+  expect(new Set(repairs.map(repair => repair.withdrawnReason))).toEqual(new Set([null, 'duplicate', 'no_defect']))
+  expect(new Set(repairs.map(repair => dispatchOf(repair)?.stage))).toEqual(
+    new Set([undefined, 'sent', 'on_phone', 'seen'])
+  )
+  expect(repairs.some(repair => repair.isCrewJob && repair.instructions)).toBe(true)
+  expect(repairs.some(repair => repair.severity !== repair.firstSeverity)).toBe(true)
+  expect(all('poles').some(pole => pole.accessNote)).toBe(true)
 })
 
 test('its pictures and its document can be opened', async () => {

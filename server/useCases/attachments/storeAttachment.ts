@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto'
+import { createReadStream } from 'node:fs'
 import { stat, writeFile } from 'node:fs/promises'
 
 import { Refusal } from '@pli/domain/api/errors'
@@ -33,6 +35,14 @@ async function* withinLimit(kind: AttachmentKind, content: Chunks): AsyncIterabl
   }
 }
 
+/** Cut to 96 bits, since every device holds one for each photo. */
+async function hashOf(path: string): Promise<string> {
+  const hash = createHash('sha256')
+  for await (const chunk of createReadStream(path)) hash.update(chunk as Buffer)
+
+  return hash.digest('base64url').slice(0, 16)
+}
+
 /**
  * Takes the file of a record that a command has made. The record says so only once the file is durable, and a repeat
  * changes nothing, so a sender that is unsure just sends again.
@@ -50,16 +60,17 @@ export async function storeAttachment(
   }
   if (record.isUploaded) return
 
-  async function receive(path: string): Promise<{ mimeType: string; sizeBytes: number }> {
+  async function receive(path: string): Promise<{ contentHash: string } | { mimeType: string; sizeBytes: number }> {
     await writeFile(path, withinLimit(kind, content))
     const mimeType = await acceptedTypeOf(kind, path)
     const thumbnail = kind === 'photos' ? await makeThumbnail(path) : undefined
     const { size } = await stat(path)
+    const contentHash = kind === 'photos' ? await hashOf(path) : ''
     await countFile(database, { bytes: size + (thumbnail?.length ?? 0), companyId, id: `${kind}/${id}` })
     if (thumbnail) await storeBytes(services, mediaKey(companyId, 'thumbnails', id), thumbnail)
     await media.write(mediaKey(companyId, kind, id), path)
 
-    return { mimeType, sizeBytes: size }
+    return kind === 'photos' ? { contentHash } : { mimeType, sizeBytes: size }
   }
 
   const actual = await withRoomForFile(services, companyId, mostBytes, () =>
@@ -68,7 +79,6 @@ export async function storeAttachment(
 
   await runServerRule(database, { actor: userId, companyId, now: now() }, context => {
     const current = findRecord(context, kind, id)
-    if (!current.isUploaded)
-      context.put(kind, { ...current, ...(kind === 'documents' && actual), fileFailure: null, isUploaded: true })
+    if (!current.isUploaded) context.put(kind, { ...current, ...actual, fileFailure: null, isUploaded: true })
   })
 }

@@ -1,4 +1,5 @@
 import { claim, clean, edit, find, findLive, list, put, refuseUnless, remove } from '../model'
+import { flagDeletedAsset } from './repairMoves'
 
 const roles = ['tlc']
 
@@ -111,6 +112,7 @@ export const assets = {
   deleteLine: {
     apply(model, { lineId }, act) {
       remove(model, 'lines', lineId, act)
+      flagDeletedAsset(model, 'lineId', lineId, act)
       for (const kind of ['poles', 'documents']) {
         for (const { id } of list(model, kind, each => each.lineId === lineId)) remove(model, kind, id, act)
       }
@@ -120,13 +122,19 @@ export const assets = {
   },
 
   deletePole: {
-    apply: (model, { poleId }, act) => remove(model, 'poles', poleId, act),
+    apply(model, { poleId }, act) {
+      remove(model, 'poles', poleId, act)
+      flagDeletedAsset(model, 'assetId', poleId, act)
+    },
     choose: user => ({ poleId: user.one('poles').id }),
     roles
   },
 
   deleteSubstation: {
-    apply: (model, { substationId }, act) => remove(model, 'substations', substationId, act),
+    apply(model, { substationId }, act) {
+      remove(model, 'substations', substationId, act)
+      flagDeletedAsset(model, 'assetId', substationId, act)
+    },
     choose: user => ({ substationId: user.one('substations').id }),
     roles
   },
@@ -242,6 +250,18 @@ export const assets = {
           () => ({ deletedIds: [other.id], runs: [{ afterPoleId: id, poles: [{ ...added, number: other.number }] }] })
         )
       }
+    },
+    isContested: true,
+    roles
+  },
+
+  setAccessNote: {
+    apply: (model, { assetId, assetType, note }, act) =>
+      edit(model, findLive(model, `${assetType}s`, assetId), { accessNote: note }, act),
+    choose(user) {
+      const assetType = user.pick(['line', 'pole', 'substation'])
+
+      return { assetId: user.one(`${assetType}s`).id, assetType, note: user.text() }
     },
     isContested: true,
     roles

@@ -2,7 +2,7 @@ import { CHECKLISTS, HAZARD_TYPES } from '@pli/domain/inspections/checklists'
 
 import { clean, find, put, refuseUnless } from '../model'
 import { putPhotos } from './attachments'
-import { openRepair } from './repairs'
+import { openRepair } from './repairMoves'
 
 const RATINGS = ['ok', 'minor', 'major', 'critical']
 

@@ -32,7 +32,12 @@ function onSubstation(verb: string) {
     `${verb} ${records.get('substations', substationId)?.name ?? 'a substation'}`
 }
 
+function onRepairs(verb: string, repairIds: readonly string[], records: Records): string {
+  return `${verb} ${repairIds.length === 1 ? repairName(records, repairIds[0]!) : formatCount(repairIds.length, 'repair')}`
+}
+
 const WORDING: Wording = {
+  acceptLateWork: onRepair('Accept the work on'),
   addPoles: (input, records) =>
     onLine(
       `Add ${input.poles.length === 1 ? `pole ${input.poles[0]!.number}` : formatCount(input.poles.length, 'pole')} to`
@@ -41,6 +46,7 @@ const WORDING: Wording = {
   assignRepairs: ({ assigneeId, moves }, records) =>
     `Assign ${moves.length === 1 ? repairName(records, moves[0]!.repairId) : formatCount(moves.length, 'repair')} to ${records.get('members', assigneeId)?.name ?? 'a member'}`,
   attachDocument: ({ title }) => `Attach ${title}`,
+  bringBackRepair: onRepair('Bring back'),
   commentOnRepair: onRepair('Comment on'),
   completeRepair: onRepair('Finish'),
   createLine: ({ name }) => `Add line ${name}`,
@@ -49,25 +55,35 @@ const WORDING: Wording = {
   deleteLine: onLine('Delete'),
   deletePole: onPole('Delete'),
   deleteSubstation: onSubstation('Delete'),
+  dismissNotices: () => 'Mark a message as read',
   editLine: onLine('Edit'),
   editPoles: ({ edits }, records) =>
     edits.length === 1 ? onPole('Edit')(edits[0]!, records) : `Edit ${formatCount(edits.length, 'pole')}`,
   editSubstation: onSubstation('Edit'),
   holdRepair: (input, records) => onRepair(input.holdReason ? 'Hold' : 'Resume')(input, records),
+  holdRepairs: ({ repairIds }, records) => onRepairs('Hold', repairIds, records),
   movePole: onPole('Reorder'),
   renameCompany: ({ name }) => `Rename the company to ${name}`,
+  noteReceipts: () => 'Tell the office which jobs have arrived',
+  regradeRepair: onRepair('Regrade'),
+  releaseHolds: ({ releases }, records) => onRepairs('End the hold on', releases.map(each => each.repairId), records),
   renameDocument: ({ title }) => `Rename a document to ${title}`,
   reportHazard: ({ assets }) =>
     `Hazard on ${assets.length === 1 ? assetLabel(assets[0]!) : formatCount(assets.length, 'line')}`,
+  reportProblem: onRepair('Report a problem with'),
   resolveHazard: () => 'Resolve a hazard',
+  reviewFlags: onRepair('Review'),
   reviewLateEvidence: onRepair('Review late evidence for'),
   revisePoles: onLine('Import poles to'),
   sendBackRepair: onRepair('Send back'),
+  setAccessNote: () => 'Change an access note',
   setDueDate: onRepair('Change the due date of'),
+  setDueDates: ({ repairIds }, records) => onRepairs('Change the due date of', repairIds, records),
   setDueDays: () => 'Change the days allowed for repairs',
   startRepair: onRepair('Start'),
   submitInspection: ({ asset }) => `Inspection of ${assetLabel(asset)}`,
-  verifyRepair: onRepair('Verify')
+  verifyRepair: onRepair('Verify'),
+  withdrawRepairs: ({ repairIds }, records) => onRepairs('Withdraw', repairIds, records)
 }
 
 /** What the user did, in their words. */
