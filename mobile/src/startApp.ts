@@ -1,6 +1,7 @@
 import { queryClient } from '@api/queryClient'
 import { keepAppOffline } from '@device/keepAppOffline'
 import { reportErrors } from '@features/Diagnostics/errorLog'
+import { reportReceiptsAfterSync } from '@features/Repairs/useCases/reportReceipts'
 import { superviseTracking } from '@modules/location/tracking/superviseTracking'
 import { superviseNotifications } from '@modules/notifications/notifications'
 import { scheduleSyncWhileWorkWaits } from '@modules/workspace/backgroundSync'
@@ -27,6 +28,7 @@ export function startApp(): void {
   followSession()
   watchForRemoval()
   scheduleSyncWhileWorkWaits()
+  reportReceiptsAfterSync()
   retryQueriesWhenOnline()
   superviseNotifications()
   superviseTracking()

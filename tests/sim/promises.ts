@@ -48,7 +48,7 @@ export function checkNothingUnseenIsUndone({ actions, model }, repair) {
     // What a phone showed before a restore is not known to the server, which then goes by the times.
     const knew = ({ isBlind, shown }) => shown.get(repair.id)?.has(thing) || (isBlind && shown.has(repair.id))
     const isWitting = between.some(action => types.includes(action.type) && knew(action))
-    assert.ok(isWitting, `${repair.id} lost its ${thing} to ${between.map(each => each.type).join()}, unseen`)
+    assert.ok(isWitting, `${repair.id} lost its ${String(thing)} to ${between.map(each => each.type).join()}, unseen`)
   }
 }
 

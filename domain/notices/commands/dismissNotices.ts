@@ -12,7 +12,8 @@ export const dismissNotices = defineCommand({
   run(context, { noticeIds }) {
     for (const id of new Set(noticeIds)) {
       const notice = context.records.get('notices', id)
-      if (notice?.userId === context.actor.id && !notice.seenAt) context.put('notices', { ...notice, seenAt: context.at })
+      if (notice?.userId === context.actor.id && !notice.seenAt)
+        context.put('notices', { ...notice, seenAt: context.at })
     }
   },
   schema: since(2, z.object({ noticeIds: listSchema(idSchema, LIMITS.commandsPerSync, 'notices') }))

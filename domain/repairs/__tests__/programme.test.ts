@@ -24,7 +24,7 @@ function oneJob() {
     ...company,
     assign,
     causes: (other = id) => attentionOf(repair(other), 0).map(flag => flag.cause),
-    finish(who = 'lineman', seen = move(id), photos = []) {
+    finish: (who = 'lineman', seen = move(id), photos = []) => {
       run(who, 'startRepair', seen)
 
       return run(who, 'completeRepair', { ...seen, note: `Fixed by ${who}`, photos })

@@ -99,10 +99,20 @@ export async function openWorkspace(owner: WorkspaceOwner, platform: Platform) {
    * Resolves to the command's id once it is stored. Issuing an id a second time does nothing. `seen` is the cursor at
    * which the user was shown what they act on, if that was earlier.
    */
-  function issue<T extends CommandType>(type: T, input: InputOf<T>, { id = platform.newId(), seen = Infinity } = {}): Promise<string> {
+  function issue<T extends CommandType>(
+    type: T,
+    input: InputOf<T>,
+    { id = platform.newId(), seen = Infinity } = {}
+  ): Promise<string> {
     return inTurn(async () => {
       if (outbox.get(id)) return id
-      const command = { id, madeAt: platform.now(), seen: Math.min(seen, confirmed.cursor()), type, ...versionedInput(type, input) }
+      const command = {
+        id,
+        madeAt: platform.now(),
+        seen: Math.min(seen, confirmed.cursor()),
+        type,
+        ...versionedInput(type, input)
+      }
       const attachments = dryRun(command, live.records)
       const entry = { attachments, command, epoch: confirmed.epoch(), order: outbox.nextOrder() }
       await outbox.save([entry])

@@ -103,7 +103,12 @@ export const COMMAND_TABLE = {
   reportProblem: {
     roles: CREW,
     anyId: /photos/,
-    input: (world, role) => ({ ...world.repairsOf(role).started, cause: 'cannot_do', note: 'Flooded', photos: photosOf(world) })
+    input: (world, role) => ({
+      ...world.repairsOf(role).started,
+      cause: 'cannot_do',
+      note: 'Flooded',
+      photos: photosOf(world)
+    })
   },
   resolveHazard: { roles: ['inspector', 'tlc'], input: ({ hazardId }) => ({ hazardId }) },
   reviewFlags: { roles: TLC, input: world => ({ flagIds: [], repairId: assignedId(world) }) },
@@ -123,7 +128,10 @@ export const COMMAND_TABLE = {
     roles: TLC,
     input: world => ({ dueAt: Date.now(), reason: 'Outage', repairId: assignedId(world) })
   },
-  setDueDates: { roles: TLC, input: world => ({ dueAt: Date.now(), reason: 'Outage', repairIds: [assignedId(world)] }) },
+  setDueDates: {
+    roles: TLC,
+    input: world => ({ dueAt: Date.now(), reason: 'Outage', repairIds: [assignedId(world)] })
+  },
   setDueDays: { roles: TLC, input: () => ({ criticalDays: 2, majorDays: 20 }) },
   startRepair: { roles: CREW, input: (world, role) => world.repairsOf(role).assigned },
   submitInspection: {
@@ -140,6 +148,11 @@ export const COMMAND_TABLE = {
   verifyRepair: { roles: TLC, input: world => world.repairsOf('lineman').done },
   withdrawRepairs: {
     roles: TLC,
-    input: world => ({ duplicateOfId: assignedId(world, 'contractor'), note: '', reason: 'duplicate', repairIds: [assignedId(world)] })
+    input: world => ({
+      duplicateOfId: assignedId(world, 'contractor'),
+      note: '',
+      reason: 'duplicate',
+      repairIds: [assignedId(world)]
+    })
   }
 }

@@ -105,7 +105,7 @@ export const newTurn = (repair, assignee, act) => ({
 export function givenTo(model, { assigneeId, crew, isCrewJob }) {
   const mates = list(model, 'members', member => member.crew === crew).map(member => member.id)
 
-  return { assigneeId, crew, crewIds: isCrewJob ? mates.sort() : null }
+  return { assigneeId, crew, crewIds: isCrewJob ? mates.sort((a, b) => (a < b ? -1 : 1)) : null }
 }
 
 export const isJobOf = (repair, member) =>

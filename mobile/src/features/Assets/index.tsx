@@ -3,6 +3,7 @@ import { Notice } from '@components/Notice'
 import { Screen } from '@components/Screen'
 import { Section } from '@components/Section'
 import { Tile } from '@components/Tile'
+import { AccessNotes } from '@modules/assets/AccessNotes'
 import { OpenWorkRows } from '@modules/evidence/OpenWorkRows'
 import { ResolvedHazards } from '@modules/evidence/ResolvedHazards'
 import { RefusalNotice } from '@modules/workspace/RefusalNotice'
@@ -54,6 +55,7 @@ export function AssetScreen({ assetId, assetType }: AssetScreenProps) {
       title={assetLabel({ assetName: 'number' in asset ? asset.number : asset.name, assetType })}
     >
       <AssetPlace asset={asset} />
+      <AccessNotes assetId={assetId} assetType={assetType} />
       <Section title="Open repairs">
         <OpenWorkRows assetId={assetId} hasTags />
       </Section>

@@ -2,6 +2,7 @@ import { Footer } from '@components/Screen/Footer'
 import { ScrollArea } from '@components/ScrollArea'
 import { colors, sizes } from '@constants/theme'
 import { useNow } from '@hooks/useNow'
+import { AccessNotes } from '@modules/assets/AccessNotes'
 import { usePosition } from '@modules/location/usePosition'
 import { MapCanvas } from '@modules/map/MapCanvas'
 import type { MapRoute } from '@modules/map/types'
@@ -63,6 +64,7 @@ export function RouteView({ from: steady, to }: RouteViewProps) {
           {!from && <NoStart now={now} position={position} />}
           {from && directions && <RouteSummary directions={directions} from={from} to={to} />}
           {from && !directions && <StraightLine from={position ?? from} request={request} to={to} />}
+          <AccessNotes assetId={to.id} assetType={to.assetType} isReadOnly />
         </ScrollArea>
         <Footer>
           <HandOff to={to} />

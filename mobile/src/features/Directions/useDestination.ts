@@ -3,14 +3,14 @@ import { foundPlaceOf, placeOfRepair } from '@modules/assets/places'
 import type { MapPin } from '@modules/map/types'
 import { useDerived } from '@modules/workspace/useRecords'
 import { assetLabel, assetRefOf } from '@pli/domain/assets/assetRef'
-import { ASSET_TYPES } from '@pli/domain/assets/records'
+import { ASSET_TYPES, type AssetType } from '@pli/domain/assets/records'
 import { conditionOf } from '@pli/domain/inspections/condition'
 import type { Point } from '@pli/domain/location/geo'
 import { useCallback } from 'react'
 
 /** As it comes from a link, so any part may be missing or wrong. */
 export type Target = { assetId?: string; assetType?: string; repairId?: string }
-export type Destination = MapPin & { title: string }
+export type Destination = MapPin & { assetType: AssetType; title: string }
 
 function readDestination(records: LiveRecords, target: Target, from: Point | null): Destination | undefined {
   const { assetId = '', repairId = '' } = target
@@ -26,6 +26,7 @@ function readDestination(records: LiveRecords, target: Target, from: Point | nul
   const within = { line: onLine, pole: asset.lineName, substation: null }[asset.assetType]
 
   return {
+    assetType: asset.assetType,
     id: asset.assetId,
     isSubstation: asset.assetType === 'substation',
     label,

@@ -1,118 +1,51 @@
-import { Block } from '@components/Block'
-import { Button } from '@components/Button'
-import { EmptyState } from '@components/EmptyState'
-import { ListRow } from '@components/ListRow'
-import { LongList } from '@components/LongList'
 import { askToConfirm, showToast } from '@components/Overlays/overlays'
-import { SearchField } from '@components/SearchField'
 import { Sheet } from '@components/Sheet'
-import type { LiveRecords } from '@database/liveRecords'
 import { useAction } from '@hooks/useAction'
-import { useNow } from '@hooks/useNow'
-import { byName } from '@modules/members/byName'
-import { useDerived } from '@modules/workspace/useRecords'
 import { useWorkspace } from '@modules/workspace/useWorkspace'
-import type { Member } from '@pli/domain/members/records'
-import { ROLE_LABELS } from '@pli/domain/members/rights'
 import type { Repair } from '@pli/domain/repairs/records'
-import { isInField, takesRepairs } from '@pli/domain/repairs/status'
+import { isInField, isUnfinished } from '@pli/domain/repairs/status'
 import { formatCount } from '@utils/formatCount'
-import { formatAgo } from '@utils/formatTime'
-import { matching } from '@utils/matching'
-import { router } from 'expo-router'
-import { Fragment, useState } from 'react'
 
-import { assignRepairs } from './useCases/assignRepairs'
-import { joinFacts, repairTitle } from './utils/wording'
-
-const MOST_WITHOUT_SEARCH = 8
-
-type Candidate = { load: number; member: Member }
-
-function candidatesOf(records: LiveRecords): Candidate[] {
-  return records
-    .all('members')
-    .filter(takesRepairs)
-    .sort(byName)
-    .map(member => ({ load: records.where('repairs', 'assigneeId', member.id).filter(isInField).length, member }))
-}
+import { AssigneeList, type Assignee } from './sheets/AssigneeList'
+import { describeStarted, isStarted } from './sheets/startedWork'
+import { nameAssignee, useAssignment } from './sheets/useAssignment'
+import { subjectOf, useRepairAction } from './sheets/useRepairAction'
 
 type AssignSheetProps = { onAssigned?: () => void; onClose: () => void; repairs: readonly Repair[] }
 
-/** Assigns the repairs as they were when it opened, so that a sync cannot add any that the coordinator has not seen. */
-export function AssignSheet({ onAssigned, onClose, repairs }: AssignSheetProps) {
-  const workspace = useWorkspace()
-  const now = useNow()
-  const candidates = useDerived(candidatesOf)
-  const [search, setSearch] = useState('')
-  const isLong = candidates.length > MOST_WITHOUT_SEARCH
-  const subject = repairs.length === 1 ? repairTitle(repairs[0]!) : formatCount(repairs.length, 'repair')
+export function AssignSheet({ onAssigned, onClose, repairs: given }: AssignSheetProps) {
+  const { records } = useWorkspace()
+  const { act, finish, repairs: opened } = useRepairAction({ onClose, onDone: onAssigned, repairs: given })
+  const repairs = opened.filter(isUnfinished)
+  const { assign, fields, isDirty, repairsFor } = useAssignment(repairs, act)
 
-  const { run: assignTo } = useAction(async (member: Member) => {
-    const taken = repairs.filter(repair => isInField(repair) && repair.assigneeId !== member.id)
-    const isStarted = taken.some(repair => repair.status === 'in_progress')
-    if (repairs.length > 1 || isStarted) {
-      const warning = `This takes ${formatCount(taken.length, 'job')} from someone else.`
-      const isConfirmed = await askToConfirm({
-        confirmLabel: `Assign ${formatCount(repairs.length, 'repair')}`,
-        message: taken.length > 0 ? `${warning}${isStarted ? ' Work has already started.' : ''}` : undefined,
-        title: `Assign ${subject} to ${member.name}?`
-      })
-      if (!isConfirmed) return
+  const { run: assignTo } = useAction(async (assignee: Assignee) => {
+    const chosen = repairsFor(assignee)
+    if (chosen.length === 0) return showToast(`That changes nothing. ${assignee.member.name} has all that can move.`)
+    const taken = chosen.filter(repair => isInField(repair) && repair.assigneeId !== assignee.member.id)
+    const started = taken.filter(isStarted)
+    const left =
+      repairs.filter(each => isStarted(each) && each.assigneeId !== assignee.member.id).length - started.length
+    const held = chosen.filter(repair => repair.holdReason).length
+    const warnings = [
+      taken.length > 0 && `This takes ${formatCount(taken.length, 'job')} from someone else.`,
+      describeStarted(records, started),
+      left > 0 && `It leaves out ${formatCount(left, 'started job')}.`,
+      held > 0 && `${formatCount(held, 'job')} will stay on hold.`
+    ]
+    const question = {
+      confirmLabel: `Assign ${formatCount(chosen.length, 'repair')}`,
+      message: warnings.filter(Boolean).join(' ') || undefined,
+      title: `Assign ${subjectOf(chosen)} to ${nameAssignee(assignee)}?`
     }
-    await assignRepairs(workspace, repairs, member.id)
-    onClose()
-    onAssigned?.()
-    showToast(`${subject} assigned to ${member.name}.`)
+    if ((repairs.length > 1 || started.length > 0) && !(await askToConfirm(question))) return
+    finish((await assign(chosen, assignee)) && `${subjectOf(chosen)} assigned to ${nameAssignee(assignee)}.`)
   })
 
-  function openMembers(): void {
-    onClose()
-    router.push('/team')
-  }
-
-  function rowOf({ load, member }: Candidate) {
-    const lastSync = member.lastSyncAt === null ? 'never synced' : `synced ${formatAgo(member.lastSyncAt, now)}`
-    const hasAll = repairs.every(repair => repair.assigneeId === member.id)
-
-    return (
-      <ListRow
-        disabled={hasAll}
-        isStrong
-        onPress={() => assignTo(member)}
-        subtitle={joinFacts(ROLE_LABELS[member.role], member.crew, lastSync)}
-        title={member.name}
-        value={hasAll ? 'Assigned now' : formatCount(load, 'open job')}
-      />
-    )
-  }
-
   return (
-    <Sheet isScrollable={!isLong} onClose={onClose} subtitle={subject} title="Assign to">
-      {candidates.length === 0 && (
-        <EmptyState
-          icon="users"
-          message="Invite someone, and make them a lineman or contractor."
-          title="Nobody takes repairs yet"
-        >
-          <Button label="Go to Members" onPress={openMembers} />
-        </EmptyState>
-      )}
-      {isLong ? (
-        <>
-          <Block>
-            <SearchField label="Search by name or crew" onChangeText={setSearch} value={search} />
-          </Block>
-          <LongList
-            data={matching(candidates, search, ({ member }) => joinFacts(member.name, member.crew))}
-            keyExtractor={({ member }) => member.id}
-            ListEmptyComponent={<EmptyState title="Nobody matches" />}
-            renderItem={({ item }) => rowOf(item)}
-          />
-        </>
-      ) : (
-        candidates.map(candidate => <Fragment key={candidate.member.id}>{rowOf(candidate)}</Fragment>)
-      )}
+    <Sheet isDirty={isDirty} onClose={onClose} subtitle={subjectOf(repairs)} title="Assign to">
+      {fields}
+      <AssigneeList onChoose={assignTo} onLeave={onClose} repairs={repairs} />
     </Sheet>
   )
 }

@@ -8,10 +8,15 @@ import { useRecord } from '@modules/workspace/useRecords'
 import { useWorkspace } from '@modules/workspace/useWorkspace'
 import { DEFAULT_DUE_DAYS } from '@pli/domain/repairs/openRepair'
 import { dueDaysSchema } from '@pli/domain/schemas'
-import { parseDecimal } from '@utils/parseDecimal'
 import * as z from 'zod'
 
-const daysSchema = z.string().transform(parseDecimal).pipe(dueDaysSchema)
+// Digits alone, since "1,000" is a thousand in one region and one in another.
+const daysSchema = z
+  .string()
+  .trim()
+  .regex(/^\d+$/, 'Enter whole days, in digits only.')
+  .transform(Number)
+  .pipe(dueDaysSchema)
 const schema = z.object({ criticalDays: daysSchema, majorDays: daysSchema })
 
 type DueDaysSheetProps = { onClose: () => void }

@@ -3,11 +3,12 @@ import { Button } from '@components/Button'
 import { ButtonRow } from '@components/ButtonRow'
 import { Failure } from '@components/Failure'
 import { Notice } from '@components/Notice'
-import { showToast } from '@components/Overlays/overlays'
+import { confirmDiscard, showToast } from '@components/Overlays/overlays'
 import { Screen } from '@components/Screen'
 import { Text } from '@components/Text'
 import { TextField } from '@components/TextField'
 import { useActionAfterPhotos } from '@modules/attachments/capture/useActionAfterPhotos'
+import { freePhotos } from '@modules/attachments/capture/draftPhotos'
 import { PhotoField } from '@modules/attachments/capture/PhotoField'
 import { PhotoProblem } from '@modules/attachments/capture/PhotoProblem'
 import { usePhotoCapture } from '@modules/attachments/capture/usePhotoCapture'
@@ -17,6 +18,7 @@ import { useRecord } from '@modules/workspace/useRecords'
 import { useMe, useWorkspace } from '@modules/workspace/useWorkspace'
 import { ERRORS } from '@pli/domain/api/errors'
 import type { Repair } from '@pli/domain/repairs/records'
+import { isWithdrawn } from '@pli/domain/repairs/status'
 import { goBack } from '@utils/goBack'
 import { messageOf } from '@utils/messageOf'
 import { useState } from 'react'
@@ -25,17 +27,19 @@ import { useFinishDraft } from './hooks/useFinishDraft'
 import { MissingRepair } from './MissingRepair'
 import { repairTitle, sentBackFlag } from './utils/wording'
 
-const MOVED_ON = 'This job has changed since you began. What you send is kept on its timeline for the coordinator.'
+const MOVED_ON = 'This job has changed since you began. Send what you have: the coordinator can still accept it.'
+const HELD = 'This job is on hold. Record only work that is already done. The hold stays, and the coordinator is told.'
 
 type FinishFormProps = { repair: Repair }
 
 function FinishForm({ repair }: FinishFormProps) {
-  const { issue } = useWorkspace()
+  const workspace = useWorkspace()
+  const { issue } = workspace
   const me = useMe()
   const { draft, hasDraft, setDraft } = useFinishDraft(repair.id)
   const [turnAtOpening] = useState(repair.turnId)
   const [isChecked, setIsChecked] = useState(false)
-  const isCurrent = repair.status === 'in_progress' && repair.assigneeId === me.id
+  const isCurrent = repair.status === 'in_progress' && repair.assigneeId === me.id && !isWithdrawn(repair)
   const turnId = isCurrent ? repair.turnId : (draft.turnId ?? turnAtOpening)
   const earlierPhotoIds = isCurrent ? repair.donePhotoIds : []
   const isReady = hasDraft || earlierPhotoIds.length > 0
@@ -60,6 +64,13 @@ function FinishForm({ repair }: FinishFormProps) {
     { isInline: true }
   )
 
+  const discard = useActionAfterPhotos(async () => {
+    if (!(await confirmDiscard())) return
+    goBack('/repairs')
+    await setDraft(undefined)
+    await freePhotos(workspace, draft.photos)
+  })
+
   const error = isChecked && !isReady ? ERRORS.evidence_required[1] : save.error
   const footer = (
     <>
@@ -78,7 +89,7 @@ function FinishForm({ repair }: FinishFormProps) {
           isBusy={save.isBusy}
           isDisabled={camera.isBusy}
           isWide={isReady}
-          label="Mark done"
+          label={isCurrent || !hasDraft || save.isBusy ? 'Mark done' : 'Send as done'}
           onPress={save.run}
           variant={isReady ? 'primary' : 'secondary'}
         />
@@ -89,7 +100,12 @@ function FinishForm({ repair }: FinishFormProps) {
   return (
     <Screen footer={footer} onBack={() => goBack('/repairs')} subtitle={repairTitle(repair)} title="Finish the job">
       {sentBack && <Notice {...sentBack} />}
-      {!isCurrent && hasDraft && !save.isBusy && <Notice icon="info" kind="warning" message={MOVED_ON} />}
+      {isCurrent && !!repair.holdReason && <Notice icon="pause" kind="warning" message={HELD} />}
+      {!isCurrent && hasDraft && !save.isBusy && (
+        <Notice icon="info" kind="warning" message={MOVED_ON}>
+          <Button label="Discard my note and photos" onPress={discard.run} variant="danger" />
+        </Notice>
+      )}
       <Block>
         <Text color="muted">Show the repair with a photo, a note or both.</Text>
         <PhotoStrip label="Added earlier" photoIds={earlierPhotoIds} />

@@ -63,10 +63,15 @@ const WORDING: Wording = {
   holdRepair: (input, records) => onRepair(input.holdReason ? 'Hold' : 'Resume')(input, records),
   holdRepairs: ({ repairIds }, records) => onRepairs('Hold', repairIds, records),
   movePole: onPole('Reorder'),
-  renameCompany: ({ name }) => `Rename the company to ${name}`,
   noteReceipts: () => 'Tell the office which jobs have arrived',
   regradeRepair: onRepair('Regrade'),
-  releaseHolds: ({ releases }, records) => onRepairs('End the hold on', releases.map(each => each.repairId), records),
+  releaseHolds: ({ releases }, records) =>
+    onRepairs(
+      'End the hold on',
+      releases.map(each => each.repairId),
+      records
+    ),
+  renameCompany: ({ name }) => `Rename the company to ${name}`,
   renameDocument: ({ title }) => `Rename a document to ${title}`,
   reportHazard: ({ assets }) =>
     `Hazard on ${assets.length === 1 ? assetLabel(assets[0]!) : formatCount(assets.length, 'line')}`,

@@ -15,7 +15,10 @@ export function useDelivery(recordId: string | undefined): Delivery {
   const entry = useSyncExternalStore(watchDelivery, () => {
     const unconfirmed = recordId ? entryOf(recordId) : undefined
 
-    return unconfirmed && !outbox.isAcknowledged(unconfirmed) ? unconfirmed : undefined
+    // A receipt is the device's doing, and no change of its user's.
+    const isOwnChange = unconfirmed && unconfirmed.command.type !== 'noteReceipts'
+
+    return isOwnChange && !outbox.isAcknowledged(unconfirmed) ? unconfirmed : undefined
   })
 
   return { entry, state: !entry ? 'sent' : entry.refusal ? 'refused' : 'waiting' }

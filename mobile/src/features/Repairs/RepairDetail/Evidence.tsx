@@ -10,9 +10,12 @@ import { useRecord } from '@modules/workspace/useRecords'
 import { useCan, useMe, useWorkspace } from '@modules/workspace/useWorkspace'
 import { moveOn } from '@pli/domain/repairs/moves'
 import type { Repair } from '@pli/domain/repairs/records'
+import { isClosed } from '@pli/domain/repairs/status'
 import { formatMoment } from '@utils/formatTime'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+
+import { Doubts } from './Doubts'
 
 type SideProps = { blank: string; note: string | null; now: number; photoIds: string[]; title: string }
 
@@ -54,11 +57,13 @@ function Side({ blank, note, now, photoIds, title }: SideProps) {
 
 type EvidenceProps = { now: number; repair: Repair }
 
-/** Found and repaired, side by side. The assignee can add a photo at any time after starting. */
+/** Found and repaired, side by side. The assignee can add a photo from starting until it is closed. */
 export function Evidence({ now, repair }: EvidenceProps) {
   const { issue } = useWorkspace()
   const me = useMe()
-  const canAdd = useCan('workOnRepairs') && repair.assigneeId === me.id && repair.status !== 'assigned'
+  const isCoordinator = useCan('coordinateRepairs')
+  const isUnderWay = repair.status !== 'assigned' && !isClosed(repair)
+  const canAdd = useCan('workOnRepairs') && repair.assigneeId === me.id && isUnderWay
   const move = moveOn(repair)
   // The job may be reassigned while the camera is open, and the photo belongs to the turn that it was taken in.
   const [ownTurnId, setOwnTurnId] = useState(repair.turnId)
@@ -81,6 +86,7 @@ export function Evidence({ now, repair }: EvidenceProps) {
           title="Repaired"
         />
       </View>
+      {isCoordinator && repair.doneAt !== null && <Doubts repair={repair} />}
       <UploadRetry photoIds={[...repair.photoIds, ...repair.donePhotoIds]} />
       {canAdd && (
         <Button

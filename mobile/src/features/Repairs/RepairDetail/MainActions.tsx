@@ -2,7 +2,7 @@ import { Button } from '@components/Button'
 import { ButtonRow } from '@components/ButtonRow'
 import { useCan, useMe } from '@modules/workspace/useWorkspace'
 import type { Repair } from '@pli/domain/repairs/records'
-import { isUnfinished } from '@pli/domain/repairs/status'
+import { isToVerify, isUnfinished } from '@pli/domain/repairs/status'
 import { useState } from 'react'
 
 import { AssignSheet } from '../AssignSheet'
@@ -22,7 +22,7 @@ export function MainActions({ onNext, repair }: MainActionsProps) {
   const canAssign = isCoordinator && isUnfinished(repair)
   const isOwnStep = action === 'start' || action === 'finish'
   useShortcuts(canAssign ? { 'Control+Enter': () => setToAssign([repair]) } : {})
-  if (isCoordinator && repair.status === 'done') return <VerifyActions onNext={onNext} repair={repair} />
+  if (isCoordinator && isToVerify(repair)) return <VerifyActions onNext={onNext} repair={repair} />
 
   return (
     <>

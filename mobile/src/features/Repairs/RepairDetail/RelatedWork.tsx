@@ -10,7 +10,7 @@ import { formatDistance } from '@modules/location/formatDistance'
 import { useDerived, useRecordsWhere } from '@modules/workspace/useRecords'
 import { useCan } from '@modules/workspace/useWorkspace'
 import { STATUS_LABELS, type Repair } from '@pli/domain/repairs/records'
-import { isUnfinished } from '@pli/domain/repairs/status'
+import { isUnfinished, isWithdrawn } from '@pli/domain/repairs/status'
 import { useCallback, useState } from 'react'
 
 import { AssignSheet } from '../AssignSheet'
@@ -41,7 +41,7 @@ export function RelatedWork({ onOpen, repair }: RelatedWorkProps) {
         hasChevron={false}
         key={other.id}
         onPress={() => onOpen(other.id)}
-        subtitle={joinFacts(repairNumber(other), STATUS_LABELS[other.status], away)}
+        subtitle={joinFacts(repairNumber(other), isWithdrawn(other) ? 'Withdrawn' : STATUS_LABELS[other.status], away)}
         title={repairTitle(other)}
         trailing={<SeverityTag rating={other.severity} />}
       >

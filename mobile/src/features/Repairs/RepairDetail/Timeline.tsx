@@ -2,7 +2,8 @@ import { ListRow } from '@components/ListRow'
 import { Section } from '@components/Section'
 import { Text } from '@components/Text'
 import { PhotoStrip } from '@modules/attachments/photos/PhotoStrip'
-import { useAllRecords, useIsLoaded, useRecordsWhere } from '@modules/workspace/useRecords'
+import { useNameOf } from '@modules/members/useNameOf'
+import { useIsLoaded, useRecordsWhere } from '@modules/workspace/useRecords'
 import { useCan } from '@modules/workspace/useWorkspace'
 import type { Repair } from '@pli/domain/repairs/records'
 import { formatMoment } from '@utils/formatTime'
@@ -14,11 +15,10 @@ type TimelineProps = { now: number; repair: Repair }
 
 /** Everything that happened to a repair, newest first, with each attempt's own note and photos. */
 export function Timeline({ now, repair }: TimelineProps) {
-  const members = useAllRecords('members')
+  const nameOf = useNameOf()
   const events = useRecordsWhere('events', 'repairId', repair.id)
   const isLoaded = useIsLoaded('events')
   const canComment = useCan('commentOnRepairs')
-  const nameOf = (id: string | null) => members.find(member => member.id === id)?.name ?? 'a former member'
   const found = repair.sourceType === 'finding' ? 'Found on inspection' : 'Reported as a hazard'
 
   return (

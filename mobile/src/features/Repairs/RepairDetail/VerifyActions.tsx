@@ -5,13 +5,14 @@ import { useAction } from '@hooks/useAction'
 import { useWorkspace } from '@modules/workspace/useWorkspace'
 import { moveOn } from '@pli/domain/repairs/moves'
 import type { Repair } from '@pli/domain/repairs/records'
+import { isToVerify } from '@pli/domain/repairs/status'
 import { useEffect, useMemo, useState } from 'react'
 
 import { useRepairAnswer } from '../hooks/useRepairAnswer'
 import { useRepairFilter } from '../hooks/useRepairFilter'
 import { useShortcuts } from '../hooks/useShortcuts'
 import { repairTitle } from '../utils/wording'
-import { ReasonSheet } from './ReasonSheet'
+import { ReasonSheet } from '../sheets/ReasonSheet'
 
 /** The next repair's button appears where the last one's was, so a double tap would verify it unseen. */
 const DOUBLE_TAP_MS = 400
@@ -26,7 +27,7 @@ export function VerifyActions({ onNext, repair }: VerifyActionsProps) {
   const [isArmed, setIsArmed] = useState(false)
   const [isSendingBack, setIsSendingBack] = useState(false)
   const at = repairs.findIndex(each => each.id === repair.id)
-  const next = [...repairs.slice(at + 1), ...repairs].find(each => each.status === 'done' && each.id !== repair.id)
+  const next = [...repairs.slice(at + 1), ...repairs].find(each => isToVerify(each) && each.id !== repair.id)
 
   useEffect(() => {
     const timer = setTimeout(() => setIsArmed(true), DOUBLE_TAP_MS)
@@ -46,6 +47,7 @@ export function VerifyActions({ onNext, repair }: VerifyActionsProps) {
 
   async function sendBack(reason: string): Promise<void> {
     await issue('sendBackRepair', { ...moveOn(repair), reason })
+    setIsSendingBack(false)
     moveOnWith('sent back')
   }
 

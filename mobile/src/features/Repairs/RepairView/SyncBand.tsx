@@ -1,4 +1,5 @@
 import { Notice } from '@components/Notice'
+import { NoticeBand } from '@modules/notices/NoticeBand'
 import { useSyncSummary } from '@modules/workspace/useSyncSummary'
 import { router } from 'expo-router'
 
@@ -7,11 +8,14 @@ export function SyncBand() {
   const { icon, isNotable, kind, message } = useSyncSummary()
 
   return (
-    <Notice
-      icon={icon}
-      kind={isNotable ? kind : 'quiet'}
-      message={message}
-      onPress={() => router.push('/sync-status')}
-    />
+    <>
+      <Notice
+        icon={icon}
+        kind={isNotable ? kind : 'quiet'}
+        message={message}
+        onPress={() => router.push('/sync-status')}
+      />
+      <NoticeBand />
+    </>
   )
 }

@@ -9,6 +9,10 @@ export function openFinishScreen(id: string): void {
   router.push({ params: { id }, pathname: '/repair/[id]/done' })
 }
 
+export function openReportScreen(id: string): void {
+  router.push({ params: { id }, pathname: '/repair/[id]/report' })
+}
+
 export function openDirections({ assetId, assetType, id }: Repair): void {
   router.push({ params: { assetId, assetType, repairId: id }, pathname: '/directions' })
 }

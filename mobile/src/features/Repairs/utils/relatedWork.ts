@@ -1,6 +1,7 @@
 import type { LiveRecords } from '@database/liveRecords'
 import { distanceM } from '@pli/domain/location/geo'
 import type { Repair } from '@pli/domain/repairs/records'
+import { isClosed } from '@pli/domain/repairs/status'
 
 import { byPriority } from '../query/sorting'
 
@@ -13,16 +14,17 @@ type Likeness = 'recurrence' | 'repeat' | null
 
 export function likenessOf(repair: Repair, other: Repair): Likeness {
   if (other.assetId !== repair.assetId || other.item !== repair.item || other.item === 'other') return null
+  if (!isClosed(repair) && !isClosed(other)) return 'repeat'
   const [first, second] = other.createdAt < repair.createdAt ? [other, repair] : [repair, other]
 
-  return first.verifiedAt !== null && first.verifiedAt < second.createdAt ? 'recurrence' : 'repeat'
+  return first.verifiedAt !== null && first.verifiedAt < second.createdAt ? 'recurrence' : null
 }
 
 /** The asset's other unclosed repairs, and its closed ones of the same defect. */
 export function workAtAsset(records: LiveRecords, repair: Repair): Repair[] {
   return records
     .where('repairs', 'assetId', repair.assetId)
-    .filter(other => other.id !== repair.id && (other.status !== 'verified' || likenessOf(repair, other)))
+    .filter(other => other.id !== repair.id && (!isClosed(other) || likenessOf(repair, other)))
     .sort(byPriority)
 }
 
@@ -38,7 +40,7 @@ export function workNearby(records: LiveRecords, repair: Repair): { metres: numb
       other =>
         other.assetLat !== null &&
         Math.abs(other.assetLat - lat) * METRES_PER_DEGREE_NORTH <= NEARBY_M &&
-        other.status !== 'verified' &&
+        !isClosed(other) &&
         other.assetType !== 'line' &&
         other.assetId !== assetId
     )

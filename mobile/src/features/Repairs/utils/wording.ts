@@ -3,7 +3,7 @@ import { nameWithVoltage } from '@modules/assets/nameWithVoltage'
 import { assetLabel } from '@pli/domain/assets/assetRef'
 import type { Line } from '@pli/domain/assets/records'
 import { ITEM_LABELS } from '@pli/domain/inspections/checklists'
-import { HOLD_LABELS, type Repair } from '@pli/domain/repairs/records'
+import type { Repair } from '@pli/domain/repairs/records'
 import { isUnfinished } from '@pli/domain/repairs/status'
 import { formatCount } from '@utils/formatCount'
 import { daysUntil, formatDay, formatDuration } from '@utils/formatTime'
@@ -43,8 +43,4 @@ export function sentBackFlag(repair: Repair): Flag | null {
   return repair.sentBackReason && isUnfinished(repair)
     ? { icon: 'undo', kind: 'danger', message: `Sent back: ${repair.sentBackReason}` }
     : null
-}
-
-export function holdFlag({ holdReason }: Repair): Flag | null {
-  return holdReason && { icon: 'pause', kind: 'warning', message: `On hold: ${HOLD_LABELS[holdReason].toLowerCase()}` }
 }

@@ -1,5 +1,6 @@
 import { Block } from '@components/Block'
 import { Button } from '@components/Button'
+import { Failure } from '@components/Failure'
 import { Sheet } from '@components/Sheet'
 import { TextField } from '@components/TextField'
 import { useAction } from '@hooks/useAction'
@@ -19,7 +20,9 @@ type ReasonSheetProps = {
   isOptional?: boolean
   label: string
   onClose: () => void
+  /** Closes the sheet once it has saved. */
   onSave: (reason: string) => Promise<unknown>
+  subtitle?: string
   title: string
 }
 
@@ -32,21 +35,26 @@ export function ReasonSheet({
   label,
   onClose,
   onSave,
+  subtitle,
   title
 }: ReasonSheetProps) {
   const form = useZodForm(isOptional ? OPTIONAL : REQUIRED, { reason: '' })
   const save = useAction(
-    form.handleSubmit(async values => {
-      await onSave(values.reason)
-      onClose()
-    })
+    form.handleSubmit(values => onSave(values.reason)),
+    { isInline: true }
   )
 
   return (
     <Sheet
-      footer={<Button isBusy={save.isBusy} isDisabled={isDisabled} label={action} onPress={save.run} />}
+      footer={
+        <>
+          <Failure message={save.error} />
+          <Button isBusy={save.isBusy} isDisabled={isDisabled} label={action} onPress={save.run} />
+        </>
+      }
       isDirty={form.isDirty}
       onClose={onClose}
+      subtitle={subtitle}
       title={title}
     >
       <Block>
