@@ -80,3 +80,17 @@ export function nextPoleNumber(last: string | undefined): string {
 
   return digits ? prefix + String(Number(digits) + 1).padStart(digits.length, '0') : ''
 }
+
+/** The first number after `last` that none of these poles has. */
+export function nextFreeNumber(poles: readonly Pick<Pole, 'number'>[], last: string | undefined): string {
+  const taken = new Set(poles.map(pole => poleNumberKey(pole.number)))
+  let number = nextPoleNumber(last)
+  while (taken.has(poleNumberKey(number))) number = nextPoleNumber(number)
+
+  return number
+}
+
+/** Whether a search is the whole of the utility's own id for this asset. */
+export function hasUtilityId({ utilityId }: Pick<Pole, 'utilityId'>, search: string): boolean {
+  return !!utilityId && utilityId.length === search.trim().length && poleNumberKey(utilityId) === poleNumberKey(search)
+}

@@ -64,11 +64,11 @@ test('a name in an older encoding is not saved until the encoding is chosen', as
   const tlc = await server.createCompany()
   const page = await openApp(tlc, { path: '/import-assets' })
   await chooseImport(page, { csv: iconv.encode('line;kv;number;lat;lon\nŁódź–Płock;220;1;51,8;19,5', 'windows-1250') })
-  await expect(shown(page, 'The file does not name its encoding')).toBeVisible()
+  await expect(shown(page, 'does not name its encoding')).toBeVisible()
   await expect(button(page, 'Import')).toBeDisabled()
 
   await button(page, /^Encoding/).click()
-  await page.getByRole('radio', { name: /^Central European/ }).click()
+  await page.getByRole('radio', { name: /^Central European.*Łódź–Płock/ }).click()
   await button(page, 'Import 1 pole').click()
   await expect(shown(page, 'Import complete')).toBeVisible()
   expect(await serverRecords(tlc, 'lines')).toMatchObject([{ name: 'Łódź–Płock' }])

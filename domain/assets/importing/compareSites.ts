@@ -68,3 +68,13 @@ export function compareSites(
 
   return { ...found, heldIds }
 }
+
+export function afterEdits(sites: readonly Site[], edits: readonly Edit[]): Site[] {
+  const bySite = new Map<Site, Edit>(edits.map(edit => [edit.stored, edit]))
+
+  return sites.map(site => {
+    const edit = bySite.get(site)
+
+    return edit ? { ...site, ...edit.place, label: edit.label ?? site.label } : site
+  })
+}

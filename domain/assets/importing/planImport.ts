@@ -3,7 +3,7 @@ import { isLive } from '../../sync/fields'
 import type { Kind, RecordOf, Records } from '../../sync/records'
 import { polesOfLine } from '../poleRules'
 import type { Line, Pole } from '../records'
-import { compareSites, type Differences, type Judge } from './compareSites'
+import { afterEdits, compareSites, type Differences, type Judge } from './compareSites'
 import { finderOf, groupBy, matchSites, REACH_M, type Site, type StoredSite } from './matchSites'
 import { planPoles, type PolePlan } from './planPoles'
 
@@ -35,7 +35,8 @@ export type ImportPlan = {
   canCheckNames: boolean
   lines: LinePlan[]
   obstacle: string | undefined
-  substations: Differences | undefined
+  /** `sites` are all the substations as they will be stored. */
+  substations: (Differences & { sites: Site[] }) | undefined
 }
 
 type AllRecords = Records & { all<K extends Kind>(kind: K): readonly RecordOf[K][] }
@@ -121,14 +122,17 @@ function planLines(records: AllRecords, preview: Preview, decisions: Decisions, 
   }
 }
 
-function planSubstations(records: AllRecords, preview: Preview, judge: Judge): Differences {
+function planSubstations(records: AllRecords, preview: Preview, judge: Judge): ImportPlan['substations'] {
   const sites = sitesOf(preview.substations, preview.substationIds)
   const stored = records
     .all('substations')
     .filter(isLive)
     .map(({ id, lat, lon, name, utilityId }) => ({ id, label: name, lat, lon, utilityId }))
 
-  return compareSites(sites, stored, matchSites(sites, stored, nameKey), judge)
+  const found = compareSites(sites, stored, matchSites(sites, stored, nameKey), judge)
+  const deleted = new Set<Site>(found.deleted)
+
+  return { ...found, sites: afterEdits([...stored.filter(site => !deleted.has(site)), ...found.added], found.edits) }
 }
 
 /** What importing a file would change, given what the user has decided so far. */

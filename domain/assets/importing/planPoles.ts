@@ -1,7 +1,6 @@
 import { LIMITS } from '../../api/limits'
-import type { Point } from '../../location/geo'
 import { nextPoleNumber, poleNumberKey } from '../poleRules'
-import { compareSites, type Differences, type Judge } from './compareSites'
+import { afterEdits, compareSites, type Differences, type Judge } from './compareSites'
 import { matchSites, type Match, type Site, type StoredSite } from './matchSites'
 
 /** New poles and poles that change their place in the order, after one that stays. Null puts them first. */
@@ -9,7 +8,7 @@ export type Run = { afterPoleId: string | null; poles: (Site | StoredSite)[] }
 
 export type PolePlan = Differences & {
   /** The line as it will be stored. */
-  path: (Point & { label: string })[]
+  path: Site[]
   reordered: StoredSite[]
   runs: Run[]
 }
@@ -125,12 +124,6 @@ export function planPoles(
     listed.filter(pole => !('id' in pole && heldIds.has(pole.id as string))),
     stored.filter(pole => !deleted.has(pole))
   )
-  const editOf = new Map<Site, (typeof found.edits)[number]>(found.edits.map(edit => [edit.stored, edit]))
-  const path = order.map(pole => {
-    const edit = editOf.get(pole)
 
-    return edit ? { ...pole, ...edit.place, label: edit.label ?? pole.label } : pole
-  })
-
-  return { ...found, path, reordered, runs }
+  return { ...found, path: afterEdits(order, found.edits), reordered, runs }
 }

@@ -9,30 +9,60 @@ import {
   IMPORT_FIELDS,
   type ImportChoices,
   type ImportField,
+  type Overruling,
   type Preview
 } from '@pli/domain/api/imports'
 import { useState } from 'react'
 
 type ColumnChoicesProps = { choices: ImportChoices; onChange: (choices: ImportChoices) => void; preview: Preview }
 
-type Choice = ImportField | 'encoding' | 'sheet'
+type Choice = ImportField | Overruling | 'encoding' | 'sheet'
 type Option = { subtitle?: string; title: string; value: string }
 
-const LABELS: Record<Choice, string> = { ...FIELD_LABELS, encoding: 'Encoding', sheet: 'Sheet' }
+const LABELS: Record<Choice, string> = {
+  ...FIELD_LABELS,
+  axes: 'Latitude and longitude',
+  encoding: 'Encoding',
+  far: 'Far poles',
+  order: 'Order of the poles',
+  sheet: 'Sheet'
+}
 
 /** What it means for a field to have no column. The others need one. */
 const WITHOUT: Partial<Record<Choice, string>> = {
+  id: 'Not in the file',
   kv: 'Not in the file',
   line: 'Not in the file',
   number: 'Number in file order'
 }
 
-const ENCODING_OPTIONS = ENCODINGS.map(value => ({ subtitle: value, title: ENCODING_LABELS[value], value })).sort(
-  (a, b) => a.title.localeCompare(b.title)
-)
+const OVERRULING_OPTIONS: Partial<Record<Choice, Option[]>> = {
+  axes: [
+    { title: 'The other way round', value: 'swapped' },
+    { title: 'As written', value: 'as-written' }
+  ],
+  far: [
+    { title: 'Leave out', value: 'leave-out' },
+    { title: 'Keep as written', value: 'keep' }
+  ],
+  order: [
+    { title: 'By their numbers', value: 'numbers' },
+    { title: 'As in the file', value: 'file' }
+  ]
+}
 
-function optionsOf(choice: Choice, { examples, headers, sheets }: Preview): Option[] {
-  if (choice === 'encoding') return ENCODING_OPTIONS
+function optionsOf(choice: Choice, { examples, headers, sheets, spellings }: Preview): Option[] {
+  if (OVERRULING_OPTIONS[choice]) return OVERRULING_OPTIONS[choice]
+  if (choice === 'encoding') {
+    return ENCODINGS.map(value => ({
+      subtitle: spellings?.[value] || value,
+      title: ENCODING_LABELS[value],
+      value
+    })).sort(
+      (a, b) =>
+        Number(a.subtitle.includes('\ufffd')) - Number(b.subtitle.includes('\ufffd')) || a.title.localeCompare(b.title)
+    )
+  }
   if (choice === 'sheet') return sheets.map(value => ({ title: value, value }))
   const columns = headers.map((value, index) => ({ subtitle: examples[index], title: value, value }))
 
@@ -40,20 +70,30 @@ function optionsOf(choice: Choice, { examples, headers, sheets }: Preview): Opti
 }
 
 export function ColumnChoices({ choices, onChange, preview }: ColumnChoicesProps) {
-  const { columns, isLegacyText, kind, sheet, sheets } = preview
+  const { columns, headers, isLegacyText, kind, overrulings, sheet, sheets } = preview
   const [open, setOpen] = useState<Choice>()
   const shown: Choice[] = [
     ...(isLegacyText ? ['encoding' as const] : []),
     ...(sheets.length > 1 ? ['sheet' as const] : []),
-    ...IMPORT_FIELDS[kind]
+    ...(['axes', 'far', 'order'] as const).filter(choice => overrulings?.includes(choice)),
+    // The first release's server, which sends no overrulings, reads no ids either.
+    ...(headers.length > 0 ? IMPORT_FIELDS[kind].filter(field => overrulings || field !== 'id') : [])
   ]
-  const found: Partial<Record<Choice, string | null>> = { kv: '', line: '', ...columns, sheet }
+  const found: Partial<Record<Choice, string | null>> = {
+    far: 'leave-out',
+    id: '',
+    kv: '',
+    line: '',
+    order: 'numbers',
+    ...columns,
+    sheet
+  }
   const valueOf = (choice: Choice) => choices[choice] ?? found[choice]
 
   function choose(choice: Choice, value: string): void {
     setOpen(undefined)
-    // Another sheet has other headers.
-    onChange(choice === 'sheet' ? { kind, sheet: value } : { ...choices, [choice]: value })
+    // Another sheet or encoding has other headers.
+    onChange(choice === 'sheet' || choice === 'encoding' ? { [choice]: value } : { ...choices, [choice]: value })
   }
 
   return (

@@ -8,6 +8,7 @@ import { Screen } from '@components/Screen'
 import { request } from '@modules/session/request'
 import { Refusal } from '@pli/domain/api/errors'
 import type { ImportChoices, ImportKind, Preview } from '@pli/domain/api/imports'
+import type { ImportPlan } from '@pli/domain/assets/importing/planImport'
 import { MINUTE } from '@pli/domain/time'
 import { useQuery } from '@tanstack/react-query'
 import { messageOf } from '@utils/messageOf'
@@ -16,14 +17,15 @@ import { useState, type ReactNode } from 'react'
 import { ColumnChoices } from './ColumnChoices'
 import { PreviewForm, type Answers } from './PreviewForm'
 import type { ImportFile } from './useCases/pickImportFile'
-import type { ImportPlan } from './useCases/planImport'
 
 type ImportReviewProps = {
   answers: Answers
+  choices: ImportChoices
   file: ImportFile
   kind: ImportKind
   kindChoice: ReactNode
   onAnswer: (answers: Answers) => void
+  onChoose: (choices: ImportChoices) => void
   onConfirm: (plan: ImportPlan, givenKv: number) => void
   onPick: () => void
 }
@@ -38,13 +40,22 @@ function requestPreview(bytes: Uint8Array, choices: ImportChoices): Promise<Prev
 }
 
 /** Has the server read the file, again whenever a column is corrected. */
-export function ImportReview({ answers, file, kind, kindChoice, onAnswer, onConfirm, onPick }: ImportReviewProps) {
-  const [choices, setChoices] = useState<ImportChoices>({ kind })
+export function ImportReview({
+  answers,
+  choices,
+  file,
+  kind,
+  kindChoice,
+  onAnswer,
+  onChoose,
+  onConfirm,
+  onPick
+}: ImportReviewProps) {
   const { data, error, isFetching, refetch } = useQuery(
     {
       gcTime: 0,
-      queryFn: () => requestPreview(file.bytes, choices),
-      queryKey: ['import', file.id, choices],
+      queryFn: () => requestPreview(file.bytes, { ...choices, kind }),
+      queryKey: ['import', file.id, kind, choices],
       staleTime: Infinity,
       structuralSharing: false
     },
@@ -99,7 +110,7 @@ export function ImportReview({ answers, file, kind, kindChoice, onAnswer, onConf
       otherAction={pickAnother}
       preview={preview}
     >
-      <ColumnChoices choices={choices} onChange={setChoices} preview={preview} />
+      <ColumnChoices choices={choices} onChange={onChoose} preview={preview} />
     </PreviewForm>
   )
 }

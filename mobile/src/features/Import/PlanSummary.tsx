@@ -3,48 +3,94 @@ import { ListRow } from '@components/ListRow'
 import { Section } from '@components/Section'
 import { distanceUnit } from '@modules/location/distanceUnit'
 import { formatDistance } from '@modules/location/formatDistance'
+import type { Differences } from '@pli/domain/assets/importing/compareSites'
+import { lineChangesOf, type ImportPlan, type LinePlan } from '@pli/domain/assets/importing/planImport'
+import { distanceM } from '@pli/domain/location/geo'
 import { formatCount } from '@utils/formatCount'
-import { useState } from 'react'
+import { Fragment, useState } from 'react'
 
-import { changesVoltage, type Changes, type ImportPlan, type LinePlan } from './useCases/planImport'
+import { DifferenceRows, type Ticks } from './DifferenceRows'
 
-type PlanSummaryProps = { plan: ImportPlan }
+type PlanSummaryProps = Ticks & { plan: ImportPlan }
 
 const PAGE = 10
 
-function describe({ added, moved, unchangedCount }: Changes, thing: string): string {
-  const farthest = moved.reduce((most, each) => Math.max(most, each.distanceM), 0)
-  const parts = [
-    added.length > 0 && formatCount(added.length, `new ${thing}`),
-    moved.length > 0 &&
-      `${formatCount(moved.length, thing)} moved by up to ${formatDistance(farthest, distanceUnit())}`,
-    unchangedCount > 0 && `${formatCount(unchangedCount, thing)} unchanged`
+function describe({ added, edits, missing, unchangedCount }: Differences, thing: string, reorderedCount = 0): string[] {
+  const moves = edits.flatMap(({ place, stored }) => (place ? distanceM(stored, place) : []))
+  const farthest = formatDistance(
+    moves.reduce((most, each) => Math.max(most, each), 0),
+    distanceUnit()
+  )
+  const counts: [number, string][] = [
+    [edits.filter(edit => edit.label).length, thing === 'pole' ? 'renumbered' : 'renamed'],
+    [moves.length, `moved by up to ${farthest}`],
+    [edits.filter(edit => edit.utilityId).length, 'with a new asset ID'],
+    [reorderedCount, 'reordered'],
+    [missing.length, 'missing'],
+    [unchangedCount, reorderedCount > 0 ? 'otherwise unchanged' : 'unchanged']
   ]
 
-  return parts.filter(Boolean).join(' · ')
+  return [
+    ...(added.length > 0 ? [formatCount(added.length, `new ${thing}`)] : []),
+    ...counts.filter(([count]) => count > 0).map(([count, what]) => `${formatCount(count, thing)} ${what}`)
+  ]
+}
+
+function describeLine(line: LinePlan): string {
+  const kind = lineChangesOf(line).name
+    ? `Renamed from ${line.existing!.name}`
+    : line.existing
+      ? 'Existing line'
+      : 'New line'
+
+  return [kind, ...describe(line, 'pole', line.reordered.length)].join(' · ')
 }
 
 function voltageOf(line: LinePlan): string | undefined {
   if (line.voltageKv === null) return undefined
 
-  return changesVoltage(line) ? `${line.existing!.voltageKv} to ${line.voltageKv} kV` : `${line.voltageKv} kV`
+  return lineChangesOf(line).voltageKv ? `${line.existing!.voltageKv} to ${line.voltageKv} kV` : `${line.voltageKv} kV`
 }
 
-export function PlanSummary({ plan: { lines, substations } }: PlanSummaryProps) {
+function isUntouched(line: LinePlan): boolean {
+  return (
+    line.unchangedCount === line.path.length &&
+    line.missing.length + line.runs.length === 0 &&
+    Object.keys(lineChangesOf(line)).length === 0
+  )
+}
+
+export function PlanSummary({ plan: { lines, substations }, ...ticks }: PlanSummaryProps) {
   const [shown, setShown] = useState(PAGE)
-  if (lines.length === 0)
-    return <ListRow icon="substation" isStrong subtitle={describe(substations, 'substation')} title="Substations" />
+  if (substations) {
+    return (
+      <>
+        <ListRow
+          icon="substation"
+          isStrong
+          subtitle={describe(substations, 'substation').join(' · ')}
+          title="Substations"
+        />
+        <DifferenceRows {...ticks} differences={substations} thing="substation" />
+      </>
+    )
+  }
+  // Of 200 lines, the one that differs must not be on the last page.
+  const sorted = [...lines.filter(line => !isUntouched(line)), ...lines.filter(isUntouched)]
 
   return (
     <Section title={formatCount(lines.length, 'line')}>
-      {lines.slice(0, shown).map((line, index) => (
-        <ListRow
-          icon="line"
-          key={index}
-          subtitle={`${line.existing ? 'Existing line' : 'New line'} · ${describe(line, 'pole')}`}
-          title={line.name || 'No name yet'}
-          value={voltageOf(line)}
-        />
+      {sorted.slice(0, shown).map(line => (
+        <Fragment key={line.name}>
+          <ListRow
+            icon="line"
+            isStrong
+            subtitle={describeLine(line)}
+            title={line.name || 'No name yet'}
+            value={voltageOf(line)}
+          />
+          {line.existing && <DifferenceRows {...ticks} differences={line} thing="pole" />}
+        </Fragment>
       ))}
       {lines.length > shown && <Button label="Show more lines" onPress={() => setShown(shown * 4)} variant="quiet" />}
     </Section>

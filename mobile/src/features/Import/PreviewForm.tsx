@@ -9,8 +9,15 @@ import { Section } from '@components/Section'
 import { TextField } from '@components/TextField'
 import type { LiveRecords } from '@database/liveRecords'
 import { typedVoltageSchema } from '@modules/assets/typedVoltage'
-import { useDerived, useIsLoaded } from '@modules/workspace/useRecords'
+import { useDerived } from '@modules/workspace/useRecords'
 import type { Preview } from '@pli/domain/api/imports'
+import {
+  countChanges,
+  differencesOf,
+  planImport,
+  type Decisions,
+  type ImportPlan
+} from '@pli/domain/assets/importing/planImport'
 import { nameSchema } from '@pli/domain/schemas'
 import { formatCount } from '@utils/formatCount'
 import { parseDecimal } from '@utils/parseDecimal'
@@ -18,7 +25,7 @@ import { useCallback, useState, type ReactNode } from 'react'
 
 import { PlanSummary } from './PlanSummary'
 import { PreviewMap } from './PreviewMap'
-import { countChanges, planImport, type ImportPlan } from './useCases/planImport'
+import { TwinQuestion } from './TwinQuestion'
 
 /** What the user types for a file that lacks it. */
 export type Answers = { name: string; voltage: string }
@@ -39,6 +46,12 @@ type PreviewFormProps = {
   preview: Preview
 }
 
+/** Until these have arrived, everything in the file would look new, and every pole free to move. */
+const NEEDED = ['lines', 'poles', 'substations', 'repairs', 'hazards', 'inspections'] as const
+const isAllLoaded = (records: LiveRecords) => NEEDED.every(kind => records.isLoaded(kind))
+/** Questions are shown a few at a time. */
+const OPEN_QUESTIONS = 5
+
 export function PreviewForm({
   answers,
   banner,
@@ -55,13 +68,19 @@ export function PreviewForm({
   const { kind, lines, notes, problemCount, problems, rowWord, substations } = preview
   const { name, voltage } = answers
   const [isChecked, setIsChecked] = useState(false)
+  const [ticked, setTicked] = useState<Decisions['ticked']>(new Set())
+  const [twins, setTwins] = useState<Decisions['twins']>({})
   const plan = useDerived(
-    useCallback((records: LiveRecords) => planImport(records, preview, name.trim()), [preview, name])
+    useCallback(
+      (records: LiveRecords) => planImport(records, preview, { name: name.trim(), ticked, twins }),
+      [preview, name, ticked, twins]
+    )
   )
-  // Until the company's assets have arrived, everything in the file would look new.
-  const isLoaded = [useIsLoaded('lines'), useIsLoaded('poles'), useIsLoaded('substations')].every(Boolean)
+  const isLoaded = useDerived(isAllLoaded)
 
   const obstacle = preview.obstacle ?? plan.obstacle
+  const questions = plan.lines.flatMap(line => line.twin ?? [])
+  const open = questions.filter(twin => !twin.answer).slice(0, OPEN_QUESTIONS)
   const needsName = lines[0]?.name === null
   const unratedCount = plan.lines.filter(line => line.voltageKv === null).length
   const nameError = needsName ? nameSchema.safeParse(name).error?.issues[0]?.message : undefined
@@ -69,7 +88,14 @@ export function PreviewForm({
   const count = lines.reduce((sum, line) => sum + line.poles.length, substations.length)
   const things = formatCount(count, kind === 'poles' ? 'pole' : 'substation')
   const badRows = formatCount(problemCount, rowWord.toLowerCase())
-  const isUpToDate = !obstacle && countChanges(plan) === 0
+  const isIdle = !obstacle && countChanges(plan) === 0
+  const hasTicks = differencesOf(plan).some(({ doubted, missing }) => doubted.length + missing.length > 0)
+
+  function toggle(tick: string): void {
+    const next = new Set(ticked)
+    if (!next.delete(tick)) next.add(tick)
+    setTicked(next)
+  }
 
   async function confirm(): Promise<void> {
     setIsChecked(true)
@@ -89,7 +115,21 @@ export function PreviewForm({
           {banner}
           {!isLoaded && <Notice message="Your company's assets are still arriving. You can import once they have." />}
           {isCurrent && !!obstacle && <Notice icon="warning" kind="danger" message={obstacle} />}
-          {isCurrent && isUpToDate && (
+          {isCurrent && !obstacle && open.length > 0 && (
+            <Notice
+              icon="warning"
+              kind="warning"
+              message="The same line, or another circuit on these towers? Answer below."
+            />
+          )}
+          {isCurrent && isIdle && hasTicks && (
+            <Notice
+              icon="warning"
+              kind="warning"
+              message="The file differs from what you have. Tick below what should change."
+            />
+          )}
+          {isCurrent && isIdle && !hasTicks && (
             <Notice icon="check" kind="ok" message={`Nothing to change: you have the ${things} in this file.`} />
           )}
         </>
@@ -99,7 +139,7 @@ export function PreviewForm({
           {otherAction}
           <Button
             isBusy={isReading}
-            isDisabled={!isCurrent || !isLoaded || !!obstacle || isUpToDate}
+            isDisabled={!isCurrent || !isLoaded || !!obstacle || isIdle || open.length > 0}
             isWide
             label={obstacle ? 'Import' : `Import ${things}`}
             onPress={() => void confirm()}
@@ -135,6 +175,11 @@ export function PreviewForm({
           />
         )}
       </Block>
+      {questions
+        .filter(twin => twin.answer || open.includes(twin))
+        .map(twin => (
+          <TwinQuestion key={twin.key} onAnswer={answer => setTwins({ ...twins, [twin.key]: answer })} twin={twin} />
+        ))}
       {notes.map(note => (
         <Notice icon="info" key={note} message={note} />
       ))}
@@ -142,11 +187,11 @@ export function PreviewForm({
         <Notice
           icon="warning"
           kind="warning"
-          message={`${badRows} cannot be read and will be left out. See the list below.`}
+          message={`${badRows} will be left out. ${rowWord} ${problems[0]!.row}: ${problems[0]!.message}`}
         />
       )}
-      {!preview.obstacle && <PreviewMap preview={preview} />}
-      {!preview.obstacle && <PlanSummary plan={plan} />}
+      {!preview.obstacle && <PreviewMap plan={plan} />}
+      {!preview.obstacle && <PlanSummary onToggle={toggle} plan={plan} ticked={ticked} />}
       {children}
       {problemCount > 0 && (
         <Section title={`${badRows} to correct`}>

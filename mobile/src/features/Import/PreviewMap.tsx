@@ -1,33 +1,34 @@
 import { MapCanvas } from '@modules/map/MapCanvas'
 import type { MapPin } from '@modules/map/types'
-import type { ImportedPoint, Preview } from '@pli/domain/api/imports'
+import type { ImportPlan } from '@pli/domain/assets/importing/planImport'
 
-type PreviewMapProps = { preview: Preview }
+type PreviewMapProps = { plan: ImportPlan }
 
 const HEIGHT = 280
 
-function pinsOf(points: readonly ImportedPoint[], group: string): MapPin[] {
+function pinsOf(sites: ImportPlan['lines'][number]['path'], group: string): MapPin[] {
   const isSubstation = group === 'substation'
 
-  return points.map(([label, lat, lon], index) => ({
+  return sites.map(({ label, lat, lon }, index) => ({
     id: `${group}-${index}`,
     isSubstation,
-    label,
+    label: isSubstation ? label : `Pole ${label}`,
     lat,
     lon,
     rating: 'uninspected'
   }))
 }
 
-export function PreviewMap({ preview: { columns, lines, sheet, substations } }: PreviewMapProps) {
-  const paths = lines.map((line, index) => pinsOf(line.poles, String(index)))
-  const pins = [...paths.flat(), ...pinsOf(substations, 'substation')]
+/** The file's lines or the substations as they will be stored, with the poles that stay and without the deleted. */
+export function PreviewMap({ plan: { lines, substations } }: PreviewMapProps) {
+  const paths = lines.map((line, index) => pinsOf(line.path, String(index)))
+  const pins = [...paths.flat(), ...pinsOf(substations?.sites ?? [], 'substation')]
 
   return (
     <MapCanvas
-      fitKey={[sheet, columns.lat, columns.lon].join()}
+      fitKey={[pins.length, pins[0]?.lat, pins[0]?.lon].join()}
       height={HEIGHT}
-      label="Map of the file"
+      label="Map of what will be stored"
       paths={paths}
       pins={pins}
     />

@@ -20,6 +20,7 @@ import { matching } from '@utils/matching'
 import { router } from 'expo-router'
 import { useState } from 'react'
 
+import { ExportTile } from './ExportTile'
 import { LineRow } from './LineRow'
 import { SubstationRow } from './SubstationRow'
 import { findLines } from './useCases/findLines'
@@ -39,11 +40,12 @@ export function LinesScreen() {
   const mine = canInspect ? lines.filter(line => line.inspectorIds.includes(me.id)) : []
   const tab = chosenTab === 'mine' && mine.length === 0 ? 'lines' : chosenTab
   const isOfLines = tab !== 'substations'
+  const kind = isOfLines ? 'poles' : 'substations'
   const isLoaded = useIsLoaded(isOfLines ? 'lines' : 'substations')
   const all: readonly (Line | Substation)[] = { lines, mine, substations }[tab]
   const shown: typeof all = isOfLines
     ? findLines(records, tab === 'mine' ? mine : lines, search)
-    : matching(substations, search, substation => substation.name)
+    : matching(substations, search, ({ name, utilityId }) => `${name} ${utilityId ?? ''}`)
   const selected = canInspect && isOfLines ? ticked?.filter(id => lines.some(line => line.id === id)) : undefined
   const tabs: CountTab<Tab>[] = [
     ...(mine.length > 0 ? [{ count: mine.length, label: 'My lines', value: 'mine' as const }] : []),
@@ -79,7 +81,12 @@ export function LinesScreen() {
     return (
       canEdit && (
         <ButtonRow>
-          <Button icon="upload" label="Import" onPress={() => router.push('/import-assets')} variant="secondary" />
+          <Button
+            icon="upload"
+            label="Import"
+            onPress={() => router.push(`/import-assets?kind=${kind}`)}
+            variant="secondary"
+          />
           <Button
             icon="add"
             isWide
@@ -108,15 +115,16 @@ export function LinesScreen() {
   return (
     <Screen
       actions={
-        canInspect &&
-        isOfLines &&
-        lines.length > 0 && (
-          <Tile
-            icon={selected ? 'close' : 'select'}
-            label={selected ? 'Stop selecting' : 'Select lines'}
-            onPress={() => setTicked(selected ? undefined : [])}
-          />
-        )
+        <>
+          {canEdit && all.length > 0 && <ExportTile kind={kind} />}
+          {canInspect && isOfLines && lines.length > 0 && (
+            <Tile
+              icon={selected ? 'close' : 'select'}
+              label={selected ? 'Stop selecting' : 'Select lines'}
+              onPress={() => setTicked(selected ? undefined : [])}
+            />
+          )}
+        </>
       }
       banner={<SyncBanner />}
       footer={renderFooter()}

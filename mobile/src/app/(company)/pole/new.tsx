@@ -6,7 +6,7 @@ export default function NewPoleRoute() {
   const { lineId = '' } = useLocalSearchParams<{ lineId?: string }>()
 
   return (
-    <EditGate id={lineId} kind="lines">
+    <EditGate id={lineId} kind="lines" needs="poles">
       {() => <PoleForm lineId={lineId} />}
     </EditGate>
   )

@@ -1,49 +1,9 @@
 import { IMPORT_LIMITS } from '@pli/domain/api/imports'
+import { assetRefOf } from '@pli/domain/assets/assetRef'
 import { polesOfLine } from '@pli/domain/assets/poleRules'
-import {
-  happen,
-  loseSignal,
-  openApp,
-  phone,
-  press,
-  regainSignal,
-  startCompany,
-  syncNow,
-  typeInto,
-  workspace
-} from '@rig'
+import { loseSignal, openApp, phone, press, regainSignal, startCompany, syncNow, typeInto, workspace } from '@rig'
 import { screen } from '@testing-library/react-native'
 
-import { countChanges, planImport } from '../useCases/planImport'
-import { saveImport } from '../useCases/saveImport'
-
-const EMPTY = {
-  columns: { lat: 'Y', lon: 'X', number: 'No' },
-  examples: [],
-  headers: ['No', 'Tag', 'X', 'Y'],
-  isLegacyText: false,
-  kind: 'poles',
-  lines: [],
-  notes: [],
-  obstacle: null,
-  problemCount: 0,
-  problems: [],
-  rowWord: 'Row',
-  sheet: null,
-  sheets: [],
-  substations: []
-}
-const lineOf = (numbers, details = {}) => ({
-  ...EMPTY,
-  lines: [
-    {
-      name: 'Ridge',
-      voltageKv: 138,
-      poles: numbers.map(number => [String(number), 40 + number / 1e4, -77]),
-      ...details
-    }
-  ]
-})
 const numbersOn = server =>
   server.records.all('lines').map(line => polesOfLine(server.records, line.id).map(pole => Number(pole.number)))
 
@@ -106,48 +66,122 @@ describe('the screen', () => {
   })
 })
 
-describe('importing again', () => {
-  async function apply(preview) {
-    const plan = planImport(workspace().records, preview, '')
-    await happen(() => saveImport(workspace(), plan, { givenKv: NaN, onIssued: () => {} }))
-    await syncNow()
+describe('a question about the reading', () => {
+  test('shows the names in each encoding', async () => {
+    const server = await openImport(Buffer.from('line;kv;pole;lat;lon\nS\xe0laukis;110;1;55;24', 'latin1'))
+    await press('Choose file')
+    expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled()
+    await press(/^Encoding/)
+    await press('Sąlaukis', 'radio')
+    await press('Import 1 pole')
+    expect(server.records.all('lines')).toMatchObject([{ name: 'Sąlaukis' }])
+  })
 
-    return plan
+  test('turns swapped headers round, and then names a lost sign', async () => {
+    const rows = [1, 2, 3, 4].map(at => `Ridge,138,${at},${at === 3 ? 77 : -77},40.00${at}`)
+    const server = await openImport(['line,kv,pole,lat,lon', ...rows].join('\n'))
+    await press('Choose file')
+    expect(screen.getByText(/seem to be swapped/)).toBeOnTheScreen()
+    await press(/^Latitude and longitude/)
+    await press('The other way round', 'radio')
+    expect(screen.getByText(/Row 4: .*far from its neighbours/)).toBeOnTheScreen()
+    await press('Import 3 poles')
+    await press('Import the rest')
+    expect(server.records.all('poles')).toMatchObject(Array(3).fill({ lon: -77 }))
+  })
+})
+
+describe('a corrected file', () => {
+  const fileOf = (name, poles) =>
+    ['line,kv,pole,lat,lon', ...poles.map(([number, at]) => `${name},138,${number},40.0${at},-77`)].join('\n')
+  const FIRST = [
+    [1, 1],
+    [2, 2],
+    [3, 3],
+    [4, 4]
+  ]
+
+  function addLine(server, name) {
+    const { tlc } = server.members
+    const lineId = server.run(tlc, 'createLine', {
+      endSubstationId: null,
+      inspectorIds: [],
+      name,
+      startSubstationId: null,
+      voltageKv: 138
+    })
+    const poles = FIRST.map(([number, at]) => ({
+      number: String(number),
+      place: { lat: Number(`40.0${at}`), lon: -77 }
+    }))
+
+    return server.run(tlc, 'addPoles', { lineId, poles })
   }
 
-  test('puts new poles where the file has them, and deletes none', async () => {
-    const server = await openImport()
-    await apply(lineOf([1, 3, 6, 9]))
-    await apply(lineOf([2, 3, 4, 5, 6, 7], { name: 'RIDGE', voltageKv: null }))
-    await apply(lineOf([0, 1]))
-    await apply(lineOf([10]))
-    expect(numbersOn(server)).toEqual([[0, 1, 2, 3, 4, 5, 6, 7, 9, 10]])
-    expect(server.records.all('lines')).toMatchObject([{ name: 'Ridge', voltageKv: 138 }])
-  })
-
-  test('splits a long line under the limit, keeps its order, and then finds nothing to change', async () => {
-    const server = await openImport()
-    const numbers = Array.from({ length: 2002 }, (_, index) => index)
-    await apply(lineOf([0, 2001]))
-    await apply(lineOf(numbers))
-    expect(numbersOn(server)).toEqual([numbers])
-    expect(countChanges(await apply(lineOf(numbers)))).toBe(0)
-  })
-
-  test('moves poles and substations, and changes a voltage', async () => {
-    const server = await openImport()
-    await apply({ ...lineOf([1]), substations: [['North', 41, -77]] })
-    await apply({ ...lineOf([], { poles: [['1', 42, -76]], voltageKv: 230 }), substations: [['north', 43, -75]] })
-    expect(server.records.all('lines')).toMatchObject([{ voltageKv: 230 }])
-    expect(server.records.all('poles')).toMatchObject([{ lat: 42, lon: -76 }])
-    expect(server.records.all('substations')).toMatchObject([{ lat: 43, name: 'North' }])
-  })
-
-  test('will not choose between two lines of one name', async () => {
-    const server = await openImport()
-    const line = { endSubstationId: null, inspectorIds: [], startSubstationId: null, voltageKv: 69 }
-    for (const name of ['Ridge', 'ridge']) server.run(server.members.tlc, 'createLine', { ...line, name })
+  /** Ridge is stored, with a repair at pole 4. */
+  async function preview(name, poles) {
+    const server = await openImport(fileOf(name, poles))
+    const assets = [assetRefOf(server.records, 'pole', `${addLine(server, 'Ridge')}-3`)]
+    server.run(server.members.inspector, 'reportHazard', {
+      assets,
+      description: '',
+      photos: [],
+      severity: 'critical',
+      type: 'washout'
+    })
     await syncNow()
-    expect(planImport(workspace().records, lineOf([1]), '').obstacle).toMatch(/Two of your lines/)
+    await press('Choose file')
+
+    return server
+  }
+
+  test('moves a pole with history, and deletes a missing one, only when that is ticked', async () => {
+    const server = await preview('Ridge', [
+      [1, 1],
+      [3, 3],
+      [4, 5]
+    ])
+    expect(screen.queryByText(/Nothing to change/)).toBeNull()
+    expect(screen.getByRole('button', { name: 'Import 3 poles' })).toBeDisabled()
+    await press(/^Delete pole 2/, 'checkbox')
+    await press('Import 3 poles')
+    expect(numbersOn(server)).toEqual([[1, 3, 4]])
+    expect(server.records.all('repairs')).toMatchObject([{ assetLat: 40.04 }])
+
+    await press('Import another')
+    await press('Choose file')
+    expect(screen.getByText(/history would go with it.*1 unclosed repair/)).toBeOnTheScreen()
+    await press(/^Move pole 4/, 'checkbox')
+    await press('Import 3 poles')
+    expect(server.records.all('repairs')).toMatchObject([{ assetLat: 40.05 }])
+  })
+
+  test.each([
+    [/^The same line, renamed/, ['Crest']],
+    [/^Another circuit/, ['Crest', 'Ridge']]
+  ])('under another name asks, and %s gives %j', async (answer, names) => {
+    const server = await preview('Crest', FIRST)
+    expect(screen.getByRole('button', { name: 'Import 4 poles' })).toBeDisabled()
+    await press(answer, 'radio')
+    await press('Import 4 poles')
+    expect(
+      server.records
+        .all('lines')
+        .map(line => line.name)
+        .sort()
+    ).toEqual(names)
+    expect(numbersOn(server)).toEqual(names.map(() => [1, 2, 3, 4]))
+  })
+
+  test('that another coordinator confirmed a moment ago gives one line', async () => {
+    const server = await openImport(fileOf('Ridge', FIRST))
+    await press('Choose file')
+    addLine(server, 'Ridge')
+    await press('Import 4 poles')
+
+    expect(screen.getByText(/^Nothing to change/)).toBeOnTheScreen()
+    expect(numbersOn(server)).toEqual([[1, 2, 3, 4]])
+    expect(workspace().records.all('lines')).toHaveLength(1)
+    expect(workspace().outbox.parked()).toEqual([])
   })
 })

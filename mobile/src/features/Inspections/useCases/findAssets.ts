@@ -1,4 +1,5 @@
 import type { LiveRecords } from '@database/liveRecords'
+import { hasUtilityId } from '@pli/domain/assets/poleRules'
 import type { Line, Pole, Substation } from '@pli/domain/assets/records'
 import type { Point } from '@pli/domain/location/geo'
 import { isLive } from '@pli/domain/sync/fields'
@@ -91,8 +92,12 @@ export function findAssets(
 
   const typedNumbers = words.map(poleNumberIn)
   const typedInFull = poles.map(group => polesWhose(group, number => typedNumbers.includes(number)))
+  const registered = [
+    records.all('substations'),
+    ...inScope.map(line => records.where('poles', 'lineId', line.id))
+  ].map((group: readonly Site[]) => group.filter(site => hasUtilityId(site, text)))
   // Lines are named after their substations, so their poles would crowd out the one that is searched for.
-  const sites = new Set([typedInFull, [substations], poles].flatMap(first))
+  const sites = new Set([typedInFull, registered, [substations], poles].flatMap(first))
 
   return { lines, sites: [...sites].slice(0, MOST_SITES) }
 }

@@ -10,12 +10,15 @@ import { AssetStatus } from '../AssetStatus'
 
 type PoleRowProps = { index: number; isReordering: boolean; pole: Pole; poles: readonly Pole[] }
 
-export function PoleRow({ index, isReordering, pole: { id, lat, lon, number }, poles }: PoleRowProps) {
+export function PoleRow({ index, isReordering, pole: { id, lat, lon, number, utilityId }, poles }: PoleRowProps) {
   const { issue } = useWorkspace()
   const moveAfter = useAction((other: Pole | undefined) =>
     issue('movePole', { afterPoleId: other?.id ?? null, poleId: id })
   )
-  const row = { subtitle: formatCoordinates({ lat, lon }), title: `Pole ${number}` }
+  const row = {
+    subtitle: [utilityId, formatCoordinates({ lat, lon })].filter(Boolean).join(' · '),
+    title: `Pole ${number}`
+  }
   if (!isReordering)
     return <ListRow {...row} onPress={() => router.push(`/asset/pole/${id}`)} trailing={<AssetStatus assetId={id} />} />
 

@@ -1,3 +1,4 @@
+import { Block } from '@components/Block'
 import { Button } from '@components/Button'
 import { ButtonRow } from '@components/ButtonRow'
 import { CountTabs } from '@components/CountTabs'
@@ -6,6 +7,7 @@ import { ListRow } from '@components/ListRow'
 import { LongList } from '@components/LongList'
 import { Notice } from '@components/Notice'
 import { Screen } from '@components/Screen'
+import { Text } from '@components/Text'
 import { Tile } from '@components/Tile'
 import { Unavailable } from '@components/Unavailable'
 import type { LiveRecords } from '@database/liveRecords'
@@ -25,6 +27,7 @@ import { isLive } from '@pli/domain/sync/fields'
 import { formatCount } from '@utils/formatCount'
 import { router } from 'expo-router'
 import { useCallback, useState, type ReactNode } from 'react'
+import { useWindowDimensions } from 'react-native'
 
 import { SubstationRow } from '../SubstationRow'
 import { usePolesOfLine } from '../usePolesOfLine'
@@ -56,6 +59,9 @@ type Tab = 'documents' | keyof typeof EMPTY
 
 const EMPTY = { hazards: 'No open hazards', inspections: 'No inspections yet', poles: 'No poles yet' }
 
+/** What surely fits the header of a small phone, beside its tiles. A longer name stands in the page. */
+const TITLE_LETTERS = 24
+
 function describeSize(line: Line, poleCount: number, path: readonly Point[]): string {
   const size = `${line.voltageKv} kV · ${formatCount(poleCount, 'pole')}`
   const length = path.slice(1).reduce((sum, point, index) => sum + distanceM(path[index]!, point), 0)
@@ -80,6 +86,9 @@ export function LineDetailScreen({ attachButton, documents, lineId }: LineDetail
   const tab = isCurrent || chosenTab === 'hazards' ? chosenTab : 'inspections'
   const [areLinesLoaded, isTabLoaded] = [useIsLoaded('lines'), useIsLoaded(tab)]
   const [canEdit, canInspect] = [useCan('editAssets'), useCan('inspect')]
+  const { fontScale } = useWindowDimensions()
+  const name = line?.name ?? inspections[0]?.lineName ?? 'Line'
+  const isLongName = name.length * fontScale > TITLE_LETTERS
   const rows: readonly (Hazard | Inspection | Pole)[] = { documents: [], hazards, inspections, poles }[tab]
 
   if (!line && inspections.length === 0) {
@@ -128,6 +137,13 @@ export function LineDetailScreen({ attachButton, documents, lineId }: LineDetail
 
   const header = (
     <>
+      {isLongName && (
+        <Block>
+          <Text role="heading" variant="strong">
+            {name}
+          </Text>
+        </Block>
+      )}
       {isCurrent && poles.length > 0 && <LineMap lineId={lineId} path={path} />}
       <CountTabs
         onChange={setTab}
@@ -175,7 +191,7 @@ export function LineDetailScreen({ attachButton, documents, lineId }: LineDetail
       footer={isCurrent && renderFooter()}
       isScrollable={false}
       subtitle={isCurrent ? describeSize(line, poles.length, path) : undefined}
-      title={line?.name ?? inspections[0]?.lineName ?? 'Line'}
+      title={isLongName ? 'Line' : name}
     >
       <LongList
         data={isReordering ? poles : rows}

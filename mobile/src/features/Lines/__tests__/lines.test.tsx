@@ -1,9 +1,7 @@
 import { assetRefOf } from '@pli/domain/assets/assetRef'
-import { polesOfLine } from '@pli/domain/assets/poleRules'
-import { openApp, press, pressLast, startCompany, syncNow, typeInto } from '@rig'
+import { nextPoleNumber, polesOfLine } from '@pli/domain/assets/poleRules'
+import { openApp, phone, press, pressLast, startCompany, syncNow, typeInto } from '@rig'
 import { screen } from '@testing-library/react-native'
-
-import { nextPoleNumber } from '../useCases/nextPoleNumber'
 
 const poleAt = (number, lat = 40) => ({ number, place: { lat, lon: -77 } })
 
@@ -159,4 +157,66 @@ test('the next pole number follows the last', () => {
     '008',
     ''
   ])
+})
+
+test('a new pole is offered a free number, also by a link that opens before the poles have arrived', async () => {
+  const { lineId, poleId, server } = setUp()
+  server.run(server.members.tlc, 'movePole', { afterPoleId: poleId.replace(/0$/, '1'), poleId })
+  // So many that the first sync brings the poles later than the lines.
+  for (const start of [1000, 2000, 3000, 4000, 5000, 6000]) {
+    const poles = Array.from({ length: 1000 }, (_, index) => poleAt(String(start + index)))
+    server.run(server.members.tlc, 'addPoles', { afterPoleId: null, lineId, poles })
+  }
+  await openApp(server, { as: 'tlc', url: `/pole/new?lineId=${lineId}` })
+
+  expect(screen.getByLabelText('Pole number')).toHaveDisplayValue('3')
+})
+
+test('the line form warns of a name that exists, and a long name is shown in full', async () => {
+  const { server } = setUp()
+  const name = 'Ridge–Valley, second circuit, from the river crossing to the old quarry'
+  await openApp(server, { as: 'tlc', url: '/line/new' })
+  await typeInto('Name', 'ridge - valley')
+  expect(screen.getByText(/already have a line called Ridge–Valley/)).toBeOnTheScreen()
+  await typeInto('Name', name)
+  expect(screen.queryByText(/already have a line/)).toBeNull()
+  await typeInto('Voltage (kV)', '69')
+  await press('Save line')
+
+  expect(screen.getByRole('heading', { name }).props.numberOfLines).toBeUndefined()
+})
+
+test("the utility's id finds a pole", async () => {
+  const { poleId, server } = setUp()
+  server.run(server.members.tlc, 'editPoles', { edits: [{ changes: { utilityId: 'TX-884' }, poleId }] })
+  await openApp(server, { as: 'tlc', url: '/lines' })
+  await typeInto('Search lines', 'tx-884')
+  expect(screen.queryByText('Quarry')).toBeNull()
+  await press(/Ridge/)
+
+  expect(screen.getByText(/^TX-884/)).toBeOnTheScreen()
+})
+
+test.each([
+  ['All lines', 'Export lines and poles', 'CSV'],
+  ['All lines', 'Export lines and poles', 'GeoJSON'],
+  ['Substations', 'Export substations', 'CSV'],
+  ['Substations', 'Export substations', 'GeoJSON']
+])('from %s, "%s" as %s imports again as nothing to change', async (tab, label, format) => {
+  const { lineId, poleId, server } = setUp()
+  const { tlc } = server.members
+  // A zigzag that was put there by hand, and text that a spreadsheet would run.
+  const poles = [{ ...poleAt('=3', 40.020000049), utilityId: '-7' }, poleAt('10', 40.03)]
+  server.run(tlc, 'addPoles', { afterPoleId: poleId, lineId, poles })
+  server.run(tlc, 'createSubstation', { name: '+North; "yard"', place: { lat: 40.1, lon: -77.1 }, utilityId: 'S1' })
+  await openApp(server, { as: 'tlc', url: '/lines' })
+  await press(new RegExp(tab), 'tab')
+  await press(label)
+  await press(new RegExp(`^${format}`))
+  phone.nextDocument = phone.shared[0]
+  expect(String(phone.nextDocument.bytes)).toMatch(/Asset ID.*(-7|S1)/s)
+  await press('Import')
+  await press('Choose file')
+
+  expect(screen.getByText(/^Nothing to change/)).toBeOnTheScreen()
 })

@@ -12,21 +12,23 @@ type EditGateProps<K extends AssetKind> = {
   /** Left out for a form that needs no record. */
   id?: string
   kind: K
+  /** What else the form starts from. A link can open it before the first sync has brought that. */
+  needs?: AssetKind
 }
 
 /** Opens a form for a coordinator whose record exists. Once open it stays, so that typed text is never snatched away. */
-export function EditGate<K extends AssetKind>({ children, id, kind }: EditGateProps<K>) {
+export function EditGate<K extends AssetKind>({ children, id, kind, needs = kind }: EditGateProps<K>) {
   const record = useRecord(kind, id)
-  const [canEdit, isLoaded] = [useCan('editAssets'), useIsLoaded(kind)]
+  const [canEdit, isLoaded, hasNeeded] = [useCan('editAssets'), useIsLoaded(kind), useIsLoaded(needs)]
   const [isOpen, setIsOpen] = useState(false)
-  const mayOpen = canEdit && (id === undefined || (!!record && isLive(record)))
+  const mayOpen = canEdit && (hasNeeded || needs === kind) && (id === undefined || (!!record && isLive(record)))
   if (mayOpen && !isOpen) setIsOpen(true)
   if (mayOpen || (isOpen && (id === undefined || record))) return children(record)
 
   return canEdit ? (
     <Unavailable
       icon="trash"
-      isLoading={!isLoaded}
+      isLoading={!isLoaded || !hasNeeded}
       message="It may have been deleted."
       title="This is no longer here"
     />

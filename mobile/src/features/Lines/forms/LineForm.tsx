@@ -1,5 +1,6 @@
 import { Block } from '@components/Block'
 import { ChoiceRow } from '@components/ChoiceRow'
+import { Notice } from '@components/Notice'
 import { Section } from '@components/Section'
 import { TextField } from '@components/TextField'
 import { useZodForm } from '@hooks/useZodForm'
@@ -7,6 +8,7 @@ import { typedVoltageSchema } from '@modules/assets/typedVoltage'
 import { byName, liveByName } from '@modules/members/byName'
 import { useAllRecords } from '@modules/workspace/useRecords'
 import { useWorkspace } from '@modules/workspace/useWorkspace'
+import { nameKey } from '@pli/domain/api/imports'
 import { lineSchema } from '@pli/domain/assets/commands/lines'
 import type { Line } from '@pli/domain/assets/records'
 import { can } from '@pli/domain/members/rights'
@@ -20,6 +22,7 @@ const formSchema = lineSchema.extend({ voltageKv: typedVoltageSchema })
 
 export function LineForm({ line }: LineFormProps) {
   const { issue } = useWorkspace()
+  const lines = liveByName(useAllRecords('lines'))
   const substations = liveByName(useAllRecords('substations'))
   const inspectors = useAllRecords('members')
     .filter(member => member.removedAt === null && can(member.role, 'inspect'))
@@ -32,6 +35,9 @@ export function LineForm({ line }: LineFormProps) {
     voltageKv: String(line?.voltageKv ?? '')
   })
   const { endSubstationId, inspectorIds, startSubstationId } = form.values
+  // While it is saved, a new line would find itself.
+  const isTyping = !form.formState.isSubmitting && !form.formState.isSubmitSuccessful
+  const namesake = lines.find(other => other.id !== line?.id && nameKey(other.name) === nameKey(form.values.name))
   const ends = [{ id: null, name: 'None' }, ...substations]
 
   function toggleInspector(id: string): void {
@@ -52,6 +58,13 @@ export function LineForm({ line }: LineFormProps) {
     >
       <Block>
         <TextField {...form.field('name')} autoCapitalize="words" label="Name" />
+        {namesake && isTyping && (
+          <Notice
+            icon="warning"
+            kind="warning"
+            message={`You already have a line called ${namesake.name}. Crews and imports could not tell the two apart.`}
+          />
+        )}
         <TextField {...form.field('voltageKv')} inputMode="decimal" label="Voltage (kV)" />
         <ListPicker
           label="Start substation"

@@ -13,6 +13,7 @@ import { useDelivery } from '@modules/workspace/useDelivery'
 import { useRecord } from '@modules/workspace/useRecords'
 import { useWorkspace } from '@modules/workspace/useWorkspace'
 import { isRefusal } from '@pli/domain/api/errors'
+import { nextFreeNumber } from '@pli/domain/assets/poleRules'
 import type { Pole } from '@pli/domain/assets/records'
 import { poleNumberSchema } from '@pli/domain/assets/schemas'
 import { childId } from '@pli/domain/ids'
@@ -21,7 +22,6 @@ import { goBack } from '@utils/goBack'
 import { router } from 'expo-router'
 import type * as z from 'zod'
 
-import { nextPoleNumber } from '../useCases/nextPoleNumber'
 import { findRefused, savePole } from '../useCases/savePole'
 import { usePolesOfLine } from '../usePolesOfLine'
 import { DeleteButton } from './DeleteButton'
@@ -33,8 +33,8 @@ type PoleFormProps = { lineId: string; pole?: Pole }
 
 const formSchema = placeFormSchema.safeExtend({ afterPoleId: idSchema.nullable(), number: poleNumberSchema })
 
-function blankAfter(last: Pick<Pole, 'id' | 'number'> | undefined) {
-  return { ...placeValuesOf(undefined), afterPoleId: last?.id ?? null, number: nextPoleNumber(last?.number) }
+function blankAfter(poles: readonly Pole[], last: Pick<Pole, 'id' | 'number'> | undefined) {
+  return { ...placeValuesOf(undefined), afterPoleId: last?.id ?? null, number: nextFreeNumber(poles, last?.number) }
 }
 
 export function PoleForm({ lineId, pole }: PoleFormProps) {
@@ -45,7 +45,7 @@ export function PoleForm({ lineId, pole }: PoleFormProps) {
   const others = poles.filter(other => other.id !== pole?.id)
 
   function initialValues() {
-    if (!pole) return blankAfter(poles.at(-1))
+    if (!pole) return blankAfter(poles, poles.at(-1))
     // A refused edit was undone on the record, and the form starts from what it asked for.
     const { place, ...asked } = findRefused(workspace, pole.id)?.changes ?? {}
     const wanted = { ...pole, ...asked, ...place }
@@ -71,7 +71,7 @@ export function PoleForm({ lineId, pole }: PoleFormProps) {
       poles: [{ address, number, place: { lat, lon } }]
     })
     showToast(`Pole ${number} added.`)
-    if (hasNext) form.reset(blankAfter({ id: childId(id, 0), number }))
+    if (hasNext) form.reset(blankAfter(poles, { id: childId(id, 0), number }))
     else leave()
   }
 
