@@ -91,6 +91,8 @@ test.each(jsonRoutes)('a spoiled body for %s is never a server error', async rou
   for (const spoil of sampleSpoilers(40, jsonRoutes.indexOf(route))) {
     // So that no limit on attempts stands in for the checks.
     now += HOUR
+    // Nor the need for a recent proof.
+    await server.services.database.updateTable('sessions').set({ provedAt: now }).execute()
     const user = ROUTE_TABLE[route].gives.tlc === 'ok' ? world.tlc : await server.signUp()
     const [method, path, body] = await requestFor(route, world, user)
     await expectNoFault(await user.send(method, path, spoil(body)), spoil(body))
