@@ -101,7 +101,8 @@ test('a full disk refuses writes by name, still serves reads, and recovers witho
   await expect(upload(user, 'documents', waiting.id, pdf)).rejects.toMatchObject(refusal)
   expect(Object.keys(await takeCopy(user))).toEqual(['companies', 'members', 'lines', 'documents'])
   expect((await download(user, `/documents/${stored.id}`)).bytes.equals(pdf)).toBe(true)
-  expect(cramped.output()).toContain('ENOSPC')
+  expect(cramped.output()).toContain('SQLITE_FULL')
+  expect(cramped.output()).toContain('DATA_DIR is nearly full')
 
   await rm(ballast)
   expect(outcomesOf(await user.sync([poles]))).toEqual(['applied'])

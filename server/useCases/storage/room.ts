@@ -13,7 +13,7 @@ import { findTrial, sumTrialFiles } from './trials'
 
 // All that decides whether the server has room for more is here, and in trials.ts.
 
-type Stores = Pick<Services, 'database' | 'now' | 'settings'>
+type Stores = Pick<Services, 'database' | 'log' | 'now' | 'settings'>
 
 /** Records have a part of the trials' share to themselves, so that files never hold back a finding. */
 const RECORDS_PART = 0.2
@@ -94,6 +94,7 @@ export async function withRoomForFile<T>(
   try {
     const { spareBytes, trialBytes } = await measureDisk(stores)
     if (spareBytes < arrivingBytes) {
+      stores.log.warn('An upload was refused: the disk of DATA_DIR is nearly full')
       throw new Refusal('storage_full', {
         message: 'The server is nearly out of disk space. Files stay on this device.'
       })
