@@ -149,7 +149,10 @@ export function withoutAssignee(context: Context, repair: Repair): Repair {
 }
 
 /** What the entry that begins a turn records of whom it is given to. */
-export function turnEntry(context: Context, { assigneeId, crew, isCrewJob }: Repair): Partial<RepairEvent> {
+export function turnEntry(
+  context: Context,
+  { assigneeId, crew, isCrewJob }: Pick<Repair, 'assigneeId' | 'crew' | 'isCrewJob'>
+): Partial<RepairEvent> {
   const members = isCrewJob && crew ? context.records.where('members', 'crew', crew) : null
 
   return { assigneeId, crew, crewIds: members && members.map(member => member.id).sort() }

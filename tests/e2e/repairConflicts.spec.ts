@@ -41,7 +41,7 @@ function expectUploads(user, count: number) {
     .toEqual(Array(count).fill(true))
 }
 
-test('finished offline while reassigned: the reassignment stands and the evidence is kept', async ({
+test('finished offline while reassigned: the reassignment stands until the coordinator accepts the work', async ({
   openApp,
   server
 }) => {
@@ -62,6 +62,11 @@ test('finished offline while reassigned: the reassignment stands and the evidenc
   await expectUploads(tlc, 1)
   await expect(button(office, /^Timeline photo 1/)).toBeVisible()
   await expectStatuses(['assigned'])
+
+  await button(office, 'Accept the work').click()
+  await button(office, 'Accept as done').click()
+  await expectAgreement(devices, 'Done', [/^Work of Lineman A accepted/])
+  expect((await repairs())[0].doneBy).toBe(lineman.id)
 })
 
 test('two coordinators assigning at once: the later choice wins everywhere', async ({ openApp, server }) => {
@@ -80,6 +85,7 @@ test('two coordinators assigning at once: the later choice wins everywhere', asy
   await desks[0].context().setOffline(false)
   await expectAgreement(desks, 'Assigned', [/^Lineman B$/, /^Assigned to Lineman A/, 'did not change it'])
   expect((await repairs())[0].assigneeId).toBe(other.id)
+  await expect(button(desks[0], /^Your assignment came too late.*assigned to Lineman B/)).toBeVisible()
 })
 
 test('sent back and redone: both attempts stay on the timeline', async ({ openApp, server }) => {

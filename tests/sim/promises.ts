@@ -46,7 +46,8 @@ export function checkNothingUnseenIsUndone({ actions, model }, repair) {
   for (const [thing, types] of undoablesOf(before)) {
     if (standing.has(thing) || (wasReopened && types === JUDGING)) continue
     // What a phone showed before a restore is not known to the server, which then goes by the times.
-    const knew = ({ isBlind, shown }) => shown.get(repair.id)?.has(thing) || (isBlind && shown.has(repair.id))
+    const knew = ({ isBlind, shown }) =>
+      shown.get(repair.id)?.has(thing) || (isBlind && !/^(hold|flag)/.test(String(thing)) && shown.has(repair.id))
     const isWitting = between.some(action => types.includes(action.type) && knew(action))
     assert.ok(isWitting, `${repair.id} lost its ${String(thing)} to ${between.map(each => each.type).join()}, unseen`)
   }

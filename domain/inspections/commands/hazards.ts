@@ -39,11 +39,7 @@ export const resolveHazard = defineCommand({
     const hazard = findRecord(context, 'hazards', hazardId)
     const message = 'This hazard is resolved when its repair is verified.'
     context.check(!needsRepair(hazard.severity), 'illegal_move', { message, recordId: hazardId })
-    if (hazard.status === 'resolved') {
-      const name = (hazard.resolvedBy && context.records.get('members', hazard.resolvedBy)?.name) ?? 'Someone else'
-
-      return context.check(false, 'illegal_move', { message: `${name} had already resolved it.`, recordId: hazardId })
-    }
+    if (hazard.status === 'resolved') return context.tell('overtaken', { id: hazardId })
     context.put('hazards', { ...hazard, resolvedAt: context.at, resolvedBy: context.actor.id, status: 'resolved' })
   },
   schema: z.object({ hazardId: idSchema })

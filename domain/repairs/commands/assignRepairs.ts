@@ -22,7 +22,8 @@ type Assignment = { assignee: Member; instructions: string | undefined; isCrewJo
 
 function assign(context: Context, move: Move, { assignee, instructions: given, isCrewJob }: Assignment): void {
   const { isCurrent, repair } = findMove(context, move)
-  const entry = { assigneeId: assignee.id, crew: assignee.crew, note: given ?? '', type: 'assigned' } as const
+  const holder = { assigneeId: assignee.id, crew: assignee.crew, isCrewJob }
+  const entry = { ...turnEntry(context, holder), note: given ?? '', type: 'assigned' } as const
   const instructions = given === undefined ? repair.instructions : given || null
   const isStarted = repair.status === 'in_progress'
   if (!isUnfinished(repair)) return putStaleMove(context, repair, entry)
@@ -39,14 +40,12 @@ function assign(context: Context, move: Move, { assignee, instructions: given, i
   if (!wins) return putStaleMove(context, repair, entry)
   const assigned = {
     ...withNewTurn(context, repair),
+    ...holder,
     assignedAt: context.at,
     assignedBy: context.actor.id,
-    assigneeId: assignee.id,
-    crew: assignee.crew,
-    instructions,
-    isCrewJob
+    instructions
   }
-  putMove(context, assigned, { ...entry, ...turnEntry(context, assigned) })
+  putMove(context, assigned, entry)
   if (repair.assigneeId !== assignee.id) tellAssignee(context, repair, 'taken')
 }
 

@@ -66,7 +66,7 @@ function flagsIn(timeline: Entry[]) {
 }
 
 /** Fills in only what the timeline proves. A crew's name was never stored, and neither was a due date that was changed. */
-async function fillFromTimelines(database: Kysely<unknown>): Promise<void> {
+export async function fillFromTimelines(database: Kysely<unknown>): Promise<void> {
   const itsEntry = sql`select 1 from events where events."companyId" = repairs."companyId"
     and events."repairId" = repairs.id and not events."isStale"`
   await sql`update repairs set "firstSeverity" = severity,

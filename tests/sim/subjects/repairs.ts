@@ -81,18 +81,24 @@ export const repairs = {
     apply(model, { assigneeId, crew, instructions: given, moves }, act) {
       const assignee = find(model, 'members', assigneeId)
       refuseUnless(isCrew(assignee) && (!crew || crew === assignee.crew), 'not_assignable')
+      const entry = givenTo(model, { assigneeId, crew: assignee.crew, isCrewJob: !!crew })
       for (const each of moves) {
         const [repair, isCurrent] = findMove(model, each)
         const instructions = given === undefined ? repair.instructions : clean(given)
         if (repair.assigneeId === assigneeId && (repair.status === 'in_progress' || repair.isCrewJob === !!crew)) {
           const counts = isCurrent && isUnfinished(repair) && instructions !== repair.instructions
-          move(model, repair, act, { changes: { instructions }, counts, type: counts ? 'instructed' : 'assigned' })
+          move(model, repair, act, {
+            ...entry,
+            changes: { instructions },
+            counts,
+            type: counts ? 'instructed' : 'assigned'
+          })
           continue
         }
         const isInTime = isCurrent || act.at >= repair.turnAt
         const counts = isInTime && isUnfinished(repair) && !isUnawares(model, repair, act)
         const changes = { ...newTurn(repair, assignee, act), instructions, isCrewJob: !!crew }
-        move(model, repair, act, { ...(counts && givenTo(model, changes)), changes, counts, type: 'assigned' })
+        move(model, repair, act, { ...entry, changes, counts, type: 'assigned' })
       }
     },
     choose(user) {

@@ -93,6 +93,12 @@ export function describeSubject({ field, id, value }: NoticeSubject, commandType
   const { records } = reader
   const repair = records.get('repairs', id)
   if (repair) return describeRepair(repair, commandType, reader)
+  const hazard = records.get('hazards', id)
+  if (hazard) {
+    const by = hazard.resolvedBy ? ` by ${reader.nameOf(hazard.resolvedBy)}` : ''
+
+    return `${assetLabel(hazard)} · ${ITEM_LABELS[hazard.type]} is ${hazard.status}${by}.`
+  }
   const [pole, document] = [records.get('poles', id), records.get('documents', id)]
   const named = records.get('lines', id) ?? records.get('substations', id) ?? records.get('companies', id)
   const record = pole ?? document ?? named

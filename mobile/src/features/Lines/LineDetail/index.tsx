@@ -11,6 +11,7 @@ import { Text } from '@components/Text'
 import { Tile } from '@components/Tile'
 import { Unavailable } from '@components/Unavailable'
 import type { LiveRecords } from '@database/liveRecords'
+import { AccessNotes } from '@modules/assets/AccessNotes'
 import { pathOfLine } from '@modules/assets/places'
 import { InspectionRow } from '@modules/evidence/InspectionRow'
 import { ResolvedHazards } from '@modules/evidence/ResolvedHazards'
@@ -159,6 +160,7 @@ export function LineDetailScreen({ attachButton, documents, lineId }: LineDetail
         ]}
         value={tab}
       />
+      {isCurrent && tab === 'poles' && <AccessNotes assetId={lineId} assetType="line" />}
       {isCurrent && tab === 'poles' && <EndRow end="Start" substationId={line.startSubstationId} />}
       {isCurrent && tab === 'inspections' && <InspectorsRow line={line} />}
       {tab === 'documents' && documents}

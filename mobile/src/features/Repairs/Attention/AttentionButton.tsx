@@ -7,7 +7,7 @@ import { eventIdOf } from '@pli/domain/ids'
 import type { Member } from '@pli/domain/members/records'
 import type { Flag, Repair } from '@pli/domain/repairs/records'
 import { isClosed, isUnfinished, isWithdrawn } from '@pli/domain/repairs/status'
-import { useState, type ReactNode } from 'react'
+import { useState } from 'react'
 
 import { AssignSheet } from '../AssignSheet'
 import { RegradeSheet } from '../sheets/RegradeSheet'
@@ -40,16 +40,10 @@ function remedyOf(repair: Repair, { cause }: Flag, isDoneWork: boolean, author: 
   return isDoneWork ? 'accept' : null
 }
 
-type AttentionButtonProps = {
-  /** Drawn when the cause has no action of its own. */
-  fallback?: ReactNode
-  flag: Flag
-  isQuiet?: boolean
-  repair: Repair
-}
+type AttentionButtonProps = { flag: Flag; repair: Repair }
 
 /** The action that settles one cause of a repair's need for attention. */
-export function AttentionButton({ fallback, flag, isQuiet = false, repair }: AttentionButtonProps) {
+export function AttentionButton({ flag, repair }: AttentionButtonProps) {
   const { issue } = useWorkspace()
   const author = useRecord('members', flag.by)
   const entry = useRecord('events', eventIdOf(repair.id, flag.id))
@@ -67,16 +61,13 @@ export function AttentionButton({ fallback, flag, isQuiet = false, repair }: Att
 
   return (
     <>
-      {remedy ? (
+      {remedy && (
         <Button
-          {...LOOKS[remedy]}
-          {...(remedy === 'call' && !isQuiet && { label: `Call ${author!.name}` })}
-          isWide={!isQuiet}
+          icon={LOOKS[remedy].icon}
+          isWide
+          label={remedy === 'call' ? `Call ${author!.name}` : LOOKS[remedy].label}
           onPress={run}
-          variant={isQuiet ? 'secondary' : 'primary'}
         />
-      ) : (
-        fallback
       )}
       {sheet === 'accept' && entry && <AcceptWorkSheet {...shared} flag={flag} work={entry} />}
       {sheet === 'assign' && <AssignSheet {...shared} onAssigned={settle} />}

@@ -146,10 +146,13 @@ it('shows an asset’s access note on the job and in Directions', async () => {
 it('says beside Verify that a photo is the same as another repair’s', async () => {
   const server = startRepairCompany()
   const ids = ['1', '2'].map(number => server.assign(server.report(number)))
+  const picture = outsideJest.require('sharp')({ create: { background: '#578', channels: 3, height: 30, width: 40 } })
+  const bytes = await picture.jpeg().toBuffer()
   for (const id of ids) {
     await openApp(server, { ...at(id), as: 'lineman' })
     await press('Start')
     await press('Mark done')
+    phone.camera.next = [{ bytes }]
     await press('Take photo')
     await press('Mark done')
     await syncNow()
