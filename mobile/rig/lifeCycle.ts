@@ -99,12 +99,14 @@ export async function swipeAway() {
  * network. It starts the app if need be. Resolves to what the task returned, or to null if it did not run.
  */
 export async function runBackgroundTask() {
-  if (!phone.backgroundTask || phone.isOnScreen || !phone.link.hasSignal) return null
+  const tasks = [phone.backgroundTask, phone.wakeTask].filter(Boolean)
+  if (tasks.length === 0 || phone.isOnScreen || !phone.link.hasSignal) return null
 
-  return happen(() => {
+  return happen(async () => {
     if (!phone.process) startWithNoScreen()
+    const [result] = await Promise.all(tasks.map(({ name }) => sendTaskEvent(name, { data: null, error: null })))
 
-    return sendTaskEvent(phone.backgroundTask.name, { data: null, error: null })
+    return result
   })
 }
 

@@ -1,7 +1,7 @@
 import { happen, wait } from './clock'
 import { launch, startWithNoScreen } from './lifeCycle'
-import { presentDue, sendTap } from './native/notifications'
-import { phone } from './phone'
+import { presentDue, sendShown, sendTap } from './native/notifications'
+import { isAndroid, phone } from './phone'
 
 /** What lies in the phone's list of notifications now, each as `{ at, body, id, title }`. */
 export function shownNotifications() {
@@ -15,6 +15,19 @@ export function soundedNotifications() {
   presentDue()
 
   return phone.notifications.log
+}
+
+/** Lets time pass until the next scheduled notification shows. Android starts the app for it, if need be. */
+export async function waitForNotification() {
+  const [{ at, notification }] = [...phone.notifications.scheduled.values()].sort((one, other) => one.at - other.at)
+  await wait(at - Date.now())
+  presentDue()
+  if (!isAndroid) return
+  await happen(() => {
+    if (!phone.process) startWithNoScreen()
+
+    return sendShown(notification)
+  })
 }
 
 /** Taps the last notification whose title matches. Gives the app's address, as `launch` does. */

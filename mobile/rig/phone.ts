@@ -60,6 +60,8 @@ function newPhone(name) {
     shared: [],
     /** The registered location task: `{ isRunning, lastTimestamp, name, options }`. */
     task: null,
+    /** The background task that tracking registers beside the sync's: `{ name, options }`. */
+    wakeTask: null,
     window: { fontScale: 1, height: 844, scale: 3, width: 390 }
   }
 }

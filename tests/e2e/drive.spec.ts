@@ -27,8 +27,7 @@ test('on a drive, distances and the nearest order follow the user, and no ping l
   })
   const leaks = () => [...sent, ...server.printed].filter(text => ON_THE_ROAD.test(text))
   const poleRows = page.getByRole('button', { name: /^Pole \d/ })
-  // Noon, so that the drive does not cross the midnight at which today's trail starts again.
-  let clock = new Date().setHours(12, 0, 0, 0)
+  let clock = Date.now()
   await page.clock.setSystemTime(clock)
 
   await test.step('consent', async () => {
@@ -118,4 +117,58 @@ test('on a drive, distances and the nearest order follow the user, and no ping l
     await expect(shown(page, 'Tracking off')).toBeVisible()
     expect(await stored()).not.toMatch(ON_THE_ROAD)
   })
+})
+
+/** The screens that use the position. */
+const SCREENS = {
+  asset: poleId => `/asset/pole/${poleId}`,
+  directions: poleId => `/directions?assetType=pole&assetId=${poleId}`,
+  inspect: () => '/inspect',
+  inspectionForm: poleId => `/inspect/pole/${poleId}`,
+  map: () => '/map',
+  repairs: () => '/repairs',
+  truck: () => '/location/truck'
+}
+
+test('no screen sends a position, or fetches tiles for one, while its tab is hidden', async ({ openApp, server }) => {
+  const inspector = await server.enterSample('inspector')
+  const poles = await serverRecords(inspector, 'poles')
+  const farAt = step => ({ accuracy: 6, latitude: poles[0].lat + 0.02 + step * 0.01, longitude: poles[0].lon })
+  const page = await openApp(inspector, {
+    geolocation: farAt(0),
+    path: '/location/consent',
+    permissions: ['geolocation']
+  })
+  await button(page, 'Agree and turn on').click()
+  await expect(shown(page, '1 ping')).toBeVisible()
+  const sent = []
+  page.context().on('request', request => sent.push(request.url()))
+  const tracked = () => page.evaluate(() => JSON.parse(localStorage['tracking/head']).value.filter.position.lat)
+  const setVisibility = state =>
+    page.evaluate(value => {
+      Object.defineProperty(document, 'visibilityState', { configurable: true, value })
+      document.dispatchEvent(new Event('visibilitychange'))
+    }, state)
+  let [clock, step] = [Date.now(), 0]
+
+  for (const [name, pathOf] of Object.entries(SCREENS)) {
+    await test.step(name, async () => {
+      await page.goto(pathOf(poles[0].id), { waitUntil: 'networkidle' })
+      await expect(page.getByRole('main').last()).toBeVisible()
+      for (const map of await page.getByTestId('map-surface').all()) {
+        await expect.poll(() => map.evaluate(({ maplibre }) => maplibre?.loaded())).toBe(true)
+      }
+      await setVisibility('hidden')
+      sent.length = 0
+      for (const _ of [1, 2]) {
+        await page.clock.setSystemTime((clock += 61_000))
+        await page.context().setGeolocation(farAt((step += 1)))
+        await expect.poll(tracked).toBe(farAt(step).latitude)
+      }
+      expect(sent.filter(url => /\/(route|reverse|tiles\/)/.test(url))).toEqual([])
+
+      await setVisibility('visible')
+      if (name === 'directions') await expect.poll(() => sent.join()).toContain(farAt(step).latitude.toFixed(6))
+    })
+  }
 })

@@ -116,7 +116,7 @@ describe('the ping filter', () => {
     const drive = travel({ every: 10, seconds: 1200, speed: 20 })
     const setBack = drive.map((fix, index) => (index < 62 ? fix : { ...fix, at: fix.at - HOUR }))
 
-    for (const pings of [feed(setBack).pings, replayTrace(setBack)]) {
+    for (const pings of [feed(setBack).pings, replayTrace(setBack).pings]) {
       expect(pings).toHaveLength(20)
       expect(Math.min(...gapsOf(pings).map(gap => (gap < 0 ? gap + HOUR : gap)))).toBe(MINUTE)
     }
@@ -134,7 +134,7 @@ describe('the ping filter', () => {
     const filter = feed(drive)
 
     expect(filterFixes(filter, drive.slice(10, 60), drive.at(-1).at)).toEqual(filter)
-    expect(replayTrace([...drive, ...drive.slice(10, 60)])).toEqual(filter.pings)
+    expect(replayTrace([...drive, ...drive.slice(10, 60)]).pings).toEqual(filter.pings)
   })
 })
 

@@ -9,7 +9,7 @@ import { native } from '../process'
 
 export const NOTIFICATION_EVENTS = ['app.notifee.notification-event', 'app.notifee.notification-event-background']
 const [FOREGROUND_EVENT, BACKGROUND_EVENT] = NOTIFICATION_EVENTS
-const PRESS = 1
+const [PRESS, DELIVERED] = [1, 3]
 const INEXACT_ALARMS = [0, 1]
 const ONLY_SCHEDULED = 2
 
@@ -69,6 +69,11 @@ export function sendTap(notification, wasOnScreen) {
   if (wasOnScreen) DeviceEventEmitter.emit(FOREGROUND_EVENT, event)
   else if (isIos) DeviceEventEmitter.emit(BACKGROUND_EVENT, event)
   else void phone.process.headlessTasks.get(FOREGROUND_EVENT)()(event)
+}
+
+/** Android tells the app of each notification that it shows, off screen as a headless task. */
+export function sendShown(notification) {
+  return phone.process.headlessTasks.get(FOREGROUND_EVENT)()({ detail: { notification }, type: DELIVERED })
 }
 
 export const NotifeeApiModule = {

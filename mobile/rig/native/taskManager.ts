@@ -11,7 +11,7 @@ const EVENT_NAME = 'TaskManager.executeTask'
 const AVAILABLE = 2
 const HEADLESS_TASK_TIMEOUT_MS = 600_000
 
-const registered = () => [phone.task, phone.backgroundTask].filter(Boolean)
+const registered = () => [phone.task, phone.backgroundTask, phone.wakeTask].filter(Boolean)
 
 /** Resolves to the task's result. Until then iOS lets the app run, and Android runs its timers, for ten minutes. */
 export function sendTaskEvent(taskName, body) {
@@ -21,7 +21,7 @@ export function sendTaskEvent(taskName, body) {
     phone.process.timersKeptUntil = Date.now() + HEADLESS_TASK_TIMEOUT_MS
   }
   phone.process.runningTasks.add(eventId)
-  if (taskName === phone.backgroundTask?.name) phone.process.workerEventId = eventId
+  if (taskName !== phone.task?.name) phone.process.workerEventId = eventId
   catchUp()
   const appState = phone.isOnScreen ? 'active' : 'background'
   emit(`ExpoTaskManager.${EVENT_NAME}`, { ...body, executionInfo: { appState, eventId, taskName } })
@@ -30,11 +30,14 @@ export function sendTaskEvent(taskName, body) {
 }
 
 function unregister(name) {
-  if (phone.backgroundTask?.name === name && phone.process.runningTasks.has(phone.process.workerEventId)) {
+  // The worker stops when its last task goes.
+  const isLast = phone.task?.name !== name && !(phone.backgroundTask && phone.wakeTask)
+  if (isLast && phone.process.runningTasks.has(phone.process.workerEventId)) {
     fault('The background task was unregistered while it ran: Android cancels it, and iOS never hears of its end.')
   }
   if (phone.task?.name === name) phone.task = null
   else if (phone.backgroundTask?.name === name) phone.backgroundTask = null
+  else if (phone.wakeTask?.name === name) phone.wakeTask = null
   else throw new Error(`Task '${name}' not found`)
 }
 
@@ -52,6 +55,8 @@ export const ExpoTaskManager = {
 
 export const ExpoBackgroundTask = {
   getStatusAsync: native(() => AVAILABLE),
-  registerTaskAsync: native((name, options) => void (phone.backgroundTask = { name, options })),
+  registerTaskAsync: native((name, options) => {
+    phone[name === 'sync' ? 'backgroundTask' : 'wakeTask'] = { name, options }
+  }),
   unregisterTaskAsync: native(unregister)
 }

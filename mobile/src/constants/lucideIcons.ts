@@ -65,6 +65,7 @@ export { default as spreadsheet } from 'lucide-react-native/icons/file-spreadshe
 export { default as substation } from 'lucide-react-native/icons/zap'
 export { default as swap } from 'lucide-react-native/icons/arrow-left-right'
 export { default as trash } from 'lucide-react-native/icons/trash'
+export { default as truck } from 'lucide-react-native/icons/truck'
 export { default as undo } from 'lucide-react-native/icons/undo-2'
 export { default as upload } from 'lucide-react-native/icons/upload'
 export { default as user } from 'lucide-react-native/icons/user'

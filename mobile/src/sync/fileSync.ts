@@ -6,13 +6,15 @@ import { isRefusal } from '@pli/domain/api/errors'
 import { isContentRefusal } from '@pli/domain/attachments/records'
 import { MINUTE } from '@pli/domain/time'
 
+import { mostUrgent } from './mostUrgent'
+
 export type Transfer = { fraction: number; id: string }
 
 /** A phone sends a whole file before it reads the refusal, so it asks seldom whether the server has room again. */
 const HOLD_TIME = 10 * MINUTE
 
 /**
- * Gives a function that uploads each file that is due, oldest first, and resolves to the wait until the next retry,
+ * Gives a function that uploads each file that is due, the most urgent and then the oldest first, and resolves to the wait until the next retry,
  * if there is one. Calls must not overlap.
  */
 export function createFileSync(
@@ -83,7 +85,13 @@ export function createFileSync(
   }
 
   return async function syncFiles() {
-    for (let file; (file = ready().find(each => waitOf(each) === 0));) {
+    for (
+      let file;
+      (file = mostUrgent(
+        confirmed,
+        ready().filter(each => waitOf(each) === 0)
+      ));
+    ) {
       const isOnline = await attempt(file).finally(() => onTransfer(null))
       workspace.events.emit('deliveryChanged')
       if (!isOnline) return undefined

@@ -43,6 +43,7 @@ export function Legend({ onClose }: LegendProps) {
       ))}
       <Entry mark={styles.substation} meaning="A dark rim, in any colour" title="Substation" />
       <Entry mark={styles.band} meaning="A band, in any colour" title="Whole line" />
+      <Entry mark={styles.halo} meaning="You inspected it, with tracking on" title="This shift" />
     </Panel>
   )
 }
@@ -56,6 +57,7 @@ const styles = StyleSheet.create({
     height: 10,
     width: sizes.iconLarge
   },
+  halo: { borderColor: colors.accent, borderRadius: 12, borderWidth: 3, height: 24, width: 24 },
   place: { alignItems: 'center', width: sizes.iconLarge },
   substation: { borderColor: colors.ink, borderRadius: 12, borderWidth: 4, height: 24, width: 24 }
 })

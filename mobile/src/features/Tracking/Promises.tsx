@@ -15,7 +15,7 @@ export function Promises() {
       <ListRow
         icon="navigation"
         isStrong
-        subtitle="Distances are ready when you open the app, inspections need not wait for GPS, and the map shows where you have been today."
+        subtitle="Distances are ready when you open the app, inspections need not wait for GPS, and the map shows your trail and the way back to the truck."
         title="Why"
       />
       <ListRow

@@ -14,7 +14,7 @@ export function TrackingRow() {
     <>
       <TrackingSwitch subtitle={label} />
       {isFault && <Notice icon={icon} kind="warning" message={detail} onPress={open} />}
-      <ListRow icon="shield" onPress={open} subtitle="Your pings, shift timer and privacy" title="Location" />
+      <ListRow icon="shield" onPress={open} subtitle="Your pings, warnings, shift timer and privacy" title="Location" />
     </>
   )
 }

@@ -89,7 +89,7 @@ const DESCRIPTIONS: Record<TrackingState, (facts: TrackingFacts) => TrackingStat
   }),
   refused: facts => ({ ...describeRefusal(facts), icon: 'locateOff', isFault: true, label: 'Location not allowed' }),
   searching: () => ({
-    detail: 'No precise position yet. It comes fastest under open sky.',
+    detail: 'There is no precise position now. It comes fastest under open sky.',
     icon: 'locate',
     label: 'Searching for GPS'
   }),

@@ -1,3 +1,4 @@
+import { EMPTY_FILTER, filterFixes, type Filter } from '@pli/domain/location/filter'
 import { accuracyOf, ageOf, betterFix, isUsable, RECENT_MS } from '@pli/domain/location/fixes'
 import { distanceM, type Fix } from '@pli/domain/location/geo'
 import { KEPT_MS } from '@pli/domain/location/retention'
@@ -28,7 +29,17 @@ function trackedFix(): Fix | null {
 
 export const usePositionStore = create<PositionState>(() => ({ access: null, fix: trackedFix() }))
 
-export function offerFix(offered: Fix | null): void {
+/** The foreground's fixes go through the task's filter too, starting from what the task knows. It keeps no pings. */
+let foreground: Filter = useTracking.getState().filter
+
+/** A fix from the foreground's receiver. One that the user could not have got to waits until others bear it out. */
+export function hearFix(fix: Fix | null): void {
+  if (!fix || ageOf(fix, Date.now()) >= KEPT_MS) return
+  foreground = { ...filterFixes(foreground, [fix], Date.now()), pings: [] }
+  offerFix(foreground.position)
+}
+
+function offerFix(offered: Fix | null): void {
   const { access, fix: held } = usePositionStore.getState()
   const now = Date.now()
   if (!offered || !isUsable(offered) || ageOf(offered, now) >= KEPT_MS) return
@@ -45,11 +56,13 @@ export function offerFix(offered: Fix | null): void {
 /** Offers the task's position to the screens, and takes it back when it is erased. */
 export function followTrackedPosition({ filter }: TrackingRecord, previous: TrackingRecord): void {
   if (filter.position === previous.filter.position) return
+  foreground = filter
   if (filter.position) offerFix(filter.position)
   else if (usePositionStore.getState().fix === previous.filter.position) forgetPosition()
 }
 
 export function forgetPosition(): void {
+  foreground = EMPTY_FILTER
   usePositionStore.setState({ fix: null })
 }
 

@@ -4,7 +4,7 @@ import type { Fix } from '@pli/domain/location/geo'
 import { SECOND } from '@pli/domain/time'
 import { AppState } from 'react-native'
 
-import { askForPosition, canLocate, offerFix, refreshAccess, usePositionStore } from './position'
+import { askForPosition, canLocate, hearFix, refreshAccess, usePositionStore } from './position'
 import { lastKnownFix, watchFixes } from './systemLocation'
 
 const PLACING_WAIT_MS = 15 * SECOND
@@ -30,8 +30,8 @@ function reconcile(): void {
   const isWanted = holders > 0 && isOnScreen()
   if (!isWanted || !canLocate(usePositionStore.getState().access)) return stopWatch()
   if (watch) return
-  lastKnownFix().then(offerFix, onWatchEnd)
-  watch = watchFixes(offerFix, onWatchEnd).catch(() => {
+  lastKnownFix().then(hearFix, onWatchEnd)
+  watch = watchFixes(hearFix, onWatchEnd).catch(() => {
     onWatchEnd()
 
     return () => {}

@@ -143,7 +143,42 @@ export function routeLayers(source: string): LayerSpecification[] {
 }
 
 export function trailLayers(source: string): LayerSpecification[] {
-  return [line(source, source, { 'line-color': trail, 'line-dasharray': [1, 2], 'line-width': 3 })]
+  const halo = circle(source, `${source}-inspected`, {
+    'circle-color': ring,
+    'circle-radius': ['interpolate', ['linear'], ['zoom'], 9, 4, 15, 13],
+    'circle-stroke-color': accent,
+    'circle-stroke-width': 3
+  })
+
+  return [
+    line(source, source, { 'line-color': accent, 'line-dasharray': [1, 2], 'line-width': 3 }),
+    { ...halo, filter: ['has', 'isInspected'] }
+  ]
+}
+
+export function truckLayers(source: string): LayerSpecification[] {
+  return [
+    circle(source, source, {
+      'circle-color': ink,
+      'circle-radius': 9,
+      'circle-stroke-color': ring,
+      'circle-stroke-width': 3
+    }),
+    {
+      id: `${source}-label`,
+      layout: {
+        'text-allow-overlap': true,
+        'text-anchor': 'top',
+        'text-field': 'Truck',
+        'text-font': [LABEL_FONT],
+        'text-offset': [0, 0.9],
+        'text-size': 14
+      },
+      paint: { 'text-color': ink, 'text-halo-color': ring, 'text-halo-width': 1.5 },
+      source,
+      type: 'symbol'
+    }
+  ]
 }
 
 export function accuracyLayers(source: string): LayerSpecification[] {

@@ -22,6 +22,9 @@ export type MarkedLine = { id: string; points: MapPath; rating: Severity }
 /** `direct` holds the straight stretches, which are drawn dashed. */
 export type MapRoute = { direct: readonly MapPath[]; road: MapPath }
 
+/** The user's own way, parted wherever it is unknown, with the poles that they inspected along it. */
+export type MapTrail = { inspected: readonly Point[]; stretches: readonly MapPath[]; truck: Point | null }
+
 export type MapContent = {
   markedLines?: readonly MarkedLine[]
   paths?: readonly MapPath[]
@@ -30,7 +33,7 @@ export type MapContent = {
   position?: Pick<Fix, 'accuracyM' | 'lat' | 'lon'> | null
   route?: MapRoute | null
   selectedId?: string | null
-  trail?: MapPath
+  trail?: MapTrail
 }
 
 export type MapHandle = {

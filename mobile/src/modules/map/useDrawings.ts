@@ -22,10 +22,11 @@ import {
   positionLayers,
   routeLayers,
   selectionLayers,
-  trailLayers
+  trailLayers,
+  truckLayers
 } from './layers'
 import { createPatcher, type Patched } from './patching'
-import type { Drawing, MapContent, MapPin } from './types'
+import type { Drawing, MapContent, MapPin, MapTrail } from './types'
 import type { PinsToDraw } from './usePinsToDraw'
 import { pixelsAtWorldZoom } from './viewport'
 
@@ -82,8 +83,14 @@ function useDrawing<T>(
 }
 
 const pointData = (point: Point) => collectionOf([pointFeature(point, null)])
-const trailData = (trail: readonly Point[]) => collectionOf(lineFeatures(trail, null))
 const selectionData = (pin: MapPin) => pinData([pin])
+
+function trailData({ inspected, stretches }: MapTrail) {
+  return collectionOf([
+    ...stretches.flatMap((stretch, index) => lineFeatures(stretch, { stretch: index })),
+    ...inspected.map(pole => pointFeature(pole, { isInspected: true }))
+  ])
+}
 
 function accuracyData(fix: NonNullable<MapContent['position']>) {
   return collectionOf([pointFeature(fix, { worldRadius: pixelsAtWorldZoom(fix.accuracyM ?? 0, fix.lat) })])
@@ -116,6 +123,7 @@ export function useDrawings(content: MapContent, { labelled, marked, plain }: Pi
     ...usePinDrawings('pins', marked),
     useDrawing('selection', selected, selectionData, selectionLayers),
     useDrawing('labels', labelled, labelData, labelLayers),
+    useDrawing('truck', trail?.truck, pointData, truckLayers),
     useDrawing('position', position, pointData, positionLayers),
     useDrawing('picked', picked, pointData, pickedLayers)
   ]

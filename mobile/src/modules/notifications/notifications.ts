@@ -2,11 +2,13 @@ import { useSession } from '@modules/session/session'
 import pLimit from 'p-limit'
 import { create } from 'zustand'
 
-import { onTap, post, remove, removeAll } from './systemNotifications'
+import { listen, post, remove, removeAll } from './systemNotifications'
 import type { LocalNotification } from './types'
 
 /** So that a notification on its way cannot land after the clearing that should have taken it. */
 const inTurn = pLimit(1)
+
+const chores = new Map<string | undefined, () => Promise<void>>()
 
 /** Where the last tap leads, until the company's screens are there to open it. */
 export const useTappedLink = create<LocalNotification['link'] | null>(() => null)
@@ -25,9 +27,14 @@ export function cancelNotification(id: string): Promise<void> {
   return inTurn(() => remove(id))
 }
 
+/** Android runs this when it shows that notification, and starts the app for it if need be. iOS does only on screen. */
+export function whenShown(id: string, chore: () => Promise<void>): void {
+  chores.set(id, chore)
+}
+
 /** Hears taps, and clears every notification at sign-out or removal, since they name the company's assets. */
 export function superviseNotifications(): void {
-  onTap(link => useTappedLink.setState(link, true))
+  listen({ onShown: async id => chores.get(id)?.(), onTap: link => useTappedLink.setState(link, true) })
 
   useSession.subscribe(({ account, isRestored }, before) => {
     const hasLeft = !!before.account?.companyId && before.account.companyId !== account?.companyId

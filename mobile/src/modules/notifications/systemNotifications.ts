@@ -12,7 +12,7 @@ import notifee, {
   type NotificationSettings
 } from 'react-native-notify-kit'
 
-import { CHANNEL_NAMES, type LocalNotification, type NotificationPermission } from './types'
+import { CHANNEL_NAMES, type Listeners, type LocalNotification, type NotificationPermission } from './types'
 
 /** The drawable that expo-location's plugin makes from `notice.png`. */
 const ICON = 'location_foreground_service_icon'
@@ -28,10 +28,10 @@ function asPlainText(text: string): string {
   return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('\n', '<br>')
 }
 
-export async function post({ at, body, channel, id, link, title }: LocalNotification): Promise<void> {
+export async function post({ at, body, channel, id, isQuiet, link, title }: LocalNotification): Promise<void> {
   await notifee.createChannel({
     id: channel,
-    importance: AndroidImportance.HIGH,
+    importance: isQuiet ? AndroidImportance.LOW : AndroidImportance.HIGH,
     name: CHANNEL_NAMES[channel],
     sound: 'default'
   })
@@ -46,7 +46,7 @@ export async function post({ at, body, channel, id, link, title }: LocalNotifica
     body: text,
     data: { link },
     id,
-    ios: { sound: 'default' },
+    ios: isQuiet ? { interruptionLevel: 'passive' as const } : { sound: 'default' },
     title: asPlainText(title)
   }
   if (at === undefined || at < Date.now() + SOONEST_MS) {
@@ -68,10 +68,11 @@ export function removeAll(): Promise<void> {
 }
 
 /** A tap that launched the app is held by the library, and arrives as an event like any other. */
-export function onTap(listener: (link: LocalNotification['link']) => void): void {
+export function listen({ onShown, onTap }: Listeners): void {
   async function hear({ detail, type }: Event): Promise<void> {
     const link = detail.notification?.data?.link
-    if (type === EventType.PRESS && link) listener(link as LocalNotification['link'])
+    if (type === EventType.PRESS && link) onTap(link as LocalNotification['link'])
+    if (type === EventType.DELIVERED) await onShown(detail.notification?.id)
   }
 
   notifee.onBackgroundEvent(hear)

@@ -1,4 +1,4 @@
-import type { LocalNotification, NotificationPermission } from './types'
+import type { Listeners, LocalNotification, NotificationPermission } from './types'
 
 // Notifications are for a phone in a pocket. A page does not run there, so it shows none and asks for no permission.
 
@@ -10,7 +10,7 @@ export async function remove(_id: string): Promise<void> {}
 
 export async function removeAll(): Promise<void> {}
 
-export function onTap(_listener: (link: LocalNotification['link']) => void): void {}
+export function listen(_listeners: Listeners): void {}
 
 export function readNotificationPermission(): Promise<NotificationPermission> {
   return Promise.resolve('denied')

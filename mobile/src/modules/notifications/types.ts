@@ -6,6 +6,7 @@ export const CHANNEL_NAMES = {
   hazard: 'Hazard ahead',
   jobs: 'Your jobs',
   leftBehind: 'Left without saving',
+  sent: 'Work sent',
   tracking: 'End of the shift'
 }
 
@@ -16,9 +17,16 @@ export type LocalNotification = {
   channel: keyof typeof CHANNEL_NAMES
   /** A later notification with the same id takes this one's place. */
   id: string
+  /** With no sound or vibration. Android takes this from the first notification of a channel. */
+  isQuiet?: boolean
   /** The screen that a tap opens. */
   link: Extract<Href, string>
   title: string
+}
+
+export type Listeners = {
+  onShown: (id: string | undefined) => Promise<void>
+  onTap: (link: LocalNotification['link']) => void
 }
 
 export type NotificationPermission = 'denied' | 'granted' | 'undetermined'

@@ -1,16 +1,26 @@
+import { ListRow } from '@components/ListRow'
 import { canLocate, usePositionStore } from '@modules/location/position'
 import { TRACKS_IN_BACKGROUND } from '@modules/location/tracking/locationTask'
 import { mendTracking } from '@modules/location/tracking/mendTracking'
 import { turnTrackingOn } from '@modules/location/tracking/switchTracking'
 import { useTaskHealth } from '@modules/location/tracking/taskHealth'
+import { POCKET_AIDS } from '@modules/location/tracking/trackingRecord'
 import { goBack } from '@utils/goBack'
 import { router } from 'expo-router'
 import { useState } from 'react'
 
+import { AID_ROWS } from '../pocketAids'
 import { Promises } from '../Promises'
 import { Step } from './Step'
 
 const FOLLOW_UPS = {
+  allowAlerts: {
+    acceptLabel: 'Allow notifications',
+    icon: 'bell',
+    message:
+      'Hazards ahead, arrivals and unsaved work reach your pocket as notifications, made on this phone. You can turn each off by itself.',
+    title: 'Let it warn you'
+  },
   allowAlways: {
     acceptLabel: 'Continue',
     icon: 'refresh',
@@ -22,10 +32,21 @@ const FOLLOW_UPS = {
     acceptLabel: 'Allow the notice',
     icon: 'bell',
     message:
-      'A notice stays in the status bar for as long as tracking runs, so it is never hidden from you. Tracking starts once you allow it. The app sends no other notifications.',
+      'A notice stays in the status bar for as long as tracking runs, so it is never hidden from you. Tracking starts once you allow it. Warnings and arrivals come the same way.',
     title: 'Always see when it is on'
   }
 } as const
+
+type FollowUp = keyof typeof FOLLOW_UPS
+
+function followUpsNeeded(): FollowUp[] {
+  const { areAlertsBlocked, canOfferAlways, isNoticeBlocked } = useTaskHealth.getState()
+  const needed: FollowUp[] = canOfferAlways ? ['allowAlways'] : []
+  if (isNoticeBlocked) needed.push('allowNotice')
+  else if (areAlertsBlocked) needed.push('allowAlerts')
+
+  return needed
+}
 
 /** Goes back to the Location screen, or takes this one's place with it. */
 function finish(): void {
@@ -33,18 +54,23 @@ function finish(): void {
 }
 
 export function Consent() {
-  const [followUp, setFollowUp] = useState<keyof typeof FOLLOW_UPS>()
+  const [followUps, setFollowUps] = useState<FollowUp[]>([])
+  const [followUp, ...later] = followUps
 
-  async function agree(): Promise<void> {
-    await turnTrackingOn()
-    const { canOfferAlways, isNoticeBlocked } = useTaskHealth.getState()
-    const hasMoreToAsk = canLocate(usePositionStore.getState().access) && (isNoticeBlocked || canOfferAlways)
-    if (hasMoreToAsk) setFollowUp(isNoticeBlocked ? 'allowNotice' : 'allowAlways')
+  function goOn(remaining: FollowUp[]): void {
+    if (remaining.length > 0) setFollowUps(remaining)
     else finish()
   }
 
+  async function agree(): Promise<void> {
+    await turnTrackingOn()
+    goOn(canLocate(usePositionStore.getState().access) ? followUpsNeeded() : [])
+  }
+
   if (followUp) {
-    return <Step {...FOLLOW_UPS[followUp]} onAccept={() => mendTracking(followUp).then(finish)} onDecline={finish} />
+    const next = () => goOn(later)
+
+    return <Step {...FOLLOW_UPS[followUp]} onAccept={() => mendTracking(followUp).then(next)} onDecline={next} />
   }
 
   return (
@@ -61,6 +87,7 @@ export function Consent() {
       title="Background location"
     >
       <Promises />
+      {TRACKS_IN_BACKGROUND && POCKET_AIDS.map(aid => <ListRow {...AID_ROWS[aid]} isStrong key={aid} />)}
     </Step>
   )
 }

@@ -18,7 +18,7 @@ async function confirmErase(): Promise<void> {
   const question = {
     confirmLabel: 'Erase pings',
     isDestructive: true,
-    message: 'Tracking stays on and starts a new trail.',
+    message: 'Tracking stays on and starts a new trail. The truck’s place is forgotten too.',
     title: 'Erase your pings?'
   }
   if (await askToConfirm(question)) erasePings()
@@ -46,7 +46,7 @@ export function Pings() {
         <>
           <ListRow subtitle={describePlace(last)} title="Last ping" value={formatMoment(last.at, now)} />
           <ListRow title="Last 24 hours" value={formatCount(pings.length, 'ping')} />
-          <ListRow onPress={() => router.dismissTo('/map')} title="See today’s trail on the map" />
+          <ListRow onPress={() => router.dismissTo('/map')} title="See this shift’s trail on the map" />
         </>
       )}
     </Section>

@@ -15,7 +15,7 @@ import {
 } from '@rig'
 import { screen } from '@testing-library/react-native'
 
-const FOLLOW_UP = isIos ? 'Continue' : 'Allow the notice'
+const FOLLOW_UPS = isIos ? ['Continue', 'Allow notifications'] : ['Allow the notice']
 
 const expectState = name => expect(screen.getByRole('heading', { name })).toBeOnTheScreen()
 
@@ -26,7 +26,7 @@ async function agree() {
 
 async function startTracking() {
   await agree()
-  await press(FOLLOW_UP)
+  for (const name of FOLLOW_UPS) await press(name)
   await receive(north(0))
 }
 
@@ -35,7 +35,12 @@ beforeEach(() => openApp(startCompany(), { as: 'inspector', url: '/profile' }))
 it('explains before any prompt, and asks nothing of someone who declines', async () => {
   await press(/Background location/, 'switch')
 
-  for (const promise of ['What is recorded', 'Why', 'Your employer never sees your trail']) {
+  for (const promise of [
+    'What is recorded',
+    'Why',
+    'Your employer never sees your trail',
+    /Silence does not mean safe/
+  ]) {
     expect(screen.getByText(promise)).toBeOnTheScreen()
   }
   await press('Not now')
@@ -43,10 +48,10 @@ it('explains before any prompt, and asks nothing of someone who declines', async
   expect(phone).toMatchObject({ prompts: [], task: null })
 })
 
-it('goes from searching to tracking to standing still, and counts the pings', async () => {
+it('goes from searching to tracking, tells a lost signal from standing still, and counts the pings', async () => {
   await agree()
-  await press(FOLLOW_UP)
-  expect(phone.prompts).toEqual(['location', isIos ? 'always' : 'notice'])
+  for (const name of FOLLOW_UPS) await press(name)
+  expect(phone.prompts).toEqual(isIos ? ['location', 'always', 'notice'] : ['location', 'notice'])
   expectState('Searching for GPS')
 
   await receive(north(0))
@@ -56,13 +61,17 @@ it('goes from searching to tracking to standing still, and counts the pings', as
   expect(screen.getByText(/^40\.01619, -77\.00000 · ±/)).toBeOnTheScreen()
 
   await wait(3 * MINUTE)
+  expectState('Searching for GPS')
+
+  await receive(north(1800))
   expectState('Standing still')
 })
 
 it('tracks on an iPhone without "Always", and waits on Android for its notice', async () => {
   await agree()
-  await press('Not now')
+  for (const _ of FOLLOW_UPS) await press('Not now')
 
+  expect(screen.queryByText(/no warning can reach you/) !== null).toBe(isIos)
   expectState(isIos ? 'Searching for GPS' : 'Notice blocked')
   expect(phone.task !== null).toBe(isIos)
 })
@@ -180,12 +189,14 @@ it('erases the pings and goes on, then turns off after a question', async () => 
   expect(inApp('@modules/location/tracking/tracking').useTracking.getState().filter.pings).toEqual([])
 })
 
-it('ends at the time set for the shift', async () => {
+it('ends at the time set for the shift, which choosing it again does not put off', async () => {
   await startTracking()
   await press('4 h', 'radio')
   expect(screen.getByText(/^Tracking turns off/)).toBeOnTheScreen()
 
-  jest.setSystemTime(Date.now() + 4 * HOUR)
+  jest.setSystemTime(Date.now() + 2 * HOUR)
+  await press('4 h', 'radio')
+  jest.setSystemTime(Date.now() + 2 * HOUR)
   await drive(0.5)
   expectState('Tracking off')
   expect(screen.getByText(/^Your shift timer ended tracking/)).toBeOnTheScreen()

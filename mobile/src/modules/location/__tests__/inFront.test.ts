@@ -27,7 +27,8 @@ const SCREENS = {
   newPole: ({ lineId }) => ['tlc', `/pole/new?lineId=${lineId}`],
   repair: ({ repairId }) => ['lineman', `/repair/${repairId}`],
   repairs: () => ['lineman', '/repairs'],
-  repairsMap: () => ['lineman', '/repairs', 'Show as map']
+  repairsMap: () => ['lineman', '/repairs', 'Show as map'],
+  truck: () => ['inspector', '/location/truck']
 }
 
 async function openTracked(name) {

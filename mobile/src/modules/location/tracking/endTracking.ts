@@ -1,10 +1,17 @@
+import { forgetPlaces } from '../pocket/watchedPlaces'
 import { isLocationTaskRegistered, stopLocationTask } from './locationTask'
 import { changeTracking, useTracking } from './tracking'
 import { NO_TRACKING, type TrackingRecord } from './trackingRecord'
 
 /** Withdraws consent and erases every position. From here on the task's fixes are dropped, even before it stops. */
 export function withdrawConsent(ended: NonNullable<TrackingRecord['ended']>): void {
-  changeTracking({ ...NO_TRACKING, ended, isUnreported: true })
+  // The choice of aids outlasts a shift.
+  const { muted } = useTracking.getState()
+  try {
+    changeTracking({ ...NO_TRACKING, ended, isUnreported: true, muted })
+  } finally {
+    forgetPlaces()
+  }
 }
 
 /** Ends tracking if its timer has run out, and stops a task that has no consent. Resolves to whether it is off. */

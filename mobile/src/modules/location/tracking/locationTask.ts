@@ -2,6 +2,7 @@ import { colors } from '@constants/theme'
 import { MOVED_M } from '@pli/domain/location/filter'
 import type { Fix } from '@pli/domain/location/geo'
 import { SECOND } from '@pli/domain/time'
+import * as BackgroundTask from 'expo-background-task'
 import * as Location from 'expo-location'
 import * as TaskManager from 'expo-task-manager'
 import { Linking, PermissionsAndroid, Platform } from 'react-native'
@@ -11,6 +12,9 @@ import { toFix } from '../systemLocation'
 
 /** The system keeps this name across updates of the app. Renaming it unregisters the task on every phone. */
 const TASK = 'location-pings'
+const WAKE_TASK = 'location-deadlines'
+/** The system has one worker for all background tasks, so this is the sync task's interval too. */
+const WAKE_MINUTES = 15
 const FIRST_ANDROID_THAT_ASKS_FOR_NOTICES = 33
 
 const OPTIONS: Location.LocationTaskOptions = {
@@ -36,6 +40,32 @@ export function defineLocationTask(onFixes: (fixes: Fix[]) => Promise<void>): vo
   TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, ({ data }) =>
     onFixes(data?.locations?.map(toFix) ?? [])
   )
+}
+
+let waking: Promise<void> | undefined
+
+/** Has the system run the wake task now and then. One that refuses leaves the work to the next fix. */
+export function wakeRegularly(): Promise<void> {
+  waking ??= BackgroundTask.registerTaskAsync(WAKE_TASK, { minimumInterval: WAKE_MINUTES }).catch(() => undefined)
+
+  return waking
+}
+
+/** The task takes itself off the system's list once it is no longer wanted. */
+export function defineWakeTask(work: () => Promise<void>, isWanted: () => boolean): void {
+  async function leaveIfUnwanted(): Promise<void> {
+    if (isWanted()) return
+    waking = undefined
+    await BackgroundTask.unregisterTaskAsync(WAKE_TASK)
+  }
+
+  TaskManager.defineTask(WAKE_TASK, async () => {
+    await work()
+    // Not awaited, so that the task ends first. Unregistering one that runs has Android cancel its worker.
+    void leaveIfUnwanted()
+
+    return BackgroundTask.BackgroundTaskResult.Success
+  })
 }
 
 /** Registered, which is not to say delivering. */

@@ -14,6 +14,10 @@ export function defineLocationTask(onFixes: (fixes: Fix[]) => Promise<void>): vo
   handle = onFixes
 }
 
+export async function wakeRegularly(): Promise<void> {}
+
+export function defineWakeTask(_work: () => Promise<void>, _isWanted: () => boolean): void {}
+
 export function isLocationTaskRegistered(): Promise<boolean> {
   return Promise.resolve(!!stopWatch)
 }

@@ -1,3 +1,4 @@
+import { readNotificationPermission, requestNotificationPermission } from '@modules/notifications/systemNotifications'
 import { router } from 'expo-router'
 
 import { askForPosition } from '../position'
@@ -11,6 +12,11 @@ export function dismissInterruption(): void {
 }
 
 const REMEDIES = {
+  allowAlerts: requestNotificationPermission,
+  async allowAlertsOrOpenSettings() {
+    const canAsk = (await readNotificationPermission()) === 'undetermined'
+    await (canAsk ? requestNotificationPermission() : openLocationSettings?.('app'))
+  },
   allowAlways: requestAlways,
   allowLocation: askForPosition,
   allowNotice: requestNotice,

@@ -1,3 +1,4 @@
+import { readNotificationPermission } from '@modules/notifications/systemNotifications'
 import { request } from '@modules/session/request'
 import { useSession } from '@modules/session/session'
 import { messageOf } from '@utils/messageOf'
@@ -17,15 +18,15 @@ import { useTaskHealth } from './taskHealth'
 import { changeTracking, useTracking } from './tracking'
 
 const inTurn = pLimit(1)
-let shiftTimer: ReturnType<typeof setTimeout> | undefined
 
 /**
  * Tells the account whether its user last turned tracking on or off. Nothing reads that back, so it can never start
  * tracking on another phone. A failure is left for the next return to the app.
  */
 async function reportChoice(): Promise<void> {
-  const { consent, isUnreported } = useTracking.getState()
-  if (!isUnreported || !useSession.getState().account) return
+  const { chosenBy, consent, isUnreported } = useTracking.getState()
+  const { account } = useSession.getState()
+  if (!isUnreported || !account || (chosenBy ?? account.id) !== account.id) return
   try {
     await request('/me', { body: { bgLocationEnabled: !!consent }, method: 'PATCH' })
   } catch {
@@ -35,18 +36,15 @@ async function reportChoice(): Promise<void> {
 }
 
 async function matchConsent(): Promise<void> {
-  clearTimeout(shiftTimer)
   if (await stopIfUnwanted()) return
-  const shift = useTracking.getState().consent?.shift
-  // The task checks the timer at each fix. This is for a phone that lies still, and so gives none.
-  if (shift) shiftTimer = setTimeout(() => void reconcileTracking(), shift.endsAt - Date.now())
 
-  const [access, taskAccess, isRegistered] = await Promise.all([
+  const [access, taskAccess, isRegistered, notifications] = await Promise.all([
     refreshAccess(),
     readTaskAccess(),
-    isLocationTaskRegistered()
+    isLocationTaskRegistered(),
+    readNotificationPermission()
   ])
-  useTaskHealth.setState(taskAccess)
+  useTaskHealth.setState({ ...taskAccess, areAlertsBlocked: TRACKS_IN_BACKGROUND && notifications !== 'granted' })
   if (!canLocate(access) || taskAccess.isNoticeBlocked) {
     changeTracking({ heardAt: null })
     // Nothing is recorded without the notice. For the other faults the task stays, to go on once they are mended.

@@ -1,7 +1,8 @@
+import { forgetOldJourney } from '@pli/domain/location/journey'
 import { forgetOld } from '@pli/domain/location/retention'
 import { create } from 'zustand'
 
-import { loadTrackingRecord, saveTrackingRecord, type TrackingRecord } from './trackingRecord'
+import { loadTrackingRecord, saveTrackingRecord, type PocketAid, type TrackingRecord } from './trackingRecord'
 
 /**
  * Consent, pings and the filter's state on this device. It is read without waiting and without the session, so the
@@ -13,8 +14,15 @@ export const useTracking = create<TrackingRecord>(loadTrackingRecord)
 export function changeTracking(changes: Partial<TrackingRecord>): void {
   const previous = useTracking.getState()
   const changed = { ...previous, ...changes }
-  const record = { ...changed, filter: forgetOld(changed.filter, Date.now()) }
+  const now = Date.now()
+  const record = { ...changed, filter: forgetOld(changed.filter, now), journey: forgetOldJourney(changed.journey, now) }
   // Memory first: with a full disk, "off" must still mean off.
   useTracking.setState(record)
   saveTrackingRecord(record, previous)
+}
+
+export function isAidOn(aid: PocketAid): boolean {
+  const { consent, muted } = useTracking.getState()
+
+  return !!consent && !muted.includes(aid)
 }

@@ -1,4 +1,5 @@
-import { ageOf, FRESH_MS, isPrecise } from '@pli/domain/location/fixes'
+import { ageOf, FRESH_MS, isCurrent, isPrecise } from '@pli/domain/location/fixes'
+import type { Fix } from '@pli/domain/location/geo'
 
 import type { LocationAccess } from '../locationAccess'
 import type { TaskHealth } from './taskHealth'
@@ -16,7 +17,10 @@ export type TrackingState =
   | 'still'
   | 'tracking'
 
-export type TrackingFacts = TaskHealth & TrackingRecord & { access: LocationAccess | null; now: number }
+export type TrackingFacts = TaskHealth &
+  TrackingRecord & { access: LocationAccess | null; now: number; position: Fix | null }
+
+const SLOWEST_WALK_MPS = 0.3
 
 /** The one state behind the toggle, the map's chip and the Location screen. Faults come in the order of their mending. */
 export function trackingState(facts: TrackingFacts): TrackingState {
@@ -31,5 +35,10 @@ export function trackingState(facts: TrackingFacts): TrackingState {
   if (facts.interruption) return 'interrupted'
   if (facts.heardAt === null || (filter.position && !isPrecise(filter.position))) return 'searching'
 
-  return filter.lastPing && ageOf(filter.lastPing, facts.now) <= FRESH_MS ? 'tracking' : 'still'
+  if (filter.lastPing && ageOf(filter.lastPing, facts.now) <= FRESH_MS) return 'tracking'
+  // The task hears nothing from a phone at rest, nor from one that has lost the sky. The screen's own receiver tells.
+  const isHeard = !!facts.position && isCurrent(facts.position, facts.now)
+  const wasMoving = (facts.journey.motion?.speedMps ?? 0) > SLOWEST_WALK_MPS
+
+  return wasMoving && !isHeard ? 'searching' : 'still'
 }

@@ -20,3 +20,13 @@ export function onTrackingValuesChanged(listener: () => void): void {
     if (event.key === null || event.key.startsWith(PREFIX)) listener()
   })
 }
+
+// A browser shows no notifications, so it keeps no places to announce.
+
+export function readStoredPlaces(_key: string): string | undefined {
+  return undefined
+}
+
+export function storePlaces(_key: string, _value: string): void {}
+
+export function clearStoredPlaces(): void {}

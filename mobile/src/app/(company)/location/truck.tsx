@@ -1,0 +1,1 @@
+export { TruckScreen as default } from '@features/Tracking/TruckScreen'
