@@ -16,6 +16,7 @@ export const ERRORS = {
   invalid: [400, 'Something in this request is not valid.'],
   last_tlc: [409, 'A company needs a coordinator. Make someone else one first.'],
   member_removed: [403, 'You are no longer a member of this company.'],
+  members_unconfirmed: [409, 'The server was restored from a backup. Confirm the members to let everyone back in.'],
   missing_record: [404, 'This refers to something that the server does not have.'],
   no_company: [403, 'Join or create a company first.'],
   not_assignable: [409, 'Repairs go to a current contractor or lineman.'],

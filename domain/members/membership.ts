@@ -11,14 +11,23 @@ export function roleAt(member: Member, at: number, seen = 0): Role {
   return member.pastRoles.find(past => at < past.until && seen < (past.version ?? Infinity))?.role ?? member.role
 }
 
+/**
+ * Phones name this id in their next move on each repair that the change took away. So that those moves still fit when
+ * the change is made again after a restore, it follows from the member and from how many roles they have had.
+ */
+function nextChangeId({ id, pastRoles }: Member): string {
+  return id.slice(0, -4).concat(pastRoles.length.toString(36).padStart(4, '0'))
+}
+
 function putMember(context: Context, member: Member): void {
   const coordinators = context.records.where('members', 'role', 'tlc').filter(other => other.id !== member.id)
   const keepsCoordinator = [member, ...coordinators].some(each => each.role === 'tlc' && each.removedAt === null)
   context.check(keepsCoordinator, 'last_tlc', { recordId: member.id })
   context.put('members', member)
   if (takesRepairs(member)) return
+  const change = { ...context, commandId: nextChangeId(findRecord(context, 'members', member.id)) }
   for (const repair of context.records.where('repairs', 'assigneeId', member.id).filter(isInField)) {
-    putMove(context, withoutAssignee(context, repair), { assigneeId: member.id, type: 'reopened' })
+    putMove(change, withoutAssignee(change, repair), { assigneeId: member.id, type: 'reopened' })
   }
 }
 

@@ -26,6 +26,7 @@ function newPhone(name) {
     clipboard: '',
     /** The app's own folder, made at first use. */
     container: null,
+    freeBytes: 2 ** 34,
     hasAppForLinks: true,
     isDiskFull: false,
     isOnScreen: false,

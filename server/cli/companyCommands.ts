@@ -5,7 +5,7 @@ import type { Database } from '../database/schema'
 import { readSettings } from '../settings'
 import { endTrial, readTrial } from '../useCases/storage/trials'
 
-async function withDatabase(work: (database: Database) => Promise<void>): Promise<void> {
+export async function withDatabase(work: (database: Database) => Promise<void>): Promise<void> {
   const { DATA_DIR, DATABASE_URL } = readSettings(process.env)
   const database = await openDatabase({ dataDir: DATA_DIR, databaseUrl: DATABASE_URL })
   await work(database).finally(() => database.destroy())

@@ -22,6 +22,11 @@ type SyncTables = {
   /** One row. A restore changes its id. */
   epoch: { id: string }
   migrations: { name: string | null; number: number }
+  /**
+   * A company's latest restore. Its members wait until the one whom the operator has named confirms them. `lostSince` is
+   * the time of the last write that the backup had.
+   */
+  restores: { companyId: string; coordinatorId: string | null; isWaiting: 0 | 1; lostSince: number }
   /** When the counter values from this one up to the next row's were written. */
   writeTimes: { at: number; companyId: string; counter: number }
 }

@@ -5,6 +5,7 @@ import {
   memberParamsSchema,
   newCompanySchema
 } from '@pli/domain/api/accounts'
+import { joinSchema } from '@pli/domain/api/restores'
 
 import { NO_CONTENT } from '../http/describeApi'
 import type { App } from '../http/types'
@@ -28,11 +29,9 @@ export function companyRoutes(app: App, services: Services): void {
 
   app.post(
     '/companies/join',
-    { schema: { body: inviteSchema, response: { 200: accountSchema }, summary: 'Join a company as an inspector' } },
+    { schema: { body: joinSchema, response: { 200: accountSchema }, summary: 'Join a company as an inspector' } },
     async ({ body, caller, ip }) => {
-      await joinCompany(services, caller, body.inviteCode, ip)
-
-      return readAccount(services.database, caller.userId)
+      return readAccount(services.database, await joinCompany(services, caller, body, ip))
     }
   )
 

@@ -9,6 +9,7 @@ import { healthRoutes } from './health'
 import { importRoutes } from './imports'
 import { meRoutes } from './me'
 import { passkeyRoutes } from './passkeys'
+import { restoreRoutes } from './restore'
 import { roadRoutes } from './roads'
 import { sampleRoutes } from './sample'
 import { syncRoutes } from './sync'
@@ -21,6 +22,7 @@ export const ROUTES: ((app: App, services: Services) => void | Promise<void>)[] 
   diagnosticsRoutes,
   meRoutes,
   syncRoutes,
+  restoreRoutes,
   roadRoutes,
   attachmentRoutes,
   sampleRoutes,

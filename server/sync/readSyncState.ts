@@ -2,6 +2,7 @@ import { Refusal } from '@pli/domain/api/errors'
 import type { Owner } from '@pli/domain/sync/protocol'
 import { sql } from 'kysely'
 
+import { refuseWaiting } from '../backup/waiting'
 import type { Database } from '../database/schema'
 import type { Caller } from '../http/types'
 
@@ -17,18 +18,23 @@ export type SyncState = {
 export async function readSyncState(
   database: Database,
   caller: Caller,
-  { companyId, userId }: Owner
+  { companyId, shape, userId }: Owner & { shape?: number }
 ): Promise<SyncState> {
   if (userId !== caller.userId) throw new Refusal('wrong_account')
   const state = await database
     .selectFrom('members')
     .innerJoin('counters', 'counters.companyId', 'members.companyId')
+    .leftJoin('restores', 'restores.companyId', 'members.companyId')
     .crossJoin('epoch')
-    .select(['counter', 'epoch.id as epoch', 'lastSyncAt', 'removedAt'])
+    .select(['coordinatorId', 'counter', 'epoch.id as epoch', 'isWaiting', 'lastSyncAt', 'removedAt'])
     .select(sql<string | null>`cast("outdatedDevices" as text)`.as('outdatedDevices'))
     .where('members.companyId', '=', companyId)
     .where('members.id', '=', userId)
     .executeTakeFirst()
+  // The first release sends no shape, and knows neither this code nor the screen that it calls for.
+  if (state?.isWaiting && state.coordinatorId === userId && shape !== undefined)
+    throw new Refusal('members_unconfirmed')
+  if (state?.isWaiting) refuseWaiting()
   // This refusal wipes the device, so it rests on nothing but the company's own record of the removal.
   if (state && state.removedAt !== null) throw new Refusal('member_removed')
   if (!state || companyId !== caller.companyId) throw new Refusal('wrong_account')

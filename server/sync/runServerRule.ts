@@ -1,3 +1,4 @@
+import { ID_LENGTH } from '@pli/domain/ids'
 import type { Member } from '@pli/domain/members/records'
 import { runRule, type Context } from '@pli/domain/sync/rules'
 
@@ -9,6 +10,8 @@ import { withCompanyLock } from './withCompanyLock'
 type ServerRuleSetup = {
   /** The id of a current member, or a whole member who is not in the company yet. */
   actor: Member | string
+  /** When it happened, if that was before now. */
+  at?: number
   companyId: string
   now: number
 }
@@ -19,13 +22,13 @@ type ServerRuleSetup = {
  */
 export function runServerRule<T>(
   database: Database,
-  { actor: who, companyId, now }: ServerRuleSetup,
+  { actor: who, companyId, now, at = now }: ServerRuleSetup,
   rule: (context: Context) => T
 ): Promise<T> {
   return withCompanyLock(database, companyId, async (transaction, counters) => {
     const actor = typeof who === 'string' ? await readActor(transaction, companyId, who) : who
     const commandId = newId()
-    const fixed = { actor, at: now, clockOffset: 0, commandId, companyId, deviceId: 'server', isReplay: false }
+    const fixed = { actor, at, clockOffset: 0, commandId, companyId, deviceId: 'server', isReplay: false }
 
     return runBatch(transaction, { companyId, now }, counters, batch => {
       let value!: T
@@ -34,9 +37,8 @@ export function runServerRule<T>(
           value = rule(context)
         })
         // A timeline entry shows this id to every member, and a command under the same id would overwrite the entry.
-        if (writes.some(write => write.kind === 'events')) {
-          batch.remember({ counter: version, id: commandId, userId: fixed.deviceId })
-        }
+        const entry = writes.find(write => write.kind === 'events')
+        if (entry) batch.remember({ counter: version, id: entry.record.id.slice(-ID_LENGTH), userId: fixed.deviceId })
 
         return writes
       })

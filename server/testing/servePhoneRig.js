@@ -4,6 +4,9 @@ import { fromTable, KINDS } from '@pli/domain/sync/tables'
 import { sql } from 'kysely'
 
 import { createAuthenticator } from '../__tests__/softAuthenticator'
+import { backUp } from '../backup/backUp'
+import { restoreBackup } from '../backup/restoreBackup'
+import { nameCoordinator } from '../backup/waiting'
 import { storedColumns } from '../database/columns'
 import { newId } from '../database/newId'
 import { jsonRowsOf } from '../database/readRecords'
@@ -40,6 +43,12 @@ const CALLS = {
 
     return id
   },
+  async backUp({ dataDir, services }) {
+    const folder = `${dataDir}/backup-${newId()}`
+    await backUp(services.settings, folder)
+
+    return folder
+  },
   codeFor: ({ mail, printed }, email) => (mail ? mail.codeFor(email) : findPrintedCode(printed, email)),
   createPasskey(_, { options, origin }) {
     authenticators.push(createAuthenticator(origin))
@@ -68,6 +77,10 @@ const CALLS = {
     const response = await server.send(method, path, form ?? body, { authorization: `Bearer ${token}` })
 
     return { body: Buffer.from(await response.arrayBuffer()).toString('base64'), status: response.status }
+  },
+  async restore(server, { coordinatorId, folder }) {
+    await server.restart({ whileStopped: () => restoreBackup(server.services.settings, folder) })
+    await nameCoordinator(server.services.database, coordinatorId)
   },
   async run({ services }, { command, companyId, userId }) {
     const sender = { companyId, deviceId: userId, now: clock, sentAt: clock, userId }

@@ -17,6 +17,7 @@ import {
   takeCopy,
   upload
 } from '../../server/sync/__tests__/field'
+import { confirmAsProposed } from '../../server/testing/confirmAsProposed'
 import { DEFAULT_STORAGE } from '../../server/testing/startTestServer'
 import { createCrew, through } from './crew'
 import { prepareCompany, runCli, spawnServer } from './processes'
@@ -124,10 +125,13 @@ test('a backup made under load restores whole into an empty folder', async () =>
     code: 1,
     stderr: expect.stringContaining('Stop it')
   })
-  expect(await runCli({ DATA_DIR }, 'restore', backup)).toContain('Restored the backup')
+  expect(await runCli({ DATA_DIR }, 'restore', backup)).toMatch(/Restored the backup[^]*name-coordinator ADDRESS/)
 
   await server.restart({ env: { DATA_DIR } })
-  const kept = await crew.expectWhole(server, await server.signUp({ email: inspector.account.email }))
+  await runCli({ DATA_DIR }, 'name-coordinator', inspector.account.email)
+  const again = await server.signUp({ email: inspector.account.email })
+  await confirmAsProposed(again)
+  const kept = await crew.expectWhole(server, again)
   expect(kept).toBeGreaterThanOrEqual(10)
   expect(kept).toBeLessThan(crew.jobs.length)
 })

@@ -7,6 +7,7 @@ import { beforeAll, expect, onTestFinished, test } from 'vitest'
 
 import { createTestDatabase } from '../../server/database/__tests__/testDatabase'
 import { newLine, outcomesOf, recordsIn } from '../../server/sync/__tests__/field'
+import { confirmAsProposed } from '../../server/testing/confirmAsProposed'
 import { createCrew, through } from './crew'
 import { prepareCompany, requireServices, runCli, spawnServer } from './processes'
 
@@ -65,5 +66,8 @@ test('new-epoch ends sessions on PostgreSQL and sends devices for a copy', async
 
   await expect(tlc.sync()).rejects.toMatchObject({ code: 'unauthenticated' })
   const again = await server.signUp({ email: tlc.account.email })
+  await expect(again.sync()).rejects.toMatchObject({ code: 'unavailable' })
+  await runCli(server.storage, 'name-coordinator', tlc.account.email)
+  await confirmAsProposed(again)
   expect(await again.sync([newLine()], { cursor, epoch })).toMatchObject({ copy: expect.any(Array), results: [] })
 })

@@ -89,7 +89,8 @@ export function checkDelivery(device, truth) {
     assert.ok(isApplied || device.workspace.outbox.get(id)?.refusal?.message, `${device.name} lost ${type} ${id}`)
     for (const file of isApplied ? files : []) {
       const record = comparable(truth[file.kind]).find(each => each.id === file.id)
-      assert.ok(!record || record.isUploaded, `${device.name} never uploaded ${file.id}`)
+      const isMarkedLost = device.wasShortOfSpace && record?.fileFailure === 'lost'
+      assert.ok(!record || record.isUploaded || isMarkedLost, `${device.name} never uploaded ${file.id}`)
     }
   }
 }
@@ -148,12 +149,14 @@ export function checkOwnEvidence(device) {
 
 /**
  * Holds at every moment: a file stays on its phone until the server has held it for a day. The promise is 7 days by
- * the phone's clock, which may jump by 6 here. A deleted document need not be kept.
+ * the phone's clock, which may jump by 6 here. A deleted document need not be kept, and a phone that is short of
+ * space may let go of what it has delivered.
  */
-export function checkKeptFiles(device, model, now) {
+export function checkKeptFiles(device, { everUploaded, model, now }) {
   for (const { id, kind } of device.saved.flatMap(action => action.files)) {
     const isDeleted = kind === 'documents' && model.applied.has(id) && model.records[kind].get(id)?.deletedAt !== null
-    const isSafe = now - model.uploadedAt.get(id) >= DAY
+    const mayMakeRoom = device.wasShortOfSpace && (everUploaded.has(id) || kind === 'documents')
+    const isSafe = mayMakeRoom || now() - model.uploadedAt.get(id) >= DAY
     assert.ok(device.disk.files.has(id) || isSafe || isDeleted, `${device.name} dropped file ${id} too early`)
   }
 }

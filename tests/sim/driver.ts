@@ -25,7 +25,7 @@ export function createDriver(world) {
     }
   }
 
-  for (const device of devices) {
+  function watch(device) {
     // Looking at every record reads every bucket, so the other phones are left to read theirs when they need them.
     device.isWatched = random.pick([true, false])
     device.onRequest = (name, ...args) => {
@@ -40,6 +40,7 @@ export function createDriver(world) {
       }
     }
   }
+  devices.forEach(watch)
 
   async function relaunch(device) {
     device.disk.isFull = false
@@ -59,6 +60,7 @@ export function createDriver(world) {
     } catch (error) {
       if (isRefusal(error, 'unauthenticated')) device.token = await world.signIn(device.user)
       else if (isRefusal(error, 'member_removed')) await wipe(device)
+      else if (world.isWaiting && ['members_unconfirmed', 'unavailable'].includes(error.code)) count('waits')
       else if (!(error instanceof Unreachable || error instanceof Killed || /No space/.test(error.message)))
         failure ??= error
     }
@@ -68,7 +70,7 @@ export function createDriver(world) {
       await relaunch(device)
     }
     checkOwnEvidence(device)
-    checkKeptFiles(device, world.model, world.now())
+    checkKeptFiles(device, world)
     if (device.isWatched) checkNothingGoesBack(device)
   }
 
@@ -124,6 +126,7 @@ export function createDriver(world) {
         await device.syncFiles()
       })
     },
-    tally
+    tally,
+    watch
   }
 }

@@ -353,6 +353,23 @@ test('a photo that follows its command by weeks is still kept for a restore', as
   expect((await truth()).photos).toMatchObject([{ isUploaded: true }])
 })
 
+test('a week of 3,000 inspections comes back after a restore, and none of its photos was let go', async () => {
+  await world.backUp()
+  for (let count = 0; count < 3000; count++) await inspect({ photos: [inspector.newPhoto(), inspector.newPhoto()] })
+  await inspector.syncRecords()
+  // In place of 6,000 uploads.
+  const { confirmed, uploads } = inspector.workspace
+  for (const { id } of uploads.unsent()) await uploads.settle(id, confirmed.epoch(), world.now())
+  world.pass(7 * DAY - SECOND)
+  await inspector.syncRecords()
+  await world.restore()
+  inspector.token = await world.signIn(inspector.user)
+  await inspector.syncRecords()
+
+  expect((await truth()).inspections).toHaveLength(3000)
+  expect(uploads.unsent().filter(file => inspector.disk.files.has(file.id))).toHaveLength(6000)
+}, 120_000)
+
 test('a long log is folded into the buckets without loss, wherever the app dies', async () => {
   const { lineId } = firstPole(tlc)
   for (const batch of ['a', 'b', 'c', 'd', 'e', 'f']) {

@@ -92,6 +92,41 @@ export function mishaps(world, driver) {
     return driver.relaunch(device).then(() => random.pick([true, false]) && driver.sync(device))
   }
 
+  /** One at most, who sets to work at once. */
+  async function hire() {
+    if (devices.some(device => !world.users.includes(device.user))) return
+    const device = await world.hire()
+    driver.watch(device)
+    await world.manage(device.user, random.pick(ROLES))
+    await driver.sync(device)
+    await driver.act(device)
+    await driver.sync(device)
+  }
+
+  async function runShortOfSpace() {
+    const device = random.pick(devices.filter(each => each.disk.files.size > 0)) ?? anyDevice()
+    device.wasShortOfSpace = true
+    await driver.sync(device)
+    device.disk.roomForFiles = random.pick([0, 2])
+    await driver.sync(device)
+  }
+
+  /** Something that the backup lacks happens first. The founder's phone may or may not hear of it. */
+  async function restore() {
+    const member = random.pick(world.users.slice(1))
+    const changes = [hire, runShortOfSpace, () => world.manage(member), () => world.manage(member, random.pick(ROLES))]
+    await random.pick(changes)()
+    if (random.pick([true, true, false])) await driver.sync(devices[0])
+    await world.restore(async () => {
+      // The first sync only signs in.
+      for (const device of [devices.find(each => each.user === member), anyDevice()]) {
+        await driver.sync(device)
+        await driver.act(device)
+        await driver.sync(device)
+      }
+    })
+  }
+
   return {
     backups: () => world.backUp(),
     // Enough signal for records, and never for a file.
@@ -102,17 +137,19 @@ export function mishaps(world, driver) {
     },
     expiredTokens: () => (anyDevice().token = 'expired'),
     fullDisks: () => (anyDevice().disk.isFull = true),
+    newcomers: hire,
     purges: () => world.purge(),
     quietWeeks: () => world.passDays(14),
     removals: () => world.manage(random.pick(world.users.slice(1))),
     restarts: () => world.restart(),
-    restores: () => (world.backup ? world.restore() : world.backUp()),
+    restores: () => (world.backup ? restore() : world.backUp()),
     async roleChanges() {
       const device = random.pick(devices.slice(1))
       // So that work of the old role is still queued.
       await driver.act(device)
       world.pass(MINUTE)
       await world.manage(device.user, random.pick(ROLES))
-    }
+    },
+    shortSpace: runShortOfSpace
   }
 }

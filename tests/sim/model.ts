@@ -88,8 +88,12 @@ export function purge(model, now) {
   }
 }
 
+export function noteFileFailure(model, kind, id, fileFailure) {
+  if (!find(model, kind, id).isUploaded) find(model, kind, id).fileFailure = fileFailure
+}
+
 export function noteUpload(model, kind, id, now) {
-  find(model, kind, id).isUploaded = true
+  Object.assign(find(model, kind, id), { fileFailure: null, isUploaded: true })
   if (!model.uploadedAt.has(id)) model.uploadedAt.set(id, now)
 }
 

@@ -165,6 +165,7 @@ async function checkEnd(world, driver) {
     checkAgreement(device, truth)
   }
   for (const id of model.applied.keys()) driver.count(world.actions.get(id).type)
+  driver.count('lostFiles', [...truth.photos, ...truth.documents].filter(record => record.fileFailure).length)
   driver.count('staleMoves', truth.events.filter(event => event.isStale).length)
 }
 

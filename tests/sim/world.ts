@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict'
 import { join } from 'node:path'
 
 import { fromTable } from '@pli/domain/sync/tables'
@@ -6,14 +7,14 @@ import { backUp } from '../../server/backup/backUp'
 import { restoreBackup } from '../../server/backup/restoreBackup'
 import { createRandom } from '../../server/sample/random'
 import { startTestServer } from '../../server/testing/startTestServer'
-import { openSession } from '../../server/useCases/accounts/sessions'
 import { purgeDeleted } from '../../server/useCases/purgeDeleted'
 import { checkOrder, checkRecords } from './checks'
 import { createDevice } from './device'
-import { createModel, DAY, noteResult, noteUpload, purge, put } from './model'
+import { createModel, DAY, noteFileFailure, noteResult, noteUpload, purge, put } from './model'
 import { checkNothingUnseenIsUndone } from './promises'
+import { createStaff } from './staff'
 import { SIMULATED } from './subjects'
-import { changeMember, CREW } from './subjects/repairMoves'
+import { CREW } from './subjects/repairMoves'
 
 const CAST = ['tlc', 'tlc', 'inspector', 'inspector', 'lineman', 'contractor']
 
@@ -53,15 +54,20 @@ export async function createWorld(seed) {
     const crew = CREW.includes(CAST[index]) ? 'Crew 1' : null
     if (crew) await founder.call('PATCH', `/members/${id}`, { crew })
     put(model, 'members', { crew, id, joinedAt: time, removedAt: null, role: CAST[index] })
+    if (index > 0 && CAST[index] !== 'inspector') model.roleChanges.set(id, [{ role: 'inspector', until: time }])
   }
   const assets = firstAssets(random)
   await founder.sync(assets)
   for (const { id, input, type } of assets) SIMULATED[type].apply(model, input, { at: time, id, userId: founder.id })
 
   const devices = []
-  for (const user of [...users, users[4]]) {
+  for (const user of [...users, users[4]]) await addDevice(user)
+
+  async function addDevice(user) {
     const device = await createDevice({ clock, newId: random.id, serverUrl: server.url, user })
     devices.push(Object.assign(device, { name: `${user.account.name} (phone ${devices.length})`, saved: [] }))
+
+    return device
   }
 
   async function purgeBoth() {
@@ -80,28 +86,26 @@ export async function createWorld(seed) {
     },
     companyId,
     devices,
+    /** The files that the server has held, even if a restore lost them. */
+    everUploaded: new Set(),
     /** Requests that the network is still holding. */
     held: [],
-    /** Gives a member this role, or with none removes them. */
-    async manage(user, role?) {
-      const headers = { authorization: `Bearer ${await world.signIn(founder)}` }
-      const { ok } = await server.send(role ? 'PATCH' : 'DELETE', `/members/${user.id}`, role && { role }, headers)
-      if (!ok) return
-      await world.noteWrites()
-      // The server makes up the id under which it takes repairs away, and phones then name it in their moves.
-      const { counter, id } = await server.services.database
-        .selectFrom('appliedCommands')
-        .select(['counter', 'id'])
-        .where('companyId', '=', companyId)
-        .orderBy('counter', 'desc')
-        .executeTakeFirstOrThrow()
-      const act = { at: time, counter, id, userId: founder.id }
-      changeMember(world.model, user.id, role ? { role } : { removedAt: time }, act)
+    /** A new inspector, with a phone. */
+    async hire() {
+      return addDevice(await staff.hire(`newcomer ${devices.length}`))
     },
+    /** Between a restore and the confirmation of the members. */
+    isWaiting: false,
+    /** The time of the last write that the latest restore kept. */
+    lostSince: 0,
+    manage: (user, role?) => staff.manage(user, role),
     model,
     /** Brings the model up to an answer that the server just gave, and holds the answer against it. */
     noteAnswer({ args, name, phoneTime }, answer) {
+      assert.ok(!world.isWaiting || name === 'isReachable', 'A phone got through before the members were confirmed')
+      if (name === 'upload') world.everUploaded.add(args[1])
       if (name === 'upload') noteUpload(world.model, args[0], args[1], time)
+      if (name === 'reportFailure') noteFileFailure(world.model, ...args)
       if (name === 'fetchPage') checkRecords(world.model, args[0].kind, fromTable(args[0].kind, answer))
       if (name !== 'sync') return
       for (const result of answer.results) {
@@ -149,16 +153,22 @@ export async function createWorld(seed) {
     random,
     // A server purges when it starts.
     restart: () => server.restart().then(purgeBoth),
-    async restore() {
+    async restore(whileWaiting?) {
+      const before = world.model.records.members
       await server.restart({ whileStopped: () => restoreBackup(server.services.settings, world.backup.folder) })
       world.model = structuredClone(world.backup.model)
+      world.lostSince = world.model.writes.at(-1).at
       await purgeBoth()
+      world.isWaiting = true
+      await whileWaiting?.()
+      await staff.confirm(before)
+      world.isWaiting = false
     },
     server,
-    signIn: async user => (await openSession(server.services, user.id)).token,
+    signIn: user => staff.signIn(user),
     users
   }
-
+  const staff = createStaff(world, founder)
   await world.noteWrites()
 
   return world

@@ -156,7 +156,7 @@ export const FileSystem = {
   FileSystemDirectory,
   FileSystemFile,
   get availableDiskSpace() {
-    return phone.isDiskFull ? 0 : 2 ** 34
+    return phone.isDiskFull ? 0 : phone.freeBytes
   },
   get cacheDirectory() {
     return `${uriOf(folders().cache)}/`

@@ -19,6 +19,9 @@ export const DEPLOYED = {
   PUBLIC_URL: SERVER_URL
 }
 
+/** The settings of a server that can be backed up, whatever the other tests run on. */
+export const ON_SQLITE = { DATABASE_URL: '', S3_ACCESS_KEY_ID: '', S3_SECRET_ACCESS_KEY: '', S3_URL: '' }
+
 const inOrderOfWriting = (a, b) => a.version - b.version || a.id.localeCompare(b.id, 'en', { numeric: true })
 
 /** The company's records as the server's database has them, in the order in which they were first seen here. */
@@ -95,6 +98,15 @@ export function startCompany(env = {}) {
   const server = {
     addMember,
     attempts: network.attempts,
+    /** Needs `ON_SQLITE`. Returns the function that restores this backup, and names a member to confirm the others. */
+    backUp() {
+      const folder = callServer(env, 'backUp')
+
+      return named => {
+        sessions.clear()
+        change('restore', { coordinatorId: named.id, folder })
+      }
+    },
     /** Calls the API as a member from some other device. Gives the reply's JSON, or throws its refusal. */
     call: (member, method, path, body) => JSON.parse(request(member, method, path, { body }).toString() || 'null'),
     /** The last sign-in code for an address. */

@@ -1,6 +1,7 @@
 import type { OutboxEntry } from '@database/outbox'
 import type { Workspace } from '@database/workspace'
 import type { ErrorCode } from '@pli/domain/api/errors'
+import { COMMANDS } from '@pli/domain/sync/commands'
 import type { CommandResult, SyncReply } from '@pli/domain/sync/protocol'
 import { DAY } from '@pli/domain/time'
 
@@ -15,7 +16,12 @@ function withResult(sent: OutboxEntry, result: CommandResult, epoch: string, now
   if (result.outcome !== 'refused') return entry
   const predatesRestore = entry.epoch !== epoch && now - (entry.ack?.at ?? entry.command.madeAt) < WAIT_FOR_OTHERS
 
-  return predatesRestore && TOO_EARLY.includes(result.reason.code) ? entry : { ...entry, refusal: result.reason }
+  // One who rejoins after a restore is an inspector until a coordinator gives their role back.
+  const lacksRole = result.reason.code === 'forbidden' && !!entry.ack && !!COMMANDS[entry.command.type].isEvidence
+
+  return predatesRestore && (lacksRole || TOO_EARLY.includes(result.reason.code))
+    ? entry
+    : { ...entry, refusal: result.reason }
 }
 
 /** Stores the server's word on each command. Returns the ids of those that stay queued. */

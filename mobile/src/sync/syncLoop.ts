@@ -1,7 +1,7 @@
 import { isOffline, Unreachable } from '@api/http'
 import type { Transport } from '@api/transport'
 import type { Workspace } from '@database/workspace'
-import { Refusal } from '@pli/domain/api/errors'
+import { isRefusal, Refusal } from '@pli/domain/api/errors'
 import { SECOND } from '@pli/domain/time'
 
 import { countBacklog } from './countBacklog'
@@ -22,6 +22,8 @@ export type SyncActivity = {
   isOffline: boolean
   isSyncing: boolean
   lastSyncAt: number | null
+  /** The server was restored, and its operator has named this user to confirm the members. */
+  mustConfirmMembers: boolean
   transfer: { fraction: number; id: string } | null
 }
 
@@ -83,6 +85,8 @@ export function startSyncLoop(workspace: Workspace, transport: Transport, listen
     const isAnswer = error instanceof Refusal || error instanceof Unreachable
     const failure = isAnswer ? error.message : `This device could not store an update: ${String(error)}`
     report({ failure: isOffline(error) ? null : failure, isOffline: isOffline(error), isSyncing: false })
+    // A lost signal must not close the list that they are checking.
+    if (error instanceof Refusal) report({ mustConfirmMembers: isRefusal(error, 'members_unconfirmed') })
     if (error instanceof Refusal) listeners.onRefused(error)
   }
 
@@ -102,7 +106,7 @@ export function startSyncLoop(workspace: Workspace, transport: Transport, listen
       await syncRecords()
       const lastSyncAt = workspace.now()
       await workspace.local.set(LAST_SYNC_KEY, lastSyncAt)
-      report({ failure: null, isOffline: false, isSyncing: false, lastSyncAt })
+      report({ failure: null, isOffline: false, isSyncing: false, lastSyncAt, mustConfirmMembers: false })
       files.request()
       await tidyStores(workspace, listeners.yieldToScreen)
     } catch (error) {

@@ -21,6 +21,7 @@ const PUBLIC = {
 const SIGNED_IN = { ...PUBLIC, anonymous: 'unauthenticated', forged: 'unauthenticated' }
 const MEMBERS = { ...SIGNED_IN, newcomer: 'no_company', removed: 'no_company' }
 const COORDINATORS = { ...MEMBERS, contractor: 'forbidden', inspector: 'forbidden', lineman: 'forbidden' }
+const NOBODY = { ...COORDINATORS, outsider: 'forbidden', tlc: 'forbidden' }
 const OUR_RECORD = { outsider: 'missing_record' }
 const OUR_DEVICES = { ...SIGNED_IN, newcomer: 'wrong_account', outsider: 'wrong_account', removed: 'member_removed' }
 const WITHOUT_COMPANY = {
@@ -88,6 +89,9 @@ export const ROUTE_TABLE = {
     gives: { ...MEMBERS, ...OUR_RECORD },
     path: world => `/photos/${world.photoId}/thumbnail`
   },
+  // Only for the one whom the operator names after a restore: see server/backup/__tests__/members.test.ts.
+  'GET /restore/members': { gives: NOBODY },
+  'POST /restore/members': { gives: NOBODY, body: () => ({ members: [] }) },
   'GET /reverse': { gives: MEMBERS, path: () => '/reverse?lat=49.5&lon=11.5' },
   'GET /route': { gives: MEMBERS, path: () => '/route?from=49.5,11.5&to=49.6,11.6' },
   'GET /sample': { gives: PUBLIC },

@@ -4,9 +4,11 @@ import { join } from 'node:path'
 import { afterEach, beforeEach, expect, test } from 'vitest'
 
 import { download, newDocument, newLine, outcomesOf, pdfOf, takeCopy, upload } from '../../sync/__tests__/field'
+import { confirmAsProposed } from '../../testing/confirmAsProposed'
 import { DEFAULT_STORAGE, startTestServer } from '../../testing/startTestServer'
 import { backUp } from '../backUp'
 import { restoreBackup } from '../restoreBackup'
+import { nameCoordinator } from '../waiting'
 
 const [line, pdf] = [newLine('Before'), pdfOf()]
 const document = newDocument(line.id)
@@ -23,7 +25,14 @@ beforeEach(async () => {
 afterEach(() => server.close())
 
 const restore = () => server.restart({ whileStopped: () => restoreBackup(settings, folder) })
-const signInAgain = () => server.signUp({ email: tlc.account.email })
+
+async function signInAgain() {
+  const again = await server.signUp({ email: tlc.account.email })
+  await nameCoordinator(server.services.database, tlc.account.email)
+  await confirmAsProposed(again)
+
+  return again
+}
 
 test('a restore ends sessions and invite codes, and takes back what a device resends', async () => {
   const [lostLine, lostDocument] = [newLine('After'), newDocument(line.id)]

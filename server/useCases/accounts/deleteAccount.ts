@@ -5,7 +5,7 @@ import { runServerRule } from '../../sync/runServerRule'
 import { withCompanyLock } from '../../sync/withCompanyLock'
 import { withdrawFromCompany } from '../companies/leaveCompany'
 import { requireRecentProof } from './proveIdentity'
-import { readAccount } from './readAccount'
+import { selectRemovals } from './readAccount'
 
 /** Contact details go from every company that the user was in. The name stays, on past work. A retry finishes it. */
 export async function deleteAccount(store: Store, caller: Caller): Promise<void> {
@@ -13,7 +13,7 @@ export async function deleteAccount(store: Store, caller: Caller): Promise<void>
   const { companyId, userId } = caller
   requireRecentProof(store, caller)
   if (companyId) await withdrawFromCompany(store, companyId, userId)
-  for (const formerId of (await readAccount(database, userId)).removedFrom) {
+  for (const { companyId: formerId } of await selectRemovals(database, userId).execute()) {
     await withCompanyLock(database, formerId, async transaction => {
       const actor = await readRecord(transaction, formerId, 'members', userId)
       if (!actor) return

@@ -1,6 +1,7 @@
 import type { Account } from '@pli/domain/api/accounts'
 import { Refusal } from '@pli/domain/api/errors'
 
+import { selectWaiting } from '../../backup/waiting'
 import type { UserRow } from '../../database/accountTables'
 import type { Database } from '../../database/schema'
 import { readTrial } from '../storage/trials'
@@ -12,13 +13,15 @@ export async function readUser(database: Database, userId: string): Promise<User
   return user
 }
 
+export function selectRemovals(database: Database, userId: string) {
+  return database.selectFrom('members').select('companyId').where('id', '=', userId).where('removedAt', 'is not', null)
+}
+
 export async function readAccount(database: Database, userId: string): Promise<Account> {
   const { createdAt: _, ...user } = await readUser(database, userId)
-  const removals = await database
-    .selectFrom('members')
-    .select('companyId')
-    .where('id', '=', userId)
-    .where('removedAt', 'is not', null)
+  // A removal wipes the device, and until the members are confirmed, the user may have rejoined since the backup.
+  const removals = await selectRemovals(database, userId)
+    .where('companyId', 'not in', selectWaiting(database).select('companyId'))
     .execute()
   const trial = user.companyId ? await readTrial(database, user.companyId) : undefined
 

@@ -13,7 +13,8 @@ export async function admitUser(
   { database, now }: Store,
   companyId: string,
   userId: string,
-  role: Role
+  role: Role,
+  joinedAt = now()
 ): Promise<void> {
   const user = await database
     .updateTable('users')
@@ -30,12 +31,14 @@ export async function admitUser(
     ...contactOf(user),
     crew: null,
     id: userId,
-    joinedAt: former?.joinedAt ?? now(),
+    joinedAt: former?.joinedAt ?? joinedAt,
     lastSyncAt: null,
     pastRoles,
     removedAt: null,
     role,
     version: 0
   }
-  await runServerRule(database, { actor, companyId, now: now() }, context => context.put('members', actor))
+  // After a restore, a coordinator confirms the place of one who had joined since, before they are back to take it.
+  const member = former?.removedAt === null ? { ...former, ...contactOf(user) } : actor
+  await runServerRule(database, { actor, companyId, now: now() }, context => context.put('members', member))
 }

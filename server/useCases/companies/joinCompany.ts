@@ -1,5 +1,6 @@
 import { Refusal } from '@pli/domain/api/errors'
 
+import { findJoiner } from '../../backup/rejoin'
 import type { Database } from '../../database/schema'
 import type { Caller } from '../../http/types'
 import type { Store } from '../../services'
@@ -15,15 +16,25 @@ async function findInviter(database: Database, code: string): Promise<string> {
   return invite.companyId
 }
 
-export async function joinCompany(store: Store, caller: Caller, code: string, network: string): Promise<void> {
+/** Returns the user's id, which changes if they come back after a restore that lost their account. */
+export async function joinCompany(
+  store: Store,
+  caller: Caller,
+  { formerId, inviteCode: code }: { formerId?: string; inviteCode: string },
+  network: string
+): Promise<string> {
   if (caller.companyId) throw new Refusal('already_member')
   requireSessionSinceRemoval(caller)
   await countAttempt(store, 'invitesPerUser', caller.userId)
   await countAttempt(store, 'invitesPerNetwork', network)
   const companyId = await findInviter(store.database, code)
-  await withCompanyLock(store.database, companyId, async database => {
+
+  return withCompanyLock(store.database, companyId, async database => {
     // The code may have been retired while this waited for the lock.
     await findInviter(database, code)
-    await admitUser({ ...store, database }, companyId, caller.userId, 'inspector')
+    const { joinedAt, userId } = await findJoiner(database, companyId, caller.userId, formerId)
+    await admitUser({ ...store, database }, companyId, userId, 'inspector', joinedAt)
+
+    return userId
   })
 }

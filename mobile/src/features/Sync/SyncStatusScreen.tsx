@@ -13,16 +13,18 @@ import { formatMoment } from '@utils/formatTime'
 import { StyleSheet } from 'react-native'
 
 import { BacklogRow } from './BacklogRow'
+import { ConfirmMembersScreen } from './ConfirmMembersScreen'
 import { useBacklog } from './useBacklog'
 
 export function SyncStatusScreen() {
-  const { failure, isSyncing, lastSyncAt, syncNow } = useSyncStatus()
+  const { failure, isSyncing, lastSyncAt, mustConfirmMembers, syncNow } = useSyncStatus()
   const { icon, kind, message } = useSyncSummary()
   const backlog = useBacklog()
   const now = useNow()
   const mayBeEvicted = useMayBeEvicted()
   const { deviceId } = useWorkspace()
   const isOutdated = useMe().outdatedDevices?.some(device => device.id === deviceId)
+  if (mustConfirmMembers) return <ConfirmMembersScreen />
 
   return (
     <Screen

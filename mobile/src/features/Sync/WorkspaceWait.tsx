@@ -7,13 +7,16 @@ import { openSessionWorkspace } from '@modules/workspace/followSession'
 import { useSyncStatus } from '@modules/workspace/syncStatus'
 import { useWorkspaceState } from '@modules/workspace/workspaceState'
 
+import { ConfirmMembersScreen } from './ConfirmMembersScreen'
+
 /** Stands in for the company's screens until its data is open on this device. */
 export function WorkspaceWait() {
   const { failure: openFailure, phase } = useWorkspaceState()
-  const { failure: syncFailure, isOffline, syncNow } = useSyncStatus()
+  const { failure: syncFailure, isOffline, mustConfirmMembers, syncNow } = useSyncStatus()
   const reopen = useAction(openSessionWorkspace)
   const signOut = useAction(() => endSession())
   const problem = openFailure ?? syncFailure ?? (isOffline ? 'The first sync needs a connection to the server.' : null)
+  if (mustConfirmMembers && phase === 'joining') return <ConfirmMembersScreen hasBack={false} />
 
   return (
     <Screen hasBack={false}>

@@ -10,6 +10,7 @@ import { newId } from '@device/randomId'
 import { removeDownloads } from '@modules/attachments/downloads/downloadFolder'
 import { eraseAttachments, removeAttachment, uploadAttachment } from '@modules/attachments/ownFiles'
 import { clearTileCache } from '@modules/map/tileCache'
+import { forgetId, rememberId } from '@modules/session/formerIds'
 import { currentConnection } from '@modules/session/request'
 import { endSession, expireSession, restoreSession, updateAccount, useSession } from '@modules/session/session'
 import type { Refusal } from '@pli/domain/api/errors'
@@ -99,6 +100,7 @@ async function erase(owner: WorkspaceOwner): Promise<void> {
   const hadData = await eraseWorkspace(owner, openKeyValue)
   await eraseAttachments(workspaceName(owner))
   await removeDownloads(workspaceName(owner))
+  if (hadData) await forgetId(owner.userId)
   // Only the once, since the tiles of the user's next company are in the same cache.
   if (hadData) await clearTileCache()
 }
@@ -116,6 +118,8 @@ export function openSessionWorkspace(): Promise<void> {
     if (!isOpen) await close('closed')
     for (const id of account?.removedFrom ?? []) if (id !== account?.companyId) await erase(ownerIn(id))
     if (wanted && !isOpen) await open(wanted)
+    // A full disk must not keep the company from opening.
+    if (wanted) await rememberId(serverUrl, account!).catch(() => undefined)
   }).catch((error: Error) => useWorkspaceState.setState({ failure: error.message, phase: 'failed' }))
 }
 

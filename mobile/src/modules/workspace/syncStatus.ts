@@ -13,6 +13,7 @@ export const useSyncStatus = create<SyncStatus>(() => ({
   isServerTooOld: false,
   isSyncing: false,
   lastSyncAt: null,
+  mustConfirmMembers: false,
   refusedChanges: 0,
   syncNow: () => undefined,
   transfer: null,

@@ -22,6 +22,14 @@ function summarise(status: SyncStatus): SyncSummary {
   const stuck = countOf(status.refusedChanges, status.failedFiles)
   const waiting = countOf(status.waitingChanges, status.waitingFiles)
   const saved = waiting && ` ${waiting} pending.`
+  if (status.mustConfirmMembers) {
+    return {
+      icon: 'warning',
+      isNotable: true,
+      kind: 'warning',
+      message: 'The server was restored. Confirm the members.'
+    }
+  }
   if (stuck) return { icon: 'alert', isNotable: true, kind: 'danger', message: `${stuck} could not be sent.${saved}` }
   if (status.failure) return { icon: 'alert', isNotable: true, kind: 'danger', message: `Sync failed.${saved}` }
   if (status.isOffline) {

@@ -1,4 +1,5 @@
 import { deviceName } from '@device/deviceName'
+import { findFormerId } from '@modules/session/formerIds'
 import { request } from '@modules/session/request'
 import { endSession, updateAccount, useSession } from '@modules/session/session'
 import { eraseCompanyData } from '@modules/workspace/followSession'
@@ -8,8 +9,9 @@ import type { Account, CodeProof, Profile } from '@pli/domain/api/accounts'
 import { makePasskey, type CreationOptions } from '../passkeys'
 
 async function changeAccount(path: string, body: object, method: 'PATCH' | 'POST' = 'POST'): Promise<void> {
+  const askedAs = useSession.getState().account?.id
   const account = await request<Account>(path, { body, method })
-  if (useSession.getState().account?.id !== account.id) return
+  if (useSession.getState().account?.id !== askedAs) return
   await updateAccount(account)
   useSyncStatus.getState().syncNow()
 }
@@ -22,8 +24,9 @@ export async function refreshAccount(): Promise<void> {
   if (useSession.getState().account === before) await updateAccount(account)
 }
 
-export function joinCompany(inviteCode: string): Promise<void> {
-  return changeAccount('/companies/join', { inviteCode })
+export async function joinCompany(inviteCode: string): Promise<void> {
+  const { account, serverUrl } = useSession.getState()
+  await changeAccount('/companies/join', { formerId: await findFormerId(serverUrl, account!), inviteCode })
 }
 
 export function createCompany(name: string): Promise<void> {

@@ -2,6 +2,7 @@ import { ListRow } from '@components/ListRow'
 import { Section } from '@components/Section'
 import { Text } from '@components/Text'
 import { PhotoStrip } from '@modules/attachments/photos/PhotoStrip'
+import { ReceiptNote } from '@modules/evidence/ReceiptNote'
 import { useNameOf } from '@modules/members/useNameOf'
 import { useIsLoaded, useRecordsWhere } from '@modules/workspace/useRecords'
 import { useCan } from '@modules/workspace/useWorkspace'
@@ -32,11 +33,14 @@ export function Timeline({ now, repair }: TimelineProps) {
             title={describeEvent(event, nameOf, now)}
             value={formatMoment(event.at, now)}
           >
+            <ReceiptNote madeAt={event.at} record={event} />
             {event.note !== '' && <Text color="muted" selectable>{`“${event.note}”`}</Text>}
             <PhotoStrip label="Timeline" photoIds={event.photoIds.filter(id => !repair.donePhotoIds.includes(id))} />
           </ListRow>
         ))}
-      <ListRow title={`${found} by ${nameOf(repair.reporterId)}`} value={formatMoment(repair.createdAt, now)} />
+      <ListRow title={`${found} by ${nameOf(repair.reporterId)}`} value={formatMoment(repair.createdAt, now)}>
+        <ReceiptNote madeAt={repair.createdAt} record={repair} />
+      </ListRow>
       {canComment && <CommentField repairId={repair.id} />}
     </Section>
   )
