@@ -8,6 +8,8 @@ import { showToast } from '@components/Overlays/overlays'
 import { Screen } from '@components/Screen'
 import { SearchField } from '@components/SearchField'
 import { Tile } from '@components/Tile'
+import { useIsWide } from '@hooks/useIsWide'
+import { useNow } from '@hooks/useNow'
 import { useSystemBack } from '@hooks/useSystemBack'
 import { liveByName } from '@modules/members/byName'
 import { SyncBanner } from '@modules/workspace/SyncBanner'
@@ -30,6 +32,8 @@ type Tab = 'lines' | 'mine' | 'substations'
 export function LinesScreen() {
   const { records } = useWorkspace()
   const me = useMe()
+  const now = useNow()
+  const isWide = useIsWide()
   const [canEdit, canInspect] = [useCan('editAssets'), useCan('inspect')]
   const lines = liveByName(useAllRecords('lines'))
   const substations = liveByName(useAllRecords('substations'))
@@ -89,7 +93,7 @@ export function LinesScreen() {
           />
           <Button
             icon="add"
-            isWide
+            isWide={!isWide}
             label={isOfLines ? 'Add line' : 'Add substation'}
             onPress={() => router.push(isOfLines ? '/line/new' : '/substation/new')}
           />
@@ -128,6 +132,7 @@ export function LinesScreen() {
       }
       banner={<SyncBanner />}
       footer={renderFooter()}
+      isFullWidth
       isScrollable={false}
       isTab
       subtitle={selected && `${formatCount(selected.length, 'line')} selected`}
@@ -148,12 +153,12 @@ export function LinesScreen() {
       ) : (
         <LongList
           data={shown}
-          extraData={selected}
+          extraData={[now, selected]}
           key={tab}
           keyExtractor={asset => asset.id}
           renderItem={({ item }) =>
             'voltageKv' in item ? (
-              <LineRow isChecked={selected?.includes(item.id)} line={item} onToggle={canInspect ? toggle : undefined} />
+              <LineRow isChecked={selected?.includes(item.id)} line={item} now={now} onToggle={canInspect ? toggle : undefined} />
             ) : (
               <SubstationRow substation={item} />
             )
