@@ -2,6 +2,7 @@ import { assetLabel } from '../../assets/assetRef'
 import { ITEM_LABELS } from '../../inspections/checklists'
 import { RATING_LABELS } from '../../inspections/ratings'
 import type { Records } from '../../sync/records'
+import { duplicatesOf } from '../duplicates'
 import { timeOnHold } from '../holds'
 import { STATUS_LABELS, type Repair } from '../records'
 import { isWithdrawn } from '../status'
@@ -55,9 +56,7 @@ function days(count: number): string {
 
 /** A duplicate's photos show on the repair that stands. */
 function foundPhotosOf(records: Records, repair: Repair): string[] {
-  const duplicates = records.where('repairs', 'duplicateOfId', repair.id)
-
-  return [...new Set([repair, ...duplicates].flatMap(each => each.photoIds))]
+  return [...new Set([repair, ...duplicatesOf(records, repair)].flatMap(each => each.photoIds))]
 }
 
 export function photosInRecord(records: Records, repairs: readonly Repair[]): string[] {

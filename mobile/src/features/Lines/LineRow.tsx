@@ -30,7 +30,7 @@ export function LineRow({ isChecked, line, now, onToggle }: LineRowProps) {
   const poleCount = useRecordsWhere('poles', 'lineId', id).filter(isLive).length
   const hazardCount = useRecordsWhere('hazards', 'lineId', id).filter(hazard => hazard.status === 'open').length
   const tally = useDerived(useCallback((records: LiveRecords) => tallyOfLine(records, id, now), [id, now]))
-  const facts = [`${voltageKv} kV`, formatCount(poleCount, 'pole'), formatCount(hazardCount, 'open hazard')]
+  const facts = [`${voltageKv} kV · ${formatCount(poleCount, 'pole')}`, formatCount(hazardCount, 'open hazard')]
   const status = <AssetStatus assetId={id} isLine />
   const columns = (
     <>
@@ -60,5 +60,5 @@ export function LineRow({ isChecked, line, now, onToggle }: LineRowProps) {
 }
 
 const styles = StyleSheet.create({
-  column: { width: '14%' }
+  column: { width: '19%' }
 })

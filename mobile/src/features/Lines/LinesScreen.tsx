@@ -158,7 +158,12 @@ export function LinesScreen() {
           keyExtractor={asset => asset.id}
           renderItem={({ item }) =>
             'voltageKv' in item ? (
-              <LineRow isChecked={selected?.includes(item.id)} line={item} now={now} onToggle={canInspect ? toggle : undefined} />
+              <LineRow
+                isChecked={selected?.includes(item.id)}
+                line={item}
+                now={now}
+                onToggle={canInspect ? toggle : undefined}
+              />
             ) : (
               <SubstationRow substation={item} />
             )

@@ -7,7 +7,7 @@ import { eventIdOf } from '@pli/domain/ids'
 import type { Member } from '@pli/domain/members/records'
 import type { Flag, Repair } from '@pli/domain/repairs/records'
 import { isClosed, isUnfinished, isWithdrawn } from '@pli/domain/repairs/status'
-import { useState } from 'react'
+import { useState, type ReactNode } from 'react'
 
 import { AssignSheet } from '../AssignSheet'
 import { RegradeSheet } from '../sheets/RegradeSheet'
@@ -40,10 +40,15 @@ function remedyOf(repair: Repair, { cause }: Flag, isDoneWork: boolean, author: 
   return isDoneWork ? 'accept' : null
 }
 
-type AttentionButtonProps = { flag: Flag; repair: Repair }
+type AttentionButtonProps = {
+  /** Drawn when the cause has no action of its own. */
+  fallback?: ReactNode
+  flag: Flag
+  repair: Repair
+}
 
 /** The action that settles one cause of a repair's need for attention. */
-export function AttentionButton({ flag, repair }: AttentionButtonProps) {
+export function AttentionButton({ fallback, flag, repair }: AttentionButtonProps) {
   const { issue } = useWorkspace()
   const author = useRecord('members', flag.by)
   const entry = useRecord('events', eventIdOf(repair.id, flag.id))
@@ -61,6 +66,7 @@ export function AttentionButton({ flag, repair }: AttentionButtonProps) {
 
   return (
     <>
+      {!remedy && fallback}
       {remedy && (
         <Button
           icon={LOOKS[remedy].icon}

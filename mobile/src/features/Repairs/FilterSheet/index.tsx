@@ -109,30 +109,30 @@ export function FilterSheet({ count, elsewhere, filter, onChange, onClose, queue
         />
         {exclusion && <Notice icon="info" message={exclusion} />}
         <ChipGroup
+          chosen={filter.lines}
+          onToggle={value => onChange({ lines: toggled(filter.lines, value) })}
+          options={lines}
+          title="Line"
+        />
+        <ChipGroup
           chosen={filter.holds}
           onToggle={value => onChange({ holds: toggled(filter.holds, value) })}
           options={HOLD_CHOICES.map(value => ({ label: holdChoiceLabel(value), value }))}
           title="Hold"
         />
         <DueChoice due={filter.due} onChange={due => onChange({ due })} />
-        <ChipGroup
-          chosen={filter.withinM ? [filter.withinM] : []}
-          onToggle={value => onChange({ withinM: value === filter.withinM ? null : value })}
-          options={RADII.map(radius => ({ label: `${radius} ${unit}`, value: Math.round(radius * METRES_PER[unit]) }))}
-          title="Within"
-        />
-        <ChipGroup
-          chosen={filter.lines}
-          onToggle={value => onChange({ lines: toggled(filter.lines, value) })}
-          options={lines}
-          title="Line"
-        />
         <CrewChips filter={filter} onChange={onChange} />
         <ChipGroup
           chosen={filter.assignees}
           onToggle={value => onChange({ assignees: toggled(filter.assignees, value) })}
           options={assignees}
           title="Assignee"
+        />
+        <ChipGroup
+          chosen={filter.withinM ? [filter.withinM] : []}
+          onToggle={value => onChange({ withinM: value === filter.withinM ? null : value })}
+          options={RADII.map(radius => ({ label: `${radius} ${unit}`, value: Math.round(radius * METRES_PER[unit]) }))}
+          title="Within"
         />
       </Block>
     </Sheet>

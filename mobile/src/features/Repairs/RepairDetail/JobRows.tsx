@@ -10,6 +10,7 @@ import { dispatchOf, isClosed, isInField, isJobOf, isUnfinished } from '@pli/dom
 import { formatDay, formatMoment } from '@utils/formatTime'
 import { useState } from 'react'
 
+import { RecordRow } from '../Export/RecordRow'
 import { DueDateSheet } from '../sheets/DueDateSheet'
 import { HoldSheet } from '../sheets/HoldSheet'
 import { RegradeSheet } from '../sheets/RegradeSheet'
@@ -79,6 +80,7 @@ export function JobRows({ now, repair }: JobRowsProps) {
       {(canPlan || isOwn) && <ListRow icon="pause" onPress={() => setSheet('hold')} title="Put on hold" />}
       {isOwn && <ListRow icon="flag" onPress={() => openReportScreen(repair.id)} title="Report a problem" />}
       {canDecide && <ListRow icon="minus" onPress={() => setSheet('withdraw')} title="Withdraw" />}
+      {isCoordinator && <RecordRow repairs={[repair]} />}
       {sheet === 'due' && <DueDateSheet {...shared} />}
       {sheet === 'hold' && <HoldSheet {...shared} />}
       {sheet === 'regrade' && <RegradeSheet {...shared} />}

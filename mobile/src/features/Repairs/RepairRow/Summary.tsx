@@ -17,16 +17,15 @@ type SummaryProps = { now: number; repair: Repair }
 
 /** The body has the same height with a flag as without, so that a hold shows at once and moves no row. */
 export function Summary({ now, repair }: SummaryProps) {
-  const { flag, line, remark, who } = useRowFacts(repair, now)
+  const { dispatch, flag, line, who } = useRowFacts(repair, now)
   const { lineHeight } = typography.caption
   const minHeight = BODY_LINES * lineHeight * useWindowDimensions().fontScale
   const [photoId] = repair.photoIds
   const due = !isWithdrawn(repair) && describeDue(repair, now)
-  const other = who !== 'You' && who
 
   return (
     <>
-      <StatusLine now={now} remark={remark} repair={repair} />
+      <StatusLine now={now} remark={dispatch} repair={repair} />
       <Text variant="strong">{repairTitle(repair)}</Text>
       <View style={[styles.body, { minHeight }]}>
         {!!photoId && !flag && <PhotoThumbnail photoId={photoId} style={styles.photo} />}
@@ -43,7 +42,7 @@ export function Summary({ now, repair }: SummaryProps) {
                 </Text>
               )}
               <Text color="muted" numberOfLines={1} variant="caption">
-                {line}
+                {joinFacts(who, line)}
               </Text>
             </>
           )}
@@ -54,7 +53,7 @@ export function Summary({ now, repair }: SummaryProps) {
               style={styles.due}
               variant="caption"
             >
-              {joinFacts(other, due, flag && line)}
+              {flag ? joinFacts(due, who, line) : due}
             </Text>
             <DeliveryMark repair={repair} />
           </View>

@@ -10,11 +10,13 @@ import type { Repair } from '@pli/domain/repairs/records'
 import { memo } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
+import { AttentionButton } from '../Attention/AttentionButton'
 import { rowButtonId } from '../hooks/useRowKeys'
 import { openDirections } from '../utils/links'
+import { nextActionOf } from '../utils/nextAction'
 import { repairTitle } from '../utils/wording'
 import { NextButton } from './NextButton'
-import { hasButtons, rowActionOf } from './rowActions'
+import { buttonsOf, decisionsOf } from './rowActions'
 import { Summary } from './Summary'
 
 /** The least window width, at the usual text size, that has room for the buttons beside the summary. */
@@ -29,7 +31,7 @@ export type RepairRowProps = {
   onAssign: (repairs: Repair[]) => void
   onCheck?: (id: string, isRange?: boolean) => void
   onOpen: (id: string) => void
-  /** The repair as it was when the row was placed. It decides whether the row has buttons, and so its size. */
+  /** The repair as it was when the row was placed. It decides where the row has buttons, and so its size. */
   placed: Repair
 }
 
@@ -39,11 +41,16 @@ export const RepairRow = memo(function RepairRow(props: RepairRowProps) {
   const isWide = useIsWide()
   const { isCramped } = useKeyboard()
   const { fontScale, width } = useWindowDimensions()
-  const isBeside = fontScale <= 1 && width >= BUTTONS_BESIDE_FROM
   // On a phone the whole row is then the target, which a glove cannot miss.
   const isTicking = !isWide && isChecked !== undefined
   const repair = useRecord('repairs', placed.id) ?? placed
-  const action = rowActionOf(repair, me, now)
+  const buttons = isTicking ? 'none' : buttonsOf(placed, me, now)
+  const isBeside = buttons === 'short' && fontScale <= 1 && width >= BUTTONS_BESIDE_FROM
+  const [decision] = decisionsOf(repair, me, now)
+  const action = decision ? 'review' : nextActionOf(repair, me)
+  const next = action && (
+    <NextButton action={action} isNarrow={isBeside} onAssign={onAssign} onOpen={onOpen} repair={repair} />
+  )
 
   return (
     <View
@@ -67,15 +74,17 @@ export const RepairRow = memo(function RepairRow(props: RepairRowProps) {
         <Touchable
           id={rowButtonId(repair.id)}
           onPress={() => (isTicking ? onCheck?.(repair.id) : onOpen(repair.id))}
-          style={[styles.summary, isChecked !== undefined && styles.afterCheck]}
+          style={[styles.summary, isBeside && styles.beforeButtons, isChecked !== undefined && styles.afterCheck]}
         >
           <Summary now={now} repair={repair} />
         </Touchable>
       </View>
-      {!isTicking && (isBeside || !isCramped) && hasButtons(placed, me, now) && (
+      {buttons !== 'none' && (isBeside || !isCramped) && (
         <View style={isBeside ? styles.beside : styles.below}>
-          {action && (
-            <NextButton action={action} hasIcon={!isBeside} onAssign={onAssign} onOpen={onOpen} repair={repair} />
+          {decision && !isBeside ? (
+            <AttentionButton fallback={next} flag={decision} key={repair.id} repair={repair} />
+          ) : (
+            next
           )}
           <Button
             icon={isBeside ? undefined : 'navigation'}
@@ -94,6 +103,7 @@ export const RepairRow = memo(function RepairRow(props: RepairRowProps) {
 const styles = StyleSheet.create({
   across: { flexDirection: 'row' },
   afterCheck: { paddingLeft: 0 },
+  beforeButtons: { paddingRight: space.sm },
   below: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -114,5 +124,5 @@ const styles = StyleSheet.create({
   marked: { backgroundColor: colors.selected },
   narrow: { paddingHorizontal: space.xs },
   row: { borderBottomWidth: sizes.hairline, borderColor: colors.hairline },
-  summary: { flex: 1, paddingBottom: space.xs, paddingLeft: space.lg, paddingRight: space.sm, paddingTop: space.sm }
+  summary: { flex: 1, paddingBottom: space.xs, paddingHorizontal: space.lg, paddingTop: space.sm }
 })

@@ -1,18 +1,19 @@
 import { colors } from '@constants/theme'
+import { eventIdOf } from '@pli/domain/ids'
 import type { Member } from '@pli/domain/members/records'
 import { can } from '@pli/domain/members/rights'
-import { attentionOf } from '@pli/domain/repairs/attention'
 import { holdsOf } from '@pli/domain/repairs/holds'
 import { ATTENTION_LABELS, HOLD_LABELS, STATUS_LABELS, type Repair } from '@pli/domain/repairs/records'
 import { isWaitingOnHold } from '@pli/domain/repairs/reports/criteria'
-import { endOf } from '@pli/domain/repairs/reports/facts'
-import { dispatchOf, isClosed, isUnfinished, isWithdrawn } from '@pli/domain/repairs/status'
+import { endOf, repairNumber } from '@pli/domain/repairs/reports/facts'
+import { dispatchOf, isUnfinished, isWithdrawn } from '@pli/domain/repairs/status'
 import type { Records } from '@pli/domain/sync/records'
 import { formatAgo, formatDuration } from '@utils/formatTime'
 
 import { isUnconfirmed } from '../query/steadyRows'
 import { isUnreportedCritical } from '../utils/nextAction'
 import { likenessOf } from '../utils/relatedWork'
+import { decisionsOf } from './rowActions'
 
 export const FLAG_LOOKS = {
   danger: { backgroundColor: colors.dangerFill, color: colors.dangerText },
@@ -28,7 +29,7 @@ export type RowFlag = {
   message: string
 }
 
-function withNote(words: string, note: string | null): string {
+function withNote(words: string, note: string | null | undefined): string {
   return note ? `${words}: ${note}` : words
 }
 
@@ -41,16 +42,28 @@ function holdFlagOf(records: Records, repair: Repair): RowFlag {
   return { kind: 'warning', label, message: withNote(name ? `${label}, by ${name}` : label, note) }
 }
 
+/** Marks the later of two repairs for what seems to be one defect. */
+function repeatFlagOf(records: Records, repair: Repair): RowFlag | null {
+  const earlier = records
+    .where('repairs', 'assetId', repair.assetId)
+    .find(other => (other.number ?? Infinity) < (repair.number ?? Infinity) && likenessOf(repair, other) === 'repeat')
+  if (!earlier) return null
+  const message = withNote(`Likely a repeat of ${repairNumber(earlier)}`, repair.note)
+
+  return { kind: 'quiet', label: 'Likely a repeat', message }
+}
+
 /** The one thing that a row says in a band of its own. */
 export function rowFlagOf(records: Records, repair: Repair, me: Member, now: number): RowFlag | null {
   if (isUnreportedCritical(repair)) {
     return { kind: 'danger', label: 'Not sent', message: 'This critical finding has not left this device' }
   }
-  const causes = can(me.role, 'coordinateRepairs') ? attentionOf(repair, now).map(flag => flag.cause) : []
-  if (causes.length > 0) {
-    const labels = [...new Set(causes)].map(cause => ATTENTION_LABELS[cause])
+  const [decision, ...others] = decisionsOf(repair, me, now)
+  if (decision) {
+    const label = ATTENTION_LABELS[decision.cause] + (others.length > 0 ? `, and ${others.length} more` : '')
+    const entry = decision.cause === 'unseen' ? undefined : records.get('events', eventIdOf(repair.id, decision.id))
 
-    return { kind: 'danger', label: labels[0]!, message: labels.join('. ') }
+    return { kind: 'danger', label, message: withNote(label, entry?.note) }
   }
   if (isWithdrawn(repair)) {
     return {
@@ -60,9 +73,12 @@ export function rowFlagOf(records: Records, repair: Repair, me: Member, now: num
     }
   }
   if (isWaitingOnHold(repair)) return holdFlagOf(records, repair)
-  if (!repair.sentBackReason || !isUnfinished(repair)) return null
+  if (!isUnfinished(repair)) return null
+  if (repair.sentBackReason) {
+    return { kind: 'danger', label: 'Sent back', message: withNote('Sent back', repair.sentBackReason) }
+  }
 
-  return { kind: 'danger', label: 'Sent back', message: withNote('Sent back', repair.sentBackReason) }
+  return can(me.role, 'coordinateRepairs') ? repeatFlagOf(records, repair) : null
 }
 
 /** What a glance must not miss takes the status's place. */
@@ -83,14 +99,4 @@ export function describeDispatch(repair: Repair, now: number): string | null {
   return stage === 'on_phone'
     ? `on phone for ${formatDuration(Math.max(0, now - since))}`
     : `${stage} ${formatAgo(since, now)}`
-}
-
-/** Whether the same defect is waiting in an earlier repair too. */
-export function isLikelyRepeat(repair: Repair, atAsset: readonly Repair[]): boolean {
-  const isEarlier = (other: Repair) => (other.number ?? Infinity) < (repair.number ?? Infinity)
-
-  return (
-    isUnfinished(repair) &&
-    atAsset.some(other => isEarlier(other) && !isClosed(other) && likenessOf(repair, other) === 'repeat')
-  )
 }

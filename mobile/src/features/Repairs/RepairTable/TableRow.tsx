@@ -1,5 +1,4 @@
 import { ChoiceMark } from '@components/ChoiceMark'
-import { Icon } from '@components/Icon'
 import { Tag } from '@components/Tag'
 import { Text } from '@components/Text'
 import { Touchable } from '@components/Touchable'
@@ -8,10 +7,10 @@ import { isShiftClick } from '@device/pointer'
 import { SeverityTag } from '@modules/evidence/SeverityTag'
 import { Distance } from '@modules/location/Distance'
 import { useRecord } from '@modules/workspace/useRecords'
-import { useMe, useWorkspace } from '@modules/workspace/useWorkspace'
+import { useWorkspace } from '@modules/workspace/useWorkspace'
 import type { Repair } from '@pli/domain/repairs/records'
 import { repairNumber } from '@pli/domain/repairs/reports/facts'
-import { isOverdue, isUnassignedTooLong, isWithdrawn } from '@pli/domain/repairs/status'
+import { isOverdue, isToAssign, isUnassignedTooLong, isWithdrawn } from '@pli/domain/repairs/status'
 import { formatDay, formatDuration } from '@utils/formatTime'
 import { memo, type ReactNode } from 'react'
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native'
@@ -20,11 +19,9 @@ import { rowButtonId } from '../hooks/useRowKeys'
 import { placeOf } from '../query/places'
 import { isUnconfirmed } from '../query/steadyRows'
 import type { RepairRowProps } from '../RepairRow'
-import { rowActionOf } from '../RepairRow/rowActions'
 import { FLAG_LOOKS, statusOf } from '../RepairRow/rowWords'
 import { useRowFacts } from '../RepairRow/useRowFacts'
 import { joinFacts, repairTitle } from '../utils/wording'
-import { ActionLink } from './ActionLink'
 import { cellStyles, COLUMNS, type Column } from './columns'
 
 function words(text: string | null | undefined, color: 'danger' | 'muted' | 'text' = 'muted'): ReactNode {
@@ -49,8 +46,7 @@ export const TableRow = memo(function TableRow(props: TableRowProps) {
   const { columns, isChecked, isOpen, now, onAssign, onCheck, onOpen, placed } = props
   const { records } = useWorkspace()
   const repair = useRecord('repairs', placed.id) ?? placed
-  const { flag, line, remark, who } = useRowFacts(repair, now)
-  const action = rowActionOf(repair, useMe(), now)
+  const { dispatch, flag, line, who } = useRowFacts(repair, now)
   const title = repairTitle(repair)
 
   function press(event: GestureResponderEvent): void {
@@ -59,18 +55,24 @@ export const TableRow = memo(function TableRow(props: TableRowProps) {
   }
 
   function statusCell(): ReactNode {
-    if (flag)
-      return (
-        <Text numberOfLines={1} style={[styles.flag, FLAG_LOOKS[flag.kind]]} variant="caption">
-          {flag.label}
-        </Text>
-      )
-    if (isUnassignedTooLong(repair, now)) {
-      return <Tag fill={colors.critical} label={`Open ${formatDuration(now - repair.openedAt)}`} text={colors.white} />
-    }
-    if (isUnconfirmed(repair)) return words(joinFacts(statusOf(repair).label, 'not sent'), 'text')
+    const badge = isUnassignedTooLong(repair, now) && `Open ${formatDuration(now - repair.openedAt)}`
+    const progress = isUnconfirmed(repair) ? 'not sent' : dispatch
+    const { label } = statusOf(repair)
 
-    return words(joinFacts(statusOf(repair).label, remark), 'text')
+    return (
+      <>
+        {badge && <Tag fill={colors.critical} label={badge} text={colors.white} />}
+        {flag && (
+          <Text numberOfLines={1} style={[styles.flag, FLAG_LOOKS[flag.kind]]} variant="caption">
+            {flag.label}
+          </Text>
+        )}
+        {flag?.label === label && words(progress)}
+        {!flag &&
+          !badge &&
+          words(dispatch?.replace(/^./, first => first.toUpperCase()) ?? joinFacts(label, progress), 'text')}
+      </>
+    )
   }
 
   const cells: Record<Column, () => ReactNode> = {
@@ -80,20 +82,23 @@ export const TableRow = memo(function TableRow(props: TableRowProps) {
     line: () => words(repair.lineName ?? line),
     number: () => words(repairNumber(repair)),
     repair: () => (
-      <>
-        <Text numberOfLines={1} style={cellStyles.text} variant="captionStrong">
-          {title}
-        </Text>
-        {repair.photoIds.length > 0 && <Icon color={colors.muted} name="image" size={sizes.iconSmall} />}
-      </>
+      <Text numberOfLines={1} style={cellStyles.text} variant="captionStrong">
+        {title}
+      </Text>
     ),
     severity: () => <SeverityTag rating={repair.severity} />,
     status: statusCell
   }
 
   function contentOf(column: Column): ReactNode {
-    if (column === 'assignee' && action === 'assign') {
-      return <ActionLink action={action} onAssign={onAssign} onOpen={onOpen} repair={repair} />
+    if (column === 'assignee' && isToAssign(repair)) {
+      return (
+        <Touchable onPress={() => onAssign([repair])} style={cellStyles.content}>
+          <Text color="accent" variant="captionStrong">
+            Assign
+          </Text>
+        </Touchable>
+      )
     }
 
     return column === 'repair' ? (
@@ -145,7 +150,7 @@ export const TableRow = memo(function TableRow(props: TableRowProps) {
 
 const styles = StyleSheet.create({
   checked: { backgroundColor: colors.selected },
-  flag: { flexShrink: 1, paddingHorizontal: space.xs },
+  flag: { maxWidth: '100%', paddingHorizontal: space.xs },
   open: { backgroundColor: colors.selectedStrong },
   // A shift-click would otherwise select the text between two rows.
   row: { borderBottomWidth: sizes.hairline, borderColor: colors.hairline, userSelect: 'none' }

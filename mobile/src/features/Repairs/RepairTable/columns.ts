@@ -11,12 +11,12 @@ const MOUSE_ROW = 32
 export const COLUMNS = {
   assignee: { heading: 'Assignee', size: { flex: 1 }, sort: 'assignee' },
   distance: { heading: 'Distance', size: { width: 92 }, sort: 'nearest' },
-  due: { heading: 'Due', size: { width: 104 }, sort: 'due' },
-  line: { heading: 'Line', size: { flex: 1 }, sort: 'line' },
+  due: { heading: 'Due', size: { width: 100 }, sort: 'due' },
+  line: { heading: 'Line', size: { flex: 1.15 }, sort: 'line' },
   number: { heading: 'No.', size: { width: 64 }, sort: 'number' },
-  repair: { heading: 'Repair', size: { flex: 1.6 }, sort: 'finding' },
+  repair: { heading: 'Repair', size: { flex: 1.7 }, sort: 'finding' },
   severity: { heading: 'Severity', size: { width: 88 }, sort: 'severity' },
-  status: { heading: 'Status', size: { flex: 1.5 }, sort: 'status' }
+  status: { heading: 'Status', size: { flex: 1.45 }, sort: 'status' }
 } satisfies Record<string, { heading: string; size: ViewStyle; sort: Sort }>
 
 export type Column = keyof typeof COLUMNS

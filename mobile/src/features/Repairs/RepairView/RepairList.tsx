@@ -39,7 +39,8 @@ export function RepairList(props: RepairListProps) {
   const list = useRef<FlashListRef<Repair>>(null)
   const { onScroll, touchProps } = useHandsOff(isBehind && hasMoved && selection.ids.size === 0, catchUpUnasked)
   const fitting = useColumns(needsPosition(filter))
-  const columns = selection.isOn && rows.length > 0 ? fitting : null
+  // What needs attention has a cause to read and an action of its own, for which a table has no room.
+  const columns = selection.isOn && rows.length > 0 && filter.queue !== 'attention' ? fitting : null
   const key = filterKey(filter)
   const toTop = () => list.current?.scrollToOffset({ animated: false, offset: 0 })
 

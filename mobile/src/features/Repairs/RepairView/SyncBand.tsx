@@ -1,5 +1,4 @@
 import { Notice } from '@components/Notice'
-import { NoticeBand } from '@modules/notices/NoticeBand'
 import { useSyncSummary } from '@modules/workspace/useSyncSummary'
 import { router } from 'expo-router'
 
@@ -8,14 +7,11 @@ export function SyncBand() {
   const { icon, isNotable, kind, message } = useSyncSummary()
 
   return (
-    <>
-      <Notice
-        icon={icon}
-        kind={isNotable ? kind : 'quiet'}
-        message={message}
-        onPress={() => router.push('/sync-status')}
-      />
-      <NoticeBand />
-    </>
+    <Notice
+      icon={icon}
+      kind={isNotable ? kind : 'quiet'}
+      message={message}
+      onPress={() => router.push('/sync-status')}
+    />
   )
 }

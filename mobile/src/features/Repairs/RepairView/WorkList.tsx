@@ -3,6 +3,7 @@ import { Header } from '@components/Screen/Header'
 import { Tile } from '@components/Tile'
 import { useIsWide } from '@hooks/useIsWide'
 import { PositionPrompt } from '@modules/location/PositionPrompt'
+import { NoticeBand } from '@modules/notices/NoticeBand'
 import { useIsLoaded } from '@modules/workspace/useRecords'
 import { useCan, useMe } from '@modules/workspace/useWorkspace'
 import type { Repair } from '@pli/domain/repairs/records'
@@ -122,7 +123,9 @@ export function WorkList({ filter, onChange, onOpen, openId }: WorkListProps) {
         />
       )}
       <HiddenWhileTyping>
-        {isCoordinator && !isMap && <ActionBar onAssign={setToAssign} repairs={repairs} selection={selection} />}
+        {/* Under the list, since above it a notice that arrives would move every row. */}
+        <NoticeBand />
+        {isCoordinator && !isMap && <ActionBar holds={filter.holds} repairs={repairs} selection={selection} />}
       </HiddenWhileTyping>
       {sheet === 'filter' && (
         <FilterSheet
@@ -144,7 +147,7 @@ export function WorkList({ filter, onChange, onOpen, openId }: WorkListProps) {
         />
       )}
       {sheet === 'export' && <ExportSheet onClose={closeSheet} rows={isMap ? repairs : steady.rows} />}
-      {toAssign && <AssignSheet onAssigned={selection.end} onClose={() => setToAssign(undefined)} repairs={toAssign} />}
+      {toAssign && <AssignSheet onClose={() => setToAssign(undefined)} repairs={toAssign} />}
     </>
   )
 }

@@ -86,6 +86,15 @@ describe('the close-out record', () => {
     expect(sharedText().match(/src="data:image\/jpeg;base64,\/9j\//g)).toHaveLength(1)
   })
 
+  it('is on a repair’s own screen too', async () => {
+    const server = startRepairCompany()
+    await openApp(server, { as: 'tlc', url: `/repair/${server.close(server.report('1'))}` })
+    await press('Close-out record')
+
+    expect(phone.shared[0].name).toBe('close-out-R-1.pdf')
+    expect(sharedText()).toMatch(/Found.*Assigned: Lineman A.*Started.*Done.*Verified/s)
+  })
+
   it('asks before it goes without a photo that is not on the phone', async () => {
     await reportWithPhoto()
     await loseSignal()

@@ -1,6 +1,22 @@
 import { moveOn } from '@pli/domain/repairs/moves'
 import { DAY, HOUR, MINUTE } from '@pli/domain/time'
-import { happen, openApp, phone, pocket, press, startRepairCompany, syncNow, takeOut, typeInto, wait } from '@rig'
+import {
+  happen,
+  loseSignal,
+  openApp,
+  phone,
+  pocket,
+  press,
+  regainSignal,
+  seedHazard,
+  seedLine,
+  startRepairCompany,
+  syncNow,
+  takeOut,
+  tap,
+  typeInto,
+  wait
+} from '@rig'
 import { chooseDevice, layOut } from '@rig/layout'
 import { fireEvent, screen, within } from '@testing-library/react-native'
 
@@ -19,9 +35,9 @@ async function fromTheTop() {
 }
 
 function hold(server, id, holdReason, note = '') {
-  const holds = [{ at: Date.now(), by: server.members.tlc.id, id, note, reason: holdReason, version: 1 }]
+  server.run(server.members.tlc, 'holdRepair', { ...moveOn(server.get(id)), holdReason, note })
 
-  return edit(server, id, { holdReason, holds })
+  return id
 }
 
 function edit(server, id, changes) {
@@ -41,6 +57,20 @@ it('shows a hold at once, with who and why, offers no Start, and moves no row', 
   expect(rowOf('1').queryByRole('button', { name: 'Start' })).toBeNull()
   expect(rowOf('2').getByRole('button', { name: 'Start' })).toBeOnTheScreen()
   expect((await layOut()).frameOf(rows()[1])).toEqual(before)
+})
+
+it('moves no row when a notice arrives', async () => {
+  const server = startRepairCompany()
+  const [first] = ['1', '2'].map(number => server.assign(server.report(number)))
+  await openApp(server, AS_LINEMAN)
+  const before = (await layOut()).frameOf(rows()[0])
+  await loseSignal()
+  await tap(rowOf('1').getByRole('button', { name: 'Start' }))
+  hold(server, first, 'outage')
+  await regainSignal()
+
+  expect(server.records.all('notices')).not.toEqual([])
+  expect((await layOut()).frameOf(rows()[0])).toEqual(before)
 })
 
 describe('on opening the app', () => {
@@ -190,7 +220,7 @@ it('tells a coordinator how far each job has got, and to call about a critical o
   expect(rowOf('3').getByText('Assigned · seen 5 min ago')).toBeOnTheScreen()
   await press(/Attention/, 'tab')
   expect(rowOf('1').getByText('Not seen by the crew')).toBeOnTheScreen()
-  await press('Call crew')
+  await press('Call Lineman A')
   expect(phone.openedLinks).toEqual([`tel:${server.members.lineman.phoneE164}`])
 })
 
@@ -221,6 +251,89 @@ it('gives a crew mate Directions, and Start where the job is the whole crew’s'
   expect(rowOf('1').getByRole('button', { name: 'Directions' })).toBeOnTheScreen()
   expect(rowOf('1').queryByRole('button', { name: 'Start' })).toBeNull()
   expect(rowOf('2').getByRole('button', { name: 'Start' })).toBeOnTheScreen()
+})
+
+it('holds a whole list, and releases and assigns one line’s outage in four taps', async () => {
+  const server = startRepairCompany()
+  const crew = ['Lineman B', 'Lineman C'].map(name => server.addMember('lineman', { crew: 'Crew 2', name }))
+  const ids = ['1', '2', '3'].map(number => server.report(number))
+  await openApp(server, AS_COORDINATOR)
+  await press('Other actions')
+  await press('Hold')
+  await press('Outage', 'radio')
+  await press('Put on hold')
+  hold(server, ids[2], 'parts')
+  const elsewhere = hold(server, seedHazard(server, 'pole', seedLine(server).poleIds[0], 'major').id, 'outage')
+  await syncNow()
+
+  await press('More')
+  await press('Outage · Côte–Nord')
+  await press('Release and assign 3')
+  await press('With crew: Crew 2, led by Lineman B')
+  expect([...ids, elsewhere].map(server.get)).toMatchObject([
+    { assigneeId: crew[0].id, holdReason: null },
+    { assigneeId: crew[0].id, holdReason: null },
+    { assigneeId: crew[0].id, holdReason: 'parts' },
+    { assigneeId: null, holdReason: 'outage' }
+  ])
+})
+
+it('sets the due date of a selection, and withdraws another', async () => {
+  const server = startRepairCompany()
+  const ids = ['1', '2', '3'].map(number => server.report(number))
+  const dueAt = server.get(ids[2]).dueAt
+  await openApp(server, AS_COORDINATOR)
+
+  async function choose(action, ...poles) {
+    await press('Select')
+    for (const pole of poles) await press(new RegExp(`^Select Pole ${pole}`), 'checkbox')
+    await press('Other actions')
+    await press(action)
+  }
+
+  await choose('Set due date', 1, 2)
+  await typeInto('Due by the end of', '2031-05-04')
+  await typeInto('Why it changes', 'Outage window')
+  await press('Change due date')
+  await choose('Withdraw', 2, 3)
+  await press('Not a defect', 'radio')
+  await press('Withdraw')
+
+  const moved = new Date(2031, 4, 5).getTime() - 1
+  expect(ids.map(server.get)).toMatchObject([
+    { dueAt: moved, withdrawnReason: null },
+    { dueAt: moved, withdrawnReason: 'no_defect' },
+    { dueAt, withdrawnReason: 'no_defect' }
+  ])
+})
+
+it('shows the share closed on time by crew, and lists what a row counts', async () => {
+  const server = startRepairCompany()
+  server.put('members', { ...server.members.lineman, crew: 'Crew 2' })
+  server.close(server.report('1', { madeAt: Date.now() - 40 * DAY }))
+  server.close(server.report('2'))
+  server.report('3')
+  await openApp(server, AS_COORDINATOR)
+  await press('More')
+  await press('Backlog')
+  await press('Crew', 'radio')
+
+  expect(screen.getByRole('button', { name: 'Crew 2' })).toHaveTextContent(
+    'Crew 21 of 2 on time · 0 open · 0 overdue50%'
+  )
+  await press('Crew 2')
+  expect(listed().sort((a, b) => a - b)).toEqual(['1', '2'])
+})
+
+it('leads from a line to its overdue repairs', async () => {
+  const server = startRepairCompany()
+  server.report('1', { madeAt: Date.now() - 40 * DAY })
+  server.report('2')
+  await openApp(server, { as: 'lineman', url: '/lines' })
+  expect(screen.getByRole('link', { name: '2 open repairs on Côte–Nord' })).toBeOnTheScreen()
+  await press('1 overdue repair on Côte–Nord', 'link')
+
+  expect(listed()).toEqual(['1'])
 })
 
 it('fits four jobs on a phone, whatever their notes and reasons', async () => {

@@ -5,7 +5,7 @@ import { useIsFocused } from 'expo-router'
 import { useEffect, useState } from 'react'
 
 import { holdRows, isUnconfirmed, stageOf } from '../query/steadyRows'
-import { hasButtons } from '../RepairRow/rowActions'
+import { buttonsOf } from '../RepairRow/rowActions'
 
 /** In place of the key of the rows on screen, either makes the next render take the answer of that moment. */
 const [ASKED, UNASKED] = ['asked', 'unasked']
@@ -59,7 +59,7 @@ export function useSteadyRows(answer: readonly Repair[], key: string, position: 
   }, [held.isSettling])
 
   const takesSameRoom = (a: Repair, b: Repair) =>
-    a === b || (a.id === b.id && hasButtons(a, me, now) === hasButtons(b, me, now))
+    a === b || (a.id === b.id && buttonsOf(a, me, now) === buttonsOf(b, me, now))
   const isBehind = held.rows.length !== answer.length || held.rows.some((row, at) => !takesSameRoom(row, answer[at]!))
   // New rows join at the end, where a critical one would go unnoticed.
   const placed = new Set(isBehind ? held.placed.map(repair => repair.id) : [])
