@@ -2,9 +2,10 @@ import { queryClient } from '@api/queryClient'
 import { keepAppOffline } from '@device/keepAppOffline'
 import { reportErrors } from '@features/Diagnostics/errorLog'
 import { reportReceiptsAfterSync } from '@features/Repairs/useCases/reportReceipts'
+import { announceJobsAfterSync } from '@modules/jobs/announceJobs'
 import { superviseTracking } from '@modules/location/tracking/superviseTracking'
 import { superviseNotifications } from '@modules/notifications/notifications'
-import { scheduleSyncWhileWorkWaits } from '@modules/workspace/backgroundSync'
+import { scheduleBackgroundSync } from '@modules/workspace/backgroundSync'
 import { followSession } from '@modules/workspace/followSession'
 import { useSyncStatus } from '@modules/workspace/syncStatus'
 import { watchForRemoval } from '@modules/workspace/watchForRemoval'
@@ -27,10 +28,11 @@ export function startApp(): void {
   reportErrors()
   followSession()
   watchForRemoval()
-  scheduleSyncWhileWorkWaits()
+  scheduleBackgroundSync()
   reportReceiptsAfterSync()
   retryQueriesWhenOnline()
   superviseNotifications()
+  announceJobsAfterSync()
   superviseTracking()
   keepAppOffline()
 }

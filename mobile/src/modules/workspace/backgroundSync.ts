@@ -1,9 +1,12 @@
+import { announceJobs } from '@modules/jobs/announceJobs'
+import { takesRepairs } from '@pli/domain/repairs/status'
 import * as BackgroundTask from 'expo-background-task'
 import * as TaskManager from 'expo-task-manager'
 import pLimit from 'p-limit'
 
 import { syncWithoutScreen } from './followSession'
-import { useSyncStatus, type SyncStatus } from './syncStatus'
+import { useSyncStatus } from './syncStatus'
+import { useWorkspaceState } from './workspaceState'
 
 /** The system keeps this name across updates of the app. */
 const TASK = 'sync'
@@ -13,14 +16,18 @@ const INTERVAL_MINUTES = 15
 const inTurn = pLimit(1)
 let runningTasks = 0
 
-function hasWaitingWork({ waitingChanges, waitingFiles }: SyncStatus): boolean {
-  return waitingChanges + waitingFiles > 0
+/** While work waits to be sent, and always on a crew's phone, for which a job may be waiting. */
+function isTaskWanted(): boolean {
+  const { waitingChanges, waitingFiles } = useSyncStatus.getState()
+  const { workspace } = useWorkspaceState.getState()
+
+  return waitingChanges + waitingFiles > 0 || takesRepairs(workspace?.records.get('members', workspace.owner.userId))
 }
 
 /** A system that refuses the task leaves the work to the next time that the app is open. */
-function matchWaitingWork(): Promise<void> {
+function matchRegistration(): Promise<void> {
   return inTurn(() =>
-    hasWaitingWork(useSyncStatus.getState())
+    isTaskWanted()
       ? BackgroundTask.registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES })
       : BackgroundTask.unregisterTaskAsync(TASK)
   ).catch(() => undefined)
@@ -29,18 +36,24 @@ function matchWaitingWork(): Promise<void> {
 export function defineSyncTask(): void {
   TaskManager.defineTask(TASK, async () => {
     runningTasks += 1
-    await syncWithoutScreen().finally(() => (runningTasks -= 1))
+    // iOS suspends the app once the task ends, so the notification goes first.
+    await syncWithoutScreen()
+      .then(announceJobs)
+      .finally(() => (runningTasks -= 1))
     // Not awaited, so that the task ends first. Unregistering one that runs has Android cancel its worker, and
     // leaves iOS waiting for its end until it expires.
-    void matchWaitingWork()
+    void matchRegistration()
 
     return BackgroundTask.BackgroundTaskResult.Success
   })
 }
 
-/** Has the system wake the app, once it has a network, for as long as work waits and no longer. */
-export function scheduleSyncWhileWorkWaits(): void {
-  useSyncStatus.subscribe((status, before) => {
-    if (runningTasks === 0 && hasWaitingWork(status) !== hasWaitingWork(before)) void matchWaitingWork()
+/** Has the system wake the app, once it has a network, for as long as that is of use and no longer. */
+export function scheduleBackgroundSync(): void {
+  let wasWanted = false
+  useSyncStatus.subscribe(() => {
+    if (isTaskWanted() === wasWanted) return
+    wasWanted = !wasWanted
+    if (runningTasks === 0) void matchRegistration()
   })
 }

@@ -2,4 +2,4 @@
 
 export function defineSyncTask(): void {}
 
-export function scheduleSyncWhileWorkWaits(): void {}
+export function scheduleBackgroundSync(): void {}
