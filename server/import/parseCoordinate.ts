@@ -63,6 +63,8 @@ export function splitPoint(text: string, isLonFirst = false): [string, string] |
   if (text.length > 3 * LONGEST) return undefined
   const [, x, y] = WKT_POINT.exec(text) ?? []
   if (x && y) return [y, x]
+  // 12/3 is a pole's number, and 2025/26 a title.
+  if (!/[.,°NS]/i.test(text)) return undefined
   const bare = text.replace(/^[([] ?| ?[)\]]$/g, '')
   const [, first, second] = PAIRS.map(pair => pair.exec(bare)).find(Boolean) ?? []
   if (!first || !second) return undefined

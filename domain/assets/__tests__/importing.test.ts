@@ -193,6 +193,15 @@ test('a line that is too long for one command is renumbered, reversed and filled
   expect(poles().map(pole => Number(pole.number))).toEqual(towers.map(tower => tower + 2).reverse())
 })
 
+test('so is one whose numbers now count from its other end', async () => {
+  const { load, poles } = setUp()
+  const towers = range(LIMITS.polesPerRevision + 20)
+  await load(numbered(towers))
+  await load(towers.map(tower => [towers.length + 1 - tower, tower]))
+
+  expect(poles().map(pole => Number(pole.number))).toEqual(towers.toReversed())
+})
+
 test("a line of another name on the same towers is a question, and two of one name are the user's to mend", async () => {
   const { addLine, all, load, plan } = setUp()
   const rows = numbered(range(4))

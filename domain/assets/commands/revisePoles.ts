@@ -82,7 +82,9 @@ export const revisePoles = defineCommand({
     }
 
     const deleted = new Set(deletedIds)
-    const kept = livePoles(context, lineId).filter(pole => !deleted.has(pole.id))
+    // A replay checks no numbers, so without runs it need not read the line.
+    const line = context.isReplay && runs.length === 0 ? [] : livePoles(context, lineId)
+    const kept = line.filter(pole => !deleted.has(pole.id))
     const positions =
       runs.length > 0
         ? positionsOf(

@@ -2,6 +2,7 @@ import { LIMITS } from '../../api/limits'
 import { childId } from '../../ids'
 import type { CommandType, InputOf } from '../../sync/commands'
 import type { Revision } from '../commands/revisePoles'
+import { poleNumberKey } from '../poleRules'
 import type { Edit } from './compareSites'
 import type { Site } from './matchSites'
 import { lineChangesOf, type ImportPlan, type LinePlan } from './planImport'
@@ -15,6 +16,28 @@ function detailsOf({ lat, lon, utilityId }: Site) {
 
 function poleEditOf({ label, stored, ...changes }: Edit): Revision['edits'][number] {
   return { changes: { ...changes, ...(label && { number: label }) }, poleId: stored.id }
+}
+
+/**
+ * Orders edits so that each number is given up before it is taken, as it must be when they fill several revisions. Of
+ * poles that pass their numbers round in a ring, one has to step aside first.
+ */
+function takeTurns(edits: readonly Edit[]): { inTurn: Edit[]; rings: Edit[] } {
+  const holders = new Map(edits.map(edit => [poleNumberKey(edit.stored.label), edit]))
+  const waiting = new Set(edits)
+  const [inTurn, rings]: [Edit[], Edit[]] = [[], []]
+  for (const first of edits) {
+    const chain: Edit[] = []
+    let next: Edit | undefined = first
+    while (next && waiting.delete(next)) {
+      chain.push(next)
+      next = next.label ? holders.get(poleNumberKey(next.label)) : undefined
+    }
+    if (chain.length > 1 && next === first) rings.push(first)
+    for (const edit of chain.reverse()) inTurn.push(edit)
+  }
+
+  return { inTurn, rings }
 }
 
 /** Fills one revision after another, each up to the limit. A line of usual length takes one. */
@@ -40,14 +63,13 @@ async function revise(issue: Issue, lineId: string, { deleted, edits, runs }: Li
     revision.deletedIds.push(id)
     if (fills(1)) await flush()
   }
-  // Numbers that shift over several revisions would meet on the way, so those poles first step aside.
-  const isSplit = size + edits.length > LIMITS.polesPerRevision
-  for (const { stored } of isSplit ? edits.filter(edit => edit.label) : []) {
+  const { inTurn, rings } = size + edits.length > LIMITS.polesPerRevision ? takeTurns(edits) : { inTurn: edits, rings: [] }
+  for (const { stored } of rings) {
     revision.edits.push({ changes: { number: `~${stored.id}` }, poleId: stored.id })
     if (fills(0)) await flush()
   }
-  if (isSplit && size > 0) await flush()
-  for (const edit of edits) {
+  if (rings.length > 0 && size > 0) await flush()
+  for (const edit of inTurn) {
     revision.edits.push(poleEditOf(edit))
     if (fills(1)) await flush()
   }

@@ -4,6 +4,7 @@ import { typeAndVersion, type OutboxEntry } from '@database/outbox'
 import type { Workspace } from '@database/workspace'
 import { LIMITS } from '@pli/domain/api/limits'
 import type { Envelope, SyncReply } from '@pli/domain/sync/protocol'
+import type { Kind } from '@pli/domain/sync/records'
 import { SHAPE } from '@pli/domain/sync/shape'
 
 import { applyResults, withdrawAcknowledgements } from './applyResults'
@@ -12,11 +13,24 @@ import { fetchCopy } from './fetchCopy'
 /** Characters of commands in a request. It starts small after a failure, so that one bar of signal gets some through. */
 const BATCH = { growth: 4, largest: 800_000, smallest: 12_500 }
 
+function joined(list: readonly Changes[]): Changes {
+  const all = new Map<Kind, Set<string> | 'all'>()
+  for (const [kind, ids] of list.flatMap(changes => [...changes])) {
+    const known = all.get(kind) ?? new Set<string>()
+    if (ids !== 'all' && known !== 'all') for (const id of ids) known.add(id)
+    all.set(kind, ids === 'all' ? ids : known)
+  }
+
+  return all
+}
+
 /** Gives a function that sends all that waits and stores all that is new. Calls must not overlap. */
 export function createRecordSync(workspace: Workspace, transport: Transport): () => Promise<void> {
   const { confirmed, deviceId, outbox, owner } = workspace
   const applied = new Set<string>()
   let budget = BATCH.largest
+  /** What has been stored and is not shown yet. */
+  const unshown: Changes[] = []
 
   /** What has not been tried in this sync, short of what has to wait for a newer server. */
   function sendable(passedOver: ReadonlySet<string>): OutboxEntry[] {
@@ -64,6 +78,20 @@ export function createRecordSync(workspace: Workspace, transport: Transport): ()
     return reply
   }
 
+  function show(): void {
+    workspace.refresh(joined(unshown.splice(0)))
+  }
+
+  /**
+   * Screens already show this device's own import, from the outbox. Replaying that at each of its many replies would
+   * cost the square of its size, so it waits for the last.
+   */
+  function isAmidImport({ changes, copy, hasMore }: SyncReply): boolean {
+    const isBulk = (changes.poles?.rows.length ?? 0) >= LIMITS.polesPerCommand
+
+    return !copy && isBulk && (hasMore || outbox.waiting().length > 0) && outbox.all().length > 0
+  }
+
   /** Results first, then records with their cursor: at each step between, the screens show the same thing. */
   async function storeReply(reply: SyncReply): Promise<string[]> {
     let changes: Changes | undefined
@@ -79,11 +107,13 @@ export function createRecordSync(workspace: Workspace, transport: Transport): ()
 
       return stillQueued
     } finally {
-      if (reply.copy || reply.results.length > 0 || changes?.size) workspace.refresh(changes)
+      if (changes?.size) unshown.push(changes)
+      if (isAmidImport(reply)) workspace.events.emit('deliveryChanged')
+      else if (reply.copy || reply.results.length > 0 || unshown.length > 0) show()
     }
   }
 
-  return async function syncRecords() {
+  async function syncRecords(): Promise<void> {
     const passedOver = new Set<string>()
     let hasMore = true
     let lacksFields = false
@@ -98,4 +128,9 @@ export function createRecordSync(workspace: Workspace, transport: Transport): ()
       lacksFields = !reply.copy && confirmed.lacksFields(reply)
     }
   }
+
+  return () =>
+    syncRecords().finally(() => {
+      if (unshown.length > 0) show()
+    })
 }

@@ -86,7 +86,7 @@ describe('files as people save them', () => {
     ['a line named in merged cells', workbook({ Poles: [GRID[0], GRID[1], [null, null, ...POLES[1]]] })],
     ...[
       ['WKT', (lat, lon) => `SRID=4326;Point Z (${lon} ${lat} 3)`],
-      ['Where', (lat, lon) => `${lat}, ${lon}`],
+      ['Where', (lat, lon) => `${lat.toFixed(5)}, ${lon.toFixed(5)}`],
       ['GPS', (lat, lon) => `(${lat},${lon})`],
       ['Lon/Lat', (lat, lon) => `${lon} ${lat}`],
       ['Position', (lat, lon) => `${-lon}°W ${lat}°N`],
@@ -218,6 +218,8 @@ describe('what only the user knows', () => {
 
   test.each<[string, string, RegExp]>([
     ['an unknown number column', 'OAS,lat,lon\n5,1,2', /Choose the column that holds the pole number.*“OAS”/],
+    ['two numbers in a cell that are no position', 'Pole,Arms,N,E\n12/3,"2.5, 3",40.5,-77.2', /holds the latitude/],
+    ['projected WKT', 'Pole,geom\n1,POINT (274101.61 4766898.64)', /projected/],
     ['two latitudes', 'number,lat,latitude,lon\n1,1,2,3', /Both “lat” and “latitude”/],
     ['no header', '1,40.5,-77.2\n2,40.6,-77.3', /holds the latitude.*“Column 1”/],
     ['projected coordinates', 'label,x,y\nN01,274101.61,4766898.64', /“274101.61”.*projected/],

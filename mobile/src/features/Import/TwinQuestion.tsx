@@ -12,7 +12,7 @@ export function TwinQuestion({ onAnswer, twin: { answer, fileName, line } }: Twi
   ]
 
   return (
-    <Section title={`${fileName} stands on the towers of ${line.name}`}>
+    <Section empty={`${fileName} stands on the towers of ${line.name}.`} title="Which line is this?">
       {options.map(([value, title, subtitle]) => (
         <ChoiceRow
           isChecked={value === answer}
