@@ -13,7 +13,9 @@ export function splitPoints(table: Table): Table {
   const sample = rows.filter(row => !row.fault).slice(0, SAMPLE_ROWS)
   const holding = (isPoint: (cell: string, header: string) => boolean) =>
     headers.find((header, index) => {
-      const points = sample.map(({ cells }) => cells[index] ?? '').filter(cell => splitPoint(cell) && isPoint(cell, header))
+      const points = sample
+        .map(({ cells }) => cells[index] ?? '')
+        .filter(cell => splitPoint(cell) && isPoint(cell, header))
 
       return points.length > sample.length / 2
     })

@@ -12,7 +12,10 @@ test("screens hear of a long import's replies together, also when the signal goe
   const { issue, outbox, records } = tlc.workspace
   const [{ id: lineId }] = records.all('lines')
   for (let start = 1000; start < 21_000; start += 1000) {
-    const poles = Array.from({ length: 1000 }, (_, at) => ({ number: String(start + at), place: { lat: 41, lon: -77 } }))
+    const poles = Array.from({ length: 1000 }, (_, at) => ({
+      number: String(start + at),
+      place: { lat: 41, lon: -77 }
+    }))
     await issue('addPoles', { lineId, poles })
   }
   await otherTlc.workspace.issue('createSubstation', { name: 'South', place: { lat: 41, lon: -77 } })
@@ -24,7 +27,11 @@ test("screens hear of a long import's replies together, also when the signal goe
   records.subscribe(() => announcements++)
   tlc.network = deliver => (++replies > 2 ? Promise.reject(new Unreachable()) : deliver())
   await tlc.sync().catch(() => undefined)
-  expect({ announcements, replies, substations: substationCount() }).toEqual({ announcements: 1, replies: 3, substations: 2 })
+  expect({ announcements, replies, substations: substationCount() }).toEqual({
+    announcements: 1,
+    replies: 3,
+    substations: 2
+  })
   expect(records.all('poles')).toHaveLength(20_006)
 
   tlc.network = deliver => deliver()

@@ -63,7 +63,8 @@ async function revise(issue: Issue, lineId: string, { deleted, edits, runs }: Li
     revision.deletedIds.push(id)
     if (fills(1)) await flush()
   }
-  const { inTurn, rings } = size + edits.length > LIMITS.polesPerRevision ? takeTurns(edits) : { inTurn: edits, rings: [] }
+  const { inTurn, rings } =
+    size + edits.length > LIMITS.polesPerRevision ? takeTurns(edits) : { inTurn: edits, rings: [] }
   for (const { stored } of rings) {
     revision.edits.push({ changes: { number: `~${stored.id}` }, poleId: stored.id })
     if (fills(0)) await flush()
