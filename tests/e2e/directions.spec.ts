@@ -23,8 +23,7 @@ test('check 9: directions show a route with distance and ETA, and the straight l
 
   await expect.poll(() => roadsDrawn(page)).toBeGreaterThan(0)
   await expect(shown(page, 'Invented sample roads')).toBeVisible()
-  await tapPin(page, pole.id)
-  await button(page, 'Details').click()
+  await page.goto(`/asset/pole/${pole.id}`)
   await expect(shown(page, /^(Near )?\w+ (Road|Lane|Pike)$/)).toBeVisible()
   await button(page, 'Directions').click()
 

@@ -120,6 +120,8 @@ export function startSyncLoop(workspace: Workspace, transport: Transport, listen
   }, SYNC_INTERVAL)
   const unsubscribe = workspace.events.on('workAdded', records.request)
   records.request()
+  let isFirstRun = true
+  void records.idle().then(() => (isFirstRun = false))
 
   function syncNow(): void {
     guarded.dropOverdue()
@@ -137,7 +139,9 @@ export function startSyncLoop(workspace: Workspace, transport: Transport, listen
     },
     syncNow,
     async syncToEnd() {
-      syncNow()
+      // A task that has just opened the workspace needs no second request.
+      if (isFirstRun) guarded.dropOverdue()
+      else syncNow()
       // Each lane wakes the other: files follow their records, and records then learn of the upload.
       while (records.isRunning() || files.isRunning()) await Promise.all([records.idle(), files.idle()])
     }

@@ -61,7 +61,7 @@ export function RouteView({ from: steady, to }: RouteViewProps) {
       />
       <View style={isWide ? styles.side : styles.foot}>
         <ScrollArea>
-          {!from && <NoStart now={now} position={position} />}
+          {!from && <NoStart now={now} position={position} to={to} />}
           {from && directions && <RouteSummary directions={directions} from={from} to={to} />}
           {from && !directions && <StraightLine from={position ?? from} request={request} to={to} />}
           <AccessNotes assetId={to.id} assetType={to.assetType} isReadOnly />

@@ -7,8 +7,10 @@ import { Footer } from '@components/Screen/Footer'
 import { ScrollArea } from '@components/ScrollArea'
 import { Text } from '@components/Text'
 import { space } from '@constants/theme'
+import type { LiveRecords } from '@database/liveRecords'
 import { useAction } from '@hooks/useAction'
 import { useNow } from '@hooks/useNow'
+import { pathOfLine } from '@modules/assets/places'
 import { Distance } from '@modules/location/Distance'
 import { PositionPrompt } from '@modules/location/PositionPrompt'
 import { takeFreshFix } from '@modules/location/receiver'
@@ -17,11 +19,16 @@ import { useTracking } from '@modules/location/tracking/tracking'
 import { useTrail, useTruck } from '@modules/location/tracking/useTrail'
 import { usePosition } from '@modules/location/usePosition'
 import { MapCanvas } from '@modules/map/MapCanvas'
+import { pinOfAsset } from '@modules/map/network'
+import { useDerived } from '@modules/workspace/useRecords'
+import type { Pole } from '@pli/domain/assets/records'
+import { conditionOf } from '@pli/domain/inspections/condition'
 import { accuracyOf, isCurrent, isPrecise } from '@pli/domain/location/fixes'
 import { bearingDeg, distanceM } from '@pli/domain/location/geo'
 import { formatMoment } from '@utils/formatTime'
 import { goBack } from '@utils/goBack'
 import { router } from 'expo-router'
+import { useCallback } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 /** Past this, marking again would lose the way back. */
@@ -39,8 +46,18 @@ async function markThisSpot(): Promise<void> {
   if (!truck || distanceM(truck, fix) < ASK_BEYOND_M || (await askToConfirm(question))) markTruck(fix)
 }
 
+/** The poles that the user inspected, and their lines, to steer by. */
+function readLandmarks(records: LiveRecords, poles: Pole[]) {
+  return {
+    paths: [...new Set(poles.map(pole => pole.lineId))].map(lineId => pathOfLine(records, lineId)),
+    pins: [...new Set(poles)].map(pole => pinOfAsset(pole, conditionOf(records, pole.id)))
+  }
+}
+
 function WayBack() {
   const trail = useTrail()
+  const { inspected } = trail
+  const landmarks = useDerived(useCallback(records => readLandmarks(records, inspected), [inspected]))
   const truck = useTruck()
   const position = usePosition()
   const now = useNow()
@@ -52,6 +69,7 @@ function WayBack() {
   return (
     <>
       <MapCanvas
+        {...landmarks}
         fit={[...(truck ? [truck] : []), ...walked, ...(position ? [position] : [])]}
         fitKey={`${truck?.isMarked && truck.at} ${!!position}`}
         label="Map of your trail back to the truck"

@@ -76,11 +76,18 @@ async function open(owner: WorkspaceOwner): Promise<void> {
     onRefused: refusal => onRefused(refusal, owner),
     yieldToScreen
   })
+
+  /** A drive changes network every few minutes, which must not keep the radio of a pocketed phone busy. */
+  function syncOnNewNetwork(): void {
+    const { waitingChanges, waitingFiles } = countBacklog(workspace)
+    if (isOnScreen() || waitingChanges + waitingFiles > 0) loop.syncNow()
+  }
+
   const foreground = AppState.addEventListener('change', state => state === 'active' && loop.syncNow())
   const releases = [
     () => foreground.remove(),
     readAhead(workspace.records),
-    watchConnectivity(loop.syncNow),
+    watchConnectivity(syncOnNewNetwork),
     workspace.watchDelivery(publish),
     releaseStores
   ]

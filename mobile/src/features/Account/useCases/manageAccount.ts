@@ -1,6 +1,8 @@
 import { deviceName } from '@device/deviceName'
 import { findFormerId } from '@modules/session/formerIds'
-import { request } from '@modules/session/request'
+import { send } from '@api/http'
+import { useTracking } from '@modules/location/tracking/tracking'
+import { currentConnection, request } from '@modules/session/request'
 import { endSession, updateAccount, useSession } from '@modules/session/session'
 import { eraseCompanyData } from '@modules/workspace/followSession'
 import { useSyncStatus } from '@modules/workspace/syncStatus'
@@ -50,9 +52,18 @@ export async function addPasskey(): Promise<void> {
   await request('/me/passkeys', { body: { device: deviceName(), registration: await makePasskey(options) } })
 }
 
+async function closeSession(lastChanges?: object): Promise<void> {
+  const connection = currentConnection()
+  if (lastChanges) await send(connection, '/me', { body: lastChanges, method: 'PATCH' }).catch(() => undefined)
+  await send(connection, '/auth/sign-out', { method: 'POST' })
+}
+
 /** Works with no signal: the device forgets its token, and the server's copy lapses by itself. */
 export function signOut(): Promise<void> {
-  request('/auth/sign-out', { method: 'POST' }).catch(() => undefined)
+  const { consent, isUnreported } = useTracking.getState()
+  // Signing out ends background location, and afterwards there is no token to say so with.
+  const body = consent || isUnreported ? { bgLocationEnabled: false } : undefined
+  closeSession(body).catch(() => undefined)
 
   return endSession()
 }

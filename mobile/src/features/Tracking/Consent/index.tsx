@@ -1,4 +1,5 @@
 import { ListRow } from '@components/ListRow'
+import { Section } from '@components/Section'
 import { canLocate, usePositionStore } from '@modules/location/position'
 import { TRACKS_IN_BACKGROUND } from '@modules/location/tracking/locationTask'
 import { mendTracking } from '@modules/location/tracking/mendTracking'
@@ -87,7 +88,13 @@ export function Consent() {
       title="Background location"
     >
       <Promises />
-      {TRACKS_IN_BACKGROUND && POCKET_AIDS.map(aid => <ListRow {...AID_ROWS[aid]} isStrong key={aid} />)}
+      {TRACKS_IN_BACKGROUND && (
+        <Section title="What it does from your pocket, each with its own switch">
+          {POCKET_AIDS.map(aid => (
+            <ListRow {...AID_ROWS[aid]} isStrong key={aid} />
+          ))}
+        </Section>
+      )}
     </Step>
   )
 }

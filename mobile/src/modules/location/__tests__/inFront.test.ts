@@ -97,7 +97,9 @@ it('does not move a map to a position that was found after the user had left it'
   await openTracked('map')
   await press('Show my position')
   await pocket()
-  await driveOn()
+  await wait(5000)
+  await receive(onTheRoad(0))
+  await wait()
 
   expect(JSON.stringify(phone.map.moves)).not.toContain('11.07')
 })

@@ -1,21 +1,21 @@
 import { useDerived } from '@modules/workspace/useRecords'
 import { useWorkspace } from '@modules/workspace/useWorkspace'
 import type { MapTrail } from '@modules/map/types'
-import type { Point } from '@pli/domain/location/geo'
+import type { Pole } from '@pli/domain/assets/records'
 import { trailOfShift } from '@pli/domain/location/trail'
 import { useCallback, useMemo } from 'react'
 
 import { useTracking } from './tracking'
 import type { TrackingRecord } from './trackingRecord'
 
-const NONE: Point[] = []
+const NONE: Pole[] = []
 
 export function useTruck(): TrackingRecord['journey']['truck'] {
   return useTracking(({ journey }) => journey.truck)
 }
 
 /** The shift's pings, the poles that the user inspected on it, and the truck. Empty while background location is off. */
-export function useTrail(): MapTrail {
+export function useTrail(): Omit<MapTrail, 'inspected'> & { inspected: Pole[] } {
   const { userId } = useWorkspace().owner
   const pings = useTracking(state => state.filter.pings)
   const breaks = useTracking(state => state.journey.breaks)

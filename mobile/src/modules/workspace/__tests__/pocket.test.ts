@@ -15,6 +15,7 @@ import {
   seedLine,
   startCompany,
   swipeAway,
+  syncNow,
   takeOut,
   wait,
   workspace
@@ -143,13 +144,11 @@ if (isAndroid) {
 
     it('folds a long log of changes, and goes on syncing', async () => {
       await openForm()
-      await loseSignal()
       await pocket()
       for (const name of ['North', 'South', 'East', 'West', 'Ridge']) seedLine(server, 500, { name })
-      await regainSignal()
-      await loseSignal()
+      await syncNow()
       const { lineId } = seedLine(server, 0, { name: 'Latest' })
-      await regainSignal()
+      await syncNow()
 
       expect(workspace().records.get('lines', lineId)).toMatchObject({ name: 'Latest' })
     })

@@ -218,6 +218,27 @@ describe('a lineman', () => {
 })
 
 describe('syncing from the pocket', () => {
+  it('asks once in five minutes with nothing to send, through kills and changes of network, and never when off', async () => {
+    await startShift('inspector', -30_000)
+    const before = server.attempts.length
+    for (let round = 0; round < 4; round += 1) {
+      await goTo(whereM + 2400, DRIVING)
+      await loseSignal()
+      await regainSignal()
+      await goTo(whereM + 2400, DRIVING)
+      await kill({ keepsTask: true })
+    }
+    expect(server.attempts.slice(before)).toEqual(Array(3).fill('POST /sync'))
+
+    await launch('/location')
+    await press(/Work leaves/, 'switch')
+    await pocket()
+    const whenOff = server.attempts.length
+    await wait(6 * MINUTE)
+    await goTo(whereM + 600, DRIVING)
+    expect(server.attempts).toHaveLength(whenOff)
+  })
+
   it('sends the photo of a critical finding before an older one of a minor finding', async () => {
     await startShift('inspector', 0)
     await loseSignal()

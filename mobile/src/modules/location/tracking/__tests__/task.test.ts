@@ -103,27 +103,27 @@ describe('consent', () => {
 })
 
 describe('ending', () => {
-  it.each([['at the next sign-in, if there was no signal', true]])(
-    'tells the account that signing out ended it, %s',
-    async (_, isOffline) => {
-      const { inspector } = server.members
-      const account = server.sessionOf(inspector)
-      await startShift()
-      await takeOut()
-      if (isOffline) await loseSignal()
-      await happen(() => inApp('@features/Account/useCases/manageAccount').signOut())
-      if (isOffline) {
-        await regainSignal()
-        await happen(() => session().startSession(server.sessionOf(server.members.lineman)))
-        await happen(() => session().startSession(account))
-      }
-
-      expect(server.sent('PATCH /me').map(({ body, status }) => [body.bgLocationEnabled, status])).toEqual([
-        [true, 200],
-        [false, 200]
-      ])
+  it.each([
+    ['at once', false],
+    ['at the next sign-in, if there was no signal', true]
+  ])('tells the account that signing out ended it, %s', async (_, isOffline) => {
+    const { inspector } = server.members
+    const account = server.sessionOf(inspector)
+    await startShift()
+    await takeOut()
+    if (isOffline) await loseSignal()
+    await happen(() => inApp('@features/Account/useCases/manageAccount').signOut())
+    if (isOffline) {
+      await regainSignal()
+      await happen(() => session().startSession(server.sessionOf(server.members.lineman)))
+      await happen(() => session().startSession(account))
     }
-  )
+
+    expect(server.sent('PATCH /me').map(({ body, status }) => [body.bgLocationEnabled, status])).toEqual([
+      [true, 200],
+      [false, 200]
+    ])
+  })
 
   it.each([
     ['turning off', () => happen(switches().turnTrackingOff)],
