@@ -1,7 +1,8 @@
 import type { Kind, RecordOf } from '@pli/domain/sync/records'
-import type { Kysely } from 'kysely'
+import type { Generated, Kysely } from 'kysely'
 
 import type { AccountTables } from './accountTables'
+import type { MailTables } from './mailTables'
 
 /** Lists and flags read differently on the two databases, so they are left to `readRecords` and `upsertRows`. */
 type PlainFields<T> = { [F in keyof T as T[F] extends number | string | null ? F : never]: T[F] }
@@ -18,7 +19,8 @@ export type Counters = {
 
 type SyncTables = {
   appliedCommands: { companyId: string; counter: number; id: string; userId: string }
-  counters: Counters & { companyId: string }
+  /** `quietWrites` counts the writes that wake no open app. */
+  counters: Counters & { companyId: string; quietWrites: Generated<number> }
   /** One row. A restore changes its id. */
   epoch: { id: string }
   migrations: { name: string | null; number: number }
@@ -31,5 +33,5 @@ type SyncTables = {
   writeTimes: { at: number; companyId: string; counter: number }
 }
 
-export type Schema = AccountTables & RecordTables & SyncTables
+export type Schema = AccountTables & MailTables & RecordTables & SyncTables
 export type Database = Kysely<Schema>

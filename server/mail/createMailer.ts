@@ -6,12 +6,14 @@ import { createTransport } from 'nodemailer'
 
 import type { Output } from '../http/logging'
 import type { Settings } from '../settings'
+import type { News } from './writeDispatchMail'
 
 export type Mailer = {
   /** Connects and signs in, and sends nothing. */
   check(): Promise<unknown>
   delivery: 'email' | 'terminal'
   sendCode(email: string, code: string): Promise<void>
+  sendNews(email: string, news: News): Promise<void>
 }
 
 /** Shorter than the app's patience, so that the user hears of a dead mail server. */
@@ -33,7 +35,8 @@ export function createMailer({ MAIL_FROM, PUBLIC_URL, SMTP_URL }: Settings, term
       delivery: 'terminal',
       async sendCode(email, code) {
         terminal.write(`Sign-in code for ${email}: ${code}\n`)
-      }
+      },
+      async sendNews() {}
     }
   }
   const transport = createTransport({
@@ -45,13 +48,14 @@ export function createMailer({ MAIL_FROM, PUBLIC_URL, SMTP_URL }: Settings, term
     url: SMTP_URL
   })
   const { hostname } = new URL(PUBLIC_URL)
+  const from = { address: MAIL_FROM ?? `no-reply@${hostname}`, name: 'Power Line Inspection' }
 
   return {
     check: () => transport.verify(),
     delivery: 'email',
     async sendCode(email, code) {
       await transport.sendMail({
-        from: { address: MAIL_FROM ?? `no-reply@${hostname}`, name: 'Power Line Inspection' },
+        from,
         subject: `${code} is your Power Line Inspection code`,
         text: [
           `Your code for ${hostname} is ${code}.`,
@@ -60,6 +64,11 @@ export function createMailer({ MAIL_FROM, PUBLIC_URL, SMTP_URL }: Settings, term
         ].join('\n\n'),
         to: { address: email, name: '' }
       })
+    },
+    async sendNews(email, news) {
+      // The header keeps out-of-office replies from answering.
+      const headers = { 'auto-submitted': 'auto-generated' }
+      await transport.sendMail({ ...news, from, headers, to: { address: email, name: '' } })
     }
   }
 }

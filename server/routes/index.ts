@@ -7,6 +7,8 @@ import { companyRoutes } from './companies'
 import { diagnosticsRoutes } from './diagnostics'
 import { healthRoutes } from './health'
 import { importRoutes } from './imports'
+import { liveRoutes } from './live'
+import { mailRoutes } from './mail'
 import { meRoutes } from './me'
 import { passkeyRoutes } from './passkeys'
 import { restoreRoutes } from './restore'
@@ -21,7 +23,9 @@ export const ROUTES: ((app: App, services: Services) => void | Promise<void>)[] 
   associationRoutes,
   diagnosticsRoutes,
   meRoutes,
+  mailRoutes,
   syncRoutes,
+  liveRoutes,
   restoreRoutes,
   roadRoutes,
   attachmentRoutes,

@@ -68,6 +68,28 @@ export async function roadRoutes(app: App, services: Services): Promise<void> {
   )
 
   app.get(
+    '/tiles/style',
+    {
+      schema: {
+        querystring: z.object({ url: z.string().max(1000).describe('The address of the tiles, as the app has it') }),
+        summary: "Get a MapLibre style with only the tiles' source, for an offline pack"
+      }
+    },
+    async request => {
+      const tileSet = await (await roadsFor(request)).tiles.tileSet()
+      const source = tileSet && {
+        bounds: tileSet.bounds,
+        maxzoom: tileSet.maxZoom,
+        minzoom: tileSet.minZoom,
+        tiles: [request.query.url],
+        type: tileSet.type
+      }
+
+      return { layers: [], sources: source ? { tiles: source } : {}, version: 8 }
+    }
+  )
+
+  app.get(
     '/tiles/:z/:x/:y',
     {
       // Images are compressed already.

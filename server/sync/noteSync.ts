@@ -4,9 +4,12 @@ import { SHAPE } from '@pli/domain/sync/shape'
 import { DAY, MINUTE } from '@pli/domain/time'
 
 import { isDiskFull } from '../database/isDiskFull'
+import type { Database } from '../database/schema'
+import { countQuietWrite } from '../live/liveState'
 import type { Store } from '../services'
 import type { SyncState } from './readSyncState'
 import { runServerRule } from './runServerRule'
+import { withCompanyLock } from './withCompanyLock'
 
 /** Each note is a write that every device then pulls. */
 const NOTE_EVERY = 5 * MINUTE
@@ -26,15 +29,28 @@ export function isNoteDue({ lastSyncAt, outdatedDevices }: SyncState, request: S
   return isOutdated(request) ? !isListed && listed.length < MOST_OUTDATED : isListed
 }
 
+/** Gives whether the list of outdated devices has changed. */
+function writeNote(database: Database, request: SyncRequest, now: number): Promise<boolean> {
+  const { companyId, deviceId, userId } = request
+
+  return runServerRule(database, { actor: userId, companyId, now }, context => {
+    const { actor, at } = context
+    const listed = actor.outdatedDevices ?? []
+    const others = listed.filter(each => each.id !== deviceId && at - each.at < FORGET_AFTER)
+    const outdated = isOutdated(request) ? [...others, { at, id: deviceId }] : others
+    context.put('members', { ...actor, lastSyncAt: at, outdatedDevices: outdated.slice(-MOST_OUTDATED) })
+
+    return outdated.length !== listed.length
+  })
+}
+
 /** Writes on the member's record when they last synced, and whether this device's app needs updating. */
 export async function noteSync({ database, now }: Store, request: SyncRequest): Promise<void> {
-  const { companyId, deviceId, userId } = request
   try {
-    await runServerRule(database, { actor: userId, companyId, now: now() }, context => {
-      const { actor, at } = context
-      const others = (actor.outdatedDevices ?? []).filter(each => each.id !== deviceId && at - each.at < FORGET_AFTER)
-      const outdated = isOutdated(request) ? [...others, { at, id: deviceId }] : others
-      context.put('members', { ...actor, lastSyncAt: at, outdatedDevices: outdated.slice(-MOST_OUTDATED) })
+    await withCompanyLock(database, request.companyId, async transaction => {
+      const isNews = await writeNote(transaction, request, now())
+      // Else each sync would wake every open app, whose syncs would be noted in their turn.
+      if (!isNews) await countQuietWrite(transaction, request.companyId)
     })
   } catch (error) {
     // Devices can still read from a server that cannot write.

@@ -83,6 +83,7 @@ export const ROUTE_TABLE = {
   'GET /ready': { gives: PUBLIC },
   'GET /me': { gives: SIGNED_IN },
   'GET /me/devices': { gives: SIGNED_IN },
+  'GET /me/mail': { gives: SIGNED_IN },
   'GET /openapi.json': { gives: PUBLIC },
   'GET /photos/{id}': { gives: { ...MEMBERS, ...OUR_RECORD }, path: world => `/photos/${world.photoId}` },
   'GET /photos/{id}/thumbnail': {
@@ -95,7 +96,9 @@ export const ROUTE_TABLE = {
   'GET /reverse': { gives: MEMBERS, path: () => '/reverse?lat=49.5&lon=11.5' },
   'GET /route': { gives: MEMBERS, path: () => '/route?from=49.5,11.5&to=49.6,11.6' },
   'GET /sample': { gives: PUBLIC },
+  'GET /sync/live': { gives: MEMBERS },
   'GET /tiles': { gives: MEMBERS },
+  'GET /tiles/style': { gives: MEMBERS, path: () => '/tiles/style?url=tiles' },
   'GET /tiles/{z}/{x}/{y}': { gives: MEMBERS, path: () => '/tiles/14/8717/5559?v=1' },
   'PATCH /documents/{id}': {
     gives: { ...COORDINATORS, ...OUR_RECORD },
@@ -108,6 +111,7 @@ export const ROUTE_TABLE = {
     body: () => ({ fileFailure: 'lost' })
   },
   'PATCH /me': { gives: SIGNED_IN, body: () => ({ bgLocationEnabled: true, profile: TEST_PROFILE }) },
+  'PATCH /me/mail': { gives: SIGNED_IN, body: () => ({ isOn: false }) },
   'PATCH /members/{id}': {
     gives: { ...COORDINATORS, ...OUR_RECORD },
     path: world => `/members/${world.colleague.id}`,
