@@ -36,8 +36,8 @@ function newPhone(name) {
     /** `isLocked` is the time from a restart to the first unlock. */
     keychain: { isLocked: false, items: new Map(), reads: 0 },
     lastKnown: null,
-    /** `silenceMs` passes before each reply. A stalled link has bars, and carries nothing. */
-    link: { bytesPerSecond: Infinity, hasSignal: true, isStalled: false, silenceMs: 0 },
+    /** `silenceMs` passes before each reply. A stalled link has bars, and carries nothing. See `streams.ts`. */
+    link: { bytesPerSecond: Infinity, carriesStreams: false, hasSignal: true, isStalled: false, silenceMs: 0 },
     map: { cacheClearings: 0, headers: {}, moves: [] },
     name,
     /** The file that the user will pick next: `{ bytes, mimeType, name }`, or null to back out. */

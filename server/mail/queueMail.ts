@@ -73,7 +73,10 @@ async function findNews({ database, now }: Store, companyId: string, after: numb
 export async function queueMail(store: Store, scanned: Map<string, number>): Promise<void> {
   const { database, now } = store
   const since = Math.max(await readStart(store), now() - OLDEST_NEWS)
-  for (const { companyId, counter } of await database.selectFrom('counters').select(['companyId', 'counter']).execute()) {
+  for (const { companyId, counter } of await database
+    .selectFrom('counters')
+    .select(['companyId', 'counter'])
+    .execute()) {
     if (scanned.get(companyId) === counter) continue
     const items = await findNews(store, companyId, scanned.get(companyId) ?? 0, since)
     for (let from = 0; from < items.length; from += ROWS_PER_INSERT) {

@@ -2,7 +2,9 @@
 // limit of its own.
 
 import { exchange } from '../network/link'
-import { native } from '../process'
+import { openStream } from '../network/streams'
+import { phone } from '../phone'
+import { deliver, native } from '../process'
 
 const replies = new WeakMap()
 
@@ -16,6 +18,19 @@ class NativeResponse extends globalThis.expo.SharedObject {
   async arrayBuffer() {
     return new Uint8Array(replies.get(this).body).buffer
   }
+  async startStreaming() {
+    const owner = phone.process
+    replies
+      .get(this)
+      .on('heard', chunk =>
+        deliver(owner, () =>
+          chunk ? this.emit('didReceiveResponseData', new Uint8Array(chunk)) : this.emit('didComplete')
+        )
+      )
+
+    return null
+  }
+  cancelStreaming() {}
   async text() {
     return replies.get(this).body.toString()
   }
@@ -32,7 +47,9 @@ class NativeRequest {
   }
   start = native(async (url, { headers, method }, body) => {
     const request = { body: body ? Buffer.from(body) : undefined, headers: Object.fromEntries(headers), method, url }
-    replies.set(this.response, await exchange(request, { signal: this.cancelling.signal }))
+    const { signal } = this.cancelling
+    const isStream = request.headers.accept === 'text/event-stream'
+    replies.set(this.response, await (isStream ? openStream(request, signal) : exchange(request, { signal })))
   })
 }
 

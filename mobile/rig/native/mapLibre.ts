@@ -5,7 +5,6 @@ import { createElement, useImperativeHandle, useState } from 'react'
 
 import { fault } from '../faults'
 import { phone } from '../phone'
-import { native } from '../process'
 
 function host(name) {
   return function Part(props) {
@@ -41,5 +40,5 @@ export const GeoJSONSource = host('GeoJSONSource')
 export const Layer = host('Layer')
 export const RasterSource = host('RasterSource')
 export const VectorSource = host('VectorSource')
-export const OfflineManager = { clearAmbientCache: native(() => void (phone.map.cacheClearings += 1)) }
+export { OfflineManager } from './offlinePacks'
 export const TransformRequestManager = { addHeader: ({ name, value }) => void (phone.map.headers[name] = value) }

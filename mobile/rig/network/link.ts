@@ -14,6 +14,7 @@ const TICK_MS = 1000
 export const network = {}
 
 export function resetNetwork() {
+  for (const stream of network.streams ?? []) stream.cut?.()
   Object.assign(network, {
     /** Each time that the app used the radio, as its route, whether or not it got through. */
     attempts: [],
@@ -22,7 +23,9 @@ export function resetNetwork() {
     /** Each request that got through, as `{ body, query, route, status }`. */
     requests: [],
     /** `{ api, port, prepare }`, once a test has a company. */
-    server: null
+    server: null,
+    /** Each stream that the app asked for. These are not among the attempts and requests. */
+    streams: []
   })
 }
 resetNetwork()

@@ -62,7 +62,9 @@ async function find(count = 1) {
 const moveOf = async id => moveOn(await readRecord(server.services.database, tlc.companyId, 'repairs', id))
 
 async function run(user, type, input, rest) {
-  expect(outcomesOf(await user.sync([command(type, input, { seen: Number.MAX_SAFE_INTEGER, ...rest })]))).toEqual(['applied'])
+  expect(outcomesOf(await user.sync([command(type, input, { seen: Number.MAX_SAFE_INTEGER, ...rest })]))).toEqual([
+    'applied'
+  ])
 }
 
 async function assign(ids) {
@@ -118,7 +120,10 @@ test('a job that was opened in time is not mailed', async () => {
 
 test.each([
   ['turned it off', () => tlc.call('PATCH', '/me/mail', { isOn: false })],
-  ['has not confirmed their address', () => server.services.database.updateTable('users').set({ isEmailConfirmed: 0 }).execute()]
+  [
+    'has not confirmed their address',
+    () => server.services.database.updateTable('users').set({ isEmailConfirmed: 0 }).execute()
+  ]
 ])('none goes to a user who %s, nor later for what they missed', async (_, silence) => {
   await silence()
   await find()

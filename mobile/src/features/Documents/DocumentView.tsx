@@ -5,6 +5,7 @@ import { ProgressBar } from '@components/ProgressBar'
 import { Screen } from '@components/Screen'
 import { Tile } from '@components/Tile'
 import { useAction } from '@hooks/useAction'
+import { remoteDocument } from '@modules/attachments/downloads/downloads'
 import { useDownload } from '@modules/attachments/downloads/useDownloads'
 import { ZoomableImage } from '@modules/attachments/photos/ZoomableImage'
 import { useOwnAttachment } from '@modules/attachments/useOwnAttachment'
@@ -33,7 +34,7 @@ export function DocumentView({ document }: DocumentViewProps) {
   const { absence } = useUpload('documents', id)
   const own = useOwnAttachment(id)
   // Also on the device that attached it, which lets go of its own file some days after the upload.
-  const download = useDownload({ kind: 'documents', name: `${id}.${extension}`, path: `/documents/${id}` }, isUploaded)
+  const download = useDownload(remoteDocument(document), isUploaded)
   const uri = own ?? download.uri
   const open = useAction((file: string) => openInSystemViewer(file, fileNameOf(document), mimeType))
 

@@ -18,6 +18,7 @@ import { TrialNotice } from '../TrialNotice'
 import { useAccount } from '../useAccount'
 import { useLeaving } from '../useLeaving'
 import { useProof } from '../useProof'
+import { AlertRows } from './AlertRows'
 import { CompanySheet } from './CompanySheet'
 import { DetailsSheet } from './DetailsSheet'
 
@@ -54,6 +55,7 @@ export function ProfileScreen({ trackingRow }: ProfileScreenProps) {
       <ListRow icon="user" isStrong subtitle={describeRole(me)} title={account.name} />
       <ListRow icon="phone" title={formatPhone(account.phoneE164)} />
       <ListRow icon="mail" onPress={() => setSheet('email')} title={account.email ?? 'Add an email address'} />
+      <AlertRows account={account} />
       <ListRow icon="key" onPress={() => router.push('/devices')} title="Devices and passkeys" />
       <ListRow icon="company" onPress={canManage ? () => setSheet('company') : undefined} title={companyName} />
       {canManage && account.trial && <TrialNotice trial={account.trial} />}

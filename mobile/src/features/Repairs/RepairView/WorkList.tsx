@@ -20,6 +20,7 @@ import { useSteadyRows } from '../hooks/useSteadyRows'
 import { countCriteria, isNarrowed, type RepairFilter } from '../query/filter'
 import { queueFor } from '../query/queues'
 import { needsPosition } from '../query/repairQuery'
+import { Readiness } from '../Readiness'
 import { ActionBar } from './ActionBar'
 import { EmptyQueue } from './EmptyQueue'
 import { LateWork } from './LateWork'
@@ -106,6 +107,7 @@ export function WorkList({ filter, onChange, onOpen, openId }: WorkListProps) {
         search={hasSearch ? { onChange: search, requests: searchRequests ?? 0 } : null}
       />
       <HiddenWhileTyping>
+        {(queue === 'mine' || queue === 'crew') && <Readiness />}
         {needsPosition(filter) && <PositionPrompt purpose="to filter and sort by distance" />}
       </HiddenWhileTyping>
       {isMap ? (

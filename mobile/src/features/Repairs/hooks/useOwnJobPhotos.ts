@@ -5,6 +5,7 @@ import { isInField } from '@pli/domain/repairs/status'
 import { useEffect } from 'react'
 
 import { byPriority } from '../query/sorting'
+import { photoIdsOf } from '../Readiness/listNeeds'
 
 /** After each sync, fetches the photos of this user's jobs, the most urgent first, so that they open with no signal. */
 export function useOwnJobPhotos(): void {
@@ -19,7 +20,7 @@ export function useOwnJobPhotos(): void {
       if (isFetching) return
       isFetching = true
       const jobs = records.where('repairs', 'assigneeId', owner.userId).filter(isInField).sort(byPriority)
-      const photoIds = jobs.flatMap(job => [...job.photoIds, ...job.donePhotoIds])
+      const photoIds = jobs.flatMap(photoIdsOf)
       await downloads.prefetchPhotos(photoIds, controller.signal)
       isFetching = false
     }

@@ -1,7 +1,7 @@
 import { bearerHeaders, Unreachable } from '@api/http'
 import { queryClient } from '@api/queryClient'
 import { currentConnection, request } from '@modules/session/request'
-import type { AttachmentKind } from '@pli/domain/attachments/records'
+import type { AttachmentKind, LineDocument } from '@pli/domain/attachments/records'
 import type { Records } from '@pli/domain/sync/records'
 import { queryOptions } from '@tanstack/react-query'
 import { create } from 'zustand'
@@ -19,6 +19,13 @@ export type Downloads = ReturnType<typeof createDownloads>
 /** From 0 to 1, by path, for the files that are being fetched. */
 export const useDownloadProgress = create<Record<string, number | undefined>>(() => ({}))
 
+/** Counts the files that have been fetched, for whatever shows what is on the device. */
+export const useDownloadCount = create<number>(() => 0)
+
+export function remoteDocument({ id, mimeType }: LineDocument): RemoteFile {
+  return { kind: 'documents', name: `${id}.${mimeType.split('/')[1]}`, path: `/documents/${id}` }
+}
+
 export function remotePhoto(id: string, size: 'full' | 'thumbnail'): RemoteFile {
   const path = size === 'full' ? `/photos/${id}` : `/photos/${id}/thumbnail`
 
@@ -28,6 +35,7 @@ export function remotePhoto(id: string, size: 'full' | 'thumbnail'): RemoteFile 
 /** Files from the server, kept for use with no signal. Past a kind's cap, those used longest ago make room. */
 export function createDownloads(openFolder: (kind: AttachmentKind) => DownloadFolder, records: Records, caps = CAPS) {
   const indexes = new Map<AttachmentKind, Promise<Map<string, number>>>()
+  let spared = new Set<string>()
 
   /** Each file's size, from the least recently used to the most. */
   function indexOf(kind: AttachmentKind): Promise<Map<string, number>> {
@@ -48,12 +56,13 @@ export function createDownloads(openFolder: (kind: AttachmentKind) => DownloadFo
     return openFolder(kind).uriOf(name)
   }
 
-  async function makeRoom(kind: AttachmentKind): Promise<void> {
+  async function makeRoom(kind: AttachmentKind, newest: string): Promise<void> {
     const index = await indexOf(kind)
     let total = [...index.values()].reduce((sum, bytes) => sum + bytes, 0)
     const evicted: string[] = []
     for (const [name, bytes] of index) {
-      if (index.size === 1 || (total <= caps[kind].bytes && index.size <= caps[kind].files)) break
+      if (total <= caps[kind].bytes && index.size <= caps[kind].files) break
+      if (spared.has(name) || name === newest) continue
       index.delete(name)
       evicted.push(name)
       total -= bytes
@@ -78,7 +87,8 @@ export function createDownloads(openFolder: (kind: AttachmentKind) => DownloadFo
       .finally(onProgress)
     const index = await indexOf(kind)
     index.set(name, bytes)
-    await makeRoom(kind)
+    await makeRoom(kind, name)
+    useDownloadCount.setState(count => count + 1, true)
 
     return (await folder.uriOf(name))!
   }
@@ -102,5 +112,19 @@ export function createDownloads(openFolder: (kind: AttachmentKind) => DownloadFo
     }
   }
 
-  return { find, prefetchPhotos, queryOf }
+  /** Those that the folder does not hold now, whatever took them. */
+  async function missing<T extends RemoteFile>(files: readonly T[]): Promise<T[]> {
+    const kinds = [...new Set(files.map(file => file.kind))]
+    const stored = await Promise.all(kinds.map(kind => openFolder(kind).list()))
+    const names = new Set(stored.flat().map(file => file.name))
+
+    return files.filter(file => !names.has(file.name))
+  }
+
+  /** Names the files that never make room for others, in place of those named before. */
+  function spare(files: readonly RemoteFile[]): void {
+    spared = new Set(files.map(file => file.name))
+  }
+
+  return { find, missing, prefetchPhotos, queryOf, spare }
 }

@@ -13,6 +13,7 @@ import {
   tapNotification,
   wait
 } from '@rig'
+import { screen } from '@testing-library/react-native'
 
 async function setUp() {
   const server = startRepairCompany()
@@ -67,4 +68,13 @@ test('a job that came on screen is not announced, and a sign-out ends the waking
   await press('Sign out')
   await pressLast('Sign out')
   expect(phone.backgroundTask).toBeNull()
+})
+
+test('Profile asks for the permission', async () => {
+  const server = startRepairCompany()
+  await openApp(server, { as: 'lineman', url: '/profile' })
+  await press(/^Job alerts/)
+
+  expect(phone.notice).toBe('granted')
+  expect(screen.queryByText('Job alerts')).toBeNull()
 })

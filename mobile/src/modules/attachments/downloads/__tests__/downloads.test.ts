@@ -65,3 +65,16 @@ test('fetching ahead skips what is not uploaded, and stops at half the cap', asy
 
   expect(fetched()).toEqual([`/photos/${a}/thumbnail`, `/photos/${a}`])
 })
+
+test("what a crew's jobs need never makes room", async () => {
+  const {
+    downloads,
+    obtain,
+    sent: [a, b, ...others]
+  } = await setUp()
+  const [needed, other] = [a, b].map(id => inApp('@modules/attachments/downloads/downloads').remotePhoto(id, 'full'))
+  downloads.spare([needed])
+  for (const id of [a, b, ...others]) await happen(() => obtain(id))
+
+  expect(await happen(() => downloads.missing([needed, other]))).toEqual([other])
+})
