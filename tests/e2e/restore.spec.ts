@@ -13,7 +13,8 @@ test('after a new epoch, the coordinator whom the operator names corrects the me
   startServer
 }) => {
   const server = await startServer()
-  const operate = (...args) => promisify(execFile)(process.execPath, [MAIN, ...args], { env: { DATA_DIR: server.dataDir } })
+  const operate = (...args) =>
+    promisify(execFile)(process.execPath, [MAIN, ...args], { env: { DATA_DIR: server.dataDir } })
   const tlc = await server.createCompany()
   const [lineman, inspector] = [await server.join(tlc, 'lineman'), await server.join(tlc)]
   const page = await openApp(tlc, { ...DESK, path: '/sync-status', server })

@@ -92,9 +92,9 @@ export function mishaps(world, driver) {
     return driver.relaunch(device).then(() => random.pick([true, false]) && driver.sync(device))
   }
 
-  /** One at most, who sets to work at once. */
+  /** Two at most, who set to work at once. */
   async function hire() {
-    if (devices.some(device => !world.users.includes(device.user))) return
+    if (devices.filter(device => !world.users.includes(device.user)).length === 2) return
     const device = await world.hire()
     driver.watch(device)
     await world.manage(device.user, random.pick(ROLES))
@@ -114,7 +114,8 @@ export function mishaps(world, driver) {
   /** Something that the backup lacks happens first. The founder's phone may or may not hear of it. */
   async function restore() {
     const member = random.pick(world.users.slice(1))
-    const changes = [hire, runShortOfSpace, () => world.manage(member), () => world.manage(member, random.pick(ROLES))]
+    const changes = [runShortOfSpace, () => world.manage(member), () => world.manage(member, random.pick(ROLES))]
+    await hire()
     await random.pick(changes)()
     if (random.pick([true, true, false])) await driver.sync(devices[0])
     await world.restore(async () => {

@@ -9,6 +9,7 @@ import { askToConfirm } from '@components/Overlays/overlays'
 import { Screen } from '@components/Screen'
 import { Sheet } from '@components/Sheet'
 import { Tag } from '@components/Tag'
+import { Text } from '@components/Text'
 import { colors } from '@constants/theme'
 import { useAction } from '@hooks/useAction'
 import { useNow } from '@hooks/useNow'
@@ -121,10 +122,12 @@ export function ConfirmMembersScreen({ hasBack }: ConfirmMembersScreenProps) {
               <ListRow
                 isStrong
                 onPress={() => setOpenId(item.id)}
-                subtitle={describeAddress(item)}
+                subtitle={labelOf(item.confirmedAs)}
                 title={item.name}
-                value={labelOf(item.confirmedAs)}
               >
+                <Text color="muted" variant="caption">
+                  {describeAddress(item)}
+                </Text>
                 {!!change && <Tag fill={colors.warningFill} label={change} />}
               </ListRow>
             )

@@ -59,7 +59,7 @@ test('members wait with their work, and the named coordinator’s phone fills in
 
   await signInOn('office', tlc)
   await press(/Confirm the members/)
-  expect(screen.getByRole('button', { name: 'Contractor at the backup' })).toHaveTextContent(/Removed$/)
+  expect(screen.getByRole('button', { name: 'Contractor at the backup' })).toHaveTextContent(/Removed/)
   await press(new RegExp(`^${lineman.name}`))
   await press('Inspector', 'radio')
   await confirmList()
