@@ -1,3 +1,4 @@
+import AxeBuilder from '@axe-core/playwright'
 import type { Page } from '@playwright/test'
 
 import { expect, test } from './support/fixtures'
@@ -121,4 +122,36 @@ test('assignee removed: the repair reopens and keeps what they had sent', async 
   await tlc.call('DELETE', `/members/${lineman.id}`)
   await expectAgreement([office, await openApp(other, job)], 'Open', ['Gate code is with', 'Taken from Lineman A'])
   await expect(button(office, /^Timeline photo 1/)).toBeVisible()
+})
+
+test('each sheet that acts on a repair passes axe at 320 px', async ({ openApp, server }) => {
+  const tlc = await server.enterSample('tlc')
+  const repairs = await serverRecords(tlc, 'repairs')
+  const hasCause = cause => repair => repair.flags?.[0].cause === cause
+  const isRepeat = repair => repair.assetName === '9' && repair.item === 'crossarm'
+  const office = await openApp(tlc, { viewport: { height: 640, width: 320 } })
+
+  async function expectAccessible() {
+    const { violations } = await new AxeBuilder({ page: office }).analyze()
+    const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    expect.soft(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([])
+  }
+
+  for (const [isWanted, openers] of [
+    [repair => repair.holdReason === 'outage', ['End the hold', 'Put on hold', /^Due date/, 'Add an access note']],
+    [hasCause('late_work'), ['Accept the work']],
+    [hasCause('more_damage'), ['Regrade']],
+    [isRepeat, ['Compare and merge', 'Withdraw']]
+  ] as const) {
+    await office.goto(`/repair/${repairs.find(isWanted).id}`)
+    await expect(button(office, openers[0])).toBeVisible()
+    await expectAccessible()
+    for (const opener of openers) {
+      await button(office, opener).click()
+      await expect(button(office, 'Close')).toBeInViewport()
+      if (opener === 'Withdraw') await office.getByRole('radio', { name: 'Duplicate' }).click()
+      await expectAccessible()
+      await button(office, 'Close').click()
+    }
+  }
 })
