@@ -19,6 +19,8 @@ import { useCallback, useState } from 'react'
 import { describeSubject, headlineOf } from './describeNotice'
 
 const MOST_SUBJECTS = 20
+/** The band does not scroll, and a line can quote a long note. */
+const LONGEST_LINE = 160
 
 function useLines(notice: Notice): string[] {
   const [nameOf, now] = [useNameOf(), useNow()]
@@ -28,7 +30,7 @@ function useLines(notice: Notice): string[] {
       (records: LiveRecords) =>
         notice.subjects
           .slice(0, MOST_SUBJECTS)
-          .map(subject => describeSubject(subject, notice.commandType, { nameOf, now, records })),
+          .map(subject => describeSubject(subject, notice, { nameOf, now, records })),
       [nameOf, notice, now]
     )
   )
@@ -60,7 +62,7 @@ type LatestProps = { notice: Notice; onPress: () => void; others: number }
 
 function Latest({ notice, onPress, others }: LatestProps) {
   const [nameOf, lines] = [useNameOf(), useLines(notice)]
-  const standing = lines.length === 1 ? lines[0] : `See what stands now.`
+  const standing = lines.length === 1 && lines[0]!.length <= LONGEST_LINE ? lines[0] : 'See what stands now.'
   const message = [headlineOf(notice, nameOf), standing, others > 0 && `${formatCount(others, 'more message')}.`]
 
   return <Band icon="bell" kind="danger" message={message.filter(Boolean).join(' ')} onPress={onPress} />

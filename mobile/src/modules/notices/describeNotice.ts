@@ -70,15 +70,18 @@ function stateOf(repair: Repair, nameOf: NameOf): string {
   return STATUS_LABELS[status].toLowerCase()
 }
 
-function describeRepair(repair: Repair, commandType: string, { nameOf, now }: Reader): string {
+function describeRepair(repair: Repair, { cause, commandType }: Notice, { nameOf, now }: Reader): string {
   const holds = (isClosed(repair) ? [] : holdsOf(repair)).map(
-    ({ note, reason }) => ` On hold for ${HOLD_LABELS[reason].toLowerCase()}${note && ` (${note})`}.`
+    ({ note, reason }) => `${HOLD_LABELS[reason].toLowerCase()}${note && ` (${note})`}`
   )
+  const title = `${assetLabel(repair)} · ${ITEM_LABELS[repair.item]}`
+  const held = holds.length > 0 ? ` is on hold for ${holds.join(' and ')}.` : ''
+  if (held && (cause === 'held' || cause === 'under_hold')) return title + held
   const grade = ['regradeRepair', 'setDueDate', 'setDueDates'].includes(commandType)
     ? ` ${RATING_LABELS[repair.severity]}, due ${formatDay(repair.dueAt, now)}.`
     : ''
 
-  return `${assetLabel(repair)} · ${ITEM_LABELS[repair.item]} is ${stateOf(repair, nameOf)}.${grade}${holds.join('')}`
+  return `${title} is ${stateOf(repair, nameOf)}.${grade}${held && ` It${held}`}`
 }
 
 function describeValue(field: string, value: unknown, { nameOf, records }: Reader): string {
@@ -89,10 +92,10 @@ function describeValue(field: string, value: unknown, { nameOf, records }: Reade
 }
 
 /** What stands now, read from today's records. */
-export function describeSubject({ field, id, value }: NoticeSubject, commandType: string, reader: Reader): string {
+export function describeSubject({ field, id, value }: NoticeSubject, notice: Notice, reader: Reader): string {
   const { records } = reader
   const repair = records.get('repairs', id)
-  if (repair) return describeRepair(repair, commandType, reader)
+  if (repair) return describeRepair(repair, notice, reader)
   const hazard = records.get('hazards', id)
   if (hazard) {
     const by = hazard.resolvedBy ? ` by ${reader.nameOf(hazard.resolvedBy)}` : ''

@@ -19,7 +19,7 @@ const DEEDS: Partial<Record<AttentionCause, string>> = {
   late_photos: 'sent photos that no review has covered',
   late_work: 'finished this under an assignment that had ended',
   more_damage: 'found more damage',
-  unseen: 'has not opened this critical job, which was sent',
+  unseen: 'was sent this critical job, and has not opened it',
   work_on_withdrawn: 'worked on this, not knowing that it was withdrawn',
   work_under_hold: 'worked on this while it was on hold'
 }

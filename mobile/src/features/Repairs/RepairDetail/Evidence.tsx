@@ -79,7 +79,7 @@ export function Evidence({ now, repair }: EvidenceProps) {
       <View style={styles.sides}>
         <Side blank="No photo" note={repair.note} now={now} photoIds={repair.photoIds} title="Found" />
         <Side
-          blank={repair.doneAt === null ? 'Not done yet' : 'No photo'}
+          blank={repair.doneAt !== null ? 'No photo' : isClosed(repair) ? 'Not repaired' : 'Not done yet'}
           note={repair.doneNote}
           now={now}
           photoIds={repair.donePhotoIds}

@@ -105,7 +105,7 @@ it('offers a call when a critical job is unseen after an hour', async () => {
   const id = server.assign(server.report('1', { severity: 'critical' }))
   server.put('repairs', { ...server.get(id), turnAt: Date.now() - HOUR })
   await openApp(server, { ...at(id), as: 'tlc' })
-  expect(screen.getByText(/^Lineman A has not opened this critical job/)).toBeOnTheScreen()
+  expect(screen.getByText(/^Lineman A was sent this critical job, and has not opened it/)).toBeOnTheScreen()
   await pressLast('Call Lineman A')
 
   expect(phone.openedLinks).toEqual([`tel:${server.members.lineman.phoneE164}`])

@@ -1,5 +1,6 @@
 import { SwitchRow } from '@components/SwitchRow'
 import { Text } from '@components/Text'
+import { space } from '@constants/theme'
 import { useNow } from '@hooks/useNow'
 import { useRecord } from '@modules/workspace/useRecords'
 import { useWorkspace } from '@modules/workspace/useWorkspace'
@@ -8,6 +9,7 @@ import { isUnfinished } from '@pli/domain/repairs/status'
 import { DAY } from '@pli/domain/time'
 import { formatDay } from '@utils/formatTime'
 import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { ReasonSheet } from './ReasonSheet'
 import { subjectOf, useRepairAction, type RepairSheetProps } from './useRepairAction'
@@ -40,13 +42,19 @@ export function RegradeSheet(props: RepairSheetProps) {
     >
       <Text color="muted">The first severity and due date stay on record.</Text>
       {canMove && (
+<View style={styles.row}>
         <SwitchRow
           isOn={moves}
           onChange={setMoves}
           subtitle={`It is now due ${formatDay(repair.dueAt, now)}`}
           title={`Make it due ${formatDay(dueAt, now)}`}
         />
+</View>
       )}
     </ReasonSheet>
   )
 }
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: -space.lg }
+})
