@@ -1,4 +1,5 @@
 import type { IconName } from '@constants/icons'
+import { useRepairForms } from '@modules/evidence/repairDrafts'
 import { formatCount } from '@utils/formatCount'
 import { useShallow } from 'zustand/shallow'
 
@@ -55,5 +56,9 @@ function summarise(status: SyncStatus): SyncSummary {
 
 /** The state of sync in one line, worst news first. */
 export function useSyncSummary(): SyncSummary {
-  return useSyncStatus(useShallow(summarise))
+  const summary = useSyncStatus(useShallow(summarise))
+  const forms = useRepairForms().length
+  if (summary.kind !== 'ok' || forms === 0) return summary
+
+  return { icon: 'pencil', isNotable: false, kind: 'info', message: `${formatCount(forms, 'job form')} not submitted.` }
 }

@@ -42,7 +42,11 @@ export function RepairDetail({ onOpen, repair }: RepairDetailProps) {
         <View style={styles.facts}>
           <StatusLine now={now} repair={repair} />
           <Text color={isOverdue(repair, now) ? 'danger' : 'muted'} variant="caption">
-            {joinFacts(repairNumber(repair), describeLine(repair, line), !isWithdrawn(repair) && describeDue(repair, now))}
+            {joinFacts(
+              repairNumber(repair),
+              describeLine(repair, line),
+              !isWithdrawn(repair) && describeDue(repair, now)
+            )}
           </Text>
         </View>
         {!isWithdrawn(repair) && <Progress status={repair.status} />}

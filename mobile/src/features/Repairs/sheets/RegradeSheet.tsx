@@ -42,14 +42,14 @@ export function RegradeSheet(props: RepairSheetProps) {
     >
       <Text color="muted">The first severity and due date stay on record.</Text>
       {canMove && (
-<View style={styles.row}>
-        <SwitchRow
-          isOn={moves}
-          onChange={setMoves}
-          subtitle={`It is now due ${formatDay(repair.dueAt, now)}`}
-          title={`Make it due ${formatDay(dueAt, now)}`}
-        />
-</View>
+        <View style={styles.row}>
+          <SwitchRow
+            isOn={moves}
+            onChange={setMoves}
+            subtitle={`It is now due ${formatDay(repair.dueAt, now)}`}
+            title={`Make it due ${formatDay(dueAt, now)}`}
+          />
+        </View>
       )}
     </ReasonSheet>
   )
