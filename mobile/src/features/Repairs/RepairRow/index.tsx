@@ -12,6 +12,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { AttentionButton } from '../Attention/AttentionButton'
 import { rowButtonId } from '../hooks/useRowKeys'
+import { useColumns } from '../RepairTable/columns'
 import { openDirections } from '../utils/links'
 import { nextActionOf } from '../utils/nextAction'
 import { repairTitle } from '../utils/wording'
@@ -21,7 +22,7 @@ import { Summary } from './Summary'
 
 /** The least window width, at the usual text size, that has room for the buttons beside the summary. */
 const BUTTONS_BESIDE_FROM = 375
-const BUTTONS_WIDTH = 100
+const BUTTONS_WIDTH = { long: 200, none: 0, short: 100 }
 
 export type RepairRowProps = {
   /** Undefined where rows cannot be selected. */
@@ -39,17 +40,20 @@ export const RepairRow = memo(function RepairRow(props: RepairRowProps) {
   const { isChecked, isOpen = false, now, onAssign, onCheck, onOpen, placed } = props
   const me = useMe()
   const isWide = useIsWide()
+  const hasDeskRoom = useColumns(false) !== null
   const { isCramped } = useKeyboard()
   const { fontScale, width } = useWindowDimensions()
   // On a phone the whole row is then the target, which a glove cannot miss.
   const isTicking = !isWide && isChecked !== undefined
   const repair = useRecord('repairs', placed.id) ?? placed
   const buttons = isTicking ? 'none' : buttonsOf(placed, me, now)
-  const isBeside = buttons === 'short' && fontScale <= 1 && width >= BUTTONS_BESIDE_FROM
+  const fitsBeside = { long: hasDeskRoom, none: false, short: fontScale <= 1 && width >= BUTTONS_BESIDE_FROM }
+  const isBeside = fitsBeside[buttons]
+  const isNarrow = isBeside && buttons === 'short'
   const [decision] = decisionsOf(repair, me, now)
   const action = decision ? 'review' : nextActionOf(repair, me)
   const next = action && (
-    <NextButton action={action} isNarrow={isBeside} onAssign={onAssign} onOpen={onOpen} repair={repair} />
+    <NextButton action={action} isNarrow={isNarrow} onAssign={onAssign} onOpen={onOpen} repair={repair} />
   )
 
   return (
@@ -80,18 +84,18 @@ export const RepairRow = memo(function RepairRow(props: RepairRowProps) {
         </Touchable>
       </View>
       {buttons !== 'none' && (isBeside || !isCramped) && (
-        <View style={isBeside ? styles.beside : styles.below}>
-          {decision && !isBeside ? (
+        <View style={isBeside ? [styles.beside, { width: BUTTONS_WIDTH[buttons] }] : styles.below}>
+          {decision && !isNarrow ? (
             <AttentionButton fallback={next} flag={decision} key={repair.id} repair={repair} />
           ) : (
             next
           )}
           <Button
-            icon={isBeside ? undefined : 'navigation'}
+            icon={isNarrow ? undefined : 'navigation'}
             isWide={!action && !isBeside}
             label="Directions"
             onPress={() => openDirections(repair)}
-            style={isBeside && styles.narrow}
+            style={isNarrow && styles.narrow}
             variant="secondary"
           />
         </View>
@@ -116,8 +120,7 @@ const styles = StyleSheet.create({
     gap: space.xxs,
     justifyContent: 'flex-end',
     marginRight: space.lg,
-    paddingVertical: space.sm,
-    width: BUTTONS_WIDTH
+    paddingVertical: space.sm
   },
   check: { alignItems: 'center', justifyContent: 'center', width: sizes.target },
   fill: { flex: 1 },

@@ -12,7 +12,7 @@ export function decisionsOf(repair: Repair, me: Member, now: number): Flag[] {
 }
 
 /**
- * Which buttons a row has: `long` ones need its whole width. Those who do repairs get Directions to any job, since
+ * Which buttons a row has: `long` ones need a phone's whole width. Those who do repairs get Directions to any job, since
  * crews ride together and help each other out.
  */
 export function buttonsOf(repair: Repair, me: Member, now: number): 'long' | 'none' | 'short' {

@@ -150,7 +150,7 @@ export const TableRow = memo(function TableRow(props: TableRowProps) {
 
 const styles = StyleSheet.create({
   checked: { backgroundColor: colors.selected },
-  flag: { maxWidth: '100%', paddingHorizontal: space.xs },
+  flag: { flexShrink: 0, maxWidth: '100%', paddingHorizontal: space.xs },
   open: { backgroundColor: colors.selectedStrong },
   // A shift-click would otherwise select the text between two rows.
   row: { borderBottomWidth: sizes.hairline, borderColor: colors.hairline, userSelect: 'none' }
