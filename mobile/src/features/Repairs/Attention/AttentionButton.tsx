@@ -51,7 +51,7 @@ type AttentionButtonProps = {
 export function AttentionButton({ fallback, flag, repair }: AttentionButtonProps) {
   const { issue } = useWorkspace()
   const author = useRecord('members', flag.by)
-  const entry = useRecord('events', eventIdOf(repair.id, flag.id))
+  const entry = useRecord('events', flag.cause === 'unseen' ? null : eventIdOf(repair.id, flag.id))
   const remedy = remedyOf(repair, flag, entry?.type === 'done', author)
   const [sheet, setSheet] = useState<Remedy>()
   const { run: settle } = useAction(

@@ -15,8 +15,8 @@ import dayjs from 'dayjs'
 import pLimit from 'p-limit'
 import { useEffect, useRef, useState } from 'react'
 
-/** As many as a browser fetches from one server at a time. */
-const PHOTOS_AT_ONCE = 6
+/** A thumbnail is small, so most of its time is spent waiting for the server and the disk. */
+const PHOTOS_AT_ONCE = 16
 
 /** Makes and prints a close-out record. `progress` runs from 0 to 1 while its photos are fetched. Leaving stops it. */
 export function usePrintRecord() {

@@ -45,7 +45,7 @@ export function TableHead({ columns, filter, onChange, selection }: TableHeadPro
               aria-label={`Sort by ${heading}`}
               isRepeatable
               onPress={() => onChange({ isReversed: isSorted && !filter.isReversed, sort })}
-              style={cellStyles.content}
+              style={cellStyles.button}
             >
               <Text color={isSorted ? 'accent' : 'muted'} numberOfLines={1} variant="captionStrong">
                 {heading}

@@ -90,23 +90,22 @@ export const TableRow = memo(function TableRow(props: TableRowProps) {
     status: statusCell
   }
 
-  function contentOf(column: Column): ReactNode {
-    if (column === 'assignee' && isToAssign(repair)) {
+  function buttonOf(column: Column): ReactNode {
+    if (column === 'repair') {
       return (
-        <Touchable onPress={() => onAssign([repair])} style={cellStyles.content}>
-          <Text color="accent" variant="captionStrong">
-            Assign
-          </Text>
+        <Touchable id={rowButtonId(repair.id)} onPress={press} style={cellStyles.button}>
+          {cells.repair()}
         </Touchable>
       )
     }
+    if (column !== 'assignee' || !isToAssign(repair)) return null
 
-    return column === 'repair' ? (
-      <Touchable id={rowButtonId(repair.id)} onPress={press} style={cellStyles.content}>
-        {cells.repair()}
+    return (
+      <Touchable onPress={() => onAssign([repair])} style={cellStyles.button}>
+        <Text color="accent" variant="captionStrong">
+          Assign
+        </Text>
       </Touchable>
-    ) : (
-      <View style={cellStyles.content}>{cells[column]()}</View>
     )
   }
 
@@ -141,7 +140,7 @@ export const TableRow = memo(function TableRow(props: TableRowProps) {
       )}
       {columns.map(column => (
         <View key={column} role="cell" style={[cellStyles.cell, COLUMNS[column].size]}>
-          {contentOf(column)}
+          {buttonOf(column) ?? cells[column]()}
         </View>
       ))}
     </Touchable>

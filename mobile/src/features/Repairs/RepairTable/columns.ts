@@ -41,16 +41,9 @@ export function useColumns(hasDistance: boolean): readonly Column[] | null {
 const TARGET = hasMouse() ? MOUSE_ROW : sizes.target
 
 export const cellStyles = StyleSheet.create({
-  cell: { flexDirection: 'row', minWidth: 0, overflow: 'hidden' },
+  button: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: space.xs, minHeight: TARGET },
+  cell: { alignItems: 'center', flexDirection: 'row', gap: space.xs, overflow: 'hidden', paddingRight: space.sm },
   check: { alignItems: 'center', justifyContent: 'center', minHeight: TARGET, width: sizes.target },
-  content: {
-    alignItems: 'center',
-    flex: 1,
-    flexDirection: 'row',
-    gap: space.xs,
-    minHeight: TARGET,
-    paddingRight: space.sm
-  },
   row: { flexDirection: 'row' },
   text: { flexShrink: 1 },
   withoutCheck: { paddingLeft: space.lg }

@@ -18,6 +18,9 @@ import { useColumns } from '../RepairTable/columns'
 import { TableHead } from '../RepairTable/TableHead'
 import { TableRow } from '../RepairTable/TableRow'
 
+/** The usual distance would draw 15 of a table's low rows out of sight, on every change of filter. */
+const TABLE_DRAW_DISTANCE = 66
+
 type RepairListProps = {
   empty: ReactElement
   filter: RepairFilter
@@ -82,7 +85,10 @@ export function RepairList(props: RepairListProps) {
         {columns && <TableHead columns={columns} filter={filter} onChange={onChange} selection={selection} />}
         <LongList
           contentContainerStyle={styles.content}
+          {...(columns && { drawDistance: TABLE_DRAW_DISTANCE })}
           data={rows}
+          // Else the other kind of row's heights would decide how many are drawn.
+          key={columns ? 'table' : 'rows'}
           keyExtractor={row => row.id}
           ListEmptyComponent={empty}
           ListFooterComponent={footer}
