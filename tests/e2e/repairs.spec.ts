@@ -301,6 +301,7 @@ function cutOffText() {
 }
 
 test('the screens pass axe, and hold at 320 px with text at 200%', async ({ openApp, server }) => {
+  test.slow()
   async function check(page, landmark) {
     await expect(landmark).toBeInViewport()
     const { violations } = await new AxeBuilder({ page }).analyze()
@@ -324,6 +325,11 @@ test('the screens pass axe, and hold at 320 px with text at 200%', async ({ open
 
   const office = await openApp(await server.enterSample('tlc'), small)
   await check(office, rows(office).first())
+  await button(office, 'More').click()
+  await check(office, button(office, /^Closed/))
+  await button(office, /^Export/).click()
+  await check(office, button(office, /^Export as CSV/))
+  await button(office, 'Close').click()
   await button(office, /^Assign all/).click()
   await check(office, button(office, /^Contractor A/))
 
@@ -332,4 +338,8 @@ test('the screens pass axe, and hold at 320 px with text at 200%', async ({ open
   await desk.keyboard.press('ArrowDown')
   await expect(button(desk, 'Verify and next')).toBeEnabled()
   await check(desk, button(desk, 'Send back'))
+  await desk.getByRole('tab', { name: 'Needs attention' }).click()
+  await check(desk, rows(desk).first())
+  await openTab(desk, 'Lines')
+  await check(desk, desk.getByRole('link', { name: /open repair/ }).first())
 })
