@@ -7,6 +7,7 @@ import { SECOND } from '@pli/domain/time'
 import { countBacklog } from './countBacklog'
 import { createFileSync } from './fileSync'
 import { guardTransport } from './guardTransport'
+import { createLiveUpdates, type HearChanges } from './liveUpdates'
 import { createRecordSync } from './recordSync'
 import { makeRoom, tidyStores } from './tidyStores'
 
@@ -29,12 +30,16 @@ export type SyncActivity = {
 
 export type SyncLoop = {
   stop(): Promise<void>
+  /** Lets go of the server's stream. The next sync on screen opens another. */
+  stopListening: () => void
   syncNow: () => void
   /** Resolves when all that can be sent has gone. It waits on no timer, so it also works in an Android's pocket. */
   syncToEnd(): Promise<void>
 }
 
 type Listeners = {
+  /** Without it the loop only polls. */
+  hearChanges?: HearChanges
   /** Background location keeps the app awake all shift, which must not also keep the radio busy. */
   isOnScreen?(): boolean
   onActivity(activity: Partial<SyncActivity>): void
@@ -65,7 +70,10 @@ function createRunner(task: () => Promise<void>) {
   }
 }
 
-/** Syncs now, after each change and periodically. Files go in a lane of their own, so they never hold up records. */
+/**
+ * Syncs now, after each change here or on the server, and periodically if it cannot hear of those.
+ * Files go in a lane of their own, so they never hold up records.
+ */
 export function startSyncLoop(workspace: Workspace, transport: Transport, listeners: Listeners): SyncLoop {
   const guarded = guardTransport(transport, workspace.now)
   const syncRecords = createRecordSync(workspace, guarded)
@@ -75,7 +83,18 @@ export function startSyncLoop(workspace: Workspace, transport: Transport, listen
     transfer => report({ transfer }),
     filesHeldBy => report({ filesHeldBy })
   )
+  const live = createLiveUpdates({
+    cursor: () => workspace.confirmed.cursor(),
+    hear: listeners.hearChanges,
+    isOnScreen,
+    now: workspace.now,
+    requestSync: () => records.request()
+  })
   let retryTimer: ReturnType<typeof setTimeout> | undefined
+
+  function isOnScreen(): boolean {
+    return !guarded.isStopped() && listeners.isOnScreen?.() !== false
+  }
 
   function report(activity: Partial<SyncActivity>): void {
     if (!guarded.isStopped()) listeners.onActivity(activity)
@@ -107,16 +126,18 @@ export function startSyncLoop(workspace: Workspace, transport: Transport, listen
       const lastSyncAt = workspace.now()
       await workspace.local.set(LAST_SYNC_KEY, lastSyncAt)
       report({ failure: null, isOffline: false, isSyncing: false, lastSyncAt, mustConfirmMembers: false })
+      live.onSynced()
       files.request()
       await tidyStores(workspace, listeners.yieldToScreen)
     } catch (error) {
+      live.onSyncFailed()
       reportFailure(error)
     }
   })
 
   const interval = setInterval(() => {
     const { waitingChanges, waitingFiles } = countBacklog(workspace)
-    if (listeners.isOnScreen?.() !== false || waitingChanges + waitingFiles > 0) records.request()
+    if ((isOnScreen() && !live.isLive()) || waitingChanges + waitingFiles > 0) records.request()
   }, SYNC_INTERVAL)
   const unsubscribe = workspace.events.on('workAdded', records.request)
   records.request()
@@ -131,12 +152,14 @@ export function startSyncLoop(workspace: Workspace, transport: Transport, listen
   return {
     async stop() {
       guarded.stop()
+      live.close()
       clearInterval(interval)
       unsubscribe()
       await records.idle()
       await files.idle()
       clearTimeout(retryTimer)
     },
+    stopListening: live.close,
     syncNow,
     async syncToEnd() {
       // A task that has just opened the workspace needs no second request.

@@ -1,3 +1,4 @@
+import { hearChanges } from '@api/hearChanges'
 import { queryClient } from '@api/queryClient'
 import { createTransport } from '@api/transport'
 import { readAhead } from '@database/readAhead'
@@ -71,6 +72,7 @@ async function open(owner: WorkspaceOwner): Promise<void> {
     upload => uploadAttachment(name, upload)
   )
   const loop = startSyncLoop(workspace, transport, {
+    hearChanges: async (onCursor, signal) => hearChanges(currentConnection(), onCursor, signal),
     isOnScreen,
     onActivity: activity => useSyncStatus.setState(activity),
     onRefused: refusal => onRefused(refusal, owner),
@@ -79,11 +81,15 @@ async function open(owner: WorkspaceOwner): Promise<void> {
 
   /** A drive changes network every few minutes, which must not keep the radio of a pocketed phone busy. */
   function syncOnNewNetwork(): void {
+    loop.stopListening()
     const { waitingChanges, waitingFiles } = countBacklog(workspace)
     if (isOnScreen() || waitingChanges + waitingFiles > 0) loop.syncNow()
   }
 
-  const foreground = AppState.addEventListener('change', state => state === 'active' && loop.syncNow())
+  const foreground = AppState.addEventListener('change', state => {
+    if (state === 'active') loop.syncNow()
+    if (state === 'background') loop.stopListening()
+  })
   const releases = [
     () => foreground.remove(),
     readAhead(workspace.records),
