@@ -42,7 +42,7 @@ function ReadinessOf({ needs }: { needs: Needs }) {
           {heading()}
         </Text>
         {progress !== null && <ProgressBar fraction={progress} label="Fetching for no signal" />}
-        {progress === null && words && <Text variant="caption">{words.detail}</Text>}
+        {progress === null && words && <Text color="muted" variant="caption">{words.detail}</Text>}
       </View>
       {progress === null && words?.state === 'lacking' && (
         <Button
@@ -76,10 +76,11 @@ const styles = StyleSheet.create({
     borderBottomWidth: StyleSheet.hairlineWidth,
     flexDirection: 'row',
     gap: space.sm,
-    minHeight: sizes.target,
+    // The same with a button as without, so that the rows below stay still.
+    minHeight: sizes.target + StyleSheet.hairlineWidth,
     paddingLeft: space.lg,
     paddingRight: space.sm
   },
   ready: { color: colors.ok },
-  words: { flex: 1 }
+  words: { flex: 1, paddingRight: space.sm }
 })
