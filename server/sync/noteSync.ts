@@ -1,7 +1,7 @@
 import type { Member } from '@pli/domain/members/records'
 import type { SyncRequest } from '@pli/domain/sync/protocol'
 import { SHAPE } from '@pli/domain/sync/shape'
-import { DAY, MINUTE } from '@pli/domain/time'
+import { DAY, MINUTE, SECOND } from '@pli/domain/time'
 
 import { isDiskFull } from '../database/isDiskFull'
 import type { Database } from '../database/schema'
@@ -16,13 +16,26 @@ const NOTE_EVERY = 5 * MINUTE
 /** An outdated device that has been silent this long is taken to be out of use. */
 const FORGET_AFTER = 30 * DAY
 const MOST_OUTDATED = 5
+/** One change makes every open app sync at once. Past this many notes, a member seen within a day waits for the next. */
+const BURST = { ms: 10 * SECOND, notes: 20 }
+
+const bursts = new Map<string, { at: number; notes: number }>()
+
+function takeTurnToNote(companyId: string, now: number): boolean {
+  const last = bursts.get(companyId)
+  const burst = last && Math.abs(now - last.at) < BURST.ms ? last : { at: now, notes: 0 }
+  bursts.set(companyId, burst)
+
+  return ++burst.notes <= BURST.notes
+}
 
 function isOutdated({ shape = 0 }: SyncRequest): boolean {
   return shape < SHAPE
 }
 
 export function isNoteDue({ lastSyncAt, outdatedDevices }: SyncState, request: SyncRequest, now: number): boolean {
-  if (lastSyncAt === null || Math.abs(now - lastSyncAt) >= NOTE_EVERY) return true
+  const age = lastSyncAt === null ? Infinity : Math.abs(now - lastSyncAt)
+  if (age >= DAY || (age >= NOTE_EVERY && takeTurnToNote(request.companyId, now))) return true
   const listed: NonNullable<Member['outdatedDevices']> = JSON.parse(outdatedDevices ?? 'null') ?? []
   const isListed = listed.some(device => device.id === request.deviceId)
 

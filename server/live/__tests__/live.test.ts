@@ -2,12 +2,14 @@ import { createInterface } from 'node:readline'
 import { Readable } from 'node:stream'
 
 import { LIVE } from '@pli/domain/sync/live'
-import { MINUTE } from '@pli/domain/time'
+import { SHAPE } from '@pli/domain/sync/shape'
+import { DAY, MINUTE } from '@pli/domain/time'
 import { afterAll, beforeAll, expect, test, vi } from 'vitest'
 
 import { createApp } from '../../app'
 import { readSettings } from '../../settings'
 import { newLine } from '../../sync/__tests__/field'
+import { isNoteDue } from '../../sync/noteSync'
 import { startTestServer } from '../../testing/startTestServer'
 import { createTestClient } from '../../testing/testUser'
 
@@ -88,4 +90,12 @@ test("one stream too many ends the user's oldest", async () => {
 
   expect(await oldest.next()).toBeNull()
   for (const stream of others) expect(await stream.next()).toBeGreaterThan(stream.first)
+})
+
+test('when 500 idle apps sync at once, few of those syncs are also writes', () => {
+  const isDue = (age, at = clock) =>
+    isNoteDue({ lastSyncAt: at - age, outdatedDevices: null }, { companyId: 'crowd', shape: SHAPE }, at)
+
+  expect(Array.from({ length: 500 }, () => isDue(10 * MINUTE)).filter(Boolean)).toHaveLength(20)
+  expect([isDue(DAY), isDue(10 * MINUTE, clock + MINUTE)]).toEqual([true, true])
 })

@@ -50,7 +50,13 @@ test('a stream that falls silent is replaced, and what it missed is fetched', as
 test('nothing is held open off screen, with no signal or after a sign-out', async () => {
   await listen('/profile')
   const counts = []
-  for (const step of [pocket, takeOut, loseSignal, regainSignal, () => press('Sign out').then(() => pressLast('Sign out'))]) {
+  for (const step of [
+    pocket,
+    takeOut,
+    loseSignal,
+    regainSignal,
+    () => press('Sign out').then(() => pressLast('Sign out'))
+  ]) {
     await step()
     counts.push(openStreams().length)
   }

@@ -42,7 +42,11 @@ function ReadinessOf({ needs }: { needs: Needs }) {
           {heading()}
         </Text>
         {progress !== null && <ProgressBar fraction={progress} label="Fetching for no signal" />}
-        {progress === null && words && <Text color="muted" variant="caption">{words.detail}</Text>}
+        {progress === null && words && (
+          <Text color="muted" variant="caption">
+            {words.detail}
+          </Text>
+        )}
       </View>
       {progress === null && words?.state === 'lacking' && (
         <Button
