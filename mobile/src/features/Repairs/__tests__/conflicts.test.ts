@@ -103,6 +103,8 @@ it('leads to a Done form that a reassignment stranded, and lets the coordinator 
   server.assign(id, contractor)
   await openApp(server, { as: 'lineman', url: '/repairs' })
   expect(screen.queryByText('Everything is sent.')).toBeNull()
+  // The list takes no taps just after its rows have moved.
+  await wait(1000)
   await press(/Your note or photos for it are not sent/)
   await press('Send as done')
   await syncNow()
