@@ -12,7 +12,7 @@ import {
   takeOut,
   wait
 } from '@rig'
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 
 /** The road's longitude marks the user's positions in any request. */
 const onTheRoad = step => ({ lat: 50.02 + step * 0.005, lon: 11.0777 })
@@ -38,6 +38,7 @@ async function openTracked(name) {
   Object.assign(phone, { notice: 'granted', permission: 'whenInUse' })
   await openApp(server, { as, url })
   if (button) await press(button)
+  for (const map of screen.queryAllByTestId('map-surface')) fireEvent(map, 'didFinishLoadingStyle')
   await happen(() => inApp('@modules/location/tracking/switchTracking').turnTrackingOn())
 
   return server
