@@ -2,6 +2,7 @@ import { Refusal } from '@pli/domain/api/errors'
 import type { Owner } from '@pli/domain/sync/protocol'
 import { sql } from 'kysely'
 
+import { isFromBackup } from '../backup/lostSpan'
 import { refuseWaiting } from '../backup/waiting'
 import type { Database } from '../database/schema'
 import type { Caller } from '../http/types'
@@ -18,7 +19,7 @@ export type SyncState = {
 export async function readSyncState(
   database: Database,
   caller: Caller,
-  { companyId, shape, userId }: Owner & { shape?: number }
+  { companyId, cursor, shape, userId }: Owner & { cursor?: number | null; shape?: number }
 ): Promise<SyncState> {
   if (userId !== caller.userId) throw new Refusal('wrong_account')
   const state = await database
@@ -26,7 +27,7 @@ export async function readSyncState(
     .innerJoin('counters', 'counters.companyId', 'members.companyId')
     .leftJoin('restores', 'restores.companyId', 'members.companyId')
     .crossJoin('epoch')
-    .select(['coordinatorId', 'counter', 'epoch.id as epoch', 'isWaiting', 'lastSyncAt', 'removedAt'])
+    .select(['coordinatorId', 'counter', 'epoch.id as epoch', 'isWaiting', 'lastSyncAt', 'removedAt', 'members.version'])
     .select(sql<string | null>`cast("outdatedDevices" as text)`.as('outdatedDevices'))
     .where('members.companyId', '=', companyId)
     .where('members.id', '=', userId)
@@ -35,8 +36,17 @@ export async function readSyncState(
   if (state?.isWaiting && state.coordinatorId === userId && shape !== undefined)
     throw new Refusal('members_unconfirmed')
   if (state?.isWaiting) refuseWaiting()
-  // This refusal wipes the device, so it rests on nothing but the company's own record of the removal.
-  if (state && state.removedAt !== null) throw new Refusal('member_removed')
+  if (state && state.removedAt !== null) {
+    // A device can be past its user's removal only if they rejoined, which a restore has lost.
+    const isPastRemoval = !caller.isRemoved && (cursor ?? 0) >= state.version
+    if (isPastRemoval && (await isFromBackup(database, companyId, state.version))) {
+      throw new Refusal('unavailable', {
+        message: 'The server was restored from a backup. Join the company again. Your work stays on this device.'
+      })
+    }
+    // This refusal wipes the device, so it rests on nothing but the company's own record of the removal.
+    throw new Refusal('member_removed')
+  }
   if (!state || companyId !== caller.companyId) throw new Refusal('wrong_account')
 
   return state

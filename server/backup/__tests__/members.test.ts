@@ -232,3 +232,23 @@ test('a passkey that was removed after the backup does not come back', async () 
 
   expect((await (await signIn(tlc)).call('GET', '/me/devices')).passkeys).toEqual([])
 })
+
+test('a device whose data is from after a removal waits, even if the list does not know that its user rejoined', async () => {
+  await lineman.sync()
+  await tlc.call('DELETE', `/members/${lineman.id}`)
+  await backUp()
+  const rejoined = await rejoin(await signIn(lineman))
+  await rejoined.sync()
+  await restore()
+  await confirm([])
+  const waiting = await signIn(lineman)
+  const syncAs = ({ companyId, cursor, epoch }) => codeOf(waiting.sync([], { companyId, cursor, epoch }))
+
+  expect(waiting.account.removedFrom).toEqual([])
+  expect(await syncAs(rejoined)).toBe('unavailable')
+  expect(await syncAs(lineman)).toBe('member_removed')
+  expect(await codeOf(lineman.sync())).toBe('member_removed')
+  expect(outcomesOf(await (await rejoin(waiting)).sync([newInspection()]))).toEqual(['applied'])
+  await tlc.call('DELETE', `/members/${lineman.id}`)
+  expect((await signIn(lineman)).account.removedFrom).toEqual([tlc.companyId])
+})

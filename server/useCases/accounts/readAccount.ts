@@ -1,6 +1,7 @@
 import type { Account } from '@pli/domain/api/accounts'
 import { Refusal } from '@pli/domain/api/errors'
 
+import { isFromBackup } from '../../backup/lostSpan'
 import { selectWaiting } from '../../backup/waiting'
 import type { UserRow } from '../../database/accountTables'
 import type { Database } from '../../database/schema'
@@ -17,12 +18,22 @@ export function selectRemovals(database: Database, userId: string) {
   return database.selectFrom('members').select('companyId').where('id', '=', userId).where('removedAt', 'is not', null)
 }
 
-export async function readAccount(database: Database, userId: string): Promise<Account> {
-  const { createdAt: _, ...user } = await readUser(database, userId)
-  // A removal wipes the device, and until the members are confirmed, the user may have rejoined since the backup.
+/** A removal wipes the device, so one that came back with a backup is left out: the user may have rejoined since. */
+async function listSureRemovals(database: Database, userId: string): Promise<string[]> {
   const removals = await selectRemovals(database, userId)
+    .select('version')
     .where('companyId', 'not in', selectWaiting(database).select('companyId'))
     .execute()
+  const companyIds: string[] = []
+  for (const { companyId, version } of removals) {
+    if (!(await isFromBackup(database, companyId, version))) companyIds.push(companyId)
+  }
+
+  return companyIds
+}
+
+export async function readAccount(database: Database, userId: string): Promise<Account> {
+  const { createdAt: _, ...user } = await readUser(database, userId)
   const trial = user.companyId ? await readTrial(database, user.companyId) : undefined
 
   return {
@@ -30,6 +41,6 @@ export async function readAccount(database: Database, userId: string): Promise<A
     ...(trial && { trial }),
     bgLocationEnabled: user.bgLocationEnabled === 1,
     isEmailConfirmed: user.isEmailConfirmed === 1,
-    removedFrom: removals.map(removal => removal.companyId)
+    removedFrom: await listSureRemovals(database, userId)
   }
 }
