@@ -29,9 +29,11 @@ async function makeMembersWait(transaction: Database): Promise<void> {
 export async function startEpoch(database: Database): Promise<void> {
   await database.transaction().execute(async transaction => {
     await transaction.updateTable('epoch').set({ id: newId() }).execute()
-    for (const table of ['challenges', 'codes', 'invites', 'sessions'] as const) {
+    for (const table of ['challenges', 'codes', 'invites'] as const) {
       await transaction.deleteFrom(table).execute()
     }
+    // The rows stay, so that a later removal still reaches a lost phone.
+    await transaction.updateTable('sessions').set({ endedAt: Date.now() }).where('endedAt', 'is', null).execute()
     // An account with no confirmed address has no other way in.
     const canUseCodes = transaction.selectFrom('users').select('id').where('isEmailConfirmed', '=', 1)
     await transaction.deleteFrom('passkeys').where('userId', 'in', canUseCodes).execute()

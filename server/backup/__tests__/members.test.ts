@@ -252,3 +252,13 @@ test('a device whose data is from after a removal waits, even if the list does n
   await tlc.call('DELETE', `/members/${lineman.id}`)
   expect((await signIn(lineman)).account.removedFrom).toEqual([tlc.companyId])
 })
+
+test('a lost phone is signed out by a restore, and still wiped by a later removal', async () => {
+  await backUp()
+  await restore()
+  await confirm()
+  expect(await codeOf(lineman.sync())).toBe('unauthenticated')
+  await tlc.call('DELETE', `/members/${lineman.id}`)
+
+  expect(await codeOf(lineman.sync())).toBe('member_removed')
+})
