@@ -13,6 +13,7 @@ import { runServerRule } from '../sync/runServerRule'
 import { withCompanyLock } from '../sync/withCompanyLock'
 import { releaseUser } from '../useCases/companies/manageMembers'
 import { requireCompany } from '../useCases/requireMember'
+import { updateAccounts } from './updateAccounts'
 import { selectWaiting } from './waiting'
 
 /** One change to a member. One with no time is the coordinator's own, and is made now. */
@@ -110,6 +111,7 @@ export function confirmMembers({ database, now }: Store, caller: Caller, verdict
     for (const { confirmedAs, id } of verdicts) {
       if (confirmedAs === 'removed' && stored.get(id)?.removedAt === null) await releaseUser(transaction, companyId, id)
     }
+    await updateAccounts({ database: transaction, now }, caller, verdicts, stored)
     await transaction.updateTable('restores').set({ isWaiting: 0 }).where('companyId', '=', companyId).execute()
   })
 }

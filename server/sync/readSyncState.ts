@@ -27,7 +27,15 @@ export async function readSyncState(
     .innerJoin('counters', 'counters.companyId', 'members.companyId')
     .leftJoin('restores', 'restores.companyId', 'members.companyId')
     .crossJoin('epoch')
-    .select(['coordinatorId', 'counter', 'epoch.id as epoch', 'isWaiting', 'lastSyncAt', 'removedAt', 'members.version'])
+    .select([
+      'coordinatorId',
+      'counter',
+      'epoch.id as epoch',
+      'isWaiting',
+      'lastSyncAt',
+      'removedAt',
+      'members.version'
+    ])
     .select(sql<string | null>`cast("outdatedDevices" as text)`.as('outdatedDevices'))
     .where('members.companyId', '=', companyId)
     .where('members.id', '=', userId)

@@ -29,7 +29,7 @@ beforeEach(async () => {
 })
 afterAll(() => server.close())
 
-const TABLES = ['users', 'passkeys', 'members', 'counters', 'writeTimes', 'appliedCommands']
+const TABLES = ['users', 'sessions', 'passkeys', 'members', 'counters', 'writeTimes', 'appliedCommands']
 TABLES.push('events', 'findings', 'inspections', 'notices', 'repairs')
 
 async function backUp() {
@@ -261,4 +261,35 @@ test('a lost phone is signed out by a restore, and still wiped by a later remova
   await tlc.call('DELETE', `/members/${lineman.id}`)
 
   expect(await codeOf(lineman.sync())).toBe('member_removed')
+})
+
+async function changeAddress(user, email = `${newId()}@example.com`) {
+  await user.call('POST', '/me/email', { code: await server.requestCode(email), email })
+
+  return { account: { email } }
+}
+
+test('an address that was given up after the backup no longer opens the account', async () => {
+  await backUp()
+  const [moved, early] = [await changeAddress(await signIn(lineman)), await changeAddress(await signIn(inspector))]
+  await restore()
+  const [byOldAddress, signedUp] = [await signIn(lineman), await signIn(early)]
+  expect(await codeOf(changeAddress(byOldAddress))).toBe('unavailable')
+  await confirm()
+
+  expect(await codeOf(byOldAddress.sync())).toBe('unauthenticated')
+  for (const user of [lineman, inspector]) expect((await signIn(user)).account.companyId).toBeNull()
+  expect((await signIn(moved)).id).toBe(lineman.id)
+  expect((await rejoin(signedUp)).id).toBe(inspector.id)
+})
+
+test('an account that was deleted after the backup stays deleted', async () => {
+  await backUp()
+  await (await signIn(lineman)).call('DELETE', '/me')
+  await restore()
+  await confirm()
+
+  expect((await signIn(lineman)).id).not.toBe(lineman.id)
+  const { members } = await takeCopy(tlc)
+  expect(members.find(member => member.id === lineman.id)).toMatchObject({ email: null, phoneE164: null })
 })

@@ -1,6 +1,7 @@
 import type { Account, AccountChanges, CodeProof } from '@pli/domain/api/accounts'
 import { Refusal } from '@pli/domain/api/errors'
 
+import { requireConfirmed } from '../../backup/waiting'
 import type { UserRow } from '../../database/accountTables'
 import type { Database } from '../../database/schema'
 import type { Caller } from '../../http/types'
@@ -62,8 +63,12 @@ export async function changeAccount(
 }
 
 export async function confirmEmail(store: Store, caller: Caller, proof: CodeProof): Promise<Account> {
-  // A code sent to a new address says nothing of who holds the phone.
-  if (proof.email !== (await readUser(store.database, caller.userId)).email) requireRecentProof(store, caller)
+  if (proof.email !== (await readUser(store.database, caller.userId)).email) {
+    // A code sent to a new address says nothing of who holds the phone.
+    requireRecentProof(store, caller)
+    // After a restore, the address that opened this session may be one that its user had given up.
+    if (caller.companyId) await requireConfirmed(store.database, caller.companyId)
+  }
   await checkCode(store, proof)
   await changeContact(store, caller, async transaction => {
     const ownerId = await spendCode(transaction, proof)

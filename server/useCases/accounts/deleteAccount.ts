@@ -8,11 +8,7 @@ import { requireRecentProof } from './proveIdentity'
 import { selectRemovals } from './readAccount'
 
 /** Contact details go from every company that the user was in. The name stays, on past work. A retry finishes it. */
-export async function deleteAccount(store: Store, caller: Caller): Promise<void> {
-  const { database, now } = store
-  const { companyId, userId } = caller
-  requireRecentProof(store, caller)
-  if (companyId) await withdrawFromCompany(store, companyId, userId)
+export async function eraseAccount({ database, now }: Store, userId: string): Promise<void> {
   for (const { companyId: formerId } of await selectRemovals(database, userId).execute()) {
     await withCompanyLock(database, formerId, async transaction => {
       const actor = await readRecord(transaction, formerId, 'members', userId)
@@ -24,4 +20,11 @@ export async function deleteAccount(store: Store, caller: Caller): Promise<void>
   }
   // Sessions, passkeys and error reports go with the row.
   await database.deleteFrom('users').where('id', '=', userId).execute()
+}
+
+export async function deleteAccount(store: Store, caller: Caller): Promise<void> {
+  const { companyId, userId } = caller
+  requireRecentProof(store, caller)
+  if (companyId) await withdrawFromCompany(store, companyId, userId)
+  await eraseAccount(store, userId)
 }

@@ -36,7 +36,7 @@ function describeChange({ atBackup, confirmedAs }: Row): string | undefined {
   return standingOf(atBackup!) === confirmedAs ? undefined : `${labelOf(atBackup!.role)} at the backup`
 }
 
-/** The address that opens the account is the backup's, even if its owner has changed it since. */
+/** Confirming the list moves the account to the later address. */
 function describeAddress({ atBackup, remembered }: Row): string {
   const { email } = atBackup ?? remembered!
   const hasChanged = !!remembered?.email && remembered.email !== email
