@@ -1,6 +1,6 @@
 import { assetRefOf } from '@pli/domain/assets/assetRef'
 import { nextPoleNumber, polesOfLine } from '@pli/domain/assets/poleRules'
-import { openApp, phone, press, pressLast, startCompany, syncNow, typeInto } from '@rig'
+import { openApp, phone, press, pressLast, seedHazard, startCompany, syncNow, typeInto } from '@rig'
 import { screen } from '@testing-library/react-native'
 
 const poleAt = (number, lat = 40) => ({ number, place: { lat, lon: -77 } })
@@ -115,6 +115,8 @@ test('a refused renumbering opens as it was asked for, and is corrected under th
 
 test('deleting a line names its unclosed repairs, and its history can still be read', async () => {
   const { lineId, server } = setUp()
+  const repairIds = [seedHazard(server, 'line', lineId, 'major').id]
+  server.run(server.members.tlc, 'withdrawRepairs', { duplicateOfId: null, note: '', reason: 'no_defect', repairIds })
   await openApp(server, { as: 'tlc', url: `/line/${lineId}/edit` })
   await press('Delete line')
   expect(screen.getByText(/It has 1 unclosed repair/)).toBeOnTheScreen()

@@ -4,6 +4,7 @@ import { askToConfirm, showToast } from '@components/Overlays/overlays'
 import { useAction } from '@hooks/useAction'
 import { useWorkspace } from '@modules/workspace/useWorkspace'
 import type { AssetType } from '@pli/domain/assets/records'
+import { isClosed } from '@pli/domain/repairs/status'
 import type { Records } from '@pli/domain/sync/records'
 import { formatCount } from '@utils/formatCount'
 
@@ -17,7 +18,7 @@ const CONSEQUENCES: Record<AssetType, string> = {
 
 function confirmDeletion(records: Records, assetType: AssetType, assetId: string, name: string): Promise<boolean> {
   const repairs = records.where('repairs', assetType === 'line' ? 'lineId' : 'assetId', assetId)
-  const unclosed = repairs.filter(repair => repair.status !== 'verified').length
+  const unclosed = repairs.filter(repair => !isClosed(repair)).length
   const work =
     unclosed > 0 ? `It has ${formatCount(unclosed, 'unclosed repair')}, which can still be closed from Repairs. ` : ''
 
