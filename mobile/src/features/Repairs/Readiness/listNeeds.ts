@@ -1,6 +1,7 @@
 import { remoteDocument, remotePhoto, type RemoteFile } from '@modules/attachments/downloads/downloads'
 import type { Point } from '@pli/domain/location/geo'
 import type { Member } from '@pli/domain/members/records'
+import { duplicatesOf } from '@pli/domain/repairs/duplicates'
 import type { Repair } from '@pli/domain/repairs/records'
 import { linesOf } from '@pli/domain/repairs/reports/facts'
 import { isInField, takesRepairs } from '@pli/domain/repairs/status'
@@ -24,8 +25,9 @@ export type Needs = {
   places: Point[]
 }
 
-export function photoIdsOf(job: Repair): string[] {
-  return [...job.photoIds, ...job.donePhotoIds]
+/** All that a job's screen shows, which includes its duplicates' photos. */
+export function photoIdsOf(records: Records, job: Repair): string[] {
+  return [job, ...duplicatesOf(records, job)].flatMap(each => [...each.photoIds, ...each.donePhotoIds])
 }
 
 function jobsOf(records: Records, me: Member): Repair[] {
@@ -39,7 +41,7 @@ function jobsOf(records: Records, me: Member): Repair[] {
 /** What a member's own and their crew's jobs need on the device. */
 export function listNeeds(records: Records, me: Member): Needs {
   const jobs = takesRepairs(me) ? jobsOf(records, me) : []
-  const photos = [...new Set(jobs.flatMap(photoIdsOf))].flatMap(id => records.get('photos', id) ?? [])
+  const photos = [...new Set(jobs.flatMap(job => photoIdsOf(records, job)))].flatMap(id => records.get('photos', id) ?? [])
   const lineIds = new Set(jobs.flatMap(job => linesOf(records, job).map(line => line.id)))
   const documents = [...lineIds].flatMap(id => records.where('documents', 'lineId', id)).filter(isLive)
   const photoFiles = photos

@@ -20,7 +20,7 @@ export function useOwnJobPhotos(): void {
       if (isFetching) return
       isFetching = true
       const jobs = records.where('repairs', 'assigneeId', owner.userId).filter(isInField).sort(byPriority)
-      const photoIds = jobs.flatMap(photoIdsOf)
+      const photoIds = jobs.flatMap(job => photoIdsOf(records, job))
       await downloads.prefetchPhotos(photoIds, controller.signal)
       isFetching = false
     }

@@ -110,3 +110,14 @@ test('a map that failed to come, or has gone, does not count', async () => {
   await syncNow()
   await expectLine(/^Not ready/)
 })
+
+test('a job needs the photos of the duplicates that were merged into it', async () => {
+  const server = startRepairCompany()
+  const photo = { id: newId(), place: null, takenAt: null }
+  const [duplicateOfId, duplicateId] = [server.assign(server.report('1')), server.report('1', { photos: [photo] })]
+  const merge = { duplicateOfId, note: '', reason: 'duplicate', repairIds: [duplicateId] }
+  server.run(server.members.tlc, 'withdrawRepairs', merge)
+  await openApp(server, AS_LINEMAN)
+
+  await expectLine(/^Not ready for no signal1 file not yet uploaded$/)
+})
