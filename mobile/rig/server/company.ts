@@ -47,9 +47,8 @@ function mirror(read) {
   return { markStale: () => (isStale = true), records: { all, get: (kind, id) => table(kind).get(id), where } }
 }
 
-/** A new company on the real server, with one member in each role. `env` holds the server's settings. */
-export function startCompany(env = {}) {
-  const companyId = newId()
+/** The ways to seed and read a company. `ids` pairs each role with a member's id. */
+function reachCompany(env, companyId, ids) {
   const { markStale, records } = mirror(() => callServer(env, 'read', companyId))
   const sessions = new Map()
 
@@ -90,10 +89,6 @@ export function startCompany(env = {}) {
   const key = JSON.stringify(env)
   if (!descriptions.has(key)) descriptions.set(key, callServer(env, 'describe'))
   network.server = { ...descriptions.get(key), prepare: () => change('setClock') }
-  const ids = Object.entries(NAMES).map(([role, name]) => [
-    role,
-    change('addMember', { companyId, isFounder: role === 'tlc', name, role })
-  ])
 
   const server = {
     addMember,
@@ -140,4 +135,28 @@ export function startCompany(env = {}) {
   }
 
   return server
+}
+
+/** A new company on the real server, with one member in each role. `env` holds the server's settings. */
+export function startCompany(env = {}) {
+  const companyId = newId()
+  const ids = Object.entries(NAMES).map(([role, name]) => [
+    role,
+    callServer(env, 'addMember', { companyId, isFounder: role === 'tlc', name, role })
+  ])
+
+  return reachCompany(env, companyId, ids)
+}
+
+/** The sample company, untouched. A server has only one, so settings that no other test has start a new server. */
+export function startSampleCompany() {
+  const env = { ...ON_SQLITE, RIG_SERVER: newId() }
+  const accounts = Object.keys(NAMES).map(role => {
+    const { body } = callServer(env, 'request', { body: { role }, method: 'POST', path: '/sample/enter' })
+
+    return [role, JSON.parse(Buffer.from(body, 'base64').toString()).account]
+  })
+  const ids = accounts.map(([role, account]) => [role, account.id])
+
+  return reachCompany(env, accounts[0][1].companyId, ids)
 }

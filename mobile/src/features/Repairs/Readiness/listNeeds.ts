@@ -41,7 +41,9 @@ function jobsOf(records: Records, me: Member): Repair[] {
 /** What a member's own and their crew's jobs need on the device. */
 export function listNeeds(records: Records, me: Member): Needs {
   const jobs = takesRepairs(me) ? jobsOf(records, me) : []
-  const photos = [...new Set(jobs.flatMap(job => photoIdsOf(records, job)))].flatMap(id => records.get('photos', id) ?? [])
+  const photos = [...new Set(jobs.flatMap(job => photoIdsOf(records, job)))].flatMap(
+    id => records.get('photos', id) ?? []
+  )
   const lineIds = new Set(jobs.flatMap(job => linesOf(records, job).map(line => line.id)))
   const documents = [...lineIds].flatMap(id => records.where('documents', 'lineId', id)).filter(isLive)
   const photoFiles = photos
