@@ -1,13 +1,15 @@
 import { isRefusal } from '../api/errors'
 import {
+  boolean,
   DELETABLE,
-  PLACE,
+  integer,
+  optional,
+  real,
   RECEIVED,
   SYNCED,
-  type Deletable,
-  type FieldsOf,
-  type Received,
-  type Synced
+  text,
+  type Editable,
+  type RecordFrom
 } from '../sync/fields'
 
 export type AttachmentKind = 'documents' | 'photos'
@@ -22,40 +24,27 @@ export function isContentRefusal(error: unknown): boolean {
 }
 
 /** A record whose file travels apart from it. An upload that does succeed clears `fileFailure`. */
-type Attachment = { fileFailure?: FileFailure | null; isUploaded: boolean; uploadedBy: string }
-
-export type Photo = Synced &
-  Received &
-  Attachment & {
-    /** The same for two photos with the same file. The server sets it at the upload. */
-    contentHash?: string | null
-    lat: number | null
-    lon: number | null
-    takenAt: number | null
-  }
+const ATTACHMENT = { fileFailure: optional(text<FileFailure>()), isUploaded: boolean(), uploadedBy: text() }
 
 export const PHOTO_FIELDS = {
   ...SYNCED,
   ...RECEIVED,
-  ...PLACE,
-  contentHash: 'text',
-  fileFailure: 'text',
-  isUploaded: 'boolean',
-  takenAt: 'integer',
-  uploadedBy: 'text'
-} as const satisfies FieldsOf<Photo>
-
-export type LineDocument = Deletable &
-  Attachment & { lineId: string; mimeType: string; sizeBytes: number; title: string; uploadedAt: number }
+  ...ATTACHMENT,
+  /** The same for two photos with the same file. The server sets it at the upload. */
+  contentHash: optional(text()),
+  lat: real<number | null>(),
+  lon: real<number | null>(),
+  takenAt: integer<number | null>()
+}
+export type Photo = RecordFrom<typeof PHOTO_FIELDS>
 
 export const DOCUMENT_FIELDS = {
   ...DELETABLE,
-  fileFailure: 'text',
-  isUploaded: 'boolean',
-  lineId: 'text',
-  mimeType: 'text',
-  sizeBytes: 'integer',
-  title: 'text',
-  uploadedAt: 'integer',
-  uploadedBy: 'text'
-} as const satisfies FieldsOf<LineDocument>
+  ...ATTACHMENT,
+  lineId: text(),
+  mimeType: text(),
+  sizeBytes: integer(),
+  title: text(),
+  uploadedAt: integer()
+}
+export type LineDocument = RecordFrom<typeof DOCUMENT_FIELDS> & Editable

@@ -1,86 +1,52 @@
-import { ASSET_REF, type AssetRef } from '../assets/records'
-import { PLACE, RECEIVED, SYNCED, type FieldsOf, type Received, type Synced } from '../sync/fields'
+import { ASSET_REF } from '../assets/records'
+import { boolean, integer, json, real, RECEIVED, SYNCED, text, type RecordFrom } from '../sync/fields'
 import type { ChecklistItem, HazardType } from './checklists'
 import type { Rating, Severity } from './ratings'
 
 /** A submitted inspection. Drafts stay on the phone. A null `lat` is the "no position" flag. */
-export type Inspection = Synced &
-  Received &
-  AssetRef & {
-    accuracyM: number | null
-    completedAt: number
-    /** Null if an earlier release saved it. */
-    hasMinorFinding: boolean | null
-    inspectorId: string
-    lat: number | null
-    lon: number | null
-    positionAt: number | null
-    startedAt: number
-    /** Of its findings and its hazards. Read it with `ratingOf`, since the first release left the hazards out. */
-    worst: Rating
-  }
-
 export const INSPECTION_FIELDS = {
   ...SYNCED,
   ...RECEIVED,
   ...ASSET_REF,
-  ...PLACE,
-  accuracyM: 'real',
-  completedAt: 'integer',
-  hasMinorFinding: 'boolean',
-  inspectorId: 'text',
-  positionAt: 'integer',
-  startedAt: 'integer',
-  worst: 'text'
-} as const satisfies FieldsOf<Inspection>
-
-export type Finding = Synced & {
-  inspectionId: string
-  item: ChecklistItem
-  note: string
-  photoIds: string[]
-  rating: Rating
+  accuracyM: real<number | null>(),
+  completedAt: integer(),
+  /** Null if an earlier release saved it. */
+  hasMinorFinding: boolean<boolean | null>(),
+  inspectorId: text(),
+  lat: real<number | null>(),
+  lon: real<number | null>(),
+  positionAt: integer<number | null>(),
+  startedAt: integer(),
+  /** Of its findings and its hazards. Read it with `ratingOf`, since the first release left the hazards out. */
+  worst: text<Rating>()
 }
+export type Inspection = RecordFrom<typeof INSPECTION_FIELDS>
 
 export const FINDING_FIELDS = {
   ...SYNCED,
-  inspectionId: 'text',
-  item: 'text',
-  note: 'text',
-  photoIds: 'json',
-  rating: 'text'
-} as const satisfies FieldsOf<Finding>
-
-export type Hazard = Synced &
-  Received &
-  AssetRef & {
-    bulkGroupId: string | null
-    createdAt: number
-    createdBy: string
-    description: string
-    inspectionId: string | null
-    photoIds: string[]
-    /** Of a minor hazard. A worse one is resolved by its repair, which says when and by whom. */
-    resolvedAt: number | null
-    resolvedBy: string | null
-    severity: Severity
-    status: 'open' | 'resolved'
-    type: HazardType
-  }
+  inspectionId: text(),
+  item: text<ChecklistItem>(),
+  note: text(),
+  photoIds: json<string[]>(),
+  rating: text<Rating>()
+}
+export type Finding = RecordFrom<typeof FINDING_FIELDS>
 
 export const HAZARD_FIELDS = {
   ...SYNCED,
   ...RECEIVED,
   ...ASSET_REF,
-  bulkGroupId: 'text',
-  createdAt: 'integer',
-  createdBy: 'text',
-  description: 'text',
-  inspectionId: 'text',
-  photoIds: 'json',
-  resolvedAt: 'integer',
-  resolvedBy: 'text',
-  severity: 'text',
-  status: 'text',
-  type: 'text'
-} as const satisfies FieldsOf<Hazard>
+  bulkGroupId: text<string | null>(),
+  createdAt: integer(),
+  createdBy: text(),
+  description: text(),
+  inspectionId: text<string | null>(),
+  photoIds: json<string[]>(),
+  /** Of a minor hazard. A worse one is resolved by its repair, which says when and by whom. */
+  resolvedAt: integer<number | null>(),
+  resolvedBy: text<string | null>(),
+  severity: text<Severity>(),
+  status: text<'open' | 'resolved'>(),
+  type: text<HazardType>()
+}
+export type Hazard = RecordFrom<typeof HAZARD_FIELDS>

@@ -1,4 +1,4 @@
-import { SYNCED, type FieldsOf, type Synced } from '../sync/fields'
+import { integer, json, SYNCED, text, type RecordFrom } from '../sync/fields'
 
 /**
  * - `overtaken`: the member's own action came too late, and changed nothing.
@@ -11,36 +11,27 @@ export type NoticeCause = 'held' | 'overtaken' | 'taken' | 'under_hold' | 'withd
 export type NoticeSubject = { field?: string; id: string; value?: unknown }
 
 /** Something that one member must be told. It shows on their devices until they have seen it. */
-export type Notice = Synced & {
-  actorId: string
-  at: number
-  cause: NoticeCause
-  /** The command that it came of. */
-  commandType: string
-  seenAt: number | null
-  subjects: NoticeSubject[]
-  userId: string
-}
-
 export const NOTICE_FIELDS = {
   ...SYNCED,
-  actorId: 'text',
-  at: 'integer',
-  cause: 'text',
-  commandType: 'text',
-  seenAt: 'integer',
-  subjects: 'json',
-  userId: 'text'
-} as const satisfies FieldsOf<Notice>
+  actorId: text(),
+  at: integer(),
+  cause: text<NoticeCause>(),
+  /** The command that it came of. */
+  commandType: text(),
+  seenAt: integer<number | null>(),
+  subjects: json<NoticeSubject[]>(),
+  userId: text()
+}
+export type Notice = RecordFrom<typeof NOTICE_FIELDS>
 
 export function noticeIdOf(commandId: string, userId: string, cause: NoticeCause): string {
   return `${commandId}-${userId}-${cause}`
 }
 
-type Occasion = { actor: { id: string }; at: number; commandId: string; version: number }
+type NoticeSource = { actor: { id: string }; at: number; commandId: string; version: number }
 
-export function newNotice(occasion: Occasion, commandType: string, cause: NoticeCause, userId: string): Notice {
-  const { actor, at, commandId, version } = occasion
+export function newNotice(source: NoticeSource, commandType: string, cause: NoticeCause, userId: string): Notice {
+  const { actor, at, commandId, version } = source
   const id = noticeIdOf(commandId, userId, cause)
 
   return { actorId: actor.id, at, cause, commandType, id, seenAt: null, subjects: [], userId, version }

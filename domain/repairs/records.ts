@@ -1,8 +1,8 @@
-import { ASSET_REF, type AssetRef } from '../assets/records'
+import { ASSET_REF } from '../assets/records'
 import type { ChecklistItem, HazardType } from '../inspections/checklists'
 import type { RepairSeverity } from '../inspections/ratings'
 import { defineLabels } from '../labels'
-import { RECEIVED, SYNCED, type Editable, type FieldsOf, type Received, type Synced } from '../sync/fields'
+import { boolean, integer, json, real, RECEIVED, SYNCED, text, type Editable, type RecordFrom } from '../sync/fields'
 
 export const REPAIR_STATUSES = ['open', 'assigned', 'in_progress', 'done', 'verified'] as const
 
@@ -67,132 +67,80 @@ export type AttentionCause = keyof typeof ATTENTION_LABELS
 export type Flag = { at: number; by: string | null; cause: AttentionCause; id: string; version: number }
 
 /** A repair repeats what lists, searches and exports need, so that they read no history. */
-export type Repair = Editable &
-  Received &
-  AssetRef & {
-    assetDeletedAt: number | null
-    assignedAt: number | null
-    assignedBy: string | null
-    assigneeId: string | null
-    bulkGroupId: string | null
-    createdAt: number
-    /** The assignee's crew when it was assigned. */
-    crew: string | null
-    doneAt: number | null
-    /** Who did the work that stands. */
-    doneBy: string | null
-    /** Their crew at the time. Null if they had none, or if that was never stored. */
-    doneCrew: string | null
-    doneNote: string | null
-    /** Of the current attempt. Earlier attempts are on the timeline. */
-    donePhotoIds: string[]
-    dueAt: number
-    /** The repair that stands for this one, while this is withdrawn as a duplicate. */
-    duplicateOfId: string | null
-    /** Null if the date was changed before the first one was stored. */
-    firstDueAt: number | null
-    firstSeverity: RepairSeverity | null
-    /** Read with `attentionOf`. */
-    flags: Flag[] | null
-    /** Where on a whole line it was found, if that is known and near the line. */
-    foundLat: number | null
-    foundLon: number | null
-    /** Whether a flag is about work or photos that came too late. */
-    hasLateEvidence: boolean
-    /** The time on hold before `heldSince`. Read with `timeOnHold`. */
-    heldMs: number | null
-    heldSince: number | null
-    /** The reason of the first of `holds`. */
-    holdReason: HoldReason | null
-    /** An outage comes first. Read with `holdsOf`. */
-    holds: Hold[] | null
-    /** From the coordinator who assigned it. */
-    instructions: string | null
-    /** Anyone in `crew` may start it, and so become the assignee. */
-    isCrewJob: boolean | null
-    item: ChecklistItem | HazardType
-    note: string
-    /** Given by the server. */
-    number: number | null
-    /** When it last became open. */
-    openedAt: number
-    photoIds: string[]
-    /** When the current turn reached the assignee's phone. */
-    receivedAt: number | null
-    reporterId: string
-    /** When the assignee first opened the current turn. */
-    seenAt: number | null
-    sentBackReason: string | null
-    severity: RepairSeverity
-    sourceId: string
-    sourceType: 'finding' | 'hazard'
-    status: RepairStatus
-    turnAt: number
-    /** The command that began the current assignment or attempt; null before the first. Moves name the turn they saw. */
-    turnId: string | null
-    updatedAt: number
-    verifiedAt: number | null
-    verifiedBy: string | null
-    /** The status stays as it was, so that no reader takes a withdrawn repair for repaired. */
-    withdrawnAt: number | null
-    withdrawnBy: string | null
-    withdrawnNote: string | null
-    withdrawnReason: WithdrawalReason | null
-  }
-
 export const REPAIR_FIELDS = {
   ...SYNCED,
   ...RECEIVED,
   ...ASSET_REF,
-  assetDeletedAt: 'integer',
-  assignedAt: 'integer',
-  assignedBy: 'text',
-  assigneeId: 'text',
-  bulkGroupId: 'text',
-  createdAt: 'integer',
-  crew: 'text',
-  doneAt: 'integer',
-  doneBy: 'text',
-  doneCrew: 'text',
-  doneNote: 'text',
-  donePhotoIds: 'json',
-  dueAt: 'integer',
-  duplicateOfId: 'text',
-  firstDueAt: 'integer',
-  firstSeverity: 'text',
-  flags: 'json',
-  foundLat: 'real',
-  foundLon: 'real',
-  hasLateEvidence: 'boolean',
-  heldMs: 'integer',
-  heldSince: 'integer',
-  holdReason: 'text',
-  holds: 'json',
-  instructions: 'text',
-  isCrewJob: 'boolean',
-  item: 'text',
-  note: 'text',
-  number: 'integer',
-  openedAt: 'integer',
-  photoIds: 'json',
-  receivedAt: 'integer',
-  reporterId: 'text',
-  seenAt: 'integer',
-  sentBackReason: 'text',
-  severity: 'text',
-  sourceId: 'text',
-  sourceType: 'text',
-  status: 'text',
-  turnAt: 'integer',
-  turnId: 'text',
-  updatedAt: 'integer',
-  verifiedAt: 'integer',
-  verifiedBy: 'text',
-  withdrawnAt: 'integer',
-  withdrawnBy: 'text',
-  withdrawnNote: 'text',
-  withdrawnReason: 'text'
-} as const satisfies FieldsOf<Repair>
+  assetDeletedAt: integer<number | null>(),
+  assignedAt: integer<number | null>(),
+  assignedBy: text<string | null>(),
+  assigneeId: text<string | null>(),
+  bulkGroupId: text<string | null>(),
+  createdAt: integer(),
+  /** The assignee's crew when it was assigned. */
+  crew: text<string | null>(),
+  doneAt: integer<number | null>(),
+  /** Who did the work that stands. */
+  doneBy: text<string | null>(),
+  /** Their crew at the time. Null if they had none, or if that was never stored. */
+  doneCrew: text<string | null>(),
+  doneNote: text<string | null>(),
+  /** Of the current attempt. Earlier attempts are on the timeline. */
+  donePhotoIds: json<string[]>(),
+  dueAt: integer(),
+  /** The repair that stands for this one, while this is withdrawn as a duplicate. */
+  duplicateOfId: text<string | null>(),
+  /** Null if the date was changed before the first one was stored. */
+  firstDueAt: integer<number | null>(),
+  firstSeverity: text<RepairSeverity | null>(),
+  /** Read with `attentionOf`. */
+  flags: json<Flag[] | null>(),
+  /** Where on a whole line it was found, if that is known and near the line. */
+  foundLat: real<number | null>(),
+  foundLon: real<number | null>(),
+  /** Whether a flag is about work or photos that came too late. */
+  hasLateEvidence: boolean(),
+  /** The time on hold before `heldSince`. Read with `timeOnHold`. */
+  heldMs: integer<number | null>(),
+  heldSince: integer<number | null>(),
+  /** The reason of the first of `holds`. */
+  holdReason: text<HoldReason | null>(),
+  /** An outage comes first. Read with `holdsOf`. */
+  holds: json<Hold[] | null>(),
+  /** From the coordinator who assigned it. */
+  instructions: text<string | null>(),
+  /** Anyone in `crew` may start it, and so become the assignee. */
+  isCrewJob: boolean<boolean | null>(),
+  item: text<ChecklistItem | HazardType>(),
+  note: text(),
+  /** Given by the server. */
+  number: integer<number | null>(),
+  /** When it last became open. */
+  openedAt: integer(),
+  photoIds: json<string[]>(),
+  /** When the current turn reached the assignee's phone. */
+  receivedAt: integer<number | null>(),
+  reporterId: text(),
+  /** When the assignee first opened the current turn. */
+  seenAt: integer<number | null>(),
+  sentBackReason: text<string | null>(),
+  severity: text<RepairSeverity>(),
+  sourceId: text(),
+  sourceType: text<'finding' | 'hazard'>(),
+  status: text<RepairStatus>(),
+  turnAt: integer(),
+  /** The command that began the current assignment or attempt; null before the first. Moves name the turn they saw. */
+  turnId: text<string | null>(),
+  updatedAt: integer(),
+  verifiedAt: integer<number | null>(),
+  verifiedBy: text<string | null>(),
+  /** The status stays as it was, so that no reader takes a withdrawn repair for repaired. */
+  withdrawnAt: integer<number | null>(),
+  withdrawnBy: text<string | null>(),
+  withdrawnNote: text<string | null>(),
+  withdrawnReason: text<WithdrawalReason | null>()
+}
+export type Repair = RecordFrom<typeof REPAIR_FIELDS> & Editable
 
 export const EVENT_LABELS = defineLabels({
   assigned: 'Assigned',
@@ -220,48 +168,29 @@ export const EVENT_LABELS = defineLabels({
 export type RepairEventType = keyof typeof EVENT_LABELS
 
 /** An entry of a repair's append-only timeline. Its first entry, the finding, is the repair itself. */
-export type RepairEvent = Synced &
-  Received & {
-    actorId: string
-    assigneeId: string | null
-    at: number
-    /** What a crew reported, or what a coordinator reviewed. */
-    cause: AttentionCause | null
-    /** The crew that was assigned, or that did the work. */
-    crew: string | null
-    /** Who was in that crew, if the entry gave the job to all of it. */
-    crewIds: string[] | null
-    dueAt: number | null
-    holdReason: HoldReason | null
-    /** The repair had moved on, so this changed nothing. */
-    isStale: boolean
-    note: string
-    /** The other repair of a merge. */
-    otherRepairId: string | null
-    photoIds: string[]
-    repairId: string
-    severity: RepairSeverity | null
-    type: RepairEventType
-    withdrawnReason: WithdrawalReason | null
-  }
-
 export const EVENT_FIELDS = {
   ...SYNCED,
   ...RECEIVED,
-  actorId: 'text',
-  assigneeId: 'text',
-  at: 'integer',
-  cause: 'text',
-  crew: 'text',
-  crewIds: 'json',
-  dueAt: 'integer',
-  holdReason: 'text',
-  isStale: 'boolean',
-  note: 'text',
-  otherRepairId: 'text',
-  photoIds: 'json',
-  repairId: 'text',
-  severity: 'text',
-  type: 'text',
-  withdrawnReason: 'text'
-} as const satisfies FieldsOf<RepairEvent>
+  actorId: text(),
+  assigneeId: text<string | null>(),
+  at: integer(),
+  /** What a crew reported, or what a coordinator reviewed. */
+  cause: text<AttentionCause | null>(),
+  /** The crew that was assigned, or that did the work. */
+  crew: text<string | null>(),
+  /** Who was in that crew, if the entry gave the job to all of it. */
+  crewIds: json<string[] | null>(),
+  dueAt: integer<number | null>(),
+  holdReason: text<HoldReason | null>(),
+  /** The repair had moved on, so this changed nothing. */
+  isStale: boolean(),
+  note: text(),
+  /** The other repair of a merge. */
+  otherRepairId: text<string | null>(),
+  photoIds: json<string[]>(),
+  repairId: text(),
+  severity: text<RepairSeverity | null>(),
+  type: text<RepairEventType>(),
+  withdrawnReason: text<WithdrawalReason | null>()
+}
+export type RepairEvent = RecordFrom<typeof EVENT_FIELDS>

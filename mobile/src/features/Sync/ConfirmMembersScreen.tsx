@@ -24,10 +24,10 @@ import { formatCount } from '@utils/formatCount'
 import { formatMoment } from '@utils/formatTime'
 import { useState } from 'react'
 
-type Standing = Verdict['confirmedAs']
+type RoleOrRemoved = Verdict['confirmedAs']
 type Row = Proposal & { name: string }
 
-const labelOf = (standing: Standing) => (standing === 'removed' ? 'Removed' : ROLE_LABELS[standing])
+const labelOf = (role: RoleOrRemoved) => (role === 'removed' ? 'Removed' : ROLE_LABELS[role])
 const isGone = (member?: MemberState) => !member || member.removedAt !== null
 
 function describeChange({ atBackup, confirmedAs }: Row): string | undefined {
@@ -51,7 +51,7 @@ export function ConfirmMembersScreen({ hasBack }: ConfirmMembersScreenProps) {
   const { confirmed } = useWorkspace()
   const now = useNow()
   const { lastSyncAt, syncNow } = useSyncStatus()
-  const [changes, setChanges] = useState<Record<string, Standing>>({})
+  const [changes, setChanges] = useState<Record<string, RoleOrRemoved>>({})
   const [openId, setOpenId] = useState<string>()
   const { data, error, refetch } = useQuery(
     {
@@ -142,16 +142,16 @@ export function ConfirmMembersScreen({ hasBack }: ConfirmMembersScreenProps) {
       )}
       {open && (
         <Sheet onClose={() => setOpenId(undefined)} title={open.name}>
-          {[...ROLES, 'removed' as const].map(standing => (
+          {[...ROLES, 'removed' as const].map(role => (
             <ChoiceRow
-              isChecked={standing === open.confirmedAs}
-              key={standing}
+              isChecked={role === open.confirmedAs}
+              key={role}
               kind="radio"
               onPress={() => {
-                setChanges({ ...changes, [open.id]: standing })
+                setChanges({ ...changes, [open.id]: role })
                 setOpenId(undefined)
               }}
-              title={labelOf(standing)}
+              title={labelOf(role)}
             />
           ))}
         </Sheet>
