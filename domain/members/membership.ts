@@ -1,8 +1,8 @@
 import { putMove, withoutAssignee } from '../repairs/moves'
 import { isInField, takesRepairs } from '../repairs/status'
-import { findRecord, type Context } from '../sync/rules'
+import { findRecord, type Context, type RuleSetup } from '../sync/rules'
 import type { Member } from './records'
-import type { Role } from './rights'
+import { can, type Role } from './rights'
 
 // Membership needs a connection, so the server runs these rules from its own routes and they are not commands.
 
@@ -15,8 +15,37 @@ export function roleAt(member: Member, at: number, seen = 0): Role {
  * Phones name this id in their next move on each repair that the change took away. So that those moves still fit when
  * the change is made again after a restore, it follows from the member and from how many roles they have had.
  */
-function nextChangeId({ id, pastRoles }: Member): string {
-  return id.slice(0, -4).concat(pastRoles.length.toString(36).padStart(4, '0'))
+function nextChangeId({ id, pastRoles }: Member, index = pastRoles.length): string {
+  return id.slice(0, -4).concat(index.toString(36).padStart(4, '0'))
+}
+
+/** A restore repeats changes of membership before phones resend the commands that came first. These are those changes. */
+function lostChanges(member: Member, { at, lost }: RuleSetup) {
+  if (!lost) return []
+  const { pastRoles, removedAt, role } = member
+  const ended = removedAt === null ? pastRoles : [...pastRoles, { role, until: removedAt }]
+  const changes = ended
+    .map((past, index) => ({
+      id: nextChangeId(member, index),
+      next: ended[index + 1]?.role ?? (removedAt === null ? role : undefined),
+      ...past
+    }))
+    .filter(change => at < change.until)
+
+  return changes.every(change => change.until >= lost.from) ? changes.filter(change => change.until <= lost.to) : []
+}
+
+/** Whether a resent command's author made it as a coordinator, before a change that the restore has repeated. */
+export function wasCoordinator(setup: RuleSetup): boolean {
+  return lostChanges(setup.actor, setup)[0]?.role === 'tlc'
+}
+
+/** The repeated change that took away the repairs which a resent command gave to this member, if one did. */
+export function findLostRelease(member: Member, setup: RuleSetup): { id: string; until: number } | undefined {
+  const isCrew = (role?: Role) => !!role && can(role, 'workOnRepairs')
+  const changes = lostChanges(member, setup)
+
+  return isCrew(changes[0]?.role) ? changes.find(change => !isCrew(change.next)) : undefined
 }
 
 function putMember(context: Context, member: Member): void {

@@ -7,6 +7,8 @@ import { newNotice, noticeIdOf, type Notice, type NoticeCause, type NoticeSubjec
 import { isLive, type Editable } from './fields'
 import type { Kind, RecordOf, Records, Write } from './records'
 
+export type Span = { from: number; to: number }
+
 /** Who runs a rule, when, and on what. */
 export type RuleSetup = {
   actor: Member
@@ -19,6 +21,8 @@ export type RuleSetup = {
   deviceId: string
   /** A phone replaying its outbox leaves refusals to the server wherever it can go on. */
   isReplay: boolean
+  /** The time that a recent restore lost, for a command that may be sent again because of it. */
+  lost?: Span
   /** As they were before the rule: it does not read its own writes. */
   records: Records
   /** The counter value that the author had seen. */

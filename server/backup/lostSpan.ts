@@ -1,3 +1,6 @@
+import type { Span } from '@pli/domain/sync/rules'
+import { DAY } from '@pli/domain/time'
+
 import type { Database } from '../database/schema'
 
 async function findLostSince(database: Database, companyId: string): Promise<number | undefined> {
@@ -24,4 +27,22 @@ export async function isFromBackup(database: Database, companyId: string, versio
     .executeTakeFirst()
 
   return (write?.at ?? 0) <= lostSince
+}
+
+/** As long as phones wait for each other's part. */
+const RESEND_FOR = 30 * DAY
+
+/** From the backup's last write to the first one after the restore, for as long as phones may resend that work. */
+export async function findLostSpan(database: Database, companyId: string, now: number): Promise<Span | undefined> {
+  const from = await findLostSince(database, companyId)
+  if (from === undefined) return undefined
+  const { at } = await database
+    .selectFrom('writeTimes')
+    .select(row => row.fn.min<number | null>('at').as('at'))
+    .where('companyId', '=', companyId)
+    .where('at', '>', from)
+    .executeTakeFirstOrThrow()
+  const to = at ?? now
+
+  return now - to < RESEND_FOR ? { from, to } : undefined
 }

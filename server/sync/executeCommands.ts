@@ -2,6 +2,7 @@ import { Refusal } from '@pli/domain/api/errors'
 import { isKnownCommand, runCommand } from '@pli/domain/sync/commands'
 import type { CommandResult, Envelope, Owner } from '@pli/domain/sync/protocol'
 
+import { findLostSpan } from '../backup/lostSpan'
 import { dialectOf } from '../database/dialects'
 import type { Database } from '../database/schema'
 import { chargeRecords } from '../useCases/storage/trials'
@@ -45,6 +46,8 @@ export function executeCommands(
     const actor = await readActor(transaction, companyId, userId)
     const ids = envelopes.map(envelope => envelope.id)
     const earlier = await readApplied(transaction, companyId, ids)
+    // A device sends `seen: 0` with what it made before a restore.
+    const lost = envelopes.some(({ seen }) => seen === 0) ? await findLostSpan(transaction, companyId, now) : undefined
 
     const { faults, results } = await runBatch(transaction, { companyId, now }, counters, batch => {
       const applied = new Map(earlier.map(command => [command.id, command]))
@@ -72,6 +75,7 @@ export function executeCommands(
             companyId,
             deviceId,
             isReplay: false,
+            lost: seen === 0 ? lost : undefined,
             records,
             seen,
             version

@@ -28,6 +28,8 @@ export function createModel() {
     lastEdits: new Map(),
     /** Each repair as the server last sent it. */
     lastSent: new Map(),
+    /** The time of the last write in the backup that was last restored. */
+    lostSince: null,
     /** Each line's pole ids in order, or null once the model cannot tell. */
     orders: new Map(),
     /** The commands that changed nothing, or that lost a part of their change. */
@@ -114,13 +116,32 @@ function earliestTime(model, type, input, { seen, userId }) {
   return Math.max(...times)
 }
 
+/** The time that the last restore lost, for 30 days after it. */
+export function lostSpan({ lostSince: from, writes }, now) {
+  const to = writes.find(write => write.at > from)?.at ?? now
+
+  return from !== null && now - to < 30 * DAY ? { from, to } : undefined
+}
+
+/** The roles that a member left after this resent act, within the time that the restore lost. */
+export function lostRoles(model, id, { at, lost }) {
+  const { removedAt, role } = model.records.members.get(id)
+  const left = [...(model.roleChanges.get(id) ?? []), ...(removedAt ? [{ role, until: removedAt }] : [])]
+  const later = left
+    .map((each, index) => ({ ...each, index, next: left[index + 1]?.role ?? (removedAt ? null : role) }))
+    .filter(each => at < each.until)
+
+  return lost && later[0]?.until >= lost.from ? later.filter(each => each.until <= lost.to) : []
+}
+
 /** The code with which the command should be refused, or else `applied`. A refusal may leave the model half changed. */
 function outcomeOf(model, { apply, isEvidence, roles }, input, act) {
   const { role } = model.records.members.get(act.userId)
   // A phone that had seen a role end cannot have acted before that, so the time alone decides.
   const roleThen = model.roleChanges.get(act.userId)?.find(change => act.at < change.until)?.role
+  const isResent = roles.join() === 'tlc' && lostRoles(model, act.userId, act)[0]?.role === 'tlc'
   try {
-    refuseUnless(roles.includes(role) || (isEvidence && roles.includes(roleThen)), 'forbidden')
+    refuseUnless(roles.includes(role) || isResent || (isEvidence && roles.includes(roleThen)), 'forbidden')
     apply(model, input, { ...act, role })
 
     return 'applied'

@@ -10,7 +10,7 @@ import { startTestServer } from '../../server/testing/startTestServer'
 import { purgeDeleted } from '../../server/useCases/purgeDeleted'
 import { checkOrder, checkRecords } from './checks'
 import { createDevice } from './device'
-import { createModel, DAY, noteFileFailure, noteResult, noteUpload, purge, put } from './model'
+import { createModel, DAY, lostSpan, noteFileFailure, noteResult, noteUpload, purge, put } from './model'
 import { checkNothingUnseenIsUndone } from './promises'
 import { createStaff } from './staff'
 import { SIMULATED } from './subjects'
@@ -123,7 +123,8 @@ export async function createWorld(seed) {
         const seen = made.epoch === answer.epoch && args[0].epoch !== null ? made.cursor : 0
         action.isBlind = seen === 0
         const act = { at, clockOffset: time - phoneTime, counter: result.counter, deviceId, id, seen, userId }
-        noteResult(world.model, { command: SIMULATED[type], input, type }, act, result)
+        const lost = seen === 0 ? lostSpan(world.model, time) : undefined
+        noteResult(world.model, { command: SIMULATED[type], input, type }, { ...act, lost }, result)
       }
       for (const repair of answer.changes.repairs ? fromTable('repairs', answer.changes.repairs) : []) {
         checkNothingUnseenIsUndone(world, repair)
@@ -158,6 +159,7 @@ export async function createWorld(seed) {
       await server.restart({ whileStopped: () => restoreBackup(server.services.settings, world.backup.folder) })
       world.model = structuredClone(world.backup.model)
       world.lostSince = world.model.writes.at(-1).at
+      world.model.lostSince = world.lostSince
       await purgeBoth()
       world.isWaiting = true
       await whileWaiting?.()

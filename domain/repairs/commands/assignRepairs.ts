@@ -1,5 +1,7 @@
 import * as z from 'zod'
 
+import { eventIdOf } from '../../ids'
+import { findLostRelease } from '../../members/membership'
 import type { Member } from '../../members/records'
 import { idSchema, nameSchema, noteSchema, timeSchema } from '../../schemas'
 import { since } from '../../sync/inputVersions'
@@ -8,6 +10,7 @@ import {
   findMove,
   hasSeenProgress,
   moveSchema,
+  putEntry,
   putMove,
   putStaleMove,
   repairsSchema,
@@ -49,14 +52,33 @@ function assign(context: Context, move: Move, { assignee, instructions: given, i
   if (repair.assigneeId !== assignee.id) tellAssignee(context, repair, 'taken')
 }
 
+/** Other phones' moves name the turn that began when the assignee lost this repair, so it must be on the timeline. */
+function putRelease(context: Context, move: Move, assigneeId: string, release: { id: string; until: number }): void {
+  if (context.records.get('events', eventIdOf(move.repairId, release.id))) return
+  const change = { ...context, at: release.until, commandId: release.id }
+  putEntry(change, findMove(context, move).repair, { assigneeId, isStale: true, type: 'reopened' })
+}
+
 export const assignRepairs = defineCommand({
   right: 'coordinateRepairs',
   run(context, { assigneeId, crew, instructions, moves }) {
     const assignee = findRecord(context, 'members', assigneeId)
+    const release = findLostRelease(assignee, context)
+    if (release) for (const move of moves) putRelease(context, move, assigneeId, release)
+    const hasLeftCrew = !!crew && assignee.crew !== crew
+    const predatesRestore = !!context.lost && context.at < context.lost.to
+    // Resent after a restore, it can no longer take effect. It goes on the timeline for the work that follows it.
+    if (takesRepairs(assignee) ? hasLeftCrew && predatesRestore : release) {
+      const holder = turnEntry(context, { assigneeId, crew: crew ?? assignee.crew, isCrewJob: !!crew })
+      const entry = { ...holder, note: instructions ?? '', type: 'assigned' } as const
+      for (const move of moves) putStaleMove(context, findMove(context, move).repair, entry)
+
+      return
+    }
     const recordId = moves[0]!.repairId
     context.check(takesRepairs(assignee), 'not_assignable', { recordId })
     const message = `${assignee.name} is no longer in ${crew}.`
-    context.check(!crew || assignee.crew === crew, 'not_assignable', { message, recordId })
+    context.check(!hasLeftCrew, 'not_assignable', { message, recordId })
     for (const move of moves) assign(context, move, { assignee, instructions, isCrewJob: !!crew })
   },
   schema: z.object({

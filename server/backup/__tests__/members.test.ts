@@ -293,3 +293,43 @@ test('an account that was deleted after the backup stays deleted', async () => {
   const { members } = await takeCopy(tlc)
   expect(members.find(member => member.id === lineman.id)).toMatchObject({ email: null, phoneE164: null })
 })
+
+test('work that follows an assignment to someone since removed arrives', async () => {
+  const contractor = await server.join(tlc, 'contractor')
+  const { repairId, ...inspection } = newInspection()
+  await inspector.sync([inspection])
+  await backUp()
+  const first = assign(lineman, repairId)
+  await tlc.sync([first])
+  now += HOUR
+  await tlc.call('DELETE', `/members/${lineman.id}`)
+  const again = assign(contractor, repairId, (await takeCopy(tlc)).repairs[0].turnId)
+  const [move, made] = [{ repairId, turnId: again.id }, { madeAt: now, seen: 0 }]
+  const work = [command('startRepair', move, made), command('completeRepair', { ...move, note: 'Done', photos: [] }, made)]
+  await restore()
+  await confirm()
+
+  expect(outcomesOf(await tlc.sync([first, again]))).toEqual(['applied', 'applied'])
+  expect(outcomesOf(await (await signIn(contractor)).sync(work))).toEqual(['applied', 'applied'])
+  expect((await takeCopy(tlc)).repairs).toMatchObject([{ doneBy: contractor.id, status: 'done' }])
+  expect(outcomesOf(await tlc.sync([assign(lineman, repairId, again.id)]))).toEqual(['not_assignable'])
+})
+
+test('a coordinator who was demoted since can resend their edits for 30 days, and make no new ones', async () => {
+  const later = await server.join(tlc, 'tlc')
+  await backUp()
+  const edit = (madeAt = now) => ({ ...newLine(newId()), madeAt, seen: 0 })
+  const lost = [edit(), edit(), edit()]
+  now += HOUR
+  await tlc.call('PATCH', `/members/${second.id}`, { role: 'inspector' })
+  const tooLate = edit(now + HOUR)
+  await restore()
+  await confirm()
+  now += HOUR
+  await tlc.call('PATCH', `/members/${later.id}`, { role: 'inspector' })
+
+  expect(outcomesOf(await (await signIn(second)).sync([lost[0], tooLate]))).toEqual(['applied', 'forbidden'])
+  expect(outcomesOf(await (await signIn(later)).sync([lost[1]]))).toEqual(['forbidden'])
+  now += 30 * DAY
+  expect(outcomesOf(await (await signIn(second)).sync([lost[2]]))).toEqual(['forbidden'])
+})

@@ -1,4 +1,4 @@
-import { clean, DAY, edit, find, list, refuseUnless } from '../model'
+import { clean, DAY, edit, find, list, lostRoles, put, refuseUnless } from '../model'
 import {
   company,
   CREW,
@@ -80,6 +80,19 @@ export const repairs = {
   assignRepairs: {
     apply(model, { assigneeId, crew, instructions: given, moves }, act) {
       const assignee = find(model, 'members', assigneeId)
+      const left = lostRoles(model, assigneeId, act)
+      const release = CREW.includes(left[0]?.role) && left.find(each => !CREW.includes(each.next))
+      for (const { repairId } of release ? moves : []) {
+        const id = `${repairId}_${assigneeId.slice(0, -4)}${release.index.toString(36).padStart(4, '0')}`
+        const reopened = { at: release.until, id, isStale: true, repairId, type: 'reopened', version: act.counter }
+        if (!model.records.events.has(id)) put(model, 'events', reopened)
+      }
+      if (isCrew(assignee) ? crew && crew !== assignee.crew && act.at < act.lost?.to : release) {
+        const lapsed = givenTo(model, { assigneeId, crew: crew ?? assignee.crew, isCrewJob: !!crew })
+        for (const each of moves) move(model, findMove(model, each)[0], act, { ...lapsed, counts: false, type: 'assigned' })
+
+        return
+      }
       refuseUnless(isCrew(assignee) && (!crew || crew === assignee.crew), 'not_assignable')
       const entry = givenTo(model, { assigneeId, crew: assignee.crew, isCrewJob: !!crew })
       for (const each of moves) {
