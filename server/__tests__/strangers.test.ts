@@ -9,6 +9,7 @@ import { afterAll, afterEach, beforeAll, describe, expect, it, onTestFinished, v
 
 import { newId } from '../database/newId'
 import { HOURLY_LIMITS } from '../http/rateLimit'
+import { mediaKey } from '../media/mediaKey'
 import {
   command,
   newDocument,
@@ -59,11 +60,10 @@ describe('a deployed server', () => {
 
   async function runCli(...args) {
     const main = join(import.meta.dirname, '../cli/main.ts')
-    const { DATA_DIR, DATABASE_URL } = server.storage
 
     return (
       await promisify(execFile)(process.execPath, ['--import', 'tsx', main, ...args], {
-        env: { DATA_DIR, DATABASE_URL }
+        env: server.storage
       })
     ).stdout
   }
@@ -106,6 +106,25 @@ describe('a deployed server', () => {
     expect(await runCli('approve', tlc.companyId)).toContain('"Valley Power" is approved')
     await second()
     expect(await trialOf(tlc)).toBeUndefined()
+  }, 120_000)
+
+  it('lets the operator delete a company on trial with its files, and no other', async () => {
+    const [tlc, approved] = [await accounts.createCompany('Abandoned'), await accounts.createCompany()]
+    const [file, kept] = [await attach(tlc), await attach(approved)]
+    await file()
+    await kept()
+    await approve(approved)
+
+    await expect(runCli('delete-trial', approved.companyId)).rejects.toThrow('No company on trial')
+    expect(await runCli('delete-trial', tlc.companyId)).toContain('is deleted')
+    const { database, media } = server.services
+    expect(await media.read(mediaKey(tlc.companyId, 'documents', file.id))).toBeUndefined()
+    for (const { columns, name } of await database.introspection.getTables()) {
+      if (!columns.some(column => column.name === 'companyId')) continue
+      expect(await database.selectFrom(name).selectAll().where('companyId', '=', tlc.companyId).execute()).toEqual([])
+    }
+    expect(await tlc.call('GET', '/me')).toMatchObject({ companyId: null, removedFrom: [] })
+    expect((await takeCopy(approved)).documents).toMatchObject([{ isUploaded: true }])
   }, 120_000)
 
   it('lets no uploads side by side past the quota, and frees what is refused or purged', async () => {

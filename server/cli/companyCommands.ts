@@ -2,7 +2,9 @@ import type { Command } from 'commander'
 
 import { openDatabase } from '../database/openDatabase'
 import type { Database } from '../database/schema'
+import { openMedia } from '../media/openMedia'
 import { readSettings } from '../settings'
+import { deleteTrial } from '../useCases/storage/deleteTrial'
 import { endTrial, readTrial } from '../useCases/storage/trials'
 
 export async function withDatabase(work: (database: Database) => Promise<void>): Promise<void> {
@@ -51,4 +53,13 @@ export function addCompanyCommands(program: Command): void {
     .command('approve <company-id>')
     .description("end a company's trial and lift its limits, while the server runs")
     .action((id: string) => withDatabase(database => approve(database, id)))
+
+  program
+    .command('delete-trial <company-id>')
+    .description('delete a company on trial for good, with its records and files, while the server runs')
+    .action(async (id: string) => {
+      const media = await openMedia(readSettings(process.env))
+      await withDatabase(database => deleteTrial({ database, media }, id))
+      process.stdout.write(`Company ${id} is deleted.\n`)
+    })
 }

@@ -1,6 +1,7 @@
 import { Unreachable } from '@api/http'
 import { RETRY_DELAYS } from '@database/uploads'
 import { Refusal } from '@pli/domain/api/errors'
+import { TRIAL_LIMITS } from '@pli/domain/api/limits'
 import { assetRefOf } from '@pli/domain/assets/assetRef'
 import { CHECKLISTS } from '@pli/domain/inspections/checklists'
 import { moveOn } from '@pli/domain/repairs/moves'
@@ -394,4 +395,18 @@ test('data saved by a newer release is left untouched', async () => {
 
   await expect(inspector.launch()).rejects.toThrow('newer version')
   expect([...inspector.disk.store('outbox').keys()].filter(key => key.startsWith('command/'))).toHaveLength(1)
+})
+
+test('a phone whose work the server has no room for still receives, and keeps that work', async () => {
+  const { database } = world.server.services
+  const id = await inspect()
+  await tlc.workspace.issue('renameCompany', { name: 'Renamed' })
+  await tlc.sync()
+  await database.insertInto('trials').values({ companyId: world.companyId, recordBytes: TRIAL_LIMITS.recordBytes }).execute()
+
+  await expect(inspector.sync()).rejects.toMatchObject({ code: 'storage_full' })
+  expect(inspector.workspace.records.get('companies', world.companyId).name).toBe('Renamed')
+  await database.deleteFrom('trials').execute()
+  await inspector.sync()
+  expect((await truth()).inspections.map(each => each.id)).toContain(id)
 })

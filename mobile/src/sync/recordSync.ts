@@ -2,6 +2,7 @@ import type { Transport } from '@api/transport'
 import type { Changes } from '@database/confirmedRecords'
 import { typeAndVersion, type OutboxEntry } from '@database/outbox'
 import type { Workspace } from '@database/workspace'
+import { isRefusal } from '@pli/domain/api/errors'
 import { LIMITS } from '@pli/domain/api/limits'
 import type { Envelope, SyncReply } from '@pli/domain/sync/protocol'
 import type { Kind } from '@pli/domain/sync/records'
@@ -113,14 +114,15 @@ export function createRecordSync(workspace: Workspace, transport: Transport): ()
     }
   }
 
-  async function syncRecords(): Promise<void> {
+  async function syncRecords({ isSending }: { isSending: boolean }): Promise<void> {
     const passedOver = new Set<string>()
+    const toSend = () => (isSending ? sendable(passedOver) : [])
     let hasMore = true
     let lacksFields = false
     // The outbox is read anew each round, so work that is saved meanwhile goes with this sync.
-    while (hasMore || lacksFields || sendable(passedOver).length > 0) {
+    while (hasMore || lacksFields || toSend().length > 0) {
       if (confirmed.incoming()) await fetchCopy(workspace, transport)
-      const batch = nextBatch(sendable(passedOver))
+      const batch = nextBatch(toSend())
       // The copy in use still serves, so the user's work goes before the copy that an upgrade calls for.
       const reply = await exchange(batch, lacksFields && batch.length === 0)
       for (const id of await storeReply(reply)) passedOver.add(id)
@@ -129,8 +131,15 @@ export function createRecordSync(workspace: Workspace, transport: Transport): ()
     }
   }
 
-  return () =>
-    syncRecords().finally(() => {
+  return async () => {
+    try {
+      await syncRecords({ isSending: true })
+    } catch (error) {
+      // A server with no room for this device's work still has news for it.
+      if (isRefusal(error, 'storage_full')) await syncRecords({ isSending: false })
+      throw error
+    } finally {
       if (unshown.length > 0) show()
-    })
+    }
+  }
 }
