@@ -106,7 +106,9 @@ export async function checkStoredFiles({ media }, companyId, truth) {
 
 /** Records that are written once still carry the counter value of their command, so it did not run again. */
 export function checkAppliedOnce(truth) {
-  for (const { id, version } of [...truth.inspections, ...truth.events]) {
+  // A resent assignment writes these under the id of a change of membership, and not under its own.
+  const events = truth.events.filter(event => !(event.type === 'reopened' && event.isStale))
+  for (const { id, version } of [...truth.inspections, ...events]) {
     assert.equal(version, truth.applied.get(id.split('_').at(-1)), `${id} was written again`)
   }
   assert.equal(

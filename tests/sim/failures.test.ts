@@ -402,7 +402,10 @@ test('a phone whose work the server has no room for still receives, and keeps th
   const id = await inspect()
   await tlc.workspace.issue('renameCompany', { name: 'Renamed' })
   await tlc.sync()
-  await database.insertInto('trials').values({ companyId: world.companyId, recordBytes: TRIAL_LIMITS.recordBytes }).execute()
+  await database
+    .insertInto('trials')
+    .values({ companyId: world.companyId, recordBytes: TRIAL_LIMITS.recordBytes })
+    .execute()
 
   await expect(inspector.sync()).rejects.toMatchObject({ code: 'storage_full' })
   expect(inspector.workspace.records.get('companies', world.companyId).name).toBe('Renamed')

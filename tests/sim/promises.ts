@@ -40,7 +40,7 @@ export function checkNothingUnseenIsUndone({ actions, model }, repair) {
   const isBetween = counter => counter > before.version && counter <= repair.version
   const between = [...model.applied].flatMap(([id, counter]) => (isBetween(counter) ? actions.get(id) : []))
   const wasReopened = [...model.records.events.values()].some(
-    event => event.repairId === repair.id && event.type === 'reopened' && isBetween(event.version)
+    event => event.repairId === repair.id && event.type === 'reopened' && !event.isStale && isBetween(event.version)
   )
   const standing = undoablesOf(repair)
   for (const [thing, types] of undoablesOf(before)) {

@@ -304,8 +304,14 @@ test('work that follows an assignment to someone since removed arrives', async (
   now += HOUR
   await tlc.call('DELETE', `/members/${lineman.id}`)
   const again = assign(contractor, repairId, (await takeCopy(tlc)).repairs[0].turnId)
-  const [move, made] = [{ repairId, turnId: again.id }, { madeAt: now, seen: 0 }]
-  const work = [command('startRepair', move, made), command('completeRepair', { ...move, note: 'Done', photos: [] }, made)]
+  const [move, made] = [
+    { repairId, turnId: again.id },
+    { madeAt: now, seen: 0 }
+  ]
+  const work = [
+    command('startRepair', move, made),
+    command('completeRepair', { ...move, note: 'Done', photos: [] }, made)
+  ]
   await restore()
   await confirm()
 

@@ -89,7 +89,8 @@ export const repairs = {
       }
       if (isCrew(assignee) ? crew && crew !== assignee.crew && act.at < act.lost?.to : release) {
         const lapsed = givenTo(model, { assigneeId, crew: crew ?? assignee.crew, isCrewJob: !!crew })
-        for (const each of moves) move(model, findMove(model, each)[0], act, { ...lapsed, counts: false, type: 'assigned' })
+        for (const each of moves)
+          move(model, findMove(model, each)[0], act, { ...lapsed, counts: false, type: 'assigned' })
 
         return
       }
