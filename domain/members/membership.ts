@@ -35,11 +35,6 @@ function lostChanges(member: Member, { at, lost }: RuleSetup) {
   return changes.every(change => change.until >= lost.from) ? changes.filter(change => change.until <= lost.to) : []
 }
 
-/** Whether a resent command's author made it as a coordinator, before a change that the restore has repeated. */
-export function wasCoordinator(setup: RuleSetup): boolean {
-  return lostChanges(setup.actor, setup)[0]?.role === 'tlc'
-}
-
 /** The repeated change that took away the repairs which a resent command gave to this member, if one did. */
 export function findLostRelease(member: Member, setup: RuleSetup): { id: string; until: number } | undefined {
   const isCrew = (role?: Role) => !!role && can(role, 'workOnRepairs')

@@ -1,19 +1,16 @@
 import type * as z from 'zod'
 
 import { Refusal } from '../api/errors'
-import { roleAt, wasCoordinator } from '../members/membership'
-import { can, type Right } from '../members/rights'
+import { roleAt } from '../members/membership'
+import { can } from '../members/rights'
 import { newNotice } from '../notices/records'
 import * as commandList from './commandList'
 import { latestVersion, versionOfInput } from './inputVersions'
 import type { Envelope } from './protocol'
 import type { Write } from './records'
-import { runRule, type RuleSetup, type CommandDefinition, type Context } from './rules'
+import { runRule, type CommandDefinition, type Context, type RuleSetup } from './rules'
 
 export const COMMANDS = { ...commandList }
-
-/** What others build on, so that after a restore it must come back even if its author was demoted since. */
-const RESENT_RIGHTS: readonly Right[] = ['coordinateRepairs', 'editAssets', 'manageCompany']
 
 export type CommandType = keyof typeof COMMANDS
 export type InputOf<T extends CommandType> = z.output<(typeof COMMANDS)[T]['schema']>
@@ -51,8 +48,7 @@ export function runCommand(type: CommandType, input: unknown, setup: RuleSetup):
 
   function rule(context: Context): void {
     const heldRight = !!definition.isEvidence && can(roleAt(actor, at, seen), definition.right)
-    const isResent = RESENT_RIGHTS.includes(definition.right) && wasCoordinator(setup)
-    context.check(can(actor.role, definition.right) || heldRight || isResent, 'forbidden')
+    context.check(can(actor.role, definition.right) || heldRight, 'forbidden')
     definition.run(context, input)
   }
 

@@ -139,9 +139,8 @@ function outcomeOf(model, { apply, isEvidence, roles }, input, act) {
   const { role } = model.records.members.get(act.userId)
   // A phone that had seen a role end cannot have acted before that, so the time alone decides.
   const roleThen = model.roleChanges.get(act.userId)?.find(change => act.at < change.until)?.role
-  const isResent = roles.join() === 'tlc' && lostRoles(model, act.userId, act)[0]?.role === 'tlc'
   try {
-    refuseUnless(roles.includes(role) || isResent || (isEvidence && roles.includes(roleThen)), 'forbidden')
+    refuseUnless(roles.includes(role) || (isEvidence && roles.includes(roleThen)), 'forbidden')
     apply(model, input, { ...act, role })
 
     return 'applied'
