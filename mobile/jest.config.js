@@ -23,4 +23,10 @@ function project(platform) {
   }
 }
 
-module.exports = { maxWorkers: '100%', projects: ['ios', 'android'].map(project), testTimeout: 120_000 }
+module.exports = {
+  maxWorkers: '100%',
+  projects: ['ios', 'android'].map(project),
+  testTimeout: 120_000,
+  // A worker's heap grows with each file, and would pass Node's limit in a whole run.
+  workerIdleMemoryLimit: '2GB'
+}
