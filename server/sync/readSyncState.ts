@@ -13,6 +13,7 @@ export type SyncState = {
   lastSyncAt: number | null
   /** JSON text. */
   outdatedDevices: string | null
+  purgeHorizon: number
 }
 
 /** All that an idle sync needs, in one query. Refuses unless the data that the device holds is the caller's. */
@@ -33,6 +34,7 @@ export async function readSyncState(
       'epoch.id as epoch',
       'isWaiting',
       'lastSyncAt',
+      'purgeHorizon',
       'removedAt',
       'members.version'
     ])

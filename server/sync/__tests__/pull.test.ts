@@ -137,3 +137,20 @@ test('an idle sync writes nothing but the time of the last sync, every five minu
   now += MINUTE
   expect(recordsIn(await tlc.sync(), 'members')).toMatchObject([{ lastSyncAt: now, version: cursor + 1 }])
 })
+
+test('devices that ask from one cursor each get their own company, as it is now', async () => {
+  const [ours, theirs] = [await server.createCompany(), await server.createCompany()]
+  const { cursor } = await ours.sync()
+  const namesFor = async user => recordsIn(await user.sync([], { cursor }), 'lines').map(line => line.name)
+  await theirs.sync()
+  await ours.sync([newLine('First')])
+  await theirs.sync([newLine('Theirs')])
+
+  expect([await namesFor(ours), await namesFor(theirs), await namesFor(ours)]).toEqual([
+    ['First'],
+    ['Theirs'],
+    ['First']
+  ])
+  await ours.sync([newLine('Second')])
+  expect(new Set(await namesFor(ours))).toEqual(new Set(['First', 'Second']))
+})
