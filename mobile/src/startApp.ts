@@ -1,5 +1,7 @@
 import { queryClient } from '@api/queryClient'
+import { turnOffNetworkProbes } from '@device/connectivity'
 import { keepAppOffline } from '@device/keepAppOffline'
+import { watchKeyboardUse } from '@device/shortcuts'
 import { reportErrors } from '@features/Diagnostics/errorLog'
 import { reportReceiptsAfterSync } from '@features/Repairs/useCases/reportReceipts'
 import { announceJobsAfterSync } from '@modules/jobs/announceJobs'
@@ -25,6 +27,8 @@ function retryQueriesWhenOnline(): void {
  */
 export function startApp(): void {
   void SplashScreen.preventAutoHideAsync()
+  turnOffNetworkProbes()
+  watchKeyboardUse()
   reportErrors()
   followSession()
   watchForRemoval()

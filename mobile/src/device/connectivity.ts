@@ -1,7 +1,9 @@
 import NetInfo from '@react-native-community/netinfo'
 
-// Left alone, NetInfo polls a Google host, which keeps the radio awake.
-NetInfo.configure({ reachabilityShouldRun: () => false })
+/** Left alone, NetInfo polls a Google host, which keeps the radio awake. Call it before anything watches. */
+export function turnOffNetworkProbes(): void {
+  NetInfo.configure({ reachabilityShouldRun: () => false })
+}
 
 /** Calls back when the network comes or goes. It is a hint to try a sync, never a reason not to. */
 export function watchConnectivity(onChange: () => void): () => void {

@@ -1,3 +1,5 @@
+export function turnOffNetworkProbes(): void {}
+
 /** NetInfo listens only to `navigator.connection` where there is one, which misses going on and off line. */
 export function watchConnectivity(onChange: () => void): () => void {
   const watch = new AbortController()

@@ -6,6 +6,8 @@ export function listenForShortcuts(_shortcuts: Shortcuts): () => void {
   return () => undefined
 }
 
+export function watchKeyboardUse(): void {}
+
 /** A phone has no keyboard focus to keep. */
 export function keepFocusOn(_id: string): () => void {
   return () => undefined

@@ -18,8 +18,11 @@ export function listenForShortcuts(shortcuts: Shortcuts): () => void {
 }
 
 let isKeyboardInUse = false
-window.addEventListener('keydown', () => (isKeyboardInUse = true), true)
-window.addEventListener('pointerdown', () => (isKeyboardInUse = false), true)
+
+export function watchKeyboardUse(): void {
+  window.addEventListener('keydown', () => (isKeyboardInUse = true), true)
+  window.addEventListener('pointerdown', () => (isKeyboardInUse = false), true)
+}
 
 /**
  * For someone at the keyboard, moves the focus from another row of a list to the element with this id. It also gives

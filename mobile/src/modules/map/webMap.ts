@@ -21,11 +21,6 @@ import { MAX_ZOOM, MIN_ZOOM } from './viewport'
 // The browser loads this module, and maplibre-gl with it, when the first map is shown. The style is written in
 // the phone's release of the style types, hence the casts.
 
-setWorkerUrl(`/assets/maplibre-gl-worker-${getVersion()}.mjs`)
-// Pins and paths are tiled side by side, by workers that start while WebGL does and outlive each map.
-setWorkerCount(2)
-prewarm()
-
 /** The library's hints would cover the map each time that the page scrolls past it. */
 const WORDING = {
   'CooperativeGesturesHandler.MacHelpText': '',
@@ -39,6 +34,10 @@ type Options = Pick<SurfaceProps, 'isInPage' | 'onMoved' | 'onPress'> & { onRead
 
 /** Throws where the browser has no WebGL. */
 export function openWebMap(container: HTMLElement, start: SurfaceProps['target'], options: Options) {
+  setWorkerUrl(`/assets/maplibre-gl-worker-${getVersion()}.mjs`)
+  // Pins and paths are tiled side by side, by workers that start while WebGL does and outlive each map.
+  setWorkerCount(2)
+  prewarm()
   const map = new GlMap({
     attributionControl: false,
     center: toLonLat(start.centre),
