@@ -1,7 +1,7 @@
 import { queryClient } from '@api/queryClient'
 import { turnOffNetworkProbes } from '@device/connectivity'
+import { watchKeyboardUse } from '@device/input/shortcuts'
 import { keepAppOffline } from '@device/keepAppOffline'
-import { watchKeyboardUse } from '@device/shortcuts'
 import { reportErrors } from '@features/Diagnostics/errorLog'
 import { reportReceiptsAfterSync } from '@features/Repairs/useCases/reportReceipts'
 import { announceJobsAfterSync } from '@modules/jobs/announceJobs'

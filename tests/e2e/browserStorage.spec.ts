@@ -7,7 +7,7 @@ import { build } from 'esbuild'
 
 // The storage modules alone, in a real browser, where a test can take their connections and clocks away.
 const MODULES = [
-  'device/keyValue.web',
+  'device/storage/keyValue.web',
   'modules/attachments/downloads/downloadFolder.web',
   'modules/attachments/ownFiles.web',
   'modules/workspace/eviction',

@@ -1,4 +1,4 @@
-import { useRowRef } from '@device/rowRef'
+import { useRowRef } from '@device/input/rowRef'
 import { useKeyboard } from '@hooks/useKeyboard'
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
 import { useLayoutEffect, useRef, type Ref } from 'react'

@@ -1,5 +1,5 @@
-import { isSecondTap } from '@device/secondTap'
-import { SPACE_KEY_PROPS } from '@device/spaceKey'
+import { isSecondTap } from '@device/input/secondTap'
+import { SPACE_KEY_PROPS } from '@device/input/spaceKey'
 import { useTone } from '@hooks/useTone'
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
 

@@ -1,5 +1,5 @@
 import { colors } from '@constants/theme'
-import { isSecondTap } from '@device/secondTap'
+import { isSecondTap } from '@device/input/secondTap'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 

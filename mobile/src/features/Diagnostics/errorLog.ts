@@ -1,5 +1,5 @@
-import { storageIn } from '@device/persistedState'
 import { newId } from '@device/randomId'
+import { storageIn } from '@device/storage/persistedState'
 import { request } from '@modules/session/request'
 import { useSession } from '@modules/session/session'
 import { useSyncStatus } from '@modules/workspace/syncStatus'

@@ -1,7 +1,7 @@
 import { ListRow } from '@components/ListRow'
 import { Sheet } from '@components/Sheet'
 import { Tile } from '@components/Tile'
-import { exportFile } from '@device/exportFile'
+import { exportFile } from '@device/files/exportFile'
 import { hasDecimalComma } from '@device/region'
 import { useAction } from '@hooks/useAction'
 import { liveByName } from '@modules/members/byName'

@@ -1,6 +1,6 @@
 import { Unreachable, type RawReply, type Upload } from '@api/http'
-import { openObjectStore } from '@device/objectStore.web'
-import { storeBlob, toBlob, type StoredBlob } from '@device/storedBlob.web'
+import { openObjectStore } from '@device/storage/objectStore.web'
+import { storeBlob, toBlob, type StoredBlob } from '@device/storage/storedBlob.web'
 
 const stores = new Map<string, ReturnType<typeof openObjectStore<StoredBlob>>>()
 const uris = new Map<string, string>()

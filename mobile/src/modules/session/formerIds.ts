@@ -1,4 +1,4 @@
-import { openKeyValue } from '@device/keyValue'
+import { openKeyValue } from '@device/storage/keyValue'
 import type { Account } from '@pli/domain/api/accounts'
 
 // A restore of the server can lose an account. Its owner signs up again, and joins under the id that their work on this

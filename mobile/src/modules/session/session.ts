@@ -1,4 +1,4 @@
-import { storageIn } from '@device/persistedState'
+import { storageIn } from '@device/storage/persistedState'
 import type { Account } from '@pli/domain/api/accounts'
 import { Platform } from 'react-native'
 import { create } from 'zustand'

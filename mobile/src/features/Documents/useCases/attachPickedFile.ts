@@ -1,6 +1,6 @@
 import type { Workspace } from '@database/workspace'
+import { sizeOfPicked } from '@device/files/sizeOfPicked'
 import { newId } from '@device/randomId'
-import { sizeOfPicked } from '@device/sizeOfPicked'
 import { keepAttachment, removeAttachment } from '@modules/attachments/ownFiles'
 import { LIMITS } from '@pli/domain/api/limits'
 import { DOCUMENT_TYPES } from '@pli/domain/attachments/commands/documents'

@@ -1,6 +1,6 @@
+import { readFileBytes } from '@device/files/readFileBytes'
+import { sizeOfPicked } from '@device/files/sizeOfPicked'
 import { newId } from '@device/randomId'
-import { readFileBytes } from '@device/readFileBytes'
-import { sizeOfPicked } from '@device/sizeOfPicked'
 import { checkImportSize } from '@pli/domain/api/imports'
 import { getDocumentAsync } from 'expo-document-picker'
 

@@ -1,7 +1,7 @@
 import { Unreachable } from '@api/http'
 import { queryClient } from '@api/queryClient'
 import { askToConfirm } from '@components/Overlays/overlays'
-import { printableSource, printPage } from '@device/printPage'
+import { printableSource, printPage } from '@device/files/printPage'
 import { deviceZone } from '@device/region'
 import { remotePhoto } from '@modules/attachments/downloads/downloads'
 import { useDownloads } from '@modules/attachments/downloads/useDownloads'

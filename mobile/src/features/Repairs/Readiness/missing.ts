@@ -1,6 +1,6 @@
 import { queryClient } from '@api/queryClient'
 import type { Workspace } from '@database/workspace'
-import { freeBytes } from '@device/freeBytes'
+import { freeBytes } from '@device/storage/freeBytes'
 import type { Downloads } from '@modules/attachments/downloads/downloads'
 import { tileUrlsOf, type Area } from '@modules/map/areas'
 import { dropAreasExcept, isAreaKept, keepArea } from '@modules/map/keptAreas'

@@ -1,5 +1,5 @@
 import { sizes, space } from '@constants/theme'
-import { hasMouse } from '@device/pointer'
+import { hasMouse } from '@device/input/pointer'
 import { StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native'
 
 import type { Sort } from '../query/filter'

@@ -1,4 +1,4 @@
-import { keepFocusOn } from '@device/shortcuts'
+import { keepFocusOn } from '@device/input/shortcuts'
 import type { Repair } from '@pli/domain/repairs/records'
 import { useIsFocused } from 'expo-router'
 import { useEffect, useState } from 'react'

@@ -1,4 +1,4 @@
-import { listenForShortcuts, type Shortcuts } from '@device/shortcuts'
+import { listenForShortcuts, type Shortcuts } from '@device/input/shortcuts'
 import { useIsFocused } from 'expo-router'
 import { useEffect } from 'react'
 

@@ -1,6 +1,6 @@
 import type { Workspace } from '@database/workspace'
+import { readFileBytes } from '@device/files/readFileBytes'
 import { newId } from '@device/randomId'
-import { readFileBytes } from '@device/readFileBytes'
 import { positionForEvidence } from '@modules/location/position'
 import { Refusal } from '@pli/domain/api/errors'
 import type { PhotoInput } from '@pli/domain/attachments/photos'

@@ -1,4 +1,4 @@
-import { folderOutsideBackups } from '@device/backups'
+import { folderOutsideBackups } from '@device/storage/backups'
 import { Directory, File } from 'expo-file-system'
 
 import type { DownloadFolder } from './downloadFolder.types'

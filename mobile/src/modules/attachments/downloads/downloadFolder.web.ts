@@ -1,5 +1,5 @@
-import { openObjectStore } from '@device/objectStore.web'
-import { storeBlob, toBlob, type StoredBlob } from '@device/storedBlob.web'
+import { openObjectStore } from '@device/storage/objectStore.web'
+import { storeBlob, toBlob, type StoredBlob } from '@device/storage/storedBlob.web'
 
 import type { DownloadFolder, Transfer } from './downloadFolder.types'
 

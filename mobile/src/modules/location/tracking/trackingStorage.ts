@@ -1,4 +1,4 @@
-import { eraseStorage } from '@device/eraseStorage'
+import { eraseStorage } from '@device/storage/eraseStorage'
 import { Directory, Paths } from 'expo-file-system'
 import { Platform } from 'react-native'
 import { createMMKV, type MMKV } from 'react-native-mmkv'

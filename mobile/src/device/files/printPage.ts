@@ -2,7 +2,7 @@ import { File, Paths } from 'expo-file-system'
 import { printToFileAsync } from 'expo-print'
 import { shareAsync } from 'expo-sharing'
 
-import { deviceRegion } from './region'
+import { deviceRegion } from '../region'
 
 /** In points. */
 const PAPERS = { a4: { height: 842, width: 595 }, letter: { height: 792, width: 612 } }
