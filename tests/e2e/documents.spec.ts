@@ -104,7 +104,7 @@ test('a file that is no PDF says so after one try, and leaves nothing behind whe
   for (const title of ['Plan', 'Profile']) {
     await attach(page, `${title}.pdf`, Buffer.from('<html>Sign in to download</html>'))
     await expect(button(page, new RegExp(`^${title}`))).toContainText(
-      'Upload failed. This file is not a PDF or an image.'
+      'the server refused this file. This file is not a PDF or an image.'
     )
   }
   expect(uploads).toHaveLength(2)
@@ -115,7 +115,7 @@ test('a file that is no PDF says so after one try, and leaves nothing behind whe
   await button(page, 'Delete document').click()
   await button(page, '1 file could not be sent.').click()
   await button(page, 'Give up').click()
-  await page.getByRole('dialog').getByRole('button', { name: 'Give up' }).click()
+  await page.getByRole('dialog').getByRole('button', { name: 'Give up file' }).click()
 
   await expect(shown(page, 'Everything is sent')).toBeVisible()
   const deleted = { deletedAt: expect.any(Number) }

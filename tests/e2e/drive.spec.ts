@@ -142,7 +142,13 @@ test('no screen sends a position, or fetches tiles for one, while its tab is hid
   await button(page, 'Agree and turn on').click()
   await expect(shown(page, '1 ping')).toBeVisible()
   const sent = []
-  page.context().on('request', request => sent.push(request.url()))
+  let lastSentAt = 0
+  page.context().on('request', request => {
+    sent.push(request.url())
+    lastSentAt = performance.now()
+  })
+  // Playwright's own "network idle" never comes while the stream of changes is open.
+  const isQuiet = () => performance.now() - lastSentAt > 1500
   const tracked = () => page.evaluate(() => JSON.parse(localStorage['tracking/head']).value.filter.position.lat)
   const setVisibility = state =>
     page.evaluate(value => {
@@ -153,11 +159,12 @@ test('no screen sends a position, or fetches tiles for one, while its tab is hid
 
   for (const [name, pathOf] of Object.entries(SCREENS)) {
     await test.step(name, async () => {
-      await page.goto(pathOf(poles[0].id), { waitUntil: 'networkidle' })
+      await page.goto(pathOf(poles[0].id))
       await expect(page.getByRole('main').last()).toBeVisible()
       for (const map of await page.getByTestId('map-surface').all()) {
         await expect.poll(() => map.evaluate(({ maplibre }) => maplibre?.loaded())).toBe(true)
       }
+      await expect.poll(isQuiet).toBe(true)
       await setVisibility('hidden')
       sent.length = 0
       for (const _ of [1, 2]) {

@@ -4,6 +4,7 @@ import { DESK, expect, test } from '../e2e/support/fixtures'
 import { chooseImport } from '../e2e/support/import'
 import { expectPinRating, renderedPins } from '../e2e/support/map'
 import { serverRecords } from '../e2e/support/records'
+import { rowOf } from '../e2e/support/repairs'
 import { button, field, openTab, shown, syncNow } from '../e2e/support/screen'
 
 const FIRST_TOWER = { lat: 49.9566606, lon: 11.5482809 }
@@ -85,10 +86,10 @@ test('130 real towers go from import, through an offline inspection, to a verifi
     await expect.poll(repairs).toMatchObject([{ doneNote: 'Replaced the arm', status: 'done' }])
   })
 
-  await test.step('the coordinator verifies it, and the pin turns green', async () => {
+  await test.step('the coordinator verifies it, and the pin shows it closed', async () => {
     await syncNow(desk)
     await desk.getByRole('tab', { name: /To verify/ }).click()
-    await button(desk, /Done Pole 1 · Crossarm/).click()
+    await rowOf(desk, 1).getByRole('button').first().click()
     await button(desk, 'Verify').click()
     await expect.poll(repairs).toMatchObject([{ assetId: tower.id, status: 'verified' }])
     await openTab(desk, 'Map')

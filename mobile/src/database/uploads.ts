@@ -20,7 +20,6 @@ type Attempts = {
 }
 
 export type UnsentFile = AttachmentRef & Attempts & { entry: OutboxEntry; hasFailed: boolean }
-export type Uploads = ReturnType<typeof openUploads>
 
 const PREFIX = 'upload/'
 

@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, useState } from 'react'
 import { Modal } from 'react-native'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
 
 import type { LayerProps } from './layers'
 
@@ -19,7 +20,8 @@ export function Layer({ children, label, onClose }: LayerProps) {
   return (
     <CoverContext value={setIsCovered}>
       <Modal aria-hidden={isCovered} aria-label={label} onRequestClose={onClose} transparent>
-        {children}
+        {/* It covers the rail too, so it needs the whole window's insets. */}
+        <SafeAreaProvider>{children}</SafeAreaProvider>
       </Modal>
     </CoverContext>
   )

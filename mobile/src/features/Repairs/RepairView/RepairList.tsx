@@ -25,6 +25,7 @@ type RepairListProps = {
   empty: ReactElement
   filter: RepairFilter
   footer: ReactElement | null
+  header: ReactElement | null
   now: number
   onAssign: (repairs: Repair[]) => void
   onChange: ChangeFilter
@@ -37,7 +38,7 @@ type RepairListProps = {
 
 /** A table for a coordinator at a desk, and otherwise rows with their own buttons. */
 export function RepairList(props: RepairListProps) {
-  const { empty, filter, footer, now, onAssign, onChange, onOpen, openId, selection, steady } = props
+  const { empty, filter, footer, header, now, onAssign, onChange, onOpen, openId, selection, steady } = props
   const { catchUp, catchUpUnasked, hasMoved, isBehind, isSettling, newCritical, rows } = steady
   const list = useRef<FlashListRef<Repair>>(null)
   const { onScroll, touchProps } = useHandsOff(isBehind && hasMoved && selection.ids.size === 0, catchUpUnasked)
@@ -92,6 +93,7 @@ export function RepairList(props: RepairListProps) {
           keyExtractor={row => row.id}
           ListEmptyComponent={empty}
           ListFooterComponent={footer}
+          ListHeaderComponent={header}
           onScroll={onScroll}
           ref={list}
           renderItem={renderRow}

@@ -107,7 +107,6 @@ export function WorkList({ filter, onChange, onOpen, openId }: WorkListProps) {
         search={hasSearch ? { onChange: search, requests: searchRequests ?? 0 } : null}
       />
       <HiddenWhileTyping>
-        {(queue === 'mine' || queue === 'crew') && <Readiness />}
         {needsPosition(filter) && <PositionPrompt purpose="to filter and sort by distance" />}
       </HiddenWhileTyping>
       {isMap ? (
@@ -118,6 +117,13 @@ export function WorkList({ filter, onChange, onOpen, openId }: WorkListProps) {
           empty={<EmptyQueue elsewhere={elsewhere} filter={filter} onChange={onChange} queue={queue} />}
           filter={filter}
           footer={queue === 'mine' ? <LateWork onOpen={onOpen} /> : null}
+          header={
+            queue === 'mine' || queue === 'crew' ? (
+              <HiddenWhileTyping>
+                <Readiness />
+              </HiddenWhileTyping>
+            ) : null
+          }
           onChange={onChange}
           openId={openId}
           selection={selection}
