@@ -1,4 +1,4 @@
-import { Unreachable } from '@api/http'
+import { FileMissing, Unreachable } from '@api/http'
 import { createTransport } from '@api/transport'
 import { eraseWorkspace, openWorkspace } from '@database/workspace'
 import { createFileSync } from '@sync/fileSync'
@@ -24,7 +24,7 @@ export async function createDevice({ clock, newId, serverUrl, user }) {
   const direct = createTransport(
     async () => ({ serverUrl, token: device.token }),
     async ({ headers, id, url }) => {
-      if (!disk.files.has(id)) throw new Error('The file is no longer on this device.')
+      if (!disk.files.has(id)) throw new FileMissing()
       const body = new FormData()
       body.append('file', new Blob([bytesOf(url.includes('/photos') ? 'photos' : 'documents', id)]), id)
       const response = await fetch(url, { body, headers, method: 'POST' }).catch(() =>

@@ -354,6 +354,20 @@ test('a photo that follows its command by weeks is still kept for a restore', as
   expect((await truth()).photos).toMatchObject([{ isUploaded: true }])
 })
 
+test('a photo that made room just before a kill shows as lost when a restore calls for it', async () => {
+  const photo = inspector.newPhoto()
+  await world.backUp()
+  await inspect({ photos: [photo] })
+  await inspector.sync()
+  // The file went, and the note of that was never written.
+  inspector.disk.files.delete(photo.id)
+  await world.restore()
+  inspector.token = await world.signIn(inspector.user)
+  await inspector.sync()
+
+  expect((await truth()).photos).toMatchObject([{ fileFailure: 'lost', isUploaded: false }])
+})
+
 test('a week of 3,000 inspections comes back after a restore, and none of its photos was let go', async () => {
   await world.backUp()
   for (let count = 0; count < 3000; count++) await inspect({ photos: [inspector.newPhoto(), inspector.newPhoto()] })

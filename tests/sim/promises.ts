@@ -48,7 +48,9 @@ export function checkNothingUnseenIsUndone({ actions, model }, repair) {
     // What a phone showed before a restore is not known to the server, which then goes by the times.
     const knew = ({ isBlind, shown }) =>
       shown.get(repair.id)?.has(thing) || (isBlind && !/^(hold|flag)/.test(String(thing)) && shown.has(repair.id))
-    const isWitting = between.some(action => types.includes(action.type) && knew(action))
+    // A restore can bring back a hold that had ended. Whoever placed it has seen it all the same.
+    const placed = ({ deviceId }) => actions.get(thing.replace(/^hold /, ''))?.deviceId === deviceId
+    const isWitting = between.some(action => types.includes(action.type) && (knew(action) || placed(action)))
     assert.ok(isWitting, `${repair.id} lost its ${String(thing)} to ${between.map(each => each.type).join()}, unseen`)
   }
 }

@@ -52,6 +52,12 @@ function answeredByOther(status: number): Unreachable {
   return status >= 400 && status !== NETWORK_SIGN_IN ? new ProxyFailure(status) : new Unreachable()
 }
 
+export class FileMissing extends Error {
+  constructor() {
+    super('The file is no longer on this device.')
+  }
+}
+
 export function bearerHeaders({ token }: Connection): Record<string, string> {
   return token ? { authorization: `Bearer ${token}` } : {}
 }

@@ -52,9 +52,15 @@ export function openUploads(store: KeyValue, outbox: Outbox, currentEpoch: () =>
 
   /** A refusal of the content uses up the retries, since they would send the same bytes. */
   function fail(id: string, message: string, isRefused: boolean): Promise<void> {
-    const { failures, goneAs } = attemptsOf(id)
+    const { failures, goneAs, settledAt } = attemptsOf(id)
 
-    return save(id, { failures: (isRefused ? RETRY_DELAYS.length : failures) + 1, goneAs, isRefused, message })
+    return save(id, {
+      failures: (isRefused ? RETRY_DELAYS.length : failures) + 1,
+      goneAs,
+      isRefused,
+      message,
+      settledAt
+    })
   }
 
   /** Undefined for a file that this device does not hold. */
@@ -88,7 +94,8 @@ export function openUploads(store: KeyValue, outbox: Outbox, currentEpoch: () =>
         .flatMap(entry => entry.attachments.map(file => file.id))
         .filter(id => attemptsOf(id).settledIn === currentEpoch() && !attemptsOf(id).goneAs),
     release: (id: string): Promise<void> => save(id, { ...attemptsOf(id), goneAs: 'lost' }),
-    reset: (id: string): Promise<void> => save(id, { failures: 0, goneAs: attemptsOf(id).goneAs }),
+    reset: (id: string): Promise<void> =>
+      save(id, { failures: 0, goneAs: attemptsOf(id).goneAs, settledAt: attemptsOf(id).settledAt }),
     settle: (id: string, epoch: string | null, at: number): Promise<void> =>
       save(id, { failures: 0, goneAs: attemptsOf(id).goneAs, settledAt: at, settledIn: epoch }),
     stateOf,

@@ -1,4 +1,4 @@
-import { isOffline, Unreachable } from '@api/http'
+import { FileMissing, isOffline, Unreachable } from '@api/http'
 import type { Transport } from '@api/transport'
 import { RETRY_DELAYS, type UnsentFile } from '@database/uploads'
 import type { Workspace } from '@database/workspace'
@@ -14,8 +14,8 @@ export type Transfer = { fraction: number; id: string }
 const HOLD_TIME = 10 * MINUTE
 
 /**
- * Gives a function that uploads each file that is due, the most urgent and then the oldest first, and resolves to the wait until the next retry,
- * if there is one. Calls must not overlap.
+ * Gives a function that uploads each file that is due, the most urgent and then the oldest first, and resolves to the
+ * wait until the next retry, if there is one. Calls must not overlap.
  */
 export function createFileSync(
   workspace: Workspace,
@@ -67,6 +67,12 @@ export function createFileSync(
       if (isRefusal(error, 'storage_full') || isRefusal(error, 'too_many_attempts')) {
         heldAt = workspace.now()
         onHold(error.message)
+
+        return true
+      }
+      // It was sent once, and made room since. The app may have died before it noted that.
+      if (error instanceof FileMissing && file.settledAt !== undefined) {
+        await uploads.release(id)
 
         return true
       }

@@ -1,4 +1,4 @@
-import { Unreachable, type RawReply, type Upload } from '@api/http'
+import { FileMissing, Unreachable, type RawReply, type Upload } from '@api/http'
 import { isOnScreen } from '@device/onScreen'
 import { Directory, File, Paths, UploadType } from 'expo-file-system'
 
@@ -35,7 +35,7 @@ export async function removeAttachment(workspaceName: string, id: string): Promi
 export async function uploadAttachment(workspaceName: string, upload: Upload): Promise<RawReply> {
   const { headers, id, onProgress, signal, url } = upload
   const file = new File(folderOf(workspaceName), id)
-  if (!file.exists) throw new Error('The file is no longer on this device.')
+  if (!file.exists) throw new FileMissing()
 
   return file
     .upload(url, {

@@ -1,4 +1,4 @@
-import { Unreachable, type RawReply, type Upload } from '@api/http'
+import { FileMissing, Unreachable, type RawReply, type Upload } from '@api/http'
 import { openObjectStore } from '@device/storage/objectStore.web'
 import { storeBlob, toBlob, type StoredBlob } from '@device/storage/storedBlob.web'
 
@@ -44,7 +44,7 @@ export async function removeAttachment(workspaceName: string, id: string): Promi
 export async function uploadAttachment(workspaceName: string, upload: Upload): Promise<RawReply> {
   const { headers, id, onProgress, signal, url } = upload
   const blob = await (await openFiles(workspaceName)).get(id)
-  if (!blob) throw new Error('The file is no longer on this device.')
+  if (!blob) throw new FileMissing()
   const form = new FormData()
   form.append('file', toBlob(blob), id)
 
