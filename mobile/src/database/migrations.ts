@@ -8,11 +8,14 @@ export type Stores = { device: KeyValue; local: KeyValue; outbox: KeyValue; reco
 
 const FORMAT_KEY = 'format'
 
-/** The first release could upload no file from a phone, and kept the device's id where backups reach it. */
-async function toFormat2({ device, outbox }: Stores): Promise<void> {
+/** The first release could upload no file from a phone, and kept its id and cached answers where backups reach it. */
+async function toFormat2({ device, local, outbox }: Stores): Promise<void> {
   const hasFailed = (key: string) =>
     key.startsWith('upload/') && !!readJson<{ failures: number }>(outbox, key)?.failures
   await outbox.remove(outbox.keys().filter(hasFailed))
+  const answers = local.keys().filter(key => key.startsWith('answer.'))
+  for (const key of answers) await device.set({ [key]: local.get(key)! })
+  await local.remove(answers)
   const id = outbox.get('device')
   if (!id) return
   await device.set({ id })

@@ -180,6 +180,8 @@ export async function openWorkspace(owner: WorkspaceOwner, platform: Platform) {
   }
 
   return {
+    /** The server's last answers, which backups leave out. */
+    cache: openLocalValues(stores.device),
     confirmed,
     deviceId,
     discard,

@@ -38,6 +38,10 @@ function write(path, bytes) {
   writeFileSync(path, bytes)
 }
 
+// The release kept the server's answers beside the drafts.
+const ADDRESS_KEY = 'answer.v1:/reverse?lat=1&lon=1'
+releasedStore('.local').values[ADDRESS_KEY] = '{"address":"Mill Lane"}'
+
 async function fillPhone() {
   const { cache, documents } = folders()
   startProcess()
@@ -97,11 +101,13 @@ test('a phone restored from its backup is a new device with no cache, and on iOS
   write(join(folders().documents, download), PHOTO)
   phone.link.hasSignal = false
   await launch()
-  const { deviceId, owner } = workspace()
+  const { cache, deviceId, owner } = workspace()
+  expect(cache.get(ADDRESS_KEY)).toEqual({ address: 'Mill Lane' })
   await restoreOnto('new')
 
   expect(existsSync(join(folders().documents, download))).toBe(false)
   expect(storedValues(releasedStore('.records').id).size).toBe(0)
+  expect(storedValues(releasedStore('.local').id).has(ADDRESS_KEY)).toBe(false)
 
   await openApp(server, { as: { id: owner.userId } })
   await wait()
